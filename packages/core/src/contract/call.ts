@@ -1,0 +1,40 @@
+import type { z } from 'zod';
+
+export const ROLES = ['traveller', 'carrier_staff', 'agency_staff', 'support'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** `public` ignores any token; `optional` reads one if it is sent; a list of roles admits any of them. */
+export type Access = 'public' | 'optional' | 'signed_in' | readonly Role[];
+
+/** One HTTP call, described once for the server, the app and the OpenAPI file. */
+export interface Call {
+  summary: string;
+  method: 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
+  /** With `:name` for each of `params`. */
+  path: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  response: z.ZodType;
+  /** 200 unless given. */
+  status?: 201;
+  /** Takes an optional `Idempotency-Key` header. */
+  idempotent?: true;
+  /** Takes one file, as the multipart field of this name. */
+  upload?: string;
+  /** Answers with bytes of this media type instead of JSON. */
+  mediaType?: string;
+}
+
+export function defineCall<const Definition extends Call>(call: Definition): Definition {
+  return call;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client sends. */
+export type RequestOf<C extends Call> = { [P in Part & keyof C]: z.input<C[P]> };
+/** What the server reads, once validated. */
+export type ParsedRequestOf<C extends Call> = { [P in Part & keyof C]: z.output<C[P]> };
+export type ResponseOf<C extends Call> = z.output<C['response']>;

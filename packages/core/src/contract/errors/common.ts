@@ -1,0 +1,17 @@
+export const commonErrors = {
+  invalid_input: [400, 'Some fields are not valid; see details.fields.'],
+  malformed_request: [400, 'The request could not be read.'],
+  unauthenticated: [401, 'Sign in, or refresh the access token.'],
+  wrong_code: [401, 'The code is wrong or has expired.'],
+  session_ended: [401, 'This refresh token is no longer valid.'],
+  forbidden: [403, 'Your role does not allow this.'],
+  https_required: [403, 'Use HTTPS.'],
+  not_found: [404, 'There is no such record.'],
+  idempotency_key_reused: [409, 'This Idempotency-Key was used for another request.'],
+  wrong_status: [409, 'The record is not in a state that allows this.'],
+  too_large: [413, 'The request is too large.'],
+  phone_locked: [429, 'Too many wrong codes. Try again later.'],
+  rate_limited: [429, 'Too many requests. Try again later.'],
+  internal: [500, 'The server failed.'],
+  unavailable: [503, 'The service is briefly unavailable. Try again.'],
+} as const;

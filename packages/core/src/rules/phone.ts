@@ -1,0 +1,30 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { compact } from './text';
+
+const MAURITANIA = '+222';
+
+/** A mobile number in E.164, or null. A number without a country code is Mauritanian. */
+export function readPhone(typed: string): string | null {
+  const phone = parsePhoneNumberFromString(compact(typed), { defaultCountry: 'MR', extract: false });
+  return phone?.isValid() && !phone.ext ? phone.number : null;
+}
+
+/** An office's number, which may be a fixed line, in E.164, or null. */
+export function readOfficePhone(typed: string): string | null {
+  const phone = parsePhoneNumberFromString(compact(typed), { defaultCountry: 'MR', extract: false });
+  return phone?.isPossible() ? phone.number : null;
+}
+
+export function isMauritanian(phone: string): boolean {
+  return phone.startsWith(MAURITANIA);
+}
+
+/** "36 12 34 56" for a Mauritanian number; a foreign one keeps its country code. */
+export function localPhone(phone: string): string {
+  return isMauritanian(phone) ? phone.slice(MAURITANIA.length).replace(/(\d\d)(?=\d)/g, '$1 ') : phone;
+}
+
+/** "+222 36 12 34 56" */
+export function internationalPhone(phone: string): string {
+  return isMauritanian(phone) ? `${MAURITANIA} ${localPhone(phone)}` : phone;
+}

@@ -1,0 +1,30 @@
+export interface Layout {
+  rows: number;
+  cols: number;
+  blocked: string[];
+}
+
+export const MAX_SEATS_PER_BOOKING = 9;
+export const HOLD_MINUTES = 10;
+export const COLUMN_LETTERS = 'ABCDEFGH';
+
+/** Row, then column letter. Both arguments count from zero. */
+export function seatCodeAt(row: number, col: number): string {
+  return `${row + 1}${COLUMN_LETTERS.charAt(col)}`;
+}
+
+export function seatPosition(code: string): { row: number; col: number } {
+  return { row: Number(code.slice(0, -1)) - 1, col: COLUMN_LETTERS.indexOf(code.slice(-1)) };
+}
+
+/** Every seat, front to back. Blocked cells are not seats. */
+export function seatCodes(layout: Layout): string[] {
+  const blocked = new Set(layout.blocked);
+  return Array.from({ length: layout.rows * layout.cols }, (_, cell) =>
+    seatCodeAt(Math.floor(cell / layout.cols), cell % layout.cols),
+  ).filter((code) => !blocked.has(code));
+}
+
+export function compareSeats(first: string, second: string): number {
+  return first.length - second.length || (first < second ? -1 : Number(first > second));
+}

@@ -1,0 +1,8 @@
+packages:
+  - apps/*
+  - packages/*
+ignoredBuiltDependencies:
+  - '@bugsnag/cli'
+  - esbuild
+  - sharp
+  - unrs-resolver
