@@ -52,7 +52,8 @@ export const order = z.object({
   lines: z.array(priceLine),
   totalMRU: amount,
   discountMRU: amount,
-  usePoints: z.boolean(),
+  /** Null while seats are only being picked, so that browsing reserves no points. */
+  usePoints: z.boolean().nullable(),
   pointsUsed: z.int(),
   /** The deadline of an order that is `requested` or `pending_payment`. */
   expiresAt: instant.nullable(),

@@ -1,0 +1,77 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { COLUMN_PARSERS, sqlOver, type Database, type Sql } from './sql';
+
+const MAX_PREPARED_STATEMENTS = 500;
+const statementNames = new Map<string, string>();
+
+/** Naming a statement makes each connection parse and plan it once. */
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS)
+    statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+const types = new pg.TypeOverrides();
+for (const [type, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(type), parse);
+
+function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+  return sqlOver(
+    async (text, values) => {
+      const { fields, rows, rowCount } = await client.query({
+        name: statementName(text),
+        text,
+        values,
+        types,
+        rowMode: 'array',
+      });
+      return { columns: fields.map((field) => field.name), rows, rowCount: rowCount ?? 0 };
+    },
+    async (text, values) => {
+      // Several statements give one result each.
+      const last = [await client.query<Record<string, unknown>>(text, values)].flat().at(-1);
+      return { rows: last?.rows ?? [], rowCount: last?.rowCount ?? 0 };
+    },
+  );
+}
+
+export function openPostgres(url: string, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  // Without listeners, a database restart would end the process. The pool drops a broken connection by itself.
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+  pool.on('connect', (client) =>
+    client.on('error', (error) => log.debug({ err: error }, 'lost a database connection')),
+  );
+
+  async function session<Result>(work: (db: Sql) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    try {
+      return await work(sqlOn(client));
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    ...sqlOn(pool),
+    session,
+    transaction: (work) =>
+      session(async (db) => {
+        await db.raw('BEGIN');
+        try {
+          const result = await work(db);
+          await db.raw('COMMIT');
+          return result;
+        } catch (error) {
+          await db.raw('ROLLBACK');
+          throw error;
+        }
+      }),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,72 @@
+/**
+ * Rows come back with camelCase names (`fare_mru` is `fareMRU`), times as ISO strings, amounts as decimal strings and
+ * counts as numbers. Pass JSON values through `JSON.stringify`.
+ */
+export interface Sql {
+  many<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  maybe<Row>(text: string, values?: unknown[]): Promise<Row | undefined>;
+  one<Row>(text: string, values?: unknown[]): Promise<Row>;
+  /** Returns the number of rows that were written. */
+  run(text: string, values?: unknown[]): Promise<number>;
+  /** For libraries that bring their own SQL: names and types are left as the driver gives them. */
+  raw(text: string, values?: unknown[]): Promise<{ rows: Record<string, unknown>[]; rowCount: number }>;
+}
+
+export interface Database extends Sql {
+  transaction<Result>(work: (db: Sql) => Promise<Result>): Promise<Result>;
+  /** Lends one connection, for work that keeps state on it. */
+  session<Result>(work: (db: Sql) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export interface Table {
+  columns: string[];
+  rows: unknown[][];
+  rowCount: number;
+}
+
+const INT8 = 20;
+const TIMESTAMPTZ = 1184;
+const NUMERIC = 1700;
+const DATE = 1082;
+
+export const COLUMN_PARSERS: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [DATE]: String,
+  [TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+  [NUMERIC]: (text) => text.replace(/(\.\d*[1-9])0+$|\.0+$/, '$1'),
+};
+
+const fieldNames = new Map<string, string>();
+
+function fieldName(column: string): string {
+  let name = fieldNames.get(column);
+  if (name === undefined) {
+    name = column.replace(/_mru$/, 'MRU').replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase());
+    fieldNames.set(column, name);
+  }
+  return name;
+}
+
+export function sqlOver(query: (text: string, values: unknown[]) => Promise<Table>, raw: Sql['raw']): Sql {
+  async function many<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
+    const { columns, rows } = await query(text, values);
+    const names = columns.map(fieldName);
+    return rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => (row[name] = cells[index]));
+      return row as Row;
+    });
+  }
+  return {
+    many,
+    raw,
+    maybe: async <Row>(text: string, values?: unknown[]) => (await many<Row>(text, values))[0],
+    async one<Row>(text: string, values?: unknown[]) {
+      const [row] = await many<Row>(text, values);
+      if (row === undefined) throw new Error(`No row for: ${text}`);
+      return row;
+    },
+    run: async (text, values = []) => (await query(text, values)).rowCount,
+  };
+}

@@ -1,0 +1,22 @@
+import type { Context } from './context';
+
+const TIMER_MS = 2000;
+
+/** Does all that has fallen due. Any number of processes may run it at once, and one failure stops nothing else. */
+export async function doDueWork(context: Context): Promise<void> {
+  for (const { dueWork } of context.areas) if (dueWork) await context.inBackground(dueWork(context));
+}
+
+/** Returns the function that stops the timer. */
+export function startDueWorkTimer(context: Context): () => void {
+  const running = new Set<unknown>();
+  // Each area has its own turn, so that a slow wallet delays no expiry.
+  const timer = setInterval(() => {
+    for (const { dueWork } of context.areas) {
+      if (!dueWork || running.has(dueWork)) continue;
+      running.add(dueWork);
+      void context.inBackground(dueWork(context)).then(() => running.delete(dueWork));
+    }
+  }, TIMER_MS);
+  return () => clearInterval(timer);
+}

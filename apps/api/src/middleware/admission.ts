@@ -1,0 +1,23 @@
+import type { Access } from '@intercity/core/contract/call';
+import type { Context } from '../context';
+import { callerOfSession } from '../modules/accounts/sessions.service';
+import { readAccessToken } from '../modules/accounts/tokens';
+import { Refusal } from './refusal';
+import type { Caller } from './route';
+
+/** Decides who is calling, and refuses those whom the call does not admit. */
+export async function admit(
+  context: Context,
+  access: Access,
+  authorization: string | undefined,
+): Promise<Pick<Caller, 'id'> | undefined> {
+  if (access === 'public' || (access === 'optional' && authorization === undefined)) return undefined;
+  const claims = await readAccessToken(context.keys, authorization?.replace(/^Bearer +/i, '') ?? '');
+  if (!claims) throw new Refusal('unauthenticated');
+  // These calls show public data, so the token's word is enough. The others see a sign-out or a lost role at once.
+  if (access === 'optional') return { id: claims.userId };
+  const caller = await callerOfSession(context, claims.sessionId);
+  if (!caller) throw new Refusal('unauthenticated');
+  if (access !== 'signed_in' && !access.some((role) => caller.roles.includes(role))) throw new Refusal('forbidden');
+  return caller;
+}

@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+import type { Call } from '@intercity/core/contract/call';
+import { check } from '@intercity/core/contract/field-problems';
+import express, { type Request, type RequestHandler, type Response } from 'express';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { admit } from './admission';
+import { Refusal } from './refusal';
+import type { Route } from './route';
+import { readUpload } from './upload';
+
+const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
+// Whatever the Content-Type says: a bearer token, not a cookie, admits a caller, so a foreign form gains nothing.
+const jsonBody = express.json({ limit: '200kb', type: () => true });
+
+function validated<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = check(schema, input);
+  if ('issues' in result) throw new Refusal('invalid_input', { fields: result.issues });
+  return result.value;
+}
+
+/** An id that cannot exist is a missing record. */
+function validatedPath(schema: z.ZodType, params: unknown): unknown {
+  const result = schema.safeParse(params);
+  if (!result.success) throw new Refusal('not_found');
+  return result.data;
+}
+
+function answer(call: Call, result: unknown, request: Request, response: Response): void {
+  const body = call.mediaType ? (result as Buffer) : JSON.stringify(result);
+  response.statusCode = call.status ?? 200;
+  const isPublicFile = call.mediaType !== undefined && call.access === 'public';
+  response.setHeader('Cache-Control', isPublicFile ? 'public, max-age=31536000, immutable' : 'no-store');
+  if (call.method === 'GET') {
+    // Express's own check gives up on `Cache-Control: no-cache`, which fetch adds to every conditional request.
+    const tag = `W/"${hash('sha1', body, 'base64url')}"`;
+    response.setHeader('ETag', tag);
+    if (request.headers['if-none-match'] === tag) return void response.writeHead(304).end();
+  }
+  response.setHeader('Content-Type', call.mediaType ?? 'application/json; charset=utf-8');
+  response.end(body);
+}
+
+/** Admits, validates, calls and answers, as the contract describes the call. */
+export function dispatch(context: Context, { call, handle }: Route): RequestHandler[] {
+  const run: RequestHandler = async (request, response) => {
+    const caller = await admit(context, call.access, request.headers.authorization);
+    const incoming = {
+      caller,
+      params: call.params && validatedPath(call.params, request.params),
+      query: call.query && validated(call.query, withoutBlanks(request.query)),
+      file: call.upload && (await readUpload(call.upload, request, response)),
+      body: call.body && validated(call.body, request.body ?? {}),
+      idempotencyKey: call.idempotent && validated(idempotencyHeader, request.headers)['idempotency-key'],
+    };
+    answer(call, await handle(context, incoming as never), request, response);
+  };
+  return call.body && !call.upload ? [jsonBody, run] : [run];
+}
+
+/** `?make=` means no filter. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}

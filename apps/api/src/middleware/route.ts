@@ -1,0 +1,40 @@
+import type { Call, ParsedRequestOf, ResponseOf, Role } from '@intercity/core/contract/call';
+import type { Language } from '@intercity/core/contract/fields';
+import type { Context } from '../context';
+
+export interface Caller {
+  id: string;
+  language: Language;
+  roles: Role[];
+  orgId: string | null;
+}
+
+export type Staff = Caller & { orgId: string };
+
+type CallerOf<C extends Call> = C['access'] extends 'public'
+  ? undefined
+  : C['access'] extends 'optional'
+    ? Pick<Caller, 'id'> | undefined
+    : C['access'] extends readonly ('carrier_staff' | 'agency_staff')[]
+      ? Staff
+      : Caller;
+
+export type Incoming<C extends Call> = ParsedRequestOf<C> & {
+  caller: CallerOf<C>;
+  idempotencyKey: string | undefined;
+} & (C extends { upload: string } ? { file: Buffer } : unknown);
+
+type Outgoing<C extends Call> = C extends { mediaType: string } ? Buffer : ResponseOf<C>;
+
+export interface Route {
+  call: Call;
+  handle(context: Context, request: never): unknown;
+}
+
+/** Binds a call of the contract to its handler, which gets an admitted caller and validated input. */
+export function route<C extends Call>(
+  call: C,
+  handle: (context: Context, request: Incoming<C>) => Outgoing<C> | Promise<Outgoing<C>>,
+): Route {
+  return { call, handle };
+}

@@ -1,0 +1,19 @@
+import type { Router } from 'express';
+import type { Context, Tx } from '../context';
+import type { Route } from '../middleware/route';
+import type { Notice } from './notifications/notice';
+import type { Inventory } from './orders/inventory';
+
+/** All that one part of the product adds to the server. */
+export interface Area {
+  routes: readonly Route[];
+  /** HTTP that is not part of the JSON contract, such as a wallet's pages. */
+  pages?: (context: Context) => Router;
+  inventory?: Inventory;
+  notices?: readonly Notice<never>[];
+  /** Called every few seconds, so it must cost one indexed query when nothing is due. */
+  dueWork?: (context: Context) => Promise<void>;
+  jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;
+  /** Erases what this area's tables and files hold about a user whose account is being deleted. */
+  eraseUser?: (tx: Tx, userId: string) => Promise<void>;
+}

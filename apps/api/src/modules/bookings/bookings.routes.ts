@@ -1,0 +1,44 @@
+import {
+  cancelBooking,
+  getBooking,
+  getSeatMap,
+  holdSeats,
+  listBookings,
+  listCompanions,
+  namePassengers,
+  priceBooking,
+} from '@intercity/core/contract/bookings';
+import { route } from '../../middleware/route';
+import type { Area } from '../area';
+import { cancelOwnOrder } from '../orders/cancellation.service';
+import { listOwnBookings, readOwnBooking } from './booking-views.service';
+import { bookingConfirmed } from './bookings.notices';
+import { detailBooking, renamePassengers } from './bookings.service';
+import { setHeldSeats } from './holds.service';
+import { erasePassengers, pastCompanions } from './passengers.service';
+import { seatInventory } from './seat-inventory.service';
+import { readSeatMap } from './seat-map.service';
+
+export const bookingsArea: Area = {
+  inventory: seatInventory,
+  notices: [bookingConfirmed],
+  eraseUser: erasePassengers,
+  routes: [
+    route(getSeatMap, (context, { caller, params }) => readSeatMap(context, params.id, caller?.id)),
+    route(holdSeats, (context, { caller, body }) => setHeldSeats(context, caller.id, body.tripId, body.seats)),
+    route(priceBooking, (context, { caller, body }) => detailBooking(context, caller.id, body)),
+    route(listBookings, (context, { caller, query }) => listOwnBookings(context, caller.id, query)),
+    route(getBooking, (context, { caller, params }) => readOwnBooking(context, caller.id, params.id)),
+    route(namePassengers, (context, { caller, params, body }) =>
+      renamePassengers(context, caller.id, params.id, body.passengers),
+    ),
+    route(cancelBooking, async (context, { caller, params, body }) => {
+      await cancelOwnOrder(context, { ...body, userId: caller.id, orderId: params.id, kind: 'booking' });
+      return readOwnBooking(context, caller.id, params.id);
+    }),
+    route(listCompanions, async (context, { caller }) => ({
+      items: await pastCompanions(context, caller.id),
+      nextCursor: null,
+    })),
+  ],
+};

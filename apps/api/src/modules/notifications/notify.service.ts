@@ -1,0 +1,40 @@
+import type { Language } from '@intercity/core/contract/fields';
+import type { NotificationLink } from '@intercity/core/contract/notifications';
+import type { Context, Scope, Tx } from '../../context';
+import type { Notice, NoticeText } from './notice';
+
+export const SMS_JOB = 'notification-sms';
+
+/** Records a notification and queues its SMS, in the transaction that causes it. A counter sale has no user to tell. */
+export async function notify<Facts>(
+  tx: Tx,
+  userId: string | null,
+  notice: Notice<Facts>,
+  facts: Facts,
+  link: NotificationLink | null,
+): Promise<void> {
+  if (userId === null) return;
+  const { id } = await tx.db.one<{ id: string }>(
+    `INSERT INTO notifications (user_id, kind, key, facts, link, created_at) VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [userId, notice.kind, notice.key, JSON.stringify(facts), link && JSON.stringify(link), tx.now()],
+  );
+  if (notice.bySms) await tx.jobs.send(tx.db, SMS_JOB, id);
+}
+
+export function wordNotification(
+  { areas }: Scope,
+  { key, facts }: { key: string; facts: unknown },
+  language: Language,
+): NoticeText {
+  const notice = areas.flatMap((area) => area.notices ?? []).find((known) => known.key === key);
+  if (!notice) throw new Error(`No area lists the notice ${key}`);
+  return notice.text[language](facts as never);
+}
+
+export async function sendNotificationSms(context: Context, notificationId: string): Promise<void> {
+  const row = await context.db.maybe<{ key: string; facts: unknown; phone: string; language: Language }>(
+    `SELECT n.key, n.facts, u.phone, u.language FROM notifications n JOIN users u ON u.id = n.user_id WHERE n.id = $1 AND u.phone IS NOT NULL`,
+    [notificationId],
+  );
+  if (row) await context.sms.send(row.phone, `Intercity: ${wordNotification(context, row, row.language).body}`);
+}

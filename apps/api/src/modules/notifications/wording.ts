@@ -1,0 +1,28 @@
+import type { Language } from '@intercity/core/contract/fields';
+import type { OrderSubject } from '@intercity/core/contract/orders';
+import type { Amount } from '@intercity/core/rules/money';
+import { timeOf, type Instant } from '@intercity/core/rules/time';
+import { townById } from '@intercity/core/rules/towns';
+
+const LOCALES: Record<Language, string> = { fr: 'fr-MR', ar: 'ar-MR-u-nu-latn', en: 'en-GB' };
+const AT: Record<Language, string> = { fr: 'à', ar: 'الساعة', en: 'at' };
+
+/** "10 mars à 07:00" */
+export function sayWhen(instant: Instant, language: Language): string {
+  const day = new Date(instant).toLocaleDateString(LOCALES[language], {
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+  });
+  return `${day} ${AT[language]} ${timeOf(instant)}`;
+}
+
+export function sayAmount(amount: Amount, language: Language): string {
+  return `${amount} ${language === 'ar' ? 'أوقية' : 'MRU'}`;
+}
+
+/** "Nouakchott – Atar", or the vehicle's name. */
+export function saySubject(subject: OrderSubject, language: Language): string {
+  if (subject.kind === 'rental') return subject.vehicle;
+  return `${townById(subject.originCity)[language]} – ${townById(subject.destCity)[language]}`;
+}

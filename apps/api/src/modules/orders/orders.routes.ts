@@ -1,0 +1,21 @@
+import { getOrder, setOrderPoints } from '@intercity/core/contract/orders';
+import { transact } from '../../context';
+import { route } from '../../middleware/route';
+import type { Area } from '../area';
+import { endOverdueOrders, lockOwnOrder } from './lifecycle.service';
+import { readOwnOrder, reviseOrder } from './orders.service';
+import { presentOrder } from './stored-order';
+
+export const ordersArea: Area = {
+  dueWork: endOverdueOrders,
+  routes: [
+    route(getOrder, async (context, { caller, params }) =>
+      presentOrder(await readOwnOrder(context, caller.id, params.id), context.now()),
+    ),
+    route(setOrderPoints, (context, { caller, params, body }) =>
+      transact(context, async (tx) =>
+        presentOrder(await reviseOrder(tx, await lockOwnOrder(tx, caller.id, params.id), body), tx.now()),
+      ),
+    ),
+  ],
+};

@@ -1,0 +1,14 @@
+import { getHealth, listCities } from '@intercity/core/contract/system';
+import { findTowns } from '@intercity/core/rules/towns';
+import { route } from '../../middleware/route';
+import type { Area } from '../area';
+
+export const systemArea: Area = {
+  routes: [
+    route(getHealth, async (context) => {
+      await context.db.run('SELECT 1');
+      return { now: context.now(), mode: context.mode };
+    }),
+    route(listCities, (_context, { query }) => ({ items: findTowns(query.q ?? ''), nextCursor: null })),
+  ],
+};

@@ -1,0 +1,66 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { chmod, mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+export function findPostgresBinaries(): string | undefined {
+  const debian = existsSync(DEBIAN_VERSIONS)
+    ? readdirSync(DEBIAN_VERSIONS).map((version) => join(DEBIAN_VERSIONS, version, 'bin'))
+    : [];
+  return [...debian.reverse(), ...(process.env.PATH ?? '').split(delimiter)].find((folder) =>
+    existsSync(join(folder, 'initdb')),
+  );
+}
+
+export async function freePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+export interface Cluster {
+  /** Add a database's name to it. */
+  url: string;
+  /** Kills the server as a crash would, and starts it again. */
+  crashAndRestart(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** A private PostgreSQL on loopback, in a temporary folder. `settings` are `name=value`. */
+export async function startCluster(binaries: string, settings: string[] = []): Promise<Cluster> {
+  const folder = await mkdtemp(join(tmpdir(), 'intercity-pg-'));
+  await chmod(folder, 0o777);
+  const data = join(folder, 'data');
+  const port = await freePort();
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: 65_534, gid: 65_534 } : {};
+  const run = (program: string, ...words: string[]): Promise<unknown> =>
+    promisify(execFile)(join(binaries, program), ['-D', data, ...words], { ...owner, cwd: folder });
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    'unix_socket_directories=',
+    'max_connections=300',
+    ...settings,
+  ]
+    .map((setting) => `-c ${setting}`)
+    .join(' ');
+  const start = (): Promise<unknown> => run('pg_ctl', '-l', join(folder, 'log'), '-o', options, '-w', 'start');
+  const halt = (): Promise<unknown> => run('pg_ctl', '-m', 'immediate', '-w', 'stop');
+
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/`,
+    crashAndRestart: async () => void (await halt().then(start)),
+    stop: () => halt().then(() => rm(folder, { recursive: true })),
+  };
+}
