@@ -1,0 +1,1 @@
+export { AgencyHomeScreen as default } from '@/features/fleet/AgencyHomeScreen';

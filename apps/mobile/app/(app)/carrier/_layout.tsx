@@ -1,0 +1,1 @@
+export { CarrierLayout as default } from '@/features/shell/StaffLayouts';

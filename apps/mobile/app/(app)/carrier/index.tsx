@@ -1,0 +1,1 @@
+export { CarrierHomeScreen as default } from '@/features/carrier/CarrierHomeScreen';

@@ -1,0 +1,1 @@
+export { CarrierScreen as default } from '@/features/search/CarrierScreen';

@@ -1,0 +1,1 @@
+export { SeatMapScreen as default } from '@/features/booking/SeatMapScreen';

@@ -1,0 +1,1 @@
+export { TripResultsScreen as default } from '@/features/search/TripResultsScreen';

@@ -1,0 +1,1 @@
+export { VehicleResultsScreen as default } from '@/features/rental/VehicleResultsScreen';

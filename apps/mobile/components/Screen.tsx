@@ -1,0 +1,116 @@
+import { useSegments } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode, type Ref } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '@/lib/i18n/language';
+import { goBack } from '@/lib/navigation';
+import { Icon } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+import { colors, sizes, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title?: string;
+  subtitle?: string;
+  /** False on a tab or a role's first screen; a function replaces going back. */
+  back?: boolean | (() => void);
+  /** Stands at the end of the title's line. */
+  action?: ReactNode;
+  /** The main action, fixed at the bottom. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False where the body is a list or a map that fills the screen and scrolls by itself. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+function BackLink({ onPress }: { onPress: () => void }): ReactNode {
+  const t = useT();
+  return (
+    <View style={styles.column}>
+      <Touchable onPress={onPress} style={styles.back}>
+        <Icon of={ChevronLeft} color="mutedOnTint" mirror />
+        <Text variant="strong" color="mutedOnTint">
+          {t('common.back')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back = true,
+  action,
+  footer,
+  onRefresh,
+  scroll = true,
+  scrollRef,
+  children,
+}: Props): ReactNode {
+  const segments: string[] = useSegments();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setRefreshing] = useState(false);
+  // The tab bar already keeps clear of the home bar.
+  const paddingBottom = segments.includes('(tabs)') ? 0 : insets.bottom;
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+
+  const body = (
+    <Stack gap="lg" style={[styles.column, !back && styles.withoutBack, scroll ? styles.scrolled : styles.fill]}>
+      {Boolean(title) && (
+        <Inline>
+          <Stack gap="none" grow>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Text color="muted">{subtitle}</Text>}
+          </Stack>
+          {action}
+        </Inline>
+      )}
+      {children}
+    </Stack>
+  );
+
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom }]}>
+      {back && <BackLink onPress={back === true ? goBack : back} />}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        >
+          {body}
+        </ScrollView>
+      ) : (
+        body
+      )}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: paddingBottom + space.md }]}>
+          <Stack gap="sm" style={styles.column}>
+            {footer}
+          </Stack>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.xl },
+  withoutBack: { paddingTop: space.lg },
+  scrolled: { paddingBottom: space.xxl },
+  fill: { flex: 1 },
+  back: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', marginStart: -6, paddingEnd: space.lg },
+  footer: { paddingTop: space.md, backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.track },
+});

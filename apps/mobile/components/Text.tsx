@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { useDirection } from '@/lib/i18n/language';
+import { paint, typeScale, weights, type ColorName, type Tone } from './tokens';
+
+type Align = 'start' | 'center' | 'end';
+
+export interface StyledTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  tone?: Tone;
+  weight?: keyof typeof weights;
+  align?: Align;
+  /** Written by a user, perhaps in another script: it keeps its own direction. */
+  userText?: boolean;
+  /** Takes the room left in a row. */
+  grow?: boolean;
+}
+
+const LINE_HEIGHT = { ltr: 1.35, rtl: 1.6 };
+
+// A phone swaps left and right with the layout's direction; a browser does not.
+function textAlign(align: Align, isRtl: boolean): TextStyle['textAlign'] {
+  if (align === 'center') return align;
+  return (align === 'end') === (isRtl && Platform.OS === 'web') ? 'left' : 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  tone,
+  weight,
+  align = 'start',
+  userText,
+  grow,
+  style,
+  ...props
+}: StyledTextProps): ReactNode {
+  const direction = useDirection();
+  const { fontSize, fontWeight } = typeScale[variant];
+  const look: TextStyle = {
+    fontSize,
+    fontWeight: weight ? weights[weight] : fontWeight,
+    lineHeight: Math.round(fontSize * LINE_HEIGHT[direction]),
+    color: paint(color, tone),
+    textAlign: textAlign(align, direction === 'rtl'),
+    writingDirection: userText ? undefined : direction,
+    ...(grow ? { flex: 1 } : { flexShrink: 1 }),
+  };
+  return <NativeText maxFontSizeMultiplier={1.8} {...props} style={[look, style]} />;
+}

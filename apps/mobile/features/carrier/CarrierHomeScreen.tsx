@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { RoleSwitch } from '@/features/shell/RoleSwitch';
+import { useT } from '@/lib/i18n/language';
+
+export function CarrierHomeScreen(): ReactNode {
+  const t = useT();
+  return (
+    <Screen title={t('common.roles.carrier_staff')} back={false}>
+      <RoleSwitch />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { pointsWorth } from '@intercity/core/rules/loyalty';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Bus from 'lucide-react-native/icons/bus';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { Inline, Stack } from '@/components/Layout';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { UpcomingOrders } from '@/features/orders/UpcomingOrders';
+import { VehicleSearchForm } from '@/features/rental/VehicleSearchForm';
+import { TripSearchForm } from '@/features/search/TripSearchForm';
+import { RoleSwitch } from '@/features/shell/RoleSwitch';
+import { reloadScreen } from '@/lib/api/cache';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useUser } from '@/lib/session/user';
+import { changePlan, usePlan } from './plan';
+
+export function HomeScreen(): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { name, loyaltyPoints } = useUser();
+  const { mode } = usePlan();
+  const worth = pointsWorth(loyaltyPoints);
+  return (
+    <Screen back={false} onRefresh={reloadScreen}>
+      <Inline>
+        <Stack gap="none" grow>
+          <Text variant="label" color="muted">
+            {t('home.greeting')}
+          </Text>
+          <Text role="heading" variant="title" userText numberOfLines={1}>
+            {name}
+          </Text>
+        </Stack>
+        <IconButton icon={Bell} label={t('home.notifications')} onPress={() => router.push('/notifications')} />
+      </Inline>
+      <RoleSwitch />
+      <Segmented
+        label={t('home.mode')}
+        options={[
+          { value: 'travel', label: t('home.travel'), icon: Bus },
+          { value: 'rent', label: t('home.rent'), icon: CarFront },
+        ]}
+        value={mode}
+        onChange={(chosen) => changePlan({ mode: chosen })}
+      />
+      {mode === 'travel' ? <TripSearchForm /> : <VehicleSearchForm />}
+      <Row
+        icon={Gift}
+        tone="success"
+        title={t('common.points', { count: loyaltyPoints })}
+        subtitle={worth === '0' ? t('home.pointsHint') : t('home.pointsWorth', { amount: format.money(worth) })}
+        onPress={() => router.push('/traveller/loyalty')}
+      />
+      <UpcomingOrders />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useConnection } from '../online';
+import { ApiError } from './api-error';
+
+const FRESH_MS = 2000;
+const UNUSED_MS = 10 * 60_000;
+/** An answer that is never collected is also written to the phone's storage. */
+export const KEPT = { gcTime: Infinity };
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // A paused query would show its skeleton for ever; a failed one shows a retry.
+      networkMode: 'always',
+      staleTime: FRESH_MS,
+      gcTime: UNUSED_MS,
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+useConnection.subscribe(({ isOnline }, before) => {
+  if (isOnline && !before.isOnline) void queryClient.invalidateQueries();
+});
+
+export function keyOf(call: Call, request: object): QueryKey {
+  return [call.path, request];
+}
+
+/** Marks every answer of these calls as stale, and reloads those on screen. */
+export async function invalidate(...calls: Call[]): Promise<void> {
+  await Promise.all(calls.map((call) => queryClient.invalidateQueries({ queryKey: [call.path] })));
+}
+
+/** Reloads whatever is on screen: for pull to refresh. */
+export function reloadScreen(): Promise<void> {
+  return queryClient.invalidateQueries();
+}
+
+export function cachedAnswer<C extends Call>(call: C, request: RequestOf<C>): ResponseOf<C> | undefined {
+  return queryClient.getQueryData(keyOf(call, request));
+}
+
+/** Stores an answer that came another way, such as from a write or a list. */
+export function cacheAnswer<C extends Call>(
+  call: C,
+  request: RequestOf<C>,
+  answer: ResponseOf<C>,
+  { keep = false } = {},
+): void {
+  const options = queryClient.defaultQueryOptions({ queryKey: keyOf(call, request), ...(keep && KEPT) });
+  const query = queryClient.getQueryCache().build(queryClient, options);
+  if (keep) query.setOptions({ ...query.options, ...KEPT });
+  query.setData(answer, { manual: true });
+}

@@ -1,0 +1,88 @@
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import { checkConnection, markOnline } from '../online';
+import { refreshTokens } from '../session/refresh';
+import { useSession } from '../session/store';
+import { API_URL } from './address';
+import { hasCode } from './api-error';
+import { filePart, type LocalFile } from './file-part';
+import { pathOf, send, type Parts } from './transport';
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  /** Asks with the last ETag, so that an unchanged answer costs a 304. */
+  conditional?: boolean;
+  /** For a call with `upload`. */
+  file?: LocalFile;
+  /** From 0 to 1, while the file is sent. */
+  onProgress?: (share: number) => void;
+}
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+const lastAnswers = new Map<string, { url: string; etag: string; data: unknown }>();
+
+async function uploadConfig(
+  field: string,
+  file: LocalFile,
+  { body }: Parts,
+  { onProgress }: CallOptions,
+): Promise<AxiosRequestConfig> {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(body ?? {})) if (value !== undefined) data.append(name, String(value));
+  data.append(field, await filePart(file));
+  return {
+    data,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  };
+}
+
+async function sendAsUser(call: Call, parts: Parts, config: AxiosRequestConfig): Promise<AxiosResponse> {
+  const { tokens, user } = useSession.getState();
+  if (call.access === 'public' || !tokens) return send(call, parts, config);
+  const sendWith = (token: string): Promise<AxiosResponse> =>
+    send(call, parts, { ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
+  try {
+    return await sendWith(tokens.accessToken);
+  } catch (error) {
+    if (!hasCode(error, 'unauthenticated') || useSession.getState().user?.id !== user?.id) throw error;
+    return sendWith((await refreshTokens(tokens)).accessToken);
+  }
+}
+
+/** Makes a call of the contract. It fails with an `ApiError`. */
+export async function api<C extends Call>(
+  call: C,
+  request: RequestOf<C>,
+  options: CallOptions = {},
+): Promise<ResponseOf<C>> {
+  const parts = request as Parts;
+  const url = `${useSession.getState().user?.id} ${pathOf(call, parts)}`;
+  const remembered = options.conditional ? lastAnswers.get(call.path) : undefined;
+  const last = remembered?.url === url ? remembered : undefined;
+  const upload = call.upload && options.file ? await uploadConfig(call.upload, options.file, parts, options) : {};
+  const headers = { ...upload.headers, 'Idempotency-Key': options.idempotencyKey, 'If-None-Match': last?.etag };
+  try {
+    const response = await sendAsUser(call, parts, {
+      ...upload,
+      headers,
+      signal: options.signal,
+      responseType: call.mediaType ? 'blob' : 'json',
+    });
+    markOnline();
+    if (response.status === 304 && last) return last.data as ResponseOf<C>;
+    const etag: unknown = response.headers.etag;
+    if (options.conditional && typeof etag === 'string') lastAnswers.set(call.path, { url, etag, data: response.data });
+    return response.data as ResponseOf<C>;
+  } catch (error) {
+    if (hasCode(error, 'network')) checkConnection();
+    throw error;
+  }
+}
+
+/** The full address of a path that the server gave, such as a photo's. */
+export function absoluteUrl(path: string): string {
+  return path.startsWith('/') ? API_URL + path : path;
+}

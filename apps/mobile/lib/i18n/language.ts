@@ -1,0 +1,30 @@
+import type { Language } from '@intercity/core/contract/fields';
+import { getLocales } from 'expo-localization';
+import { createStored } from '../stored';
+import { LANGUAGES, translator, type Translate } from '@/locales/translator';
+
+export { translator, type Translate };
+
+export const useLanguageChoice = createStored<{ chosen: Language | null }>('language', { chosen: null });
+
+const phoneLanguage = LANGUAGES.find((language) => language === getLocales()[0]?.languageCode) ?? 'fr';
+
+export function setLanguage(chosen: Language): void {
+  useLanguageChoice.setState({ chosen });
+}
+
+export function currentLanguage(): Language {
+  return useLanguageChoice.getState().chosen ?? phoneLanguage;
+}
+
+export function useLanguage(): Language {
+  return useLanguageChoice(({ chosen }) => chosen ?? phoneLanguage);
+}
+
+export function useDirection(): 'ltr' | 'rtl' {
+  return useLanguage() === 'ar' ? 'rtl' : 'ltr';
+}
+
+export function useT(): Translate {
+  return translator(useLanguage());
+}

@@ -1,0 +1,30 @@
+import { refreshSession, type Tokens } from '@intercity/core/contract/accounts';
+import { ApiError, hasCode } from '../api/api-error';
+import { send } from '../api/transport';
+import { endSession, saveTokens, storedSession, useSession } from './store';
+
+let underWay: Promise<Tokens> | null = null;
+
+async function rotate(current: Tokens): Promise<Tokens> {
+  const isStillCurrent = (): boolean => useSession.getState().tokens === current;
+  // Another browser tab may have rotated the tokens since this one read them.
+  const stored = await storedSession();
+  const { refreshToken } = stored && stored.user.id === useSession.getState().user?.id ? stored.tokens : current;
+  try {
+    const tokens = (await send(refreshSession, { body: { refreshToken } })).data as Tokens;
+    if (isStillCurrent()) await saveTokens(tokens);
+    return tokens;
+  } catch (error) {
+    if (hasCode(error, 'session_ended') && isStillCurrent()) await endSession('server');
+    throw error;
+  }
+}
+
+/** Calls that were refused together share one refresh. Only the server's refusal of it ends the session. */
+export function refreshTokens(refused: Tokens): Promise<Tokens> {
+  const { tokens } = useSession.getState();
+  if (!tokens) return Promise.reject(new ApiError('session_ended', 401));
+  if (tokens !== refused) return Promise.resolve(tokens);
+  underWay ??= rotate(tokens).finally(() => (underWay = null));
+  return underWay;
+}

@@ -1,0 +1,11 @@
+import type { User } from '@intercity/core/contract/accounts';
+import { createContext, use } from 'react';
+
+export const UserContext = createContext<User | null>(null);
+
+/** The signed-in user, in any screen behind the sign-in. Invalidating `getMe` renews it. */
+export function useUser(): User {
+  const user = use(UserContext);
+  if (!user) throw new Error('useUser needs a signed-in screen');
+  return user;
+}

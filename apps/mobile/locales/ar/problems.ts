@@ -1,0 +1,25 @@
+import type { FieldProblem } from '@intercity/core/contract/field-problems';
+
+export const problems: Record<FieldProblem, string> = {
+  required: 'هذا الحقل مطلوب.',
+  invalid: 'هذه القيمة غير صحيحة.',
+  too_small: 'الحد الأدنى هو {{limit}}.',
+  too_big: 'الحد الأقصى هو {{limit}}.',
+  too_short: 'النص قصير. أقل عدد للأحرف: {{limit}}.',
+  too_long: 'النص طويل. أقصى عدد للأحرف: {{limit}}.',
+  invalid_characters: 'بعض الأحرف غير مقبولة. أعد الكتابة.',
+  invalid_phone: 'أدخل رقم هاتف محمول: 8 أرقام، أو رقمًا أجنبيًا مع رمز بلده.',
+  wallet_not_mauritanian: 'يجب أن يكون رقم المحفظة موريتانيًا، ويمكن أن يكون لشخص آخر.',
+  invalid_code: 'أدخل الرمز كاملًا.',
+  invalid_number: 'أدخل عددًا.',
+  ambiguous_number: 'اكتب العدد دون فاصل الآلاف، مثل 1200.',
+  not_whole: 'أدخل عددًا صحيحًا.',
+  too_many_decimals: 'رقمان بعد الفاصلة على الأكثر.',
+  invalid_date: 'اختر تاريخًا صحيحًا.',
+  in_the_past: 'هذا الوقت قد مضى.',
+  unknown_town: 'اختر مدينة من القائمة.',
+  same_town: 'اختر مدينتين مختلفتين.',
+  invalid_seat: 'هذا ليس مقعدًا في هذه المركبة.',
+  repeated: 'هذا العنصر مكرر.',
+  no_seats: 'أبقِ مقعدًا واحدًا على الأقل.',
+};

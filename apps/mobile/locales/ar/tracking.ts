@@ -1,0 +1,4 @@
+import type { tracking as english } from '../en/tracking';
+import type { Arabic } from '../types';
+
+export const tracking: Arabic<typeof english> = {};

@@ -1,0 +1,18 @@
+import type { bookingErrors } from '@intercity/core/contract/errors/booking';
+
+export const bookingErrorTexts: Record<keyof typeof bookingErrors, string> = {
+  seat_taken: 'Seat just taken. Choose another.',
+  sales_closed: 'This trip is no longer on sale. Choose another departure.',
+  too_many_unpaid: 'You have too many unpaid bookings. Pay for or cancel one first.',
+  payment_in_progress: 'A payment is under way. Wait for its result before changing anything.',
+  already_paid: 'This is already paid. You were not charged again.',
+  not_payable: 'This order is not waiting for a payment. Nothing was charged.',
+  price_changed: 'The total has changed. Nothing was charged: check it and pay again.',
+  not_cancellable: 'This can no longer be cancelled.',
+  refund_changed: 'The refund has changed. Nothing was cancelled: check the new amount.',
+  hold_expired: 'The time to pay has run out, and the hold was released.',
+  unknown_seat: 'This vehicle has no such seat.',
+  outside_pickup_area: 'Outside pick-up area. Move the pin into the marked zone.',
+  wallet_not_offered: 'This wallet is not available. Choose another.',
+  refund_exceeds_payment: 'Refunds cannot exceed what was paid.',
+};

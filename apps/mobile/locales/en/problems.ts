@@ -1,0 +1,25 @@
+import type { FieldProblem } from '@intercity/core/contract/field-problems';
+
+export const problems: Record<FieldProblem, string> = {
+  required: 'This is required.',
+  invalid: 'This is not valid.',
+  too_small: 'The minimum is {{limit}}.',
+  too_big: 'The maximum is {{limit}}.',
+  too_short: 'Too short. Fewest characters: {{limit}}.',
+  too_long: 'Too long: {{limit}} characters at most.',
+  invalid_characters: 'Some characters cannot be used. Type it again.',
+  invalid_phone: 'Enter a mobile number: 8 digits, or a foreign one with its country code.',
+  wallet_not_mauritanian: 'A wallet number must be Mauritanian. It can be someone else’s.',
+  invalid_code: 'Enter the whole code.',
+  invalid_number: 'Enter a number.',
+  ambiguous_number: 'Write it without a thousands separator, as in 1200.',
+  not_whole: 'Enter a whole number.',
+  too_many_decimals: 'Two decimals at most.',
+  invalid_date: 'Choose a valid date.',
+  in_the_past: 'This time has already passed.',
+  unknown_town: 'Choose a town from the list.',
+  same_town: 'Choose two different towns.',
+  invalid_seat: 'This is not a seat of this vehicle.',
+  repeated: 'This appears twice.',
+  no_seats: 'Keep at least one seat.',
+};

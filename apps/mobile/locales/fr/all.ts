@@ -1,0 +1,47 @@
+import { booking } from './booking';
+import { carrier } from './carrier';
+import { checkout } from './checkout';
+import { common } from './common';
+import { fleet } from './fleet';
+import { home } from './home';
+import { journey } from './journey';
+import { onboarding } from './onboarding';
+import { problems } from './problems';
+import { profile } from './profile';
+import { rental } from './rental';
+import { search } from './search';
+import { support } from './support';
+import { ticket } from './ticket';
+import { tracking } from './tracking';
+import { bookingErrorTexts } from './errors/booking';
+import { carrierErrorTexts } from './errors/carrier';
+import { commonErrorTexts } from './errors/common';
+import { fleetErrorTexts } from './errors/fleet';
+import { rentalErrorTexts } from './errors/rental';
+import { supportErrorTexts } from './errors/support';
+
+export const fr = {
+  common,
+  onboarding,
+  home,
+  search,
+  booking,
+  checkout,
+  ticket,
+  rental,
+  fleet,
+  journey,
+  carrier,
+  tracking,
+  support,
+  profile,
+  problems,
+  errors: {
+    ...commonErrorTexts,
+    ...bookingErrorTexts,
+    ...rentalErrorTexts,
+    ...fleetErrorTexts,
+    ...carrierErrorTexts,
+    ...supportErrorTexts,
+  },
+};

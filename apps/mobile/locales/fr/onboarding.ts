@@ -1,0 +1,39 @@
+import type { onboarding as english } from '../en/onboarding';
+import type { French } from '../types';
+
+export const onboarding: French<typeof english> = {
+  tagline: 'Places et véhicules, dans toute la Mauritanie',
+  promise: 'Comparez les transporteurs, choisissez votre place et payez par mobile.',
+  language: 'Choisissez votre langue',
+  phone: {
+    title: 'Quel est votre numéro ?',
+    subtitle: 'Nous vous envoyons un code par SMS. Aucun mot de passe.',
+    label: 'Numéro de téléphone',
+    hint: 'Numéro étranger ? Commencez par son indicatif, comme {{example}}.',
+    submit: 'Recevoir le code',
+  },
+  code: {
+    title: 'Saisissez le code',
+    subtitle: 'Envoyé par SMS au {{phone}}',
+    label: 'Code à 6 chiffres',
+    submit: 'Se connecter',
+    resend: 'Renvoyer un code',
+    resendIn: 'Nouveau code possible dans {{time}}',
+    resent: 'Un nouveau code est en route',
+    demo: 'Ceci est une démo : le code est {{code}}.',
+  },
+  name: {
+    title: 'Comment vous appelez-vous ?',
+    subtitle: 'Votre nom figure sur vos billets et vos locations.',
+    label: 'Nom complet',
+  },
+  demo: {
+    banner: 'Démo',
+    open: 'Comptes et horloge',
+    about:
+      'Sociétés et comptes sont fictifs, et aucun argent ne circule. Un numéro de portefeuille finissant par 0 est refusé.',
+    accounts: 'Comptes de démo',
+    history: 'Voyageur avec un historique',
+    clock: 'Avancer l’horloge',
+  },
+};

@@ -1,0 +1,25 @@
+import type { FieldProblem } from '@intercity/core/contract/field-problems';
+
+export const problems: Record<FieldProblem, string> = {
+  required: 'Ce champ est obligatoire.',
+  invalid: 'Cette valeur est incorrecte.',
+  too_small: 'Le minimum est {{limit}}.',
+  too_big: 'Le maximum est {{limit}}.',
+  too_short: 'Trop court. Caractères au minimum : {{limit}}.',
+  too_long: 'Trop long : {{limit}} caractères au plus.',
+  invalid_characters: 'Certains caractères ne sont pas acceptés. Saisissez à nouveau.',
+  invalid_phone: 'Saisissez un numéro mobile : 8 chiffres, ou un numéro étranger avec son indicatif.',
+  wallet_not_mauritanian: 'Le numéro du portefeuille doit être mauritanien. Il peut être celui d’un proche.',
+  invalid_code: 'Saisissez le code en entier.',
+  invalid_number: 'Saisissez un nombre.',
+  ambiguous_number: 'Écrivez-le sans séparateur de milliers, comme 1200.',
+  not_whole: 'Saisissez un nombre entier.',
+  too_many_decimals: 'Deux décimales au plus.',
+  invalid_date: 'Choisissez une date valide.',
+  in_the_past: 'Ce moment est déjà passé.',
+  unknown_town: 'Choisissez une ville de la liste.',
+  same_town: 'Choisissez deux villes différentes.',
+  invalid_seat: 'Ce n’est pas une place de ce véhicule.',
+  repeated: 'Cet élément figure deux fois.',
+  no_seats: 'Gardez au moins une place.',
+};

@@ -1,0 +1,4 @@
+import type { tracking as english } from '../en/tracking';
+import type { French } from '../types';
+
+export const tracking: French<typeof english> = {};
