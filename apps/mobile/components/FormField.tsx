@@ -22,7 +22,10 @@ export function FormField<Values extends FieldValues>({
       ref={ref}
       value={String(value ?? '')}
       error={fieldState.error?.message}
-      onChangeText={onChange}
+      onChangeText={(typed) => {
+        onChange(typed);
+        props.onChangeText?.(typed);
+      }}
       onBlur={onBlur}
     />
   );

@@ -8,6 +8,8 @@ import { fr } from './fr/all';
 import type { KeyOf } from './types';
 
 export const LANGUAGES = ['ar', 'fr', 'en'] as const;
+/** Each in its own script, so that its readers find it whatever the present language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', fr: 'Français', en: 'English' };
 
 export type TextKey = KeyOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;

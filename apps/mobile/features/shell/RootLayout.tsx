@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Direction } from '@/components/Direction';
 import { ToastHost } from '@/components/Toast';
 import { colors } from '@/components/tokens';
+import { DemoBanner } from '@/features/demo/DemoBanner';
 import { queryClient } from '@/lib/api/cache';
 import { useDirection, useLanguageChoice } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
@@ -41,6 +42,7 @@ export function RootLayout(): ReactNode {
           <StatusBar style="dark" />
           <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
             <Direction style={styles.page}>
+              <DemoBanner />
               <OfflineBanner />
               <PlainStack />
               <ToastHost />
