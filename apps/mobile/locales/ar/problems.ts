@@ -17,6 +17,7 @@ export const problems: Record<FieldProblem, string> = {
   too_many_decimals: 'رقمان بعد الفاصلة على الأكثر.',
   invalid_date: 'اختر تاريخًا صحيحًا.',
   in_the_past: 'هذا الوقت قد مضى.',
+  ends_before_start: 'يجب أن تكون النهاية بعد البداية.',
   unknown_town: 'اختر مدينة من القائمة.',
   same_town: 'اختر مدينتين مختلفتين.',
   invalid_seat: 'هذا ليس مقعدًا في هذه المركبة.',

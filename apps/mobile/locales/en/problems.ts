@@ -17,6 +17,7 @@ export const problems: Record<FieldProblem, string> = {
   too_many_decimals: 'Two decimals at most.',
   invalid_date: 'Choose a valid date.',
   in_the_past: 'This time has already passed.',
+  ends_before_start: 'The end must come after the start.',
   unknown_town: 'Choose a town from the list.',
   same_town: 'Choose two different towns.',
   invalid_seat: 'This is not a seat of this vehicle.',

@@ -17,6 +17,7 @@ export const problems: Record<FieldProblem, string> = {
   too_many_decimals: 'Deux décimales au plus.',
   invalid_date: 'Choisissez une date valide.',
   in_the_past: 'Ce moment est déjà passé.',
+  ends_before_start: 'La fin doit venir après le début.',
   unknown_town: 'Choisissez une ville de la liste.',
   same_town: 'Choisissez deux villes différentes.',
   invalid_seat: 'Ce n’est pas une place de ce véhicule.',

@@ -18,6 +18,7 @@ export const FIELD_PROBLEMS = [
   'too_many_decimals',
   'invalid_date',
   'in_the_past',
+  'ends_before_start',
   'unknown_town',
   'same_town',
   'invalid_seat',

@@ -1,3 +1,10 @@
 import type { fleetErrors } from '@intercity/core/contract/errors/fleet';
 
-export const fleetErrorTexts: Record<keyof typeof fleetErrors, string> = {};
+export const fleetErrorTexts: Record<keyof typeof fleetErrors, string> = {
+  vehicle_unavailable: 'This vehicle is unavailable for part of that period. Choose other dates.',
+  vehicle_has_rentals: 'This vehicle has rentals to come, so its town cannot change yet.',
+  not_a_photo: 'This file is not a readable photo. Choose a JPEG, PNG or WebP picture.',
+  heic_not_supported: 'HEIC photos cannot be read. Save the photo as a JPEG and try again.',
+  photo_too_many_pixels: 'This photo has more than 64 megapixels. Choose a smaller one.',
+  unknown_photo: 'A photo was not found. Remove it and add it again.',
+};
