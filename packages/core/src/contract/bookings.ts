@@ -59,6 +59,8 @@ export const booking = order.extend({
   userId: id.nullable(),
   tripId: id,
   trip: trip.omit({ layout: true, pickupZone: true }),
+  /** The departure that was bought, once the carrier has moved it; otherwise null. */
+  soldDepartAt: instant.nullable(),
   seats: z.array(z.string()),
   passengers: z.array(companion.extend({ seat: z.string() })),
   pickupPoint: point.extend({ note: z.string(), readyAt: instant }).nullable(),

@@ -14,6 +14,7 @@ const READY_MINUTES_BEFORE_DEPARTURE = 45;
 
 export interface StoredBooking extends StoredOrder {
   tripId: string;
+  soldDepartAt: string | null;
   seats: string[];
   passengers: StoredPassengers;
   pickupPoint: (Point & { note: string }) | null;
@@ -32,6 +33,7 @@ export function presentBooking(scope: Scope, booking: StoredBooking, { layout, p
     userId,
     tripId,
     trip,
+    soldDepartAt: booking.soldDepartAt === trip.departAt ? null : booking.soldDepartAt,
     seats,
     passengers: presentPassengers(scope, seats, booking.passengers),
     pickupPoint: pickupPoint && {

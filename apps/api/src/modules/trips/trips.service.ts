@@ -2,6 +2,7 @@ import type { Trip, TripFields } from '@intercity/core/contract/trips';
 import { roadBetween } from '@intercity/core/rules/roads';
 import { seatCodes } from '@intercity/core/rules/seats';
 import type { Instant } from '@intercity/core/rules/time';
+import { isYetToLeave } from '@intercity/core/rules/timetable';
 import type { Scope, Tx } from '../../context';
 import { found } from '../../middleware/refusal';
 import { organizationJson } from '../organizations/organizations.service';
@@ -25,7 +26,7 @@ export function readTrips({ db }: Scope, tripIds: string[]): Promise<Trip[]> {
 
 /** Online sales close at departure time, or earlier once the trip is en route. */
 export function isOnSale(trip: Pick<Trip, 'status' | 'departAt'>, now: Instant): boolean {
-  return (trip.status === 'scheduled' || trip.status === 'boarding') && trip.departAt > now;
+  return isYetToLeave(trip) && trip.departAt > now;
 }
 
 export async function ensureRoute(
@@ -42,37 +43,51 @@ export async function ensureRoute(
   return id;
 }
 
+type SharedFields = Omit<TripFields, 'departAt'>;
+
+const COLUMNS = `route_id, carrier_id, origin_city, dest_city, duration_min, fare_mru, layout, seat_count, pickup_zone,
+                 pickup_fee_mru, vehicle_kind, amenities, departure_point`;
+const VALUES = `$1::uuid, $2::uuid, $3::text, $4::text, $5::int, $6::numeric, $7::jsonb, $8::int, $9::jsonb, $10::numeric, $11::text, $12::text[],
+  coalesce(nullif($13, ''), (SELECT office->>'address' FROM organizations c, jsonb_array_elements(c.offices) office
+                             WHERE c.id = $2 AND office->>'city' = $3 LIMIT 1), '')`;
+
+async function valuesOf(tx: Tx, carrierId: string, fields: SharedFields): Promise<unknown[]> {
+  const seatCount = seatCodes(fields.layout).length;
+  return [
+    await ensureRoute(tx, carrierId, fields.originCity, fields.destCity),
+    carrierId,
+    fields.originCity,
+    fields.destCity,
+    fields.durationMin,
+    fields.fareMRU,
+    JSON.stringify(fields.layout),
+    seatCount,
+    fields.pickupZone ? JSON.stringify(fields.pickupZone) : null,
+    fields.pickupFeeMRU ?? '0',
+    fields.vehicleKind ?? (seatCount >= MIN_COACH_SEATS ? 'coach' : 'minibus'),
+    [...new Set(fields.amenities)],
+    fields.departurePoint ?? '',
+  ];
+}
+
 /** Stores one trip for each departure, alike in all else, and returns their ids. */
 export async function insertTrips(
   tx: Tx,
   carrierId: string,
-  fields: Omit<TripFields, 'departAt'>,
+  fields: SharedFields,
   departures: Instant[],
 ): Promise<string[]> {
-  const routeId = await ensureRoute(tx, carrierId, fields.originCity, fields.destCity);
-  const seatCount = seatCodes(fields.layout).length;
   const rows = await tx.db.many<{ id: string }>(
-    `INSERT INTO trips (route_id, carrier_id, origin_city, dest_city, depart_at, duration_min, fare_mru, layout, seat_count,
-                        pickup_zone, pickup_fee_mru, vehicle_kind, amenities, departure_point)
-     SELECT $1, c.id, $3, $4, departure::timestamptz, $6, $7, $8, $9, $10, $11, $12, $13,
-            coalesce(nullif($14, ''), (SELECT office->>'address' FROM jsonb_array_elements(c.offices) office WHERE office->>'city' = $3 LIMIT 1), '')
-     FROM organizations c, unnest($5::text[]) departure WHERE c.id = $2 RETURNING id`,
-    [
-      routeId,
-      carrierId,
-      fields.originCity,
-      fields.destCity,
-      departures,
-      fields.durationMin,
-      fields.fareMRU,
-      JSON.stringify(fields.layout),
-      seatCount,
-      fields.pickupZone ? JSON.stringify(fields.pickupZone) : null,
-      fields.pickupFeeMRU ?? '0',
-      fields.vehicleKind ?? (seatCount >= MIN_COACH_SEATS ? 'coach' : 'minibus'),
-      [...new Set(fields.amenities)],
-      fields.departurePoint ?? '',
-    ],
+    `INSERT INTO trips (${COLUMNS}, depart_at) SELECT ${VALUES}, departure::timestamptz FROM unnest($14::text[]) departure RETURNING id`,
+    [...(await valuesOf(tx, carrierId, fields)), departures],
   );
   return rows.map(({ id }) => id);
+}
+
+export async function rewriteTrip(tx: Tx, { id, carrierId }: Trip, fields: TripFields): Promise<void> {
+  await tx.db.run(`UPDATE trips SET (${COLUMNS}, depart_at) = (${VALUES}, $14) WHERE id = $15`, [
+    ...(await valuesOf(tx, carrierId, fields)),
+    fields.departAt,
+    id,
+  ]);
 }
