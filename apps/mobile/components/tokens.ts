@@ -19,6 +19,15 @@ export const colors = {
 } as const;
 export type ColorName = keyof typeof colors;
 
+export const mapColors = {
+  sea: '#cfe3f5',
+  abroad: '#e9edf2',
+  land: '#fbf4e4',
+  border: '#c9bc9c',
+  road: '#dcc391',
+  zone: 'rgba(16, 163, 94, 0.14)',
+} as const;
+
 export const tones = {
   success: { background: '#dcfce7', text: '#166534' },
   warning: { background: '#fef3c7', text: '#92400e' },

@@ -11,6 +11,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { useResumedPayment } from '@/features/checkout/pending-payment';
 import { UpcomingOrders } from '@/features/orders/UpcomingOrders';
 import { VehicleSearchForm } from '@/features/rental/VehicleSearchForm';
 import { TripSearchForm } from '@/features/search/TripSearchForm';
@@ -24,7 +25,8 @@ import { changePlan, usePlan } from './plan';
 export function HomeScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { name, loyaltyPoints } = useUser();
+  const { id, name, loyaltyPoints } = useUser();
+  useResumedPayment(id);
   const { mode } = usePlan();
   const worth = pointsWorth(loyaltyPoints);
   return (

@@ -1,4 +1,105 @@
 import type { checkout as english } from '../en/checkout';
 import type { Arabic } from '../types';
 
-export const checkout: Arabic<typeof english> = {};
+export const checkout: Arabic<typeof english> = {
+  title: 'الدفع',
+  timeLeft: 'بقي {{time}} للدفع',
+  pay: 'ادفع {{amount}}',
+  payWith: 'ادفع بواسطة',
+  walletPhone: 'رقم المحفظة',
+  anyonesWallet: 'يمكن أن يكون رقم شخص آخر.',
+  noWallet: 'لا تتوفر أي محفظة حاليًا. لم يُخصم شيء. حاول لاحقًا.',
+  byHand: 'يؤكد فريقنا مدفوعات {{wallet}} يدويًا، وقد يتجاوز ذلك مهلة حجزك. إن فات الحجز يُعاد إليك المبلغ كاملًا.',
+  freeUntil: 'الإلغاء مجاني حتى {{when}}.',
+  noRefund: 'بقي أقل من 24 ساعة على الموعد، فلا يُسترد المبلغ عند الإلغاء.',
+  wallet: {
+    bankily: 'بنكيلي',
+    masrvi: 'مصرفي',
+    sedad: 'السداد',
+    click: 'كليك',
+  },
+  line: {
+    pickup: 'الاصطحاب من المنزل',
+    driver: 'السائق: {{times}}',
+    discount: 'خصم الولاء',
+  },
+  points: {
+    use: 'استخدم نقاطي',
+    used: '{{points}}، في حدود 30% من الطلب',
+    kept: 'تبقى محفوظة لمرة أخرى',
+  },
+  passcode: {
+    title: 'احصل على رمز الدفع من بنكيلي',
+    open: 'افتح {{wallet}} ثم B-Pay.',
+    merchant: 'أدخل رمز التاجر {{code}}.',
+    amount: 'أدخل المبلغ: {{amount}}.',
+    copy: 'اكتب أدناه رمز الدفع الذي يظهر لك، وليس رقمك السري.',
+    label: 'رمز الدفع ({{digits}} أرقام)',
+  },
+  page: {
+    before: 'ستؤكد الدفع في صفحة {{wallet}} ثم تعود إلى هنا.',
+    open: 'افتح صفحة {{wallet}}',
+    leave: 'ادفع بمحفظة أخرى',
+  },
+  failed: {
+    refused: 'رفضت {{wallet}} الدفع ولم يُخصم شيء. تحقق من الرقم والرصيد، أو جرّب محفظة أخرى.',
+    wallet_unreachable: 'تعذّر الاتصال بـ{{wallet}} ولم يُخصم شيء. أعد المحاولة أو جرّب محفظة أخرى.',
+    no_answer: 'لم تردّ {{wallet}}. يتحقق فريق الدعم وسيعيد أي مبلغ خُصم.',
+  },
+  waiting: {
+    title: 'في انتظار {{wallet}}',
+    safe: 'يمكنك إغلاق التطبيق: يستمر الدفع وستجده هنا.',
+    late: 'انتهت المهلة وما زلنا نتحقق من دفعك. إن وصل فلك الحجز إن كان متاحًا، وإلا يُعاد إليك المبلغ كاملًا.',
+    review: 'يتحقق فريق الدعم من هذا الدفع مع المحفظة. لا تدفع مرة أخرى.',
+  },
+  ended: {
+    ranOut: 'انتهت مهلة الدفع',
+    closed: 'هذا الحجز مغلق',
+    nothingTaken: 'لم يُخصم أي مبلغ.',
+    otherSeats: 'اختر مقاعد أخرى',
+  },
+  status: {
+    initiated: 'قيد التنفيذ',
+    succeeded: 'مدفوع',
+    failed: 'لم يتم',
+    refunded: 'مُسترد',
+    in_review: 'قيد التحقق',
+    refund_owed: 'استرداد قيد التنفيذ',
+    part_refunded: 'مُسترد جزئيًا',
+  },
+  refund: {
+    owed: 'سيُعاد مبلغ {{amount}} إلى محفظتك',
+    paid: 'أُعيد مبلغ {{amount}} إلى محفظتك',
+    reason: {
+      traveller_cancelled: 'ألغيت الحجز.',
+      provider_cancelled: 'ألغت الشركة الحجز.',
+      paid_too_late: 'وصل الدفع بعد فوات الحجز.',
+      paid_twice: 'كان الحجز مدفوعًا من قبل.',
+      order_changed: 'تغيّر الحجز بعد هذا الدفع.',
+      support: 'بقرار من فريق الدعم.',
+    },
+  },
+  history: {
+    none: 'لا مدفوعات بعد',
+    noneHint: 'ستجد هنا كل دفع واسترداد مع إيصاله.',
+  },
+  receipt: {
+    title: 'الإيصال',
+    date: 'التاريخ',
+    wallet: 'المحفظة',
+    reference: 'المرجع',
+  },
+  loyalty: {
+    title: 'برنامج الولاء',
+    worth: 'قيمتها {{amount}}',
+    rules: 'تكسب نقطة عن كل 100 أوقية تدفعها في السفر أو التأجير. كل 100 نقطة تخصم 50 أوقية، في حدود 30% من الطلب.',
+    none: 'ستكسب نقاطًا مع أول حجز',
+    reason: {
+      earned: 'نقاط مكتسبة',
+      spent: 'نقاط مستخدمة',
+      returned: 'نقاط مُعادة',
+      taken_back: 'سُحبت بعد الاسترداد',
+      granted: 'هدية',
+    },
+  },
+};

@@ -1,4 +1,52 @@
 import type { ticket as english } from '../en/ticket';
 import type { Arabic } from '../types';
 
-export const ticket: Arabic<typeof english> = {};
+export const ticket: Arabic<typeof english> = {
+  title: 'تذكرتك',
+  booking: 'حجزك',
+  qr: 'رمز QR للتذكرة',
+  show: 'اعرضها عند الصعود. تُفتح دون إنترنت.',
+  passenger: 'الراكب {{number}}',
+  seat: 'المقعد',
+  departurePoint: 'مكان الانطلاق',
+  beReady: 'الاصطحاب: كن جاهزًا الساعة {{time}}',
+  atYourPin: 'عند الموقع الذي حددته',
+  call: 'اتصل بـ {{name}}',
+  refunded: 'المبلغ المسترد: {{amount}}. تجد حالته في الإيصال.',
+  notRefunded: 'لا يوجد مبلغ مستحق للاسترداد.',
+  endedBy: {
+    deadline: 'انتهت مهلة الدفع',
+    traveller: 'ألغيت هذا الحجز',
+    provider: 'ألغى الناقل هذه الرحلة',
+    support: 'أغلق فريق الدعم هذا الحجز',
+  },
+  status: {
+    requested: 'بانتظار الرد',
+    pending_payment: 'بانتظار الدفع',
+    confirmed: 'مؤكد',
+    used: 'تم الصعود',
+    active: 'جارٍ',
+    returned: 'تم الإرجاع',
+    expired: 'منتهي المهلة',
+    declined: 'مرفوض',
+    cancelled: 'ملغى',
+  },
+  share: {
+    code: 'رمز التذكرة: {{code}}',
+    copied: 'تم النسخ. الصقه حيث تشاء.',
+    failed: 'لا يدعم هذا المتصفح المشاركة. التقط صورة للشاشة.',
+  },
+  cancel: {
+    action: 'إلغاء الحجز',
+    title: 'هل تلغي هذا الحجز؟',
+    confirm: 'نعم، ألغِ الحجز',
+    keep: 'احتفظ به',
+    paid: 'دفعت',
+    refund: 'يُعاد إليك',
+    free: 'الإلغاء مجاني حتى {{when}}. يعود المبلغ إلى المحفظة التي دفعت، وتعود إليك النقاط المستخدمة.',
+    late: 'انتهى الإلغاء المجاني في {{when}}. لن يُسترد أي مبلغ.',
+    unpaid: 'لم تدفع شيئًا، فلن يكلفك الإلغاء شيئًا.',
+    paying: 'هناك دفع قيد التنفيذ. إن تم فسيُعاد إليك كاملًا.',
+    done: 'تم إلغاء الحجز.',
+  },
+};

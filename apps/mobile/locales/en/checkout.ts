@@ -1,1 +1,105 @@
-export const checkout = {};
+export const checkout = {
+  title: 'Payment',
+  timeLeft: '{{time}} left to pay',
+  pay: 'Pay {{amount}}',
+  payWith: 'Pay with',
+  walletPhone: 'Wallet number',
+  anyonesWallet: 'It can be someone else’s.',
+  noWallet: 'No wallet is on offer at present. Nothing was charged. Please try later.',
+  byHand:
+    'Our team confirms {{wallet}} payments by hand, which can take longer than your hold. If the booking is gone by then, you are refunded in full.',
+  freeUntil: 'Free cancellation until {{when}}.',
+  noRefund: 'It starts in less than 24 hours, so cancelling will not be refunded.',
+  wallet: {
+    bankily: 'Bankily',
+    masrvi: 'Masrvi',
+    sedad: 'Sedad',
+    click: 'Click',
+  },
+  line: {
+    pickup: 'Home pick-up',
+    driver: 'Driver: {{times}}',
+    discount: 'Loyalty discount',
+  },
+  points: {
+    use: 'Use my points',
+    used: '{{points}}, for up to 30% of the order',
+    kept: 'They are kept for another time',
+  },
+  passcode: {
+    title: 'Get a passcode in Bankily',
+    open: 'Open {{wallet}}, then B-Pay.',
+    merchant: 'Enter the merchant code {{code}}.',
+    amount: 'Enter the amount, {{amount}}.',
+    copy: 'Type the passcode that you get below. It is not your PIN.',
+    label: 'Passcode ({{digits}} digits)',
+  },
+  page: {
+    before: 'You will confirm on {{wallet}}’s own page, then come back here.',
+    open: 'Open {{wallet}}’s page',
+    leave: 'Pay with another wallet',
+  },
+  failed: {
+    refused:
+      '{{wallet}} refused the payment. Nothing was charged. Check the number and the balance, or try another wallet.',
+    wallet_unreachable: '{{wallet}} could not be reached. Nothing was charged. Try again, or try another wallet.',
+    no_answer: '{{wallet}} never answered. Support is checking, and will refund anything that was charged.',
+  },
+  waiting: {
+    title: 'Waiting for {{wallet}}',
+    safe: 'You can close the app: your payment goes on, and you will find it here.',
+    late: 'The time has run out, but we are still checking your payment. If it arrives, you get the booking if it is still free, and otherwise a full refund.',
+    review: 'Support is checking this payment with the wallet. Do not pay again.',
+  },
+  ended: {
+    ranOut: 'The time to pay has run out',
+    closed: 'This booking is closed',
+    nothingTaken: 'Nothing was charged.',
+    otherSeats: 'Choose other seats',
+  },
+  status: {
+    initiated: 'Under way',
+    succeeded: 'Paid',
+    failed: 'Failed',
+    refunded: 'Refunded',
+    in_review: 'Being checked',
+    refund_owed: 'Refund on its way',
+    part_refunded: 'Partly refunded',
+  },
+  refund: {
+    owed: '{{amount}} will be paid back to your wallet',
+    paid: '{{amount}} paid back to your wallet',
+    reason: {
+      traveller_cancelled: 'You cancelled.',
+      provider_cancelled: 'The company cancelled.',
+      paid_too_late: 'The payment came too late to keep the booking.',
+      paid_twice: 'The booking was already paid.',
+      order_changed: 'The booking changed after this payment.',
+      support: 'Decided by support.',
+    },
+  },
+  history: {
+    none: 'No payment yet',
+    noneHint: 'Each payment and refund will be here, with its receipt.',
+  },
+  receipt: {
+    title: 'Receipt',
+    date: 'Date',
+    wallet: 'Wallet',
+    reference: 'Reference',
+  },
+  loyalty: {
+    title: 'Loyalty',
+    worth: 'Worth {{amount}}',
+    rules:
+      'You earn 1 point per 100 MRU paid, on seats and rentals alike. 100 points take 50 MRU off, up to 30% of an order.',
+    none: 'Your first booking will earn points',
+    reason: {
+      earned: 'Earned',
+      spent: 'Used',
+      returned: 'Given back',
+      taken_back: 'Taken back with a refund',
+      granted: 'Gift',
+    },
+  },
+};

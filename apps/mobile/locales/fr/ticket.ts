@@ -1,4 +1,52 @@
 import type { ticket as english } from '../en/ticket';
 import type { French } from '../types';
 
-export const ticket: French<typeof english> = {};
+export const ticket: French<typeof english> = {
+  title: 'Votre billet',
+  booking: 'Votre réservation',
+  qr: 'Code QR du billet',
+  show: 'À montrer à l’embarquement. S’ouvre sans réseau.',
+  passenger: 'Passager {{number}}',
+  seat: 'Place',
+  departurePoint: 'Lieu de départ',
+  beReady: 'Ramassage : soyez prêt à {{time}}',
+  atYourPin: 'Au repère que vous avez placé',
+  call: 'Appeler {{name}}',
+  refunded: 'Remboursement : {{amount}}. Son état figure sur le reçu.',
+  notRefunded: 'Aucun remboursement n’était dû.',
+  endedBy: {
+    deadline: 'Le délai de paiement est écoulé',
+    traveller: 'Vous avez annulé cette réservation',
+    provider: 'Le transporteur a annulé ce trajet',
+    support: 'L’assistance a clos cette réservation',
+  },
+  status: {
+    requested: 'Demandée',
+    pending_payment: 'À payer',
+    confirmed: 'Confirmée',
+    used: 'Embarqué',
+    active: 'En cours',
+    returned: 'Terminée',
+    expired: 'Expirée',
+    declined: 'Refusée',
+    cancelled: 'Annulée',
+  },
+  share: {
+    code: 'Code du billet : {{code}}',
+    copied: 'Copié. Collez-le où vous voulez.',
+    failed: 'Ce navigateur ne peut pas partager. Faites une capture d’écran.',
+  },
+  cancel: {
+    action: 'Annuler la réservation',
+    title: 'Annuler cette réservation ?',
+    confirm: 'Oui, annuler',
+    keep: 'La garder',
+    paid: 'Vous avez payé',
+    refund: 'Vous récupérez',
+    free: 'L’annulation est gratuite jusqu’au {{when}}. L’argent retourne au portefeuille qui a payé, et vos points utilisés vous sont rendus.',
+    late: 'L’annulation gratuite a pris fin le {{when}}. Rien ne sera remboursé.',
+    unpaid: 'Vous n’avez rien payé : cela ne coûte rien.',
+    paying: 'Un paiement est en cours. S’il aboutit, il sera remboursé en entier.',
+    done: 'La réservation est annulée.',
+  },
+};

@@ -1,1 +1,1 @@
-export { LoyaltyScreen as default } from '@/features/profile/LoyaltyScreen';
+export { LoyaltyScreen as default } from '@/features/loyalty/LoyaltyScreen';

@@ -1,1 +1,1 @@
-export { PaymentsScreen as default } from '@/features/checkout/PaymentsScreen';
+export { PaymentsScreen as default } from '@/features/payments/PaymentsScreen';

@@ -1,1 +1,1 @@
-export { ReceiptScreen as default } from '@/features/checkout/ReceiptScreen';
+export { ReceiptScreen as default } from '@/features/payments/ReceiptScreen';

@@ -1,0 +1,1 @@
+export { BundledMap as MapView } from './BundledMap';

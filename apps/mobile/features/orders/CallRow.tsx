@@ -1,0 +1,20 @@
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+
+export function CallRow({ name, phone, flat }: { name: string; phone: string; flat?: boolean }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Row
+      flat={flat}
+      icon={Phone}
+      title={t('ticket.call', { name })}
+      subtitle={format.phone(phone)}
+      onPress={() => void Linking.openURL(`tel:${phone}`)}
+    />
+  );
+}

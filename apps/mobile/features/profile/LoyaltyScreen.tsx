@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
-import { useT } from '@/lib/i18n/language';
-
-export function LoyaltyScreen(): ReactNode {
-  const t = useT();
-  return <Screen title={t('common.tabs.profile')} />;
-}
