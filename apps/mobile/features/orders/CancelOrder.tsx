@@ -15,7 +15,8 @@ import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { OrderHeading } from './OrderHeading';
 
-type CancelCall = Call & Pick<typeof cancelBooking, 'params' | 'body'>;
+type CancelCall = Omit<typeof cancelBooking, 'summary' | 'path' | 'access' | 'response'> &
+  Pick<Call, 'summary' | 'path' | 'access' | 'response'>;
 
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
 export function CancelOrder({ order, call }: { order: Order; call: CancelCall }): ReactNode {
