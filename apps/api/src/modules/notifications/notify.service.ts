@@ -5,7 +5,10 @@ import type { Notice, NoticeText } from './notice';
 
 export const SMS_JOB = 'notification-sms';
 
-/** Records a notification and queues its SMS, in the transaction that causes it. A counter sale has no user to tell. */
+/**
+ * Records a notification and queues its SMS, in the transaction that causes it. A counter sale and a deleted account
+ * have no one to tell. A kind that the user turned off is stored as read, so that it is in the list but alerts no one.
+ */
 export async function notify<Facts>(
   tx: Tx,
   userId: string | null,
@@ -14,11 +17,15 @@ export async function notify<Facts>(
   link: NotificationLink | null,
 ): Promise<void> {
   if (userId === null) return;
-  const { id } = await tx.db.one<{ id: string }>(
-    `INSERT INTO notifications (user_id, kind, key, facts, link, created_at) VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
-    [userId, notice.kind, notice.key, JSON.stringify(facts), link && JSON.stringify(link), tx.now()],
+  // No toggle may leave a traveller waiting for a coach that was cancelled or moved.
+  const isCompulsory = notice.kind === 'trip' && notice.bySms === true;
+  const stored = await tx.db.maybe<{ id: string; readAt: string | null }>(
+    `INSERT INTO notifications (user_id, kind, key, facts, link, created_at, read_at)
+     SELECT id, $2::text, $3, $4, $5, $6::timestamptz, CASE WHEN notif_prefs ->> $2::text = 'false' AND NOT $7 THEN $6::timestamptz END
+     FROM users WHERE id = $1 AND phone IS NOT NULL RETURNING id, read_at`,
+    [userId, notice.kind, notice.key, JSON.stringify(facts), link && JSON.stringify(link), tx.now(), isCompulsory],
   );
-  if (notice.bySms) await tx.jobs.send(tx.db, SMS_JOB, id);
+  if (notice.bySms && stored?.readAt === null) await tx.jobs.send(tx.db, SMS_JOB, stored.id);
 }
 
 export function wordNotification(

@@ -1,3 +1,87 @@
+import {
+  closeOrder,
+  confirmPayment,
+  getOrderFile,
+  getQueueCounts,
+  grantRefund,
+  listOwedRefunds,
+  listUnsettledPayments,
+  lookUpOrders,
+  payOutRefund,
+  rejectPayment,
+  type OrderFile,
+} from '@intercity/core/contract/support';
+import {
+  answerThread,
+  closeThread,
+  getQueuedThread,
+  getThread,
+  listQueuedThreads,
+  listThreads,
+  openThread,
+  writeToSupport,
+} from '@intercity/core/contract/threads';
+import { transact, type Context, type Tx } from '../../context';
+import { route, type Caller } from '../../middleware/route';
 import type { Area } from '../area';
+import { closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
+import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';
+import { countQueues, owedRefunds, unsettledPayments } from './queues.service';
+import { orderClosed, paymentRejected, supportReplied } from './support.notices';
+import { queuedThreads, readThread, threadsOf } from './thread-views.service';
+import { endThread, eraseSupportRecords, followUp, reply, startThread } from './threads.service';
 
-export const supportArea: Area = { routes: [] };
+/** Makes a decision, and answers with the file of the order that it changed. */
+async function decide(context: Context, agent: Caller, decision: (tx: Tx) => Promise<string>): Promise<OrderFile> {
+  return readOrderFile(context, agent, await transact(context, decision));
+}
+
+export const supportArea: Area = {
+  notices: [supportReplied, orderClosed, paymentRejected],
+  eraseUser: eraseSupportRecords,
+  routes: [
+    route(openThread, async (context, { caller, body, idempotencyKey }) =>
+      readThread(context, await transact(context, (tx) => startThread(tx, caller.id, body, idempotencyKey))),
+    ),
+    route(listThreads, (context, { caller, query }) => threadsOf(context, caller.id, query)),
+    route(getThread, (context, { caller, params }) => readThread(context, params.id, caller.id)),
+    route(writeToSupport, async (context, { caller, params, body, idempotencyKey }) => {
+      await transact(context, (tx) => followUp(tx, caller.id, params.id, body, idempotencyKey));
+      return readThread(context, params.id);
+    }),
+
+    route(getQueueCounts, countQueues),
+    route(listQueuedThreads, (context, { query }) => queuedThreads(context, query)),
+    route(getQueuedThread, (context, { params }) => readThread(context, params.id)),
+    route(answerThread, async (context, { caller, params, body, idempotencyKey }) => {
+      await transact(context, (tx) => reply(tx, caller.id, params.id, body.text, idempotencyKey));
+      return readThread(context, params.id);
+    }),
+    route(closeThread, async (context, { caller, params }) => {
+      await transact(context, (tx) => endThread(tx, caller.id, params.id));
+      return readThread(context, params.id);
+    }),
+
+    route(lookUpOrders, (context, { caller, body }) => transact(context, (tx) => findOrders(tx, caller.id, body))),
+    route(getOrderFile, (context, { caller, params }) =>
+      transact(context, (tx) => viewOrderFile(tx, caller, params.id)),
+    ),
+    route(closeOrder, (context, { caller, params, body }) =>
+      decide(context, caller, (tx) => closeByAgent(tx, caller.id, params.id, body)),
+    ),
+    route(grantRefund, (context, { caller, params, body, idempotencyKey }) =>
+      decide(context, caller, (tx) => refundByAgent(tx, caller.id, params.id, body, idempotencyKey)),
+    ),
+    route(listOwedRefunds, (context, { query }) => owedRefunds(context, query)),
+    route(payOutRefund, (context, { caller, params, body }) =>
+      decide(context, caller, (tx) => payOut(tx, caller.id, params.id, body.reference)),
+    ),
+    route(listUnsettledPayments, (context, { query }) => unsettledPayments(context, query)),
+    route(confirmPayment, (context, { caller, params, body }) =>
+      decide(context, caller, (tx) => confirmByAgent(tx, caller.id, params.id, body.reference)),
+    ),
+    route(rejectPayment, (context, { caller, params }) =>
+      decide(context, caller, (tx) => rejectByAgent(tx, caller.id, params.id)),
+    ),
+  ],
+};

@@ -1,1 +1,6 @@
-export const supportErrors = {} as const;
+export const supportErrors = {
+  not_reviewable: [409, 'Only a used booking or a returned rental can be reviewed.'],
+  already_reviewed: [409, 'This order already has its review.'],
+  reference_used: [409, 'This reference already confirmed another payment.'],
+  orders_unsettled: [409, 'Settle the account’s open orders, payments and refunds first.'],
+} as const;

@@ -1,0 +1,106 @@
+import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rules/money';
+import type { Tx } from '../../context';
+import { found, Refusal } from '../../middleware/refusal';
+import { oncePerKey } from '../accounts/idempotency.service';
+import { audit } from '../audit/audit.service';
+import { lockAccount } from '../deletion/account-lock.service';
+import { notify } from '../notifications/notify.service';
+import { cancelOrder } from '../orders/cancellation.service';
+import { lockOrder } from '../orders/lifecycle.service';
+import type { StoredOrder } from '../orders/stored-order';
+import { markRefundPaid, refundPayment } from '../payments/refunds.service';
+import { settleAsFailed, settleAsPaid } from '../payments/settlement.service';
+import { findPayment, type StoredPayment } from '../payments/stored-payment';
+import { CLOSABLE } from './order-files.service';
+import { orderClosed, paymentRejected } from './support.notices';
+
+// What an agent decides about an order's money. Each function audits its decision and returns the order's id.
+
+interface Decision {
+  amountMRU?: Amount;
+  reason: string;
+}
+
+async function lockPayment(tx: Tx, paymentId: string): Promise<{ order: StoredOrder; payment: StoredPayment }> {
+  const order = await lockOrder(tx, found(await findPayment(tx, paymentId)).orderId);
+  return { order, payment: found(await findPayment(tx, paymentId)) };
+}
+
+export async function refundByAgent(
+  tx: Tx,
+  agentId: string,
+  paymentId: string,
+  decision: Decision,
+  key?: string,
+): Promise<string> {
+  const { order, payment } = await lockPayment(tx, paymentId);
+  await oncePerKey(tx, { userId: agentId, key, request: ['refund', paymentId, decision] }, async () => {
+    const { amountMRU = subtractAmount(payment.amountMRU, payment.refundedMRU) } = decision;
+    if (compareAmounts(amountMRU, '0') === 0) throw new Refusal('refund_exceeds_payment');
+    // The wallet number went with the account, so there is nowhere to send the money.
+    if (payment.walletPhoneSealed === null) throw new Refusal('wrong_status');
+    await audit(tx, agentId, 'refund_granted', paymentId, { amountMRU });
+    const note = (await lockAccount(tx, payment.userId)) ? decision.reason : undefined;
+    return refundPayment(tx, order, { paymentId, amountMRU, reason: 'support', note });
+  });
+  return order.id;
+}
+
+export async function payOut(tx: Tx, agentId: string, refundId: string, reference: string): Promise<string> {
+  const { paymentId } = found(
+    await tx.db.maybe<{ paymentId: string }>(`SELECT payment_id FROM refunds WHERE id = $1`, [refundId]),
+  );
+  const { order } = await lockPayment(tx, paymentId);
+  await markRefundPaid(tx, refundId, reference);
+  await audit(tx, agentId, 'refund_paid_out', refundId);
+  return order.id;
+}
+
+async function lockUnsettledPayment(tx: Tx, paymentId: string): Promise<StoredPayment> {
+  const { payment } = await lockPayment(tx, paymentId);
+  if (!payment.needsReview) throw new Refusal('wrong_status');
+  return payment;
+}
+
+export async function confirmByAgent(tx: Tx, agentId: string, paymentId: string, reference: string): Promise<string> {
+  const payment = await lockUnsettledPayment(tx, paymentId);
+  // One line of a statement must not pay for two orders.
+  const earlier = await tx.db.maybe(
+    `SELECT id FROM payments WHERE upper(provider_ref) = upper($1) AND wallet = $2 AND succeeded_at IS NOT NULL`,
+    [reference, payment.wallet],
+  );
+  if (earlier) throw new Refusal('reference_used');
+  await settleAsPaid(tx, payment, reference);
+  await audit(tx, agentId, 'payment_confirmed', paymentId);
+  return payment.orderId;
+}
+
+export async function rejectByAgent(tx: Tx, agentId: string, paymentId: string): Promise<string> {
+  const payment = await lockUnsettledPayment(tx, paymentId);
+  await settleAsFailed(tx, payment, 'refused');
+  const facts = { subject: payment.receipt.subject, amountMRU: payment.amountMRU };
+  await notify(tx, payment.userId, paymentRejected, facts, { screen: 'payment', id: paymentId });
+  await audit(tx, agentId, 'payment_rejected', paymentId);
+  return payment.orderId;
+}
+
+export async function closeByAgent(
+  tx: Tx,
+  agentId: string,
+  orderId: string,
+  { amountMRU, reason }: Decision,
+): Promise<string> {
+  const order = await lockOrder(tx, orderId);
+  if (!CLOSABLE.includes(order.status)) throw new Refusal('wrong_status');
+  const payment = order.paidAt && order.paymentId ? await findPayment(tx, order.paymentId) : undefined;
+  const refundable = payment?.walletPhoneSealed ? subtractAmount(payment.amountMRU, payment.refundedMRU) : '0';
+  const refundMRU = amountMRU ?? refundable;
+  if (compareAmounts(refundMRU, refundable) > 0) throw new Refusal('refund_exceeds_payment');
+  await cancelOrder(tx, order, 'support', refundMRU);
+  if (order.userId === null || (await lockAccount(tx, order.userId)))
+    await tx.db.run(`INSERT INTO order_closures VALUES ($1, $2)`, [orderId, reason]);
+  const { subject, startsAt } = order;
+  await notify(tx, order.userId, orderClosed, { subject, startsAt }, { screen: order.kind, id: orderId });
+  await audit(tx, agentId, 'order_closed', orderId, { refundMRU });
+  return orderId;
+}
