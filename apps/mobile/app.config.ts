@@ -1,4 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import french from './locales/permissions/fr.json';
+
+const { APP_ID = 'mr.intercity.app', GOOGLE_MAPS_API_KEY, BUGSNAG_API_KEY } = process.env;
+const permissions = french.ios;
+const INK = '#0f172a';
+const LANGUAGES = ['fr', 'ar', 'en'];
 
 const config: ExpoConfig = {
   name: 'Intercity',
@@ -7,9 +13,54 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/permissions/${language}.json`])),
+  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: APP_ID,
+    // Tickets and manifests name people: they stay on the phone.
+    allowBackup: false,
+    permissions: ['POST_NOTIFICATIONS'],
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', lang: 'fr', themeColor: INK },
   experiments: { baseUrl: '/app', typedRoutes: true },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }]],
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY), bugsnag: { apiKey: BUGSNAG_API_KEY } },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: INK }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissions.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: permissions.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: permissions.NSLocationAlwaysUsageDescription,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissions.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: permissions.NSPhotoLibraryUsageDescription,
+        cameraPermission: permissions.NSCameraUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
 };
 
 export default config;

@@ -1,10 +1,37 @@
 import { useEffect, type ReactNode } from 'react';
+import { z } from 'zod';
 import { useDirection, useLanguage } from '@/lib/i18n/language';
 
-/** Leaves out the gesture library, which would double the first screen's weight. */
+/** Long enough for the first screen to have the network to itself. */
+const PRECACHE_DELAY_MS = 1500;
+
+// The content security policy forbids the code that zod would generate.
+z.config({ jitless: true });
+
+/** A new version waits for the next start, so that it never replaces the files of a page in use. */
+async function takeWaitingVersion(workers: ServiceWorkerContainer): Promise<void> {
+  const waiting = (await workers.getRegistration())?.waiting;
+  if (!waiting) return;
+  workers.addEventListener('controllerchange', () => window.location.reload());
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+}
+
+function keepAppOffline(): (() => void) | undefined {
+  // Browsers offer service workers only over HTTPS and on localhost. Without one, the app needs a network to start.
+  if (__DEV__ || !('serviceWorker' in navigator)) return undefined;
+  takeWaitingVersion(navigator.serviceWorker).catch(() => undefined);
+  const timer = setTimeout(
+    () => void navigator.serviceWorker.register('/app/sw.js').catch(() => undefined),
+    PRECACHE_DELAY_MS,
+  );
+  return () => clearTimeout(timer);
+}
+
+/** Leaves out the gesture library, which the first screen has no use for. */
 export function Host({ children }: { children: ReactNode }): ReactNode {
   const lang = useLanguage();
   const dir = useDirection();
+  useEffect(keepAppOffline, []);
   useEffect(() => {
     Object.assign(document.documentElement, { lang, dir });
   }, [lang, dir]);

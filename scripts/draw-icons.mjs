@@ -1,0 +1,35 @@
+// Draws the app's icon, adaptive icon (also the splash) and favicon into apps/mobile/assets.
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+
+const INK = '#0f172a';
+const ACCENT = '#10a35e';
+
+// A coach from the front, on a grid of 100 centred on the origin.
+const COACH = `
+  <rect x="-24" y="22" width="11" height="14" rx="4" fill="#cbd5e1"/>
+  <rect x="13" y="22" width="11" height="14" rx="4" fill="#cbd5e1"/>
+  <path d="M-35-17v10M35-17v10" stroke="#cbd5e1" stroke-width="5" stroke-linecap="round"/>
+  <rect x="-29" y="-35" width="58" height="63" rx="11" fill="#fff"/>
+  <rect x="-11" y="-30" width="22" height="4" rx="2" fill="${INK}"/>
+  <rect x="-22" y="-21" width="44" height="23" rx="5" fill="${INK}"/>
+  <path d="M-29 8h58v13h-58z" fill="${ACCENT}"/>
+  <circle cx="-17" cy="14.5" r="3.6" fill="#fff"/>
+  <circle cx="17" cy="14.5" r="3.6" fill="#fff"/>`;
+
+const PICTURES = [
+  { name: 'icon', size: 1024, scale: 0.86, ground: INK, corner: 0 },
+  // Android crops this one to the middle two thirds.
+  { name: 'adaptive-icon', size: 1024, scale: 0.58, ground: 'none', corner: 0 },
+  { name: 'favicon', size: 48, scale: 1.05, ground: INK, corner: 22 },
+];
+
+for (const { name, size, scale, ground, corner } of PICTURES) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-50 -50 100 100">
+    <rect x="-50" y="-50" width="100" height="100" rx="${corner}" fill="${ground}"/>
+    <g transform="scale(${scale})">${COACH}</g>
+  </svg>`;
+  await sharp(Buffer.from(svg))
+    .png({ palette: true })
+    .toFile(fileURLToPath(new URL(`../apps/mobile/assets/${name}.png`, import.meta.url)));
+}
