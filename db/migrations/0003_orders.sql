@@ -85,6 +85,13 @@ CREATE INDEX payments_to_check ON payments (next_check_at) WHERE next_check_at I
 CREATE INDEX payments_to_review ON payments (created_at) WHERE needs_review;
 CREATE UNIQUE INDEX one_payment_under_way ON payments (order_id) WHERE status = 'initiated' AND NOT abandoned;
 
+-- Each debit that a hosted page has told of. A repeated notification finds its row; a page paid twice makes two.
+CREATE TABLE notified_debits (
+  payment_id uuid NOT NULL REFERENCES payments,
+  reference text NOT NULL,
+  PRIMARY KEY (payment_id, reference)
+);
+
 CREATE TABLE refunds (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   payment_id uuid NOT NULL REFERENCES payments,

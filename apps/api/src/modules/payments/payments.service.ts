@@ -14,7 +14,7 @@ import type { StoredOrder } from '../orders/stored-order';
 import { presentPayment } from './history.service';
 import { unfreezeOrder } from './settlement.service';
 import { findPayment, gatewayOf, type StoredPayment } from './stored-payment';
-import { applyWalletAnswer, chargeOf, checkPayment, nextCheckAt, orPending } from './wallet-answers.service';
+import { chargePayment, checkPayment, nextCheckAt } from './wallet-answers.service';
 
 type PaymentRequest = ParsedRequestOf<typeof startPayment>['body'];
 
@@ -87,13 +87,8 @@ export async function pay(
     );
     return { paymentId: id, attempt: made };
   });
-  if (attempt) {
-    const asking = gateway.charge({ ...chargeOf(context, attempt), walletPhone, passcode, language: caller.language });
-    await waitBriefly(
-      context,
-      orPending(context, asking).then((answer) => applyWalletAnswer(context, attempt, answer)),
-    );
-  }
+  const payer = { walletPhone, passcode, language: caller.language };
+  if (attempt) await waitBriefly(context, chargePayment(context, gateway, attempt, payer));
   return presentPayment(context, await ownPayment(context, caller.id, paymentId));
 }
 

@@ -1,6 +1,12 @@
+import type { Language } from '@intercity/core/contract/fields';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { transact, type Context } from '../../context';
-import type { Charge, WalletAnswer } from '../../gateways/wallets/wallet-gateway';
+import {
+  NothingWasCharged,
+  type Charge,
+  type WalletAnswer,
+  type WalletGateway,
+} from '../../gateways/wallets/wallet-gateway';
 import { settleAsFailed, settleAsPaid } from './settlement.service';
 import { gatewayOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
@@ -10,7 +16,8 @@ const CHECKS_AT_ONCE = 16;
 /** Often while the payer is waiting, then at a tenth of the payment's age. */
 export function nextCheckAt(createdAt: Instant, now: Instant): Instant {
   const wait = Math.min(Math.max(minutesBetween(createdAt, now) / 10, 3 / 60), 15);
-  return plusMinutes(now, wait);
+  const [next, lastCheck] = [plusMinutes(now, wait), plusMinutes(createdAt, GIVE_UP_MINUTES)];
+  return now < lastCheck && lastCheck < next ? lastCheck : next;
 }
 
 export function chargeOf(context: Context, payment: StoredPayment): Charge {
@@ -22,15 +29,14 @@ export function chargeOf(context: Context, payment: StoredPayment): Charge {
   };
 }
 
-/** Applies what a wallet said of a payment, when asked or unasked. */
-export async function applyWalletAnswer(context: Context, payment: StoredPayment, answer: WalletAnswer): Promise<void> {
+/** Applies what a wallet said of a payment when asked. */
+async function applyWalletAnswer(context: Context, payment: StoredPayment, answer: WalletAnswer): Promise<void> {
   if (answer.state === 'paid') return transact(context, (tx) => settleAsPaid(tx, payment, answer.reference));
   if (answer.state === 'failed') return transact(context, (tx) => settleAsFailed(tx, payment, answer.reason));
   if (answer.state === 'doubtful') {
-    await context.db.run(
-      `UPDATE payments SET needs_review = true, provider_ref = coalesce($2, provider_ref) WHERE id = $1 AND succeeded_at IS NULL`,
-      [payment.id, answer.reference ?? null],
-    );
+    await context.db.run(`UPDATE payments SET needs_review = true WHERE id = $1 AND status = 'initiated'`, [
+      payment.id,
+    ]);
   } else if (answer.actionUrl ?? answer.checkAt) {
     await context.db.run(
       `UPDATE payments SET action_url = coalesce($2, action_url), next_check_at = coalesce($3, next_check_at) WHERE id = $1 AND status = 'initiated'`,
@@ -40,11 +46,25 @@ export async function applyWalletAnswer(context: Context, payment: StoredPayment
 }
 
 /** A wallet's silence is not a failure. */
-export function orPending(context: Context, asking: Promise<WalletAnswer>): Promise<WalletAnswer> {
-  return asking.catch((error: unknown) => {
-    context.log.warn({ err: error }, 'a wallet did not answer');
-    return { state: 'pending' };
-  });
+function stillPending(context: Context, payment: StoredPayment, error: unknown): WalletAnswer {
+  context.log.warn({ err: error, paymentId: payment.id, wallet: payment.wallet }, 'a wallet did not answer');
+  return { state: 'pending' };
+}
+
+/** Tells the wallet to take the money of a payment that has just been recorded. */
+export async function chargePayment(
+  context: Context,
+  gateway: WalletGateway,
+  payment: StoredPayment,
+  payer: { walletPhone: string; passcode?: string; language: Language },
+): Promise<void> {
+  const answer = await gateway
+    .charge({ ...chargeOf(context, payment), ...payer })
+    .catch((error: unknown): WalletAnswer => {
+      const pending = stillPending(context, payment, error);
+      return error instanceof NothingWasCharged ? { state: 'failed', reason: 'wallet_unreachable' } : pending;
+    });
+  await applyWalletAnswer(context, payment, answer);
 }
 
 /** Asks the wallet about a payment whose check is due. Moving the next check first keeps other processes from asking too. */
@@ -56,10 +76,9 @@ export async function checkPayment(context: Context, payment: StoredPayment): Pr
     nextCheckAt(payment.createdAt, now),
   ]);
   if (claimed === 0) return;
-  const gateway = gatewayOf(context, payment.wallet);
-  const answer: WalletAnswer = gateway
-    ? await orPending(context, gateway.check(chargeOf(context, payment)))
-    : { state: 'pending' };
+  const answer = (await gatewayOf(context, payment.wallet)
+    ?.check(chargeOf(context, payment), now)
+    .catch((error: unknown) => stillPending(context, payment, error))) ?? { state: 'pending' };
   const isSettled = answer.state === 'paid' || answer.state === 'failed';
   const givesUp = !isSettled && minutesBetween(payment.createdAt, now) >= GIVE_UP_MINUTES;
   await applyWalletAnswer(context, payment, givesUp ? { state: 'failed', reason: 'no_answer' } : answer);
