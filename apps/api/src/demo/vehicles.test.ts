@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { startTestApi } from '../../testing/test-api';
+import { transact } from '../context';
+import { SELECT_VEHICLES } from '../modules/fleet/fleet.service';
+import { demoVehicles } from './vehicles';
+import type { Vehicle } from '@intercity/core/contract/vehicles';
+
+const api = await startTestApi();
+await transact(api.context, async (tx) => demoVehicles.seed?.(tx));
+const vehicles = await api.context.db.many<Vehicle>(SELECT_VEHICLES);
+
+it('offers 80 or more vehicles, most of them instantly, and every type with a driver in the main towns', () => {
+  expect(vehicles.length).toBeGreaterThanOrEqual(80);
+  expect(vehicles.filter(({ instantBooking }) => instantBooking).length).toBeGreaterThan(vehicles.length / 2);
+  for (const town of ['nouakchott', 'nouadhibou', 'atar', 'kiffa', 'rosso']) {
+    const driven = vehicles.filter(({ city, driverOption }) => city === town && driverOption !== 'self');
+    expect(driven.map(({ type }) => type)).toEqual(expect.arrayContaining(['4x4', 'van', 'bus']));
+  }
+});
+
+it('has a rated 4x4 in Nouakchott at 3,000 MRU with a driver at 1,000', () => {
+  const wanted = { city: 'nouakchott', type: '4x4', dayRateMRU: '3000', driverDayRateMRU: '1000', ratingCount: 9 };
+  expect(vehicles).toContainEqual(expect.objectContaining(wanted));
+});
