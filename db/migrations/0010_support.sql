@@ -27,6 +27,7 @@ CREATE TABLE support_messages (
   CHECK (text <> '' OR photo_id IS NOT NULL)
 );
 CREATE INDEX support_messages_by_thread ON support_messages (thread_id, position);
+CREATE INDEX support_messages_by_photo ON support_messages (photo_id) WHERE photo_id IS NOT NULL;
 
 CREATE TABLE promotions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -14,6 +14,6 @@ export interface Area {
   /** Called every few seconds, so it must cost one indexed query when nothing is due. */
   dueWork?: (context: Context) => Promise<void>;
   jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;
-  /** Erases what this area's tables and files hold about a user whose account is being deleted. */
-  eraseUser?: (tx: Tx, userId: string) => Promise<void>;
+  /** Erases what this area's tables and files hold about a user whose account is being deleted. `phone` is the one that it had. */
+  eraseUser?: (tx: Tx, userId: string, phone: string) => Promise<void>;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCall } from './call';
 import { byId, choiceInput, id, idInput, instant, pageOf, pageQuery, paragraphInput } from './fields';
 import { orderSubject } from './orders';
+import { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from './photos';
 
 export const THREAD_STATUSES = ['open', 'answered', 'closed'] as const;
 export type ThreadStatus = (typeof THREAD_STATUSES)[number];
@@ -83,6 +84,27 @@ export const writeToSupport = defineCall({
   body: z.object(messageFields).check(saysSomething),
   response: thread,
   status: 201,
+});
+
+export const uploadThreadPhoto = defineCall({
+  summary: 'Upload a private photo to attach to a message: JPEG, PNG or WebP, up to 15 MB',
+  method: 'POST',
+  path: '/thread-photos',
+  access: 'signed_in',
+  upload: 'photo',
+  response: storedPhoto,
+  status: 201,
+});
+
+export const getThreadPhoto = defineCall({
+  summary: 'A private photo: for its author, and for support once it is sent',
+  method: 'GET',
+  path: '/thread-photos/:id',
+  access: 'signed_in',
+  params: byId,
+  query: photoQuery,
+  response: z.file(),
+  mediaType: PHOTO_MEDIA_TYPE,
 });
 
 export const listQueuedThreads = defineCall({

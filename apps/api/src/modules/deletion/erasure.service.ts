@@ -26,8 +26,9 @@ async function lockDueRequest(tx: Tx, userId: string): Promise<boolean> {
 
 /** The areas are listed with accounts first: the others tell a deleted user by the missing phone. */
 async function erase(tx: Tx, userId: string, agentId: string | null): Promise<void> {
-  for (const { eraseUser } of tx.areas) await eraseUser?.(tx, userId);
-  await audit(tx, agentId, 'account_deleted', userId);
+  const { phone } = await tx.db.one<{ phone: string }>(`SELECT phone FROM users WHERE id = $1`, [userId]);
+  for (const { eraseUser } of tx.areas) await eraseUser?.(tx, userId, phone);
+  await audit(tx, agentId, 'account.delete', userId);
 }
 
 export async function eraseSettledAccount(tx: Tx, agentId: string, userId: string): Promise<void> {
@@ -53,7 +54,7 @@ async function eraseRegardless(context: Context, userId: string): Promise<void> 
       const order = await lockOrder(tx, id);
       if (cancellationTerms(order, tx.now()) === null) return;
       await cancelOrder(tx, order, 'support');
-      await audit(tx, null, 'order_closed', id);
+      await audit(tx, null, 'order.close', id);
     });
   }
   await transact(context, async (tx) => {

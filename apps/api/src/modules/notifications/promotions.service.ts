@@ -22,7 +22,7 @@ export async function broadcastPromotion(
        INSERT INTO promotions (texts, recipients, created_at) SELECT $3::jsonb, count(*), $4::timestamptz FROM sent RETURNING id, recipients`,
       [promotion.kind, promotion.key, JSON.stringify(texts), tx.now()],
     );
-    await audit(tx, agentId, 'promotion_sent', id, { recipients });
+    await audit(tx, agentId, 'promotion.send', id, { recipients });
     return id;
   });
   return tx.db.one(`SELECT id, recipients FROM promotions WHERE id = $1`, [promotionId]);

@@ -39,7 +39,7 @@ export async function refundByAgent(
     if (compareAmounts(amountMRU, '0') === 0) throw new Refusal('refund_exceeds_payment');
     // The wallet number went with the account, so there is nowhere to send the money.
     if (payment.walletPhoneSealed === null) throw new Refusal('wrong_status');
-    await audit(tx, agentId, 'refund_granted', paymentId, { amountMRU });
+    await audit(tx, agentId, 'refund.grant', paymentId, { amountMRU });
     const note = (await lockAccount(tx, payment.userId)) ? decision.reason : undefined;
     return refundPayment(tx, order, { paymentId, amountMRU, reason: 'support', note });
   });
@@ -52,7 +52,7 @@ export async function payOut(tx: Tx, agentId: string, refundId: string, referenc
   );
   const { order } = await lockPayment(tx, paymentId);
   await markRefundPaid(tx, refundId, reference);
-  await audit(tx, agentId, 'refund_paid_out', refundId);
+  await audit(tx, agentId, 'refund.pay', refundId);
   return order.id;
 }
 
@@ -71,7 +71,7 @@ export async function confirmByAgent(tx: Tx, agentId: string, paymentId: string,
   );
   if (earlier) throw new Refusal('reference_used');
   await settleAsPaid(tx, payment, reference);
-  await audit(tx, agentId, 'payment_confirmed', paymentId);
+  await audit(tx, agentId, 'payment.confirm', paymentId);
   return payment.orderId;
 }
 
@@ -80,7 +80,7 @@ export async function rejectByAgent(tx: Tx, agentId: string, paymentId: string):
   await settleAsFailed(tx, payment, 'refused');
   const facts = { subject: payment.receipt.subject, amountMRU: payment.amountMRU };
   await notify(tx, payment.userId, paymentRejected, facts, { screen: 'payment', id: paymentId });
-  await audit(tx, agentId, 'payment_rejected', paymentId);
+  await audit(tx, agentId, 'payment.reject', paymentId);
   return payment.orderId;
 }
 
@@ -101,6 +101,6 @@ export async function closeByAgent(
     await tx.db.run(`INSERT INTO order_closures VALUES ($1, $2)`, [orderId, reason]);
   const { subject, startsAt } = order;
   await notify(tx, order.userId, orderClosed, { subject, startsAt }, { screen: order.kind, id: orderId });
-  await audit(tx, agentId, 'order_closed', orderId, { refundMRU });
+  await audit(tx, agentId, 'order.close', orderId, { refundMRU });
   return orderId;
 }

@@ -54,7 +54,7 @@ export async function findOrders(
       [...from, readPhone(q), readTicketCode(q), compact(q)],
     ),
   );
-  await audit(tx, agentId, 'orders_looked_up', agentId, { orderIds: page.items.map(({ id }) => id) });
+  await audit(tx, agentId, 'order.lookup', agentId, { orderIds: page.items.map(({ id }) => id) });
   return { ...page, items: page.items.map((row) => present(tx, row)) };
 }
 

@@ -5,7 +5,7 @@ import type { Scope } from '../../context';
 import { wordNotification } from '../notifications/notify.service';
 import type { StoredOrder } from '../orders/stored-order';
 
-export const ORDER_VIEWED = 'order_viewed';
+export const ORDER_VIEWED = 'order.view';
 
 // `step` orders the events of one transaction, which share their time.
 const RECORDED_EVENTS = `
@@ -19,7 +19,7 @@ const RECORDED_EVENTS = `
     UNION ALL
     SELECT a.created_at, 2, a.action, nullif(u.name, ''), NULL, c.reason
     FROM audit_log a LEFT JOIN users u ON u.id = a.actor_id
-    LEFT JOIN order_closures c ON c.order_id = a.target_id AND a.action = 'order_closed'
+    LEFT JOIN order_closures c ON c.order_id = a.target_id AND a.action = 'order.close'
     WHERE a.action <> '${ORDER_VIEWED}' AND a.target_id IN (SELECT $1::uuid UNION ALL SELECT id FROM p UNION ALL SELECT id FROM r)
   ) events ORDER BY at, step`;
 

@@ -16,6 +16,8 @@ import {
   closeThread,
   getQueuedThread,
   getThread,
+  getThreadPhoto,
+  uploadThreadPhoto,
   listQueuedThreads,
   listThreads,
   openThread,
@@ -24,11 +26,12 @@ import {
 import { transact, type Context, type Tx } from '../../context';
 import { route, type Caller } from '../../middleware/route';
 import type { Area } from '../area';
+import { storePhoto } from '../photos/photos.service';
 import { closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
 import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';
 import { countQueues, owedRefunds, unsettledPayments } from './queues.service';
 import { orderClosed, paymentRejected, supportReplied } from './support.notices';
-import { queuedThreads, readThread, threadsOf } from './thread-views.service';
+import { queuedThreads, readThread, readThreadPhoto, threadsOf } from './thread-views.service';
 import { endThread, eraseSupportRecords, followUp, reply, startThread } from './threads.service';
 
 /** Makes a decision, and answers with the file of the order that it changed. */
@@ -49,6 +52,12 @@ export const supportArea: Area = {
       await transact(context, (tx) => followUp(tx, caller.id, params.id, body, idempotencyKey));
       return readThread(context, params.id);
     }),
+    route(uploadThreadPhoto, async (context, { caller, file }) => ({
+      id: await storePhoto(context, { userId: caller.id }, file),
+    })),
+    route(getThreadPhoto, (context, { caller, params, query }) =>
+      readThreadPhoto(context, caller, params.id, query.size),
+    ),
 
     route(getQueueCounts, countQueues),
     route(listQueuedThreads, (context, { query }) => queuedThreads(context, query)),

@@ -1,8 +1,11 @@
 import type { Page } from '@intercity/core/contract/fields';
+import type { PhotoSize } from '@intercity/core/contract/photos';
 import type { Message, Thread, ThreadStatus, ThreadSummary } from '@intercity/core/contract/threads';
 import type { Scope } from '../../context';
 import { pageByTime, type PageRequest } from '../../db/paging';
 import { found } from '../../middleware/refusal';
+import type { Caller } from '../../middleware/route';
+import { readPhoto } from '../photos/photos.service';
 
 export const PREVIEW_LENGTH = 140;
 /** SQL for the contract's `customer`, from `users u`. */
@@ -26,6 +29,16 @@ export async function readThread({ db }: Scope, threadId: string, authorId?: str
     [threadId],
   );
   return { ...thread, messages };
+}
+
+export async function readThreadPhoto(scope: Scope, reader: Caller, photoId: string, size: PhotoSize): Promise<Buffer> {
+  found(
+    await scope.db.maybe(
+      `SELECT id FROM photos WHERE id = $1 AND (user_id = $2 OR ($3 AND EXISTS (SELECT FROM support_messages WHERE photo_id = $1)))`,
+      [photoId, reader.id, reader.roles.includes('support')],
+    ),
+  );
+  return readPhoto(scope, photoId, size);
 }
 
 async function pageOfThreads(

@@ -9,6 +9,7 @@ import { lockAccount, lockLiveAccount } from '../deletion/account-lock.service';
 import { notify } from '../notifications/notify.service';
 import { readOwnOrder } from '../orders/orders.service';
 import { findPayment } from '../payments/stored-payment';
+import { assertOwnPhotos } from '../photos/photos.service';
 import { supportReplied } from './support.notices';
 import { PREVIEW_LENGTH } from './thread-views.service';
 
@@ -31,6 +32,7 @@ async function addMessage(
   sender: { id: string; isSupport: boolean },
   { text, photoId }: Draft,
 ): Promise<string> {
+  if (photoId) await assertOwnPhotos(tx, { userId: sender.id }, [photoId]);
   await setStatus(tx, threadId, sender.isSupport ? 'answered' : 'open');
   const { id } = await tx.db.one<{ id: string }>(
     `INSERT INTO support_messages (thread_id, sender_id, from_support, text, photo_id, sent_at) VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
@@ -81,14 +83,14 @@ export async function reply(tx: Tx, agentId: string, threadId: string, text: str
     const letters = [...tidyLine(text)];
     const preview = letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
     await notify(tx, authorId, supportReplied, { preview }, { screen: 'thread', id: threadId });
-    await audit(tx, agentId, 'thread_answered', threadId);
+    await audit(tx, agentId, 'thread.answer', threadId);
     return addMessage(tx, threadId, { id: agentId, isSupport: true }, { text });
   });
 }
 
 export async function endThread(tx: Tx, agentId: string, threadId: string): Promise<void> {
   await lockThread(tx, threadId);
-  if (await setStatus(tx, threadId, 'closed')) await audit(tx, agentId, 'thread_closed', threadId);
+  if (await setStatus(tx, threadId, 'closed')) await audit(tx, agentId, 'thread.close', threadId);
 }
 
 /** An agent's reasons go too: they are free text, and may name the traveller. */

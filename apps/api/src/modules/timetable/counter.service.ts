@@ -91,9 +91,10 @@ export function cashRefundsDue({ db }: Scope, carrierId: string, request: PageRe
 }
 
 /** A counter sale is tied to an account only by its phone number, so this must run while the user still has it. */
-export async function eraseCounterBuyer({ db }: Tx, userId: string): Promise<void> {
+export async function eraseCounterBuyer({ db }: Tx, _userId: string, phone: string): Promise<void> {
   await db.run(
-    `UPDATE counter_sales SET name = '', phone = NULL WHERE phone = (SELECT phone FROM users WHERE id = $1)`,
-    [userId],
+    `WITH sales AS (UPDATE counter_sales SET name = '', phone = NULL WHERE phone = $1 RETURNING id)
+     UPDATE bookings SET passengers = '{}' WHERE id IN (SELECT id FROM sales)`,
+    [phone],
   );
 }
