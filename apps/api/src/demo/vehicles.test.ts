@@ -1,9 +1,11 @@
+import { getVehiclePhoto } from '@intercity/core/contract/photos';
+import type { Vehicle } from '@intercity/core/contract/vehicles';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
 import { transact } from '../context';
 import { SELECT_VEHICLES } from '../modules/fleet/fleet.service';
 import { demoVehicles } from './vehicles';
-import type { Vehicle } from '@intercity/core/contract/vehicles';
 
 const api = await startTestApi();
 await transact(api.context, async (tx) => demoVehicles.seed?.(tx));
@@ -21,4 +23,15 @@ it('offers 80 or more vehicles, most of them instantly, and every type with a dr
 it('has a rated 4x4 in Nouakchott at 3,000 MRU with a driver at 1,000', () => {
   const wanted = { city: 'nouakchott', type: '4x4', dayRateMRU: '3000', driverDayRateMRU: '1000', ratingCount: 9 };
   expect(vehicles).toContainEqual(expect.objectContaining(wanted));
+});
+
+it('serves each view of a vehicle as a picture of its own', async () => {
+  const pictures = await Promise.all(
+    (vehicles[0]?.photos ?? []).map((id) =>
+      api.anonymous.call(getVehiclePhoto, { params: { id }, query: { size: 'small' } }),
+    ),
+  );
+  const files = pictures as unknown as Buffer[];
+  expect(new Set(files.map((file) => file.toString('base64'))).size).toBe(3);
+  expect(await sharp(files[0]).metadata()).toMatchObject({ format: 'webp', width: 720, height: 480 });
 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { Refusal } from '../../middleware/refusal';
 
 const MAX_PIXELS = 64_000_000;
-const SMALL_EDGE = 640;
+const SMALL_EDGE = 720;
 const MAX_SMALL_BYTES = 25_000;
 
 // Read before sharp sees the bytes, since it would also run its SVG, TIFF and other decoders on them.

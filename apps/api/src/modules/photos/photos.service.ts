@@ -39,6 +39,8 @@ export async function readPhoto(scope: Scope, photoId: string, size: PhotoSize):
 }
 
 export async function readPublicPhoto(scope: Scope, photoId: string, size: PhotoSize): Promise<Buffer> {
+  const sample = await scope.samplePhoto?.(photoId, size);
+  if (sample) return sample;
   found(await scope.db.maybe(`SELECT id FROM photos WHERE id = $1 AND agency_id IS NOT NULL`, [photoId]));
   return readPhoto(scope, photoId, size);
 }
