@@ -31,10 +31,12 @@ function exportApp() {
 async function writeServiceWorker() {
   const { warnings } = await generateSW({
     globDirectory: staging,
-    globPatterns: ['**/*.{html,js,css,wasm,ico}'],
+    globPatterns: ['**/*.{html,js,css,ico}'],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 8_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    // Only carrier staff need the QR decoder, so it is kept from its first use.
+    runtimeCaching: [{ urlPattern: /\/app\/.+\.wasm$/, handler: 'CacheFirst', options: { cacheName: 'decoder' } }],
     navigateFallback: 'index.html',
     swDest: join(staging, 'sw.js'),
     inlineWorkboxRuntime: true,

@@ -15,7 +15,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/permissions/${language}.json`])),
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     // Tickets and manifests name people: they stay on the phone.
@@ -58,6 +64,11 @@ const config: ExpoConfig = {
         cameraPermission: permissions.NSCameraUsageDescription,
         microphonePermission: false,
       },
+    ],
+    // Notifee ships its Android library inside its package, where Gradle does not look by itself. The path is from android/app.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],

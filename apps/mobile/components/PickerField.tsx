@@ -13,7 +13,7 @@ export interface PickerLook {
   placeholder?: string;
   icon?: Glyph;
   error?: string;
-  /** Shares a row equally with its siblings. */
+  /** Shares a row equally with its siblings, and gives the icon's room to the text. */
   grow?: boolean;
 }
 
@@ -33,7 +33,7 @@ export function PickerField({ label, placeholder, icon, error, grow, text, onPre
   const look = [styles.box, isOnInk && styles.onInk, Boolean(error) && styles.invalid];
   const content = (
     <>
-      {icon && <Icon of={icon} color={quiet} size={18} />}
+      {icon && !grow && <Icon of={icon} color={quiet} size={18} />}
       <Stack gap="none" grow>
         <Text variant="caption" color={quiet}>
           {label}

@@ -15,7 +15,7 @@ export function closeOfflineCache(): void {
   queryClient.clear();
 }
 
-/** Loads what this user kept, then writes each kept answer as it arrives. Nothing ages out. */
+/** Loads what this user kept, then writes each kept answer as it arrives. Nothing ages out, but removing a query erases it. */
 export async function openOfflineCache(userId: string): Promise<void> {
   const records = await AsyncStorage.multiGet(await keysOf(userId));
   closeOfflineCache();
@@ -34,12 +34,16 @@ export async function openOfflineCache(userId: string): Promise<void> {
   }
   stopWriting = cache.subscribe(({ type, query }) => {
     const { data, dataUpdatedAt: updatedAt } = query.state as { data: unknown; dataUpdatedAt: number };
-    if (type === 'removed' || query.gcTime !== KEPT.gcTime || data === undefined) return;
+    if (query.gcTime !== KEPT.gcTime || data === undefined) return;
+    const key = prefixOf(userId) + query.queryHash;
+    if (type === 'removed') return void AsyncStorage.removeItem(key).catch(() => undefined);
+    // A screen may still hold a query that was removed.
+    if (cache.get(query.queryHash) !== query) return;
     if (type !== 'updated' && written.has(query)) return;
     const record = JSON.stringify({ queryKey: query.queryKey as QueryKey, data, updatedAt });
     if (written.get(query) === record) return;
     written.set(query, record);
-    AsyncStorage.setItem(prefixOf(userId) + query.queryHash, record).catch(() => written.delete(query));
+    AsyncStorage.setItem(key, record).catch(() => written.delete(query));
   });
 }
 

@@ -3,7 +3,7 @@ import { listBookings } from '@intercity/core/contract/bookings';
 import { listPayments } from '@intercity/core/contract/payments';
 import { phoneNumber, signInOverHttp } from '@/testing/app';
 import { ApiError } from '../api/api-error';
-import { cacheAnswer, cachedAnswer } from '../api/cache';
+import { cacheAnswer, cachedAnswer, keyOf, queryClient } from '../api/cache';
 import { api } from '../api/client';
 import { closeOfflineCache } from '../api/offline-cache';
 import * as transport from '../api/transport';
@@ -52,6 +52,13 @@ test('case 20: when the answer to a refresh is lost, the session and the kept ti
   await restart();
   expect(cachedAnswer(listBookings, ALL)).toEqual(KEPT_ANSWER);
   expect((await api(getMe, {})).phone).toBe(`+222${phoneNumber(201)}`);
+});
+
+test('a kept answer that is removed does not come back after a restart', async () => {
+  await signInWithSpentToken(phoneNumber(204));
+  queryClient.removeQueries({ queryKey: keyOf(listBookings, ALL) });
+  await restart();
+  expect(cachedAnswer(listBookings, ALL)).toBeUndefined();
 });
 
 test('kept answers are their owner’s alone, outlive a refused session, and go with a deliberate sign-out', async () => {
