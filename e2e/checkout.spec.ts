@@ -109,7 +109,10 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
       ? route.fulfill({ json: { ...booking, paymentId: (await firstAnswer).id, paymentUnderWay: true } })
       : route.continue(),
   );
-  await page.route('**/payments', (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()));
+  await page.route(
+    ({ pathname }) => pathname === '/payments',
+    (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()),
+  );
   const firstAnswer = started.then((response) => response.json() as Promise<{ id: string }>);
   await payButton(visit).click();
   await expect.poll(() => polls).toBeGreaterThan(1);

@@ -17,6 +17,7 @@ import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { Inline } from '@/components/Layout';
 import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -84,7 +85,8 @@ export function PaymentForm({ order, deadline, wallets, firstOffer, earlier }: P
       await pay.mutateAsync({ body });
     },
   });
-  const offer = offerOf(useWatch({ control: form.control, name: 'wallet' }));
+  const [wallet, walletPhone] = useWatch({ control: form.control, name: ['wallet', 'walletPhone'] });
+  const offer = offerOf(wallet);
   const freeUntil = freeCancellationEnds(order.startsAt, false);
 
   const footer = (
@@ -96,7 +98,13 @@ export function PaymentForm({ order, deadline, wallets, firstOffer, earlier }: P
           message={t(`checkout.failed.${earlier.failureReason}`, { wallet: t(`checkout.wallet.${earlier.wallet}`) })}
         />
       )}
-      <DeadlineLine until={deadline} />
+      {/* The wallet's fields may be scrolled out of view, and no one should pay without seeing from where. */}
+      <Inline justify="space-between" wrap>
+        <Text variant="label" color="mutedOnTint">
+          {t(`checkout.wallet.${offer.id}`)} · {format.code(walletPhone)}
+        </Text>
+        <DeadlineLine until={deadline} />
+      </Inline>
       <Button
         icon={Lock}
         label={t('checkout.pay', { amount: format.money(order.totalMRU) })}
@@ -114,7 +122,7 @@ export function PaymentForm({ order, deadline, wallets, firstOffer, earlier }: P
       </Card>
       <OrderPrice order={order} />
       <Section title={t('checkout.payWith')}>
-        <WalletChoice offers={wallets.items} value={offer.id} onChange={(wallet) => form.setValue('wallet', wallet)} />
+        <WalletChoice offers={wallets.items} value={offer.id} onChange={(chosen) => form.setValue('wallet', chosen)} />
       </Section>
       <PhoneField
         control={form.control}
