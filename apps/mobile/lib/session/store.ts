@@ -14,7 +14,7 @@ interface Session {
 
 export const useSession = create<Session>(() => ({ tokens: null, user: null, endedBy: null }));
 
-export async function storedTokens(): Promise<Tokens | null> {
+async function storedTokens(): Promise<Tokens | null> {
   const secret = await vault.read();
   return secret ? (JSON.parse(secret) as Tokens) : null;
 }
