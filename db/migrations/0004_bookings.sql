@@ -24,3 +24,13 @@ CREATE TABLE seat_claims (
   PRIMARY KEY (trip_id, seat)
 );
 CREATE INDEX seat_claims_by_booking ON seat_claims (booking_id);
+
+-- How long each hold that ended unpaid kept its seats from others. It outlives a dropped hold, which is deleted.
+CREATE TABLE unpaid_holds (
+  order_id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  minutes float8 NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX unpaid_holds_by_user ON unpaid_holds (user_id, created_at);
+CREATE INDEX unpaid_holds_by_age ON unpaid_holds (created_at);

@@ -44,10 +44,13 @@ export type Scope = Omit<Context, 'db'> & { db: Sql };
 /** A context whose queries all belong to one transaction. No network call may happen while it is open. */
 export type Tx = Scope & { inTransaction: true };
 
-/** The clock stands still inside, so that no order is live for one step and overdue for the next. */
+/**
+ * The clock stands still inside, so that no order is live for one step and overdue for the next. It is read at first
+ * use, which is after the locks: a transaction that waited must not act at an earlier time than the one it waited for.
+ */
 export function transact<Result>(context: Context, work: (tx: Tx) => Promise<Result>): Promise<Result> {
   return context.db.transaction((db) => {
-    const now = context.now();
-    return work({ ...context, db, now: () => now, inTransaction: true });
+    let now: Instant | undefined;
+    return work({ ...context, db, now: () => (now ??= context.now()), inTransaction: true });
   });
 }

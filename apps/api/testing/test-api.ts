@@ -14,7 +14,7 @@ import { standInWallets } from '../src/gateways/wallets/stand-in';
 import { setStaffRole } from '../src/modules/accounts/users.service';
 import { recordPoints } from '../src/modules/loyalty/ledger.service';
 import { createOrganization } from '../src/modules/organizations/organizations.service';
-import { startServer } from '../src/server';
+import { startServer, type RunningServer } from '../src/server';
 import { clientOf, type Client } from './client';
 
 /** Races prove nothing on the embedded database: guard them with `it.skipIf(!hasPostgres)`. */
@@ -38,6 +38,8 @@ export interface TestApi {
   agent(): Promise<TestUser>;
   /** Moves the clock, and does the due work unless told to leave it, as a stopped timer would. */
   advance(minutes: number, options?: { dueWork: boolean }): Promise<void>;
+  /** A new server at the same address, on the same database. */
+  restart(): Promise<void>;
 }
 
 const log = pino({ level: 'error' });
@@ -61,47 +63,63 @@ export async function startTestApi(
   const { environment, clock } = await demoEnvironment({ db, dataDir, log, rateLimits: false });
   const sentSms: TestApi['sentSms'] = [];
   const sms = { send: (to: string, text: string) => Promise.resolve(void sentSms.push({ to, text })) };
-  const { url, context, stop } = await startServer(
-    { ...environment, sms, wallets: standInWallets(clock.now, 0), ...adjust(environment) },
-    { host: '127.0.0.1', port: 0, timer: false },
-  );
-  afterAll(() => stop().then(() => rm(dataDir, { recursive: true })));
+  const keptOpen = { ...db, close: () => Promise.resolve() };
+  const start = (port: number): Promise<RunningServer> =>
+    startServer(
+      { ...environment, db: keptOpen, sms, wallets: standInWallets(clock.now, 0), ...adjust(environment) },
+      { host: '127.0.0.1', port, timer: false },
+    );
+  let server = await start(0);
+  const { url } = server;
+  afterAll(async () => {
+    await server.stop();
+    await db.close();
+    await rm(dataDir, { recursive: true });
+  });
 
   const anonymous = clientOf(url);
   async function traveller(points = 0): Promise<TestUser> {
     const { accessToken, user } = await anonymous.call(verifyCode, {
       body: { phone: String(++nextPhone), code: DEMO_CODE },
     });
-    await transact(context, (tx) => recordPoints(tx, { userId: user.id, orderId: null, points, reason: 'granted' }));
+    await transact(server.context, (tx) =>
+      recordPoints(tx, { userId: user.id, orderId: null, points, reason: 'granted' }),
+    );
     return { ...clientOf(url, accessToken), id: user.id, phone: user.phone, accessToken };
   }
   return {
     url,
-    context,
+    get context() {
+      return server.context;
+    },
     anonymous,
     sentSms,
     traveller,
     async staff(kind) {
       const user = await traveller();
       const offices = [{ city: 'nouakchott', address: 'Carrefour Madrid' }];
-      const orgId = await createOrganization(context, {
+      const orgId = await createOrganization(server.context, {
         kind,
         name: `${kind} ${nextPhone}`,
         city: 'nouakchott',
         phone: '+22245000001',
         offices,
       });
-      await setStaffRole(context, user.id, `${kind}_staff`, orgId);
+      await setStaffRole(server.context, user.id, `${kind}_staff`, orgId);
       return { ...user, orgId };
     },
     async agent() {
       const user = await traveller();
-      await setStaffRole(context, user.id, 'support', null);
+      await setStaffRole(server.context, user.id, 'support', null);
       return user;
     },
     async advance(minutes, { dueWork } = { dueWork: true }) {
       await clock.advance(minutes);
-      if (dueWork) await doDueWork(context);
+      if (dueWork) await doDueWork(server.context);
+    },
+    async restart() {
+      await server.stop();
+      server = await start(Number(new URL(url).port));
     },
   };
 }

@@ -18,10 +18,12 @@ import { setHeldSeats } from './holds.service';
 import { erasePassengers, pastCompanions } from './passengers.service';
 import { seatInventory } from './seat-inventory.service';
 import { readSeatMap } from './seat-map.service';
+import { forgetOldUnpaidHolds } from './unpaid-holds.service';
 
 export const bookingsArea: Area = {
   inventory: seatInventory,
   notices: [bookingConfirmed],
+  dueWork: forgetOldUnpaidHolds,
   eraseUser: erasePassengers,
   routes: [
     route(getSeatMap, (context, { caller, params }) => readSeatMap(context, params.id, caller?.id)),

@@ -5,6 +5,7 @@ import type { Trip } from '@intercity/core/contract/trips';
 import { isInsideZone } from '@intercity/core/rules/geo';
 import { transact, type Context, type Tx } from '../../context';
 import { Refusal } from '../../middleware/refusal';
+import { lockLiveAccount } from '../deletion/account-lock.service';
 import { lockOwnOrder } from '../orders/lifecycle.service';
 import { assertNoPaymentUnderWay, assertUnpaid, reviseOrder } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
@@ -53,6 +54,7 @@ export function renamePassengers(
 ): Promise<Booking> {
   return transact(context, async (tx) => {
     const order = await lockOwnOrder(tx, userId, bookingId, 'booking');
+    await lockLiveAccount(tx, userId);
     if (order.endedBy !== null || order.startsAt <= tx.now()) throw new Refusal('wrong_status');
     await storePassengers(tx, order, passengers);
     return readOwnBooking(tx, userId, bookingId);

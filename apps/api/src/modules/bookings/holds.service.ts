@@ -4,7 +4,7 @@ import type { OrderSubject } from '@intercity/core/contract/orders';
 import type { Trip } from '@intercity/core/contract/trips';
 import { bookingCharges } from '@intercity/core/rules/pricing';
 import { compareSeats, HOLD_MINUTES, seatCodes } from '@intercity/core/rules/seats';
-import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { transact, type Context, type Tx } from '../../context';
 import { Refusal } from '../../middleware/refusal';
 import { endOrder, lockInventory } from '../orders/lifecycle.service';
@@ -13,9 +13,9 @@ import type { StoredOrder } from '../orders/stored-order';
 import { isOnSale, readTrip } from '../trips/trips.service';
 import { bookedCharges } from './booked-charges';
 import { claimSeats, releaseSeats } from './seat-inventory.service';
+import { refuseIfHoldsStayUnpaid } from './unpaid-holds.service';
 
 const MAX_UNPAID_BOOKINGS = 3;
-const LAPSED_HOLDS = { most: 6, withinMinutes: 120 };
 
 function subjectOf({ carrier, originCity, destCity, layout }: Trip, seats: string[]): OrderSubject {
   const known = seatCodes(layout);
@@ -78,18 +78,6 @@ async function dropHold(tx: Tx, order: StoredOrder): Promise<void> {
   if (order.paymentId === null) await tx.db.run(`DELETE FROM orders WHERE id = $1`, [order.id]);
 }
 
-/** Keeps one traveller from blocking seats by letting hold after hold lapse. */
-async function refuseIfHoldsKeepLapsing(tx: Tx, userId: string): Promise<void> {
-  const since = plusMinutes(tx.now(), -LAPSED_HOLDS.withinMinutes);
-  const oldest = await tx.db.maybe<{ createdAt: Instant }>(
-    `SELECT created_at FROM orders WHERE user_id = $1 AND created_at > $2 AND kind = 'booking' AND paid_at IS NULL
-       AND (ended_by IN ('deadline', 'traveller') OR expires_at <= $3) ORDER BY created_at DESC OFFSET ${LAPSED_HOLDS.most - 1} LIMIT 1`,
-    [userId, since, tx.now()],
-  );
-  if (oldest)
-    throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(minutesBetween(since, oldest.createdAt) * 60) });
-}
-
 async function firstHold(
   tx: Tx,
   trip: Trip,
@@ -99,7 +87,7 @@ async function firstHold(
 ): Promise<StoredOrder> {
   if (unpaid.length >= MAX_UNPAID_BOOKINGS)
     throw new Refusal('too_many_unpaid', { bookingIds: unpaid.map(({ id }) => id) });
-  if (tx.rateLimits) await refuseIfHoldsKeepLapsing(tx, userId);
+  if (tx.rateLimits) await refuseIfHoldsStayUnpaid(tx, userId);
   const deadline = plusMinutes(tx.now(), HOLD_MINUTES);
   return openBooking(tx, trip, { userId, seats, expiresAt: deadline < trip.departAt ? deadline : trip.departAt });
 }

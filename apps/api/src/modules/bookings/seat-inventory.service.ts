@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { seatCodes } from '@intercity/core/rules/seats';
 import { TICKET_CODE_ALPHABET, TICKET_CODE_LENGTH } from '@intercity/core/rules/ticket-code';
 import { writeTicketToken } from '@intercity/core/rules/ticket-token';
 import type { Tx } from '../../context';
@@ -6,8 +7,8 @@ import { notify } from '../notifications/notify.service';
 import type { Inventory } from '../orders/inventory';
 import type { StoredOrder } from '../orders/stored-order';
 import { isOnSale, readTrip } from '../trips/trips.service';
-import { seatCodes } from '@intercity/core/rules/seats';
 import { bookingConfirmed } from './bookings.notices';
+import { forgiveUnpaidHold, recordUnpaidHold } from './unpaid-holds.service';
 
 export function seatsOf({ subject }: StoredOrder): string[] {
   return subject.kind === 'booking' ? subject.seats : [];
@@ -48,16 +49,19 @@ async function issueTicket(tx: Tx, order: StoredOrder): Promise<string> {
 
 export const seatInventory: Inventory = {
   kind: 'booking',
-  release: releaseSeats,
+  async release(tx, order) {
+    await releaseSeats(tx, order);
+    await recordUnpaidHold(tx, order);
+  },
   async retake(tx, order) {
     const trip = await readTrip(tx, order.inventoryId);
     const seats = seatCodes(trip.layout);
     // The carrier may have edited the trip since the order let its seats go.
     const isSameTrip = trip.departAt === order.startsAt && seatsOf(order).every((seat) => seats.includes(seat));
     if (!isSameTrip || !isOnSale(trip, tx.now())) return false;
-    if ((await claimSeats(tx, order)).length === 0) return true;
-    await releaseSeats(tx, order);
-    return false;
+    const isWhole = (await claimSeats(tx, order)).length === 0;
+    await (isWhole ? forgiveUnpaidHold(tx, order) : releaseSeats(tx, order));
+    return isWhole;
   },
   async confirm(tx, order) {
     const code = await issueTicket(tx, order);

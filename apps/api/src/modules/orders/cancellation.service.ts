@@ -1,22 +1,15 @@
-import type { RefundReason } from '@intercity/core/contract/payments';
 import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rules/money';
 import { transact, type Context, type Tx } from '../../context';
 import { Refusal } from '../../middleware/refusal';
 import { refundPayment } from '../payments/refunds.service';
 import { endOrder, lockOwnOrder } from './lifecycle.service';
-import { cancellationTerms, type StoredOrder } from './stored-order';
-
-const REFUND_REASONS = {
-  traveller: 'traveller_cancelled',
-  provider: 'provider_cancelled',
-  support: 'support',
-} satisfies Record<string, RefundReason>;
+import { CANCELLATION_REASONS, cancellationTerms, type StoredOrder } from './stored-order';
 
 /** Cancels a locked order and refunds this much, by default all that is left. Cash is refunded at the counter, not here. */
 export async function cancelOrder(
   tx: Tx,
   order: StoredOrder,
-  by: keyof typeof REFUND_REASONS,
+  by: keyof typeof CANCELLATION_REASONS,
   refundMRU: Amount = subtractAmount(order.totalMRU, order.refundedMRU),
 ): Promise<void> {
   const cancelled = await endOrder(tx, order, 'cancelled', by);
@@ -24,7 +17,7 @@ export async function cancelOrder(
     await refundPayment(tx, cancelled, {
       paymentId: order.paymentId,
       amountMRU: refundMRU,
-      reason: REFUND_REASONS[by],
+      reason: CANCELLATION_REASONS[by],
     });
   }
 }

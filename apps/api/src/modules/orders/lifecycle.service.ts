@@ -1,6 +1,7 @@
 import type { OrderStatus } from '@intercity/core/contract/orders';
 import { transact, type Context, type Tx } from '../../context';
 import { found } from '../../middleware/refusal';
+import { lockAccount } from '../deletion/account-lock.service';
 import { pointsBalance } from '../loyalty/ledger.service';
 import { inventoryOf } from './inventory';
 import { reservePoints } from './orders.service';
@@ -56,7 +57,8 @@ export async function endOrder(tx: Tx, order: StoredOrder, status: OrderStatus, 
 
 /** For money that comes after the deadline: takes back both the order's points and its seats or dates, or neither. */
 export async function reviveOrder(tx: Tx, order: StoredOrder): Promise<boolean> {
-  if (order.endedBy !== 'deadline' || order.userId === null) return false;
+  // A deleted account could never open its ticket.
+  if (order.endedBy !== 'deadline' || order.userId === null || !(await lockAccount(tx, order.userId))) return false;
   if (order.pointsUsed > 0 && (await pointsBalance(tx, order.userId)) < order.pointsUsed) return false;
   await lockInventory(tx, order.inventoryId);
   if (!(await inventoryOf(tx, order).retake(tx, order))) return false;

@@ -1,4 +1,5 @@
 import type { Order, OrderStatus } from '@intercity/core/contract/orders';
+import type { RefundReason } from '@intercity/core/contract/payments';
 import { freeCancellationEnds } from '@intercity/core/rules/cancellation';
 import { subtractAmount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';
@@ -13,6 +14,12 @@ export interface StoredOrder extends Omit<Order, 'cancellation'> {
   movedByCarrier: boolean;
   paidAt: Instant | null;
 }
+
+export const CANCELLATION_REASONS = {
+  traveller: 'traveller_cancelled',
+  provider: 'provider_cancelled',
+  support: 'support',
+} satisfies Record<string, RefundReason>;
 
 export function isOverdue(order: StoredOrder, now: Instant): boolean {
   return order.expiresAt !== null && order.expiresAt <= now;

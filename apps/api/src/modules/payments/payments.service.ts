@@ -3,22 +3,23 @@ import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { Payment, startPayment } from '@intercity/core/contract/payments';
 import { compareAmounts } from '@intercity/core/rules/money';
 import { HOLD_MINUTES } from '@intercity/core/rules/seats';
-import { plusMinutes } from '@intercity/core/rules/time';
+import { minutesBetween, plusMinutes } from '@intercity/core/rules/time';
 import { transact, type Context, type Tx } from '../../context';
 import { found, invalidField, Refusal } from '../../middleware/refusal';
 import type { Caller } from '../../middleware/route';
 import { oncePerKey } from '../accounts/idempotency.service';
-import { lockOrder, lockOwnOrder } from '../orders/lifecycle.service';
+import { lockOwnOrder } from '../orders/lifecycle.service';
 import { assertUnpaid } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
 import { presentPayment } from './history.service';
-import { unfreezeOrder } from './settlement.service';
+import { leavePage } from './settlement.service';
 import { findPayment, gatewayOf, type StoredPayment } from './stored-payment';
 import { chargePayment, checkPayment, nextCheckAt } from './wallet-answers.service';
 
 type PaymentRequest = ParsedRequestOf<typeof startPayment>['body'];
 
 const WALLET_WAIT_MS = 2000;
+const ATTEMPTS = { most: 8, withinMinutes: 10 };
 
 /** Waits a little for a wallet, so that a quick one saves the phone a poll. A slow one goes on in the background. */
 async function waitBriefly(context: Context, work: Promise<void>): Promise<void> {
@@ -60,6 +61,17 @@ export async function recordAttempt(
   );
 }
 
+/** A passcode has only four digits and the wallet may be anyone's, so tries on one order are few. */
+async function refuseIfTriedTooOften(tx: Tx, order: StoredOrder): Promise<void> {
+  const since = plusMinutes(tx.now(), -ATTEMPTS.withinMinutes);
+  const oldest = await tx.db.maybe<Pick<StoredPayment, 'createdAt'>>(
+    `SELECT created_at FROM payments WHERE order_id = $1 AND created_at > $2 ORDER BY created_at DESC OFFSET $3 LIMIT 1`,
+    [order.id, since, ATTEMPTS.most - 1],
+  );
+  if (oldest)
+    throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(minutesBetween(since, oldest.createdAt) * 60) });
+}
+
 /** The attempt is committed before the wallet hears of it, so a crash can never leave a debit that has no record. */
 export async function pay(
   context: Context,
@@ -81,6 +93,7 @@ export async function pay(
       async () => {
         const isPaid = order.paidAt !== null && order.endedBy === null;
         if (order.paymentId && (isPaid || order.paymentUnderWay)) return order.paymentId;
+        if (order.paymentId && tx.rateLimits) await refuseIfTriedTooOften(tx, order);
         made = await recordAttempt(tx, order, request);
         return made.id;
       },
@@ -110,12 +123,6 @@ export async function abandonHostedPage(context: Context, userId: string, paymen
   const payment = await ownPayment(context, userId, paymentId);
   if (payment.status === 'initiated' && gatewayOf(context, payment.wallet)?.offer.asksFor !== 'page')
     throw new Refusal('payment_in_progress', { paymentId });
-  await transact(context, async (tx) => {
-    await lockOrder(tx, payment.orderId);
-    const left = await tx.db.run(`UPDATE payments SET abandoned = true WHERE id = $1 AND status = 'initiated'`, [
-      paymentId,
-    ]);
-    if (left > 0) await unfreezeOrder(tx, payment);
-  });
+  await transact(context, (tx) => leavePage(tx, payment, { forReview: false }));
   return presentPayment(context, await ownPayment(context, userId, paymentId));
 }

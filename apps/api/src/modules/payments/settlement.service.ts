@@ -4,7 +4,7 @@ import type { Tx } from '../../context';
 import { found } from '../../middleware/refusal';
 import { recordPoints } from '../loyalty/ledger.service';
 import { confirmOrder, lockOrder, reviveOrder } from '../orders/lifecycle.service';
-import type { StoredOrder } from '../orders/stored-order';
+import { CANCELLATION_REASONS, type StoredOrder } from '../orders/stored-order';
 import { eraseWalletNumbers } from './history.service';
 import { refundPayment } from './refunds.service';
 import type { StoredPayment } from './stored-payment';
@@ -14,15 +14,24 @@ import type { StoredPayment } from './stored-payment';
 type PaymentKey = Pick<StoredPayment, 'id' | 'orderId'>;
 
 /** Lets the order be changed, or paid another way, unless a later attempt has taken this one's place. */
-export async function unfreezeOrder(tx: Tx, { id, orderId }: PaymentKey): Promise<void> {
+async function unfreezeOrder(tx: Tx, { id, orderId }: PaymentKey): Promise<void> {
   await tx.db.run(`UPDATE orders SET payment_under_way = false WHERE id = $1 AND payment_id = $2`, [orderId, id]);
+}
+
+/** Stops waiting for a hosted page, so that the order can be paid another way. A later success still counts. */
+export async function leavePage(tx: Tx, key: PaymentKey, { forReview }: { forReview: boolean }): Promise<void> {
+  await lockOrder(tx, key.orderId);
+  const left = await tx.db.run(
+    `UPDATE payments SET abandoned = true, needs_review = needs_review OR $2 WHERE id = $1 AND status = 'initiated'`,
+    [key.id, forReview],
+  );
+  if (left > 0) await unfreezeOrder(tx, key);
 }
 
 /** Null when the order now holds what this payment paid for. */
 async function reasonToRefund(tx: Tx, order: StoredOrder, payment: StoredPayment): Promise<RefundReason | null> {
   if (order.paidAt) return 'paid_twice';
-  if (order.endedBy === 'traveller') return 'traveller_cancelled';
-  if (order.endedBy === 'provider') return 'provider_cancelled';
+  if (order.endedBy && order.endedBy !== 'deadline') return CANCELLATION_REASONS[order.endedBy];
   if (order.revision !== payment.orderRevision) return 'order_changed';
   return order.status === 'pending_payment' || (await reviveOrder(tx, order)) ? null : 'paid_too_late';
 }

@@ -7,7 +7,7 @@ import {
   type WalletAnswer,
   type WalletGateway,
 } from '../../gateways/wallets/wallet-gateway';
-import { settleAsFailed, settleAsPaid } from './settlement.service';
+import { leavePage, settleAsFailed, settleAsPaid } from './settlement.service';
 import { gatewayOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
 const GIVE_UP_MINUTES = MINUTES_PER_DAY;
@@ -34,9 +34,7 @@ async function applyWalletAnswer(context: Context, payment: StoredPayment, answe
   if (answer.state === 'paid') return transact(context, (tx) => settleAsPaid(tx, payment, answer.reference));
   if (answer.state === 'failed') return transact(context, (tx) => settleAsFailed(tx, payment, answer.reason));
   if (answer.state === 'doubtful') {
-    await context.db.run(`UPDATE payments SET needs_review = true WHERE id = $1 AND status = 'initiated'`, [
-      payment.id,
-    ]);
+    if (!payment.needsReview) await transact(context, (tx) => leavePage(tx, payment, { forReview: true }));
   } else if (answer.actionUrl ?? answer.checkAt) {
     await context.db.run(
       `UPDATE payments SET action_url = coalesce($2, action_url), next_check_at = coalesce($3, next_check_at) WHERE id = $1 AND status = 'initiated'`,
