@@ -1,0 +1,31 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'e2e/**'];
+// Only Expo's own rules and React's: the compiler checks imports, and typescript-eslint is set up below.
+const reactNative = expo.filter(({ rules = {} }) => 'react/jsx-key' in rules || 'expo/no-dynamic-env-var' in rules);
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', '.data/', 'test-results/', 'playwright-report/']),
+  { files: ['apps/mobile/**/*.{ts,tsx}'], extends: reactNative },
+  typescript.configs.strictTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/no-meaningless-void-operator': 'off',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true, allowNullish: false }],
+      // Interfaces here are records of closures, which never use `this`.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['**/*.{js,mjs,cjs}', ...TESTS],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
