@@ -2,6 +2,7 @@ import { getMe } from '@intercity/core/contract/accounts';
 import { getBooking, listBookings } from '@intercity/core/contract/bookings';
 import { listPayments } from '@intercity/core/contract/payments';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
+import type { Route } from '@playwright/test';
 import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
 import { continueToCheckout, payButton, payForTicket, seat, seatsPath, ticketQr } from './support/buying';
 import { expect, test } from './support/fixtures';
@@ -97,23 +98,24 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   const started = page.waitForResponse(
     (response) => response.request().method() === 'POST' && response.url().endsWith('/payments'),
   );
-  // The stand-in answers in 3 s, so the network keeps showing the app its first answer: a wallet that takes longer.
+  const firstAnswer = started.then((response) => response.json() as Promise<{ id: string }>);
+  // The stand-in answers in 3 s. To play a slower wallet, the app is shown the order and the payment as they were at first.
   let isSlow = true;
   let polls = 0;
-  await page.route('**/payments/*', async (route) => {
-    if (!isSlow) return route.continue();
-    return ++polls === 1 ? route.abort() : route.fulfill({ json: await firstAnswer });
-  });
-  await page.route('**/orders/*', async (route) =>
+  const replay = async (route: Route, json: object) =>
+    route.fulfill({ response: await route.fetch(), status: 200, json });
+  await page.route(`/payments/*`, async (route) =>
+    !isSlow ? route.continue() : ++polls === 1 ? route.abort() : replay(route, await firstAnswer),
+  );
+  await page.route(`/orders/${booking.id}`, async (route) =>
     isSlow && polls > 0
-      ? route.fulfill({ json: { ...booking, paymentId: (await firstAnswer).id, paymentUnderWay: true } })
+      ? replay(route, { ...booking, paymentId: (await firstAnswer).id, paymentUnderWay: true })
       : route.continue(),
   );
   await page.route(
     ({ pathname }) => pathname === '/payments',
     (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()),
   );
-  const firstAnswer = started.then((response) => response.json() as Promise<{ id: string }>);
   await payButton(visit).click();
   await expect.poll(() => polls).toBeGreaterThan(1);
 
@@ -123,6 +125,7 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   await expect(page.getByRole('timer').last()).toHaveText(/07:[2-5]\d/);
   isSlow = false;
   await expect(ticketQr(visit)).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect((await account.api.call(listPayments, { query: {} })).items).toHaveLength(1);
   expect((await account.api.call(getBooking, { params: { id: booking.id } })).status).toBe('confirmed');
 });
