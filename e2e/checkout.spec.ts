@@ -1,6 +1,7 @@
 import { getMe } from '@intercity/core/contract/accounts';
 import { getBooking, listBookings } from '@intercity/core/contract/bookings';
 import { listPayments } from '@intercity/core/contract/payments';
+import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
 import type { Route } from '@playwright/test';
 import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
@@ -103,7 +104,7 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   let isSlow = true;
   let polls = 0;
   const replay = async (route: Route, json: object) =>
-    route.fulfill({ response: await route.fetch(), status: 200, json });
+    route.fulfill({ json, headers: { [SERVER_TIME_HEADER]: await demo.now() } });
   await page.route(`/payments/*`, async (route) =>
     !isSlow ? route.continue() : ++polls === 1 ? route.abort() : replay(route, await firstAnswer),
   );
