@@ -24,7 +24,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? installedChromium,
-      args: ['--disable-background-networking', '--disable-component-update', '--no-pings'],
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--no-pings',
+        '--use-fake-device-for-media-stream',
+        '--use-file-for-fake-video-capture=test-results/camera.mjpeg',
+      ],
     },
   },
 });

@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
+import { CarrierSync } from './lazy-screens';
 
 export function CarrierRunner(): ReactNode {
-  return null;
+  return (
+    <Suspense>
+      <CarrierSync />
+    </Suspense>
+  );
 }

@@ -17,6 +17,7 @@ import { DeadlineLine } from '@/features/checkout/DeadlineLine';
 import { CallRow } from '@/features/orders/CallRow';
 import { CancelOrder } from '@/features/orders/CancelOrder';
 import { orderPeriod, subjectTitle } from '@/features/orders/subject';
+import { TrackAction } from '@/features/tracking/TrackAction';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
 import { useFormat, type Format } from '@/lib/format';
@@ -58,6 +59,7 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
     <>
       <TicketNotice booking={booking} />
       <BoardingPass booking={booking} />
+      <TrackAction booking={booking} />
       <Card gap="sm">
         <Row flat icon={booking.pickupPoint ? House : MapPin} {...meetingOf(booking, t, format)} />
         {booking.endedBy === null && now < trip.departAt && (

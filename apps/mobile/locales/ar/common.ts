@@ -92,6 +92,11 @@ export const common: Arabic<typeof english> = {
     agency_staff: 'وكالة التأجير',
     support: 'الدعم',
   },
+  leave: {
+    title: 'مغادرة دون حفظ؟',
+    confirm: 'تجاهل التغييرات',
+    stay: 'متابعة التعديل',
+  },
   notFound: {
     title: 'هذه الصفحة غير موجودة',
     message: 'قد يكون الرابط قديمًا أو غير صحيح.',

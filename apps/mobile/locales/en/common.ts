@@ -69,6 +69,11 @@ export const common = {
     agency_staff: 'Agency',
     support: 'Support',
   },
+  leave: {
+    title: 'Leave without saving?',
+    confirm: 'Discard the changes',
+    stay: 'Keep editing',
+  },
   notFound: {
     title: 'This page does not exist',
     message: 'The link may be old or mistyped.',

@@ -72,6 +72,11 @@ export const common: French<typeof english> = {
     agency_staff: 'Agence',
     support: 'Assistance',
   },
+  leave: {
+    title: 'Quitter sans enregistrer ?',
+    confirm: 'Abandonner les modifications',
+    stay: 'Continuer la saisie',
+  },
   notFound: {
     title: 'Cette page n’existe pas',
     message: 'Le lien est peut-être ancien ou mal saisi.',

@@ -1,4 +1,37 @@
 import type { tracking as english } from '../en/tracking';
 import type { French } from '../types';
 
-export const tracking: French<typeof english> = {};
+export const tracking: French<typeof english> = {
+  title: 'Suivi en direct',
+  live: 'En direct',
+  delayed: 'Position retardée',
+  delayedHint: 'Le véhicule est peut-être hors réseau. Voici sa dernière position connue.',
+  hidden: 'Pas de position récente',
+  lastSeen: 'Vu pour la dernière fois à {{time}}, {{age}}. Ville la plus proche : {{town}}.',
+  eta: 'Arrivée estimée',
+  planned: 'Arrivée prévue',
+  left: 'Route restante',
+  km: '{{km}} km',
+  updated: 'Mise à jour',
+  justNow: 'à l’instant',
+  ago: 'il y a {{duration}}',
+  map: 'Le véhicule en route vers {{town}}',
+  unavailable: {
+    too_early: {
+      title: 'Le suivi n’a pas commencé',
+      message: 'Il s’ouvre une heure avant le départ : {{when}}.',
+    },
+    no_position: {
+      title: 'Pas encore de position',
+      message: 'La carte s’affichera dès que le chauffeur la partagera.',
+    },
+    arrived: {
+      title: 'Ce trajet est terminé',
+      message: 'Le suivi s’arrête à l’arrivée.',
+    },
+    cancelled: {
+      title: 'Ce trajet est annulé',
+      message: 'Votre billet indique son remboursement.',
+    },
+  },
+};

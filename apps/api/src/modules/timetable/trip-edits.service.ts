@@ -57,9 +57,10 @@ export async function editOwnTrip(tx: Tx, staff: Staff, tripId: string, fields: 
   );
   if (changed.length === 0) return before;
 
-  // A departure point in the old town gives way to the office in the new one.
+  // A departure point in the old town gives way to the office in the new one, and a new layout tells its own kind.
   const departurePoint = changed.includes('originCity') ? '' : before.departurePoint;
-  const wanted = { ...before, departurePoint, ...fields };
+  const vehicleKind = changed.includes('layout') ? undefined : before.vehicleKind;
+  const wanted = { ...before, departurePoint, vehicleKind, ...fields };
   if (wanted.originCity === wanted.destCity) throw invalidField('destCity', 'same_town');
   if (changed.includes('departAt') && wanted.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
   if (changed.includes('originCity') || changed.includes('destCity')) await refuseIfSold(tx, tripId);

@@ -1,1 +1,1 @@
-export { CarrierHomeScreen as default } from '@/features/carrier/CarrierHomeScreen';
+export { CarrierHomeScreen as default } from '@/features/carrier/lazy-screens';

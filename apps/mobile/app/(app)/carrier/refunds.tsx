@@ -1,0 +1,1 @@
+export { CashRefundsScreen as default } from '@/features/carrier/lazy-screens';

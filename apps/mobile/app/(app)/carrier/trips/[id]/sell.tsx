@@ -1,0 +1,1 @@
+export { CounterSaleScreen as default } from '@/features/carrier/lazy-screens';

@@ -1,0 +1,10 @@
+// The web build moves whatever two chunks share into everyone's first download. Through this file, staff get one chunk.
+export { ManifestScreen } from './boarding/ManifestScreen';
+export { ScanScreen } from './boarding/ScanScreen';
+export { CarrierSync } from './CarrierSync';
+export { CashRefundsScreen } from './counter/CashRefundsScreen';
+export { CounterSaleScreen } from './counter/CounterSaleScreen';
+export { DriveScreen } from './drive/DriveScreen';
+export { CarrierHomeScreen } from './trips/CarrierHomeScreen';
+export { EditTripScreen, NewTripScreen } from './trips/TripFormScreens';
+export { TripScreen } from './trips/TripScreen';

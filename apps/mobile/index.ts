@@ -1,0 +1,2 @@
+import './features/carrier/drive/location-task';
+import 'expo-router/entry';

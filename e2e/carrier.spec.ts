@@ -1,0 +1,164 @@
+import { getManifest } from '@intercity/core/contract/boarding';
+import { getSeatMap } from '@intercity/core/contract/bookings';
+import { setTripStatus } from '@intercity/core/contract/timetable';
+import { dayOf, plusDays } from '@intercity/core/rules/time';
+import { townById } from '@intercity/core/rules/towns';
+import type { Page } from '@playwright/test';
+import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
+import { showToCamera } from './support/fake-camera';
+import { expect, test } from './support/fixtures';
+
+const STAFF = '20000001';
+const button = (page: Page, name: string) => page.getByRole('button', { name }).filter({ visible: true });
+const text = (page: Page, shown: string | RegExp) => page.getByText(shown).filter({ visible: true });
+
+test('acceptance 2: a trip that staff create is found with its fare and every seat free, then sold and cancelled', async ({
+  demo,
+  open,
+}) => {
+  const { page, t, format, api } = await open({ as: STAFF, path: '/carrier' });
+  const day = plusDays(dayOf(await demo.now()), 100);
+  await button(page, t('carrier.form.new')).click();
+  for (const [field, town] of [
+    [t('carrier.form.from'), 'Nouakchott'],
+    [t('carrier.form.to'), 'Nouadhibou'],
+  ] as const) {
+    await page.getByRole('button', { name: new RegExp(`^${field}`) }).click();
+    await page.getByRole('dialog').getByRole('button', { name: town }).first().click();
+  }
+  await page.getByLabel(t('carrier.form.day'), { exact: true }).fill(day);
+  await button(page, t('common.back')).click();
+  await button(page, t('common.leave.stay')).click();
+
+  const fare = page.getByRole('textbox', { name: t('carrier.form.fare') });
+  await fare.fill('8300');
+  await button(page, t('carrier.form.publish')).click();
+  await button(page, t('carrier.form.correctFare')).click();
+  await fare.fill('٨٣٠');
+  await button(page, t('carrier.form.publish')).click();
+  await expect(text(page, t('carrier.trips.sold', { sold: 0, total: 14 }))).toBeVisible();
+  const params = { id: String(page.url().split('/').at(-1)) };
+
+  const traveller = await open({ path: `/traveller/trips?origin=nouakchott&dest=nouadhibou&date=${day}&pax=1` });
+  await text(traveller.page, t('common.seats', { count: 14 }))
+    .first()
+    .click();
+  await expect(traveller.page).toHaveURL(new RegExp(params.id));
+  await expect(traveller.page.getByRole('checkbox', { disabled: false })).toHaveCount(14);
+  await traveller.page.goBack();
+  await expect(text(traveller.page, format.money(830)).first()).toBeVisible();
+
+  await button(page, t('carrier.counter.title')).click();
+  await page.getByRole('checkbox', { name: /3A/ }).click();
+  await button(page, t('common.continue')).click();
+  await page.getByRole('textbox', { name: t('carrier.counter.name') }).fill('Client fictif');
+  await button(page, t('carrier.counter.record', { amount: format.money(830) })).click();
+  await expect(text(page, /^\w{4}-\w{4}$/)).toBeVisible();
+  expect((await api.call(getSeatMap, { params })).seats.filter(({ state }) => state === 'taken')).toHaveLength(1);
+
+  await button(page, t('common.back')).click();
+  await button(page, t('carrier.cancel.title')).click();
+  await button(page, t('carrier.cancel.confirm')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, t('common.back')).click();
+  await button(page, t('carrier.refunds.title')).click();
+  await button(page, t('carrier.refunds.pay')).click();
+  await button(page, t('carrier.refunds.paid')).click();
+  await expect(text(page, t('carrier.refunds.none'))).toBeVisible();
+});
+
+test('acceptance 6: a ticket’s QR, seen by the camera, boards once and then reads "already boarded"', async ({
+  demo,
+  open,
+}) => {
+  const [staff, traveller] = [await demo.account(STAFF), await demo.account()];
+  const trip = await publishTrip(staff.api, { destCity: 'chami' });
+  const ticket = await buyTicket(traveller.api, trip.id, ['3A']);
+  const holder = await open({ as: traveller, path: `/traveller/ticket/${ticket.id}` });
+  await expect(holder.page.getByRole('img', { name: /QR/ })).toBeInViewport({ ratio: 1 });
+  await showToCamera(holder.page);
+
+  const { page, t, format } = await open({
+    as: staff,
+    path: `/carrier/trips/${trip.id}/scan`,
+    permissions: ['camera'],
+  });
+  await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.boarded'));
+  const boarded = async () => (await staff.api.call(getManifest, { params: { id: trip.id } })).passengers[0]?.boardedAt;
+  await expect.poll(boarded).toBeTruthy();
+  await button(page, t('carrier.scan.next')).click();
+  await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.already_boarded'));
+  await expect(page.getByRole('alert')).toContainText(format.time(String(await boarded())));
+});
+
+test('case 12: a manifest that downloaded by itself boards a typed ticket after an offline restart, and syncs later', async ({
+  demo,
+  open,
+}) => {
+  const [staff, traveller] = [await demo.account('20000002'), await demo.account()];
+  const trip = await publishTrip(staff.api, { destCity: 'chami', inMinutes: 20 });
+  const ticket = await buyTicket(traveller.api, trip.id, ['3A', '3B', '3D']);
+  const { page, t } = await open({ as: staff, language: 'ar', path: '/carrier' });
+  await page.waitForFunction((id) => Object.keys(localStorage).some((key) => key.includes(id)), trip.id);
+  const late = await buyTicket(traveller.api, trip.id, ['4A']);
+
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.goto(`/app/carrier/trips/${trip.id}/scan`);
+  const present = async (code: string | null) => {
+    await page.getByRole('textbox', { name: t('carrier.scan.code') }).fill(String(code).toLowerCase());
+    await button(page, t('carrier.scan.check')).click();
+  };
+  await expect(text(page, t('carrier.scan.typeInstead'))).toBeVisible();
+  await present(late.code);
+  await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.not_on_list', { time: '' }));
+  await button(page, t('carrier.scan.next')).click();
+  await present(ticket.code);
+  await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.boarded'));
+  await page.getByRole('checkbox', { name: /3D/ }).click();
+
+  await page.goto(`/app/carrier/trips/${trip.id}/manifest`);
+  await expect(text(page, t('carrier.scan.toSync', { count: 1 }))).toBeVisible();
+  await expect(text(page, t('carrier.manifest.tally', { boarded: 2, total: 3 }))).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+  await expect(text(page, t('carrier.manifest.tally', { boarded: 2, total: 4 }))).toBeVisible();
+  await expect(text(page, t('carrier.scan.toSync', { count: 1 }))).toBeHidden();
+  expect((await staff.api.call(getManifest, { params: { id: trip.id } })).boardedCount).toBe(2);
+});
+
+test('acceptance 11: the driver’s position shows live, "delayed" 3 minutes after it stops, and then without a map', async ({
+  demo,
+  open,
+}) => {
+  const [staff, traveller] = [await demo.account(STAFF), await demo.account()];
+  const trip = await publishTrip(staff.api, { destCity: 'guerou', inMinutes: 30 });
+  const ticket = await buyTicket(traveller.api, trip.id, ['3A']);
+  await staff.api.call(setTripStatus, { params: { id: trip.id }, body: { status: 'en_route' } });
+
+  const { lat: latitude, lng: longitude } = townById('boutilimit');
+  const path = `/carrier/trips/${trip.id}/drive`;
+  const driver = await open({ as: staff, path, permissions: [], geolocation: { latitude, longitude } });
+  const { t } = driver;
+  await button(driver.page, t('carrier.drive.start')).click();
+  await expect(text(driver.page, t('carrier.drive.denied'))).toBeVisible();
+  await driver.page.context().grantPermissions(['geolocation']);
+  await button(driver.page, t('carrier.drive.start')).click();
+  await expect(text(driver.page, t('carrier.drive.sharing'))).toBeVisible();
+  await button(driver.page, t('carrier.drive.stop')).click();
+
+  const { page } = await open({ as: traveller, path: `/traveller/ticket/${ticket.id}` });
+  await button(page, t('tracking.title')).click();
+  const map = page.getByRole('img', { name: t('tracking.map', { town: townById('guerou').fr }) });
+  await expect(text(page, new RegExp(`^${t('tracking.live')}$`))).toBeVisible();
+  await demo.advance(3);
+  await page.reload();
+  await expect(text(page, t('tracking.delayed'))).toBeVisible();
+  await expect(map).toBeVisible();
+  await demo.advance(13);
+  await page.reload();
+  await expect(text(page, /Boutilimit/)).toBeVisible();
+  await expect(map).toBeHidden();
+});
