@@ -1,16 +1,31 @@
 import { getManifest } from '@intercity/core/contract/boarding';
-import { getSeatMap } from '@intercity/core/contract/bookings';
+import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
 import { setTripStatus } from '@intercity/core/contract/timetable';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';
 import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
+import { ticketQr } from './support/buying';
 import { showToCamera } from './support/fake-camera';
-import { expect, test } from './support/fixtures';
+import { expect, test, type Account } from './support/fixtures';
 
 const STAFF = '20000001';
 const button = (page: Page, name: string) => page.getByRole('button', { name }).filter({ visible: true });
 const text = (page: Page, shown: string | RegExp) => page.getByText(shown).filter({ visible: true });
+
+/** Skips the seconds that the demo's wallet takes. */
+async function paidTicket(
+  demo: { advance: (minutes: number) => Promise<void> },
+  { api }: Account,
+  tripId: string,
+  seats: string[],
+) {
+  const { id } = await buyTicket(api, tripId, seats);
+  await demo.advance(0.2);
+  const read = () => api.call(getBooking, { params: { id } });
+  await expect.poll(async () => (await read()).status).toBe('confirmed');
+  return read();
+}
 
 test('acceptance 2: a trip that staff create is found with its fare and every seat free, then sold and cancelled', async ({
   demo,
@@ -73,9 +88,9 @@ test('acceptance 6: a ticket’s QR, seen by the camera, boards once and then re
 }) => {
   const [staff, traveller] = [await demo.account(STAFF), await demo.account()];
   const trip = await publishTrip(staff.api, { destCity: 'chami' });
-  const ticket = await buyTicket(traveller.api, trip.id, ['3A']);
+  const ticket = await paidTicket(demo, traveller, trip.id, ['3A']);
   const holder = await open({ as: traveller, path: `/traveller/ticket/${ticket.id}` });
-  await expect(holder.page.getByRole('img', { name: /QR/ })).toBeInViewport({ ratio: 1 });
+  await expect(ticketQr(holder)).toBeInViewport({ ratio: 1 });
   await showToCamera(holder.page);
 
   const { page, t, format } = await open({
@@ -97,10 +112,10 @@ test('case 12: a manifest that downloaded by itself boards a typed ticket after 
 }) => {
   const [staff, traveller] = [await demo.account('20000002'), await demo.account()];
   const trip = await publishTrip(staff.api, { destCity: 'chami', inMinutes: 20 });
-  const ticket = await buyTicket(traveller.api, trip.id, ['3A', '3B', '3D']);
+  const ticket = await paidTicket(demo, traveller, trip.id, ['3A', '3B', '3D']);
   const { page, t } = await open({ as: staff, language: 'ar', path: '/carrier' });
   await page.waitForFunction((id) => Object.keys(localStorage).some((key) => key.includes(id)), trip.id);
-  const late = await buyTicket(traveller.api, trip.id, ['4A']);
+  const late = await paidTicket(demo, traveller, trip.id, ['4A']);
 
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
@@ -135,7 +150,7 @@ test('acceptance 11: the driver’s position shows live, "delayed" 3 minutes aft
 }) => {
   const [staff, traveller] = [await demo.account(STAFF), await demo.account()];
   const trip = await publishTrip(staff.api, { destCity: 'guerou', inMinutes: 30 });
-  const ticket = await buyTicket(traveller.api, trip.id, ['3A']);
+  const ticket = await paidTicket(demo, traveller, trip.id, ['3A']);
   await staff.api.call(setTripStatus, { params: { id: trip.id }, body: { status: 'en_route' } });
 
   const { lat: latitude, lng: longitude } = townById('boutilimit');

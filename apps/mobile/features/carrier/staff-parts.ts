@@ -1,7 +1,7 @@
 // The web build moves whatever two chunks share into everyone's first download. Through this file, staff get one chunk.
 export { ManifestScreen } from './boarding/ManifestScreen';
 export { ScanScreen } from './boarding/ScanScreen';
-export { CarrierSync } from './CarrierSync';
+export { CarrierRunner } from './CarrierRunner';
 export { CashRefundsScreen } from './counter/CashRefundsScreen';
 export { CounterSaleScreen } from './counter/CounterSaleScreen';
 export { DriveScreen } from './drive/DriveScreen';

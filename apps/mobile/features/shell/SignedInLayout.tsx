@@ -1,7 +1,7 @@
 import { getMe, updateMe, type User } from '@intercity/core/contract/accounts';
 import { useUnstableGlobalHref, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { CarrierRunner } from '@/features/carrier/CarrierRunner';
+import { CarrierRunner } from '@/features/carrier/lazy-screens';
 import { NotificationRunner } from '@/features/notifications/NotificationRunner';
 import { OfflineOrdersRunner } from '@/features/ticket/OfflineOrdersRunner';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';

@@ -1,9 +1,17 @@
-import { lazy, type ComponentType } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 
 type PartName = keyof typeof import('./staff-parts');
 
-function lazyPart(name: PartName): ComponentType {
-  return lazy(async () => ({ default: (await import('./staff-parts'))[name] }));
+/** The router loads a route lazily too, and React refuses a lazy component that resolves to another. */
+function lazyPart(name: PartName): () => ReactNode {
+  const Part = lazy(async () => ({ default: (await import('./staff-parts'))[name] }));
+  return function LazyPart(): ReactNode {
+    return (
+      <Suspense>
+        <Part />
+      </Suspense>
+    );
+  };
 }
 
 export const CarrierHomeScreen = lazyPart('CarrierHomeScreen');
@@ -15,4 +23,4 @@ export const ManifestScreen = lazyPart('ManifestScreen');
 export const NewTripScreen = lazyPart('NewTripScreen');
 export const ScanScreen = lazyPart('ScanScreen');
 export const TripScreen = lazyPart('TripScreen');
-export const CarrierSync = lazyPart('CarrierSync');
+export const CarrierRunner = lazyPart('CarrierRunner');
