@@ -1,3 +1,58 @@
+import {
+  acceptRental,
+  assignDriver,
+  cancelRental,
+  declineRental,
+  getRental,
+  listAgencyRentals,
+  listRentals,
+  pickUpRental,
+  requestRental,
+  returnRental,
+  type Rental,
+} from '@intercity/core/contract/rentals';
+import { transact, type Context } from '../../context';
+import { route, type Staff } from '../../middleware/route';
 import type { Area } from '../area';
+import { cancelOwnOrder } from '../orders/cancellation.service';
+import { eraseDriverNames, nameDriver, takeAgencyStep, type AgencyStep } from './agency-steps.service';
+import { dateInventory } from './date-inventory.service';
+import { agencyInbox, listOwnRentals, readRental } from './rental-views.service';
+import { toAgency, toRenter } from './rentals.notices';
+import { sendRequest } from './requests.service';
 
-export const rentalsArea: Area = { routes: [] };
+function step(name: AgencyStep) {
+  return async (context: Context, { caller, params }: { caller: Staff; params: { id: string } }): Promise<Rental> => {
+    await transact(context, (tx) => takeAgencyStep(tx, caller, params.id, name));
+    return readRental(context, caller, params.id);
+  };
+}
+
+export const rentalsArea: Area = {
+  inventory: dateInventory,
+  notices: [...Object.values(toAgency), ...Object.values(toRenter)],
+  eraseUser: eraseDriverNames,
+  routes: [
+    route(requestRental, (context, { caller, body, idempotencyKey }) =>
+      sendRequest(context, caller, body, idempotencyKey),
+    ),
+    route(listRentals, (context, { caller, query }) => listOwnRentals(context, caller.id, query)),
+    route(getRental, (context, { caller, params }) => readRental(context, caller, params.id)),
+    route(cancelRental, async (context, { caller, params, body }) => {
+      const { userId, vehicle } = await readRental(context, caller, params.id);
+      if (userId !== caller.id)
+        return step('cancel')(context, { caller: { ...caller, orgId: vehicle.agency.id }, params });
+      await cancelOwnOrder(context, { ...body, userId, orderId: params.id, kind: 'rental' });
+      return readRental(context, caller, params.id);
+    }),
+    route(listAgencyRentals, (context, { caller, query }) => agencyInbox(context, caller.orgId, query)),
+    route(acceptRental, step('accept')),
+    route(declineRental, step('decline')),
+    route(pickUpRental, step('pickup')),
+    route(returnRental, step('return')),
+    route(assignDriver, async (context, { caller, params, body }) => {
+      await transact(context, (tx) => nameDriver(tx, caller, params.id, body.driverName));
+      return readRental(context, caller, params.id);
+    }),
+  ],
+};

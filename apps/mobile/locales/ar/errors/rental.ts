@@ -1,3 +1,11 @@
 import type { rentalErrors } from '@intercity/core/contract/errors/rental';
 
-export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {};
+export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
+  too_many_open_rentals: 'لديك 3 طلبات تأجير معلّقة. ادفع أحدها أو ألغِه من «حجوزاتي»، ثم أعد المحاولة.',
+  rental_ends_before_start: 'يجب أن يكون موعد الإرجاع بعد موعد الاستلام.',
+  rental_starts_too_soon: 'يجب أن يكون الاستلام بعد ساعتين من الآن على الأقل.',
+  rental_too_long: 'مدة الإيجار 90 يومًا على الأكثر.',
+  driver_not_offered: 'هذه المركبة لا تؤجَّر مع سائق.',
+  driver_required: 'هذه المركبة لا تؤجَّر إلا مع سائق.',
+  rental_without_driver: 'هذا الحجز من دون سائق.',
+};

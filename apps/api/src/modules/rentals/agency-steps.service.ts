@@ -1,0 +1,86 @@
+import type { OrderStatus } from '@intercity/core/contract/orders';
+import { rentalDeadline } from '@intercity/core/rules/rental';
+import type { Tx } from '../../context';
+import { found, Refusal } from '../../middleware/refusal';
+import type { Staff } from '../../middleware/route';
+import { audit } from '../audit/audit.service';
+import { cancelOrder } from '../orders/cancellation.service';
+import { endOrder, lockOrder } from '../orders/lifecycle.service';
+import { advanceOrder } from '../orders/orders.service';
+import type { StoredOrder } from '../orders/stored-order';
+import { copyDeadlineToBlock, freeDates } from './date-inventory.service';
+import { tellRenter } from './tell.service';
+
+type Clerk = Pick<Staff, 'id' | 'orgId'>;
+
+interface Step {
+  from: readonly OrderStatus[];
+  to: OrderStatus;
+  apply(tx: Tx, order: StoredOrder): Promise<unknown>;
+}
+
+const STEPS = {
+  accept: {
+    from: ['requested'],
+    to: 'pending_payment',
+    async apply(tx, order) {
+      const accepted = await advanceOrder(tx, order, 'pending_payment', rentalDeadline(tx.now(), order.startsAt));
+      await copyDeadlineToBlock(tx, accepted);
+      await tellRenter(tx, accepted, 'accepted');
+    },
+  },
+  decline: { from: ['requested'], to: 'declined', apply: (tx, order) => endOrder(tx, order, 'declined', 'provider') },
+  cancel: {
+    from: ['requested', 'pending_payment', 'confirmed'],
+    to: 'cancelled',
+    apply: (tx, order) => cancelOrder(tx, order, 'provider'),
+  },
+  pickup: { from: ['confirmed'], to: 'active', apply: (tx, order) => advanceOrder(tx, order, 'active') },
+  return: {
+    from: ['active'],
+    to: 'returned',
+    async apply(tx, order) {
+      await advanceOrder(tx, order, 'returned');
+      await freeDates(tx, order);
+      await tellRenter(tx, order, 'returned');
+    },
+  },
+} satisfies Record<string, Step>;
+export type AgencyStep = keyof typeof STEPS;
+
+async function lockAgencyRental(tx: Tx, staff: Clerk, rentalId: string): Promise<StoredOrder> {
+  const order = await lockOrder(tx, rentalId);
+  return found(order.kind === 'rental' && order.organizationId === staff.orgId && order);
+}
+
+/** Repeating a step changes nothing, so a phone that lost the answer can send it again. */
+export async function takeAgencyStep(tx: Tx, staff: Clerk, rentalId: string, name: AgencyStep): Promise<void> {
+  const step: Step = STEPS[name];
+  const order = await lockAgencyRental(tx, staff, rentalId);
+  if (order.status === step.to) return;
+  if (!step.from.includes(order.status))
+    throw new Refusal(name === 'cancel' ? 'not_cancellable' : 'wrong_status', { status: order.status });
+  await step.apply(tx, order);
+  await audit(tx, staff.id, `rental.${name}`, rentalId);
+}
+
+export async function nameDriver(tx: Tx, staff: Clerk, rentalId: string, driverName: string): Promise<void> {
+  const order = await lockAgencyRental(tx, staff, rentalId);
+  if (order.endedBy !== null || order.status === 'returned')
+    throw new Refusal('wrong_status', { status: order.status });
+  if (!order.lines.some(({ kind }) => kind === 'driver')) throw new Refusal('rental_without_driver');
+  const changed = await tx.db.run(
+    `UPDATE rentals SET driver_name = $2 WHERE id = $1 AND driver_name IS DISTINCT FROM $2`,
+    [rentalId, driverName],
+  );
+  if (changed === 0) return;
+  await audit(tx, staff.id, 'rental.driver', rentalId);
+  await tellRenter(tx, order, 'driverNamed');
+}
+
+/** The renter's name and phone are read from the account. A driver's name is what could still lead back to them. */
+export async function eraseDriverNames({ db }: Tx, userId: string): Promise<void> {
+  await db.run(`UPDATE rentals SET driver_name = NULL WHERE id IN (SELECT id FROM orders WHERE user_id = $1)`, [
+    userId,
+  ]);
+}

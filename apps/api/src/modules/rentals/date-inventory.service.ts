@@ -1,0 +1,44 @@
+import type { Tx } from '../../context';
+import { tryBlock } from '../fleet/blocks.service';
+import { readVehicle } from '../fleet/fleet.service';
+import type { Inventory } from '../orders/inventory';
+import type { StoredOrder } from '../orders/stored-order';
+import { periodOf } from './rental-views.service';
+import { tellAgency, tellRenter } from './tell.service';
+
+export async function freeDates({ db }: Tx, order: StoredOrder): Promise<void> {
+  await db.run(`DELETE FROM vehicle_blocks WHERE order_id = $1`, [order.id]);
+}
+
+/** A block lapses with its order. */
+export async function copyDeadlineToBlock({ db }: Tx, order: StoredOrder): Promise<void> {
+  await db.run(`UPDATE vehicle_blocks SET expires_at = $2 WHERE order_id = $1`, [order.id, order.expiresAt]);
+}
+
+function tellOfEnd(tx: Tx, order: StoredOrder): Promise<void> {
+  const wasRequest = order.status === 'declined';
+  if (order.endedBy === 'deadline') return tellRenter(tx, order, wasRequest ? 'unanswered' : 'unpaid');
+  if (order.endedBy === 'provider') return tellRenter(tx, order, wasRequest ? 'declined' : 'cancelled');
+  return tellAgency(tx, order, 'withdrawn');
+}
+
+export const dateInventory: Inventory = {
+  kind: 'rental',
+  async release(tx, order) {
+    await freeDates(tx, order);
+    await tellOfEnd(tx, order);
+  },
+  async retake(tx, order) {
+    const { retired, city } = await readVehicle(tx, order.inventoryId);
+    // The agency may have retired or moved the vehicle since the order let its dates go.
+    const isStillOffered = !retired && order.subject.kind === 'rental' && order.subject.city === city;
+    if (!isStillOffered || order.startsAt <= tx.now()) return false;
+    const wanted = { ...periodOf(order), vehicleId: order.inventoryId, order };
+    return (await tryBlock(tx, wanted)) !== undefined;
+  },
+  async confirm(tx, order) {
+    await copyDeadlineToBlock(tx, order);
+    await tellRenter(tx, order, 'confirmed');
+    await tellAgency(tx, order, 'paid');
+  },
+};
