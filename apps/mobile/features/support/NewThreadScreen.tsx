@@ -1,8 +1,43 @@
+import { getOrder } from '@intercity/core/contract/orders';
+import { getPayment } from '@intercity/core/contract/payments';
+import { getThread, listThreads, openThread } from '@intercity/core/contract/threads';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
+import { OrderHeading } from '@/features/orders/OrderHeading';
+import { cacheAnswer } from '@/lib/api/cache';
+import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
+import { MessageForm } from './MessageForm';
 
 export function NewThreadScreen(): ReactNode {
   const t = useT();
-  return <Screen title={t('common.tabs.help')} />;
+  const { orderId, paymentId } = useLocalSearchParams<{ orderId?: string; paymentId?: string }>();
+  const order = useApiQuery(getOrder, { params: { id: orderId ?? '' } }, { enabled: Boolean(orderId) });
+  const payment = useApiQuery(getPayment, { params: { id: paymentId ?? '' } }, { enabled: Boolean(paymentId) });
+  const about = payment.data?.receipt ?? order.data;
+  const start = useApiMutation(openThread, {
+    invalidates: [listThreads],
+    onSuccess: (thread) => {
+      const params = { id: thread.id };
+      cacheAnswer(getThread, { params }, thread, { keep: true });
+      router.replace({ pathname: '/traveller/threads/[id]', params });
+    },
+  });
+  return (
+    <Screen title={t('support.ask')} subtitle={t('support.hours')}>
+      {about && (
+        <Card>
+          <OrderHeading order={about} />
+        </Card>
+      )}
+      <MessageForm
+        draftName={`new thread ${orderId} ${paymentId}`}
+        onSend={(message) =>
+          start.mutateAsync({ body: { ...message, orderId: orderId || undefined, paymentId: paymentId || undefined } })
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { OrderFileScreen as default } from '@/features/support/agent/OrderFileScreen';

@@ -1,0 +1,1 @@
+export { PaymentQueueScreen as default } from '@/features/support/agent/PaymentQueueScreen';

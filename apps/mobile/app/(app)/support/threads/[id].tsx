@@ -1,0 +1,1 @@
+export { AgentThreadScreen as default } from '@/features/support/agent/AgentThreadScreen';

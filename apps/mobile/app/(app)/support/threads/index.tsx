@@ -1,0 +1,1 @@
+export { ThreadQueueScreen as default } from '@/features/support/agent/ThreadQueueScreen';

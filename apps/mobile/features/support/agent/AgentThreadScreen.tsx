@@ -1,0 +1,64 @@
+import { getQueueCounts } from '@intercity/core/contract/support';
+import {
+  answerThread,
+  closeThread,
+  getQueuedThread,
+  listQueuedThreads,
+  type Thread,
+} from '@intercity/core/contract/threads';
+import { useLocalSearchParams } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { cacheAnswer } from '@/lib/api/cache';
+import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
+import { useT } from '@/lib/i18n/language';
+import { Conversation, THREAD_POLL_MS } from '../Conversation';
+import { MessageForm } from '../MessageForm';
+import { CustomerRow } from './CustomerRow';
+import { openOrderFile } from './order-file';
+
+export function AgentThreadScreen(): ReactNode {
+  const t = useT();
+  const params = { id: useLocalSearchParams<{ id: string }>().id };
+  const query = useApiQuery(getQueuedThread, { params }, { poll: THREAD_POLL_MS });
+  const afterChange = {
+    invalidates: [listQueuedThreads, getQueueCounts],
+    onSuccess: (thread: Thread) => cacheAnswer(getQueuedThread, { params }, thread),
+  };
+  const answer = useApiMutation(answerThread, afterChange);
+  const close = useApiMutation(closeThread, afterChange);
+  const about = ({ customer, orderId }: Thread): ReactNode => (
+    <Card gap="sm">
+      <CustomerRow customer={customer} />
+      {orderId !== null && (
+        <Row flat icon={FolderOpen} title={t('support.order.open')} onPress={() => openOrderFile(orderId)} />
+      )}
+    </Card>
+  );
+  return (
+    <Conversation query={query} forAgent about={about}>
+      {({ status }) => (
+        <>
+          <MessageForm
+            forAgent
+            draftName={`reply ${params.id}`}
+            onSend={({ text }) => answer.mutateAsync({ params, body: { text } })}
+          />
+          <ErrorBanner error={close.error} />
+          {status !== 'closed' && (
+            <Button
+              variant="secondary"
+              label={t('support.queue.closeThread')}
+              busy={close.isPending}
+              onPress={() => close.mutate({ params })}
+            />
+          )}
+        </>
+      )}
+    </Conversation>
+  );
+}

@@ -1,0 +1,12 @@
+import { listDeletionRequests } from '@intercity/core/contract/deletion';
+import { getOrderFile, getQueueCounts, listOwedRefunds, listUnsettledPayments } from '@intercity/core/contract/support';
+import { router } from 'expo-router';
+
+/** The answers that a decision about an order's money can change. */
+export const AFTER_DECISION = {
+  invalidates: [getOrderFile, getQueueCounts, listOwedRefunds, listUnsettledPayments, listDeletionRequests],
+};
+
+export function openOrderFile(id: string): void {
+  router.push({ pathname: '/support/orders/[id]', params: { id } });
+}

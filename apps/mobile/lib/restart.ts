@@ -1,0 +1,5 @@
+import { reloadAppAsync } from 'expo';
+
+export function restartAtHome(): void {
+  void reloadAppAsync();
+}

@@ -1,0 +1,3 @@
+export function restartAtHome(): void {
+  window.location.assign(`${process.env.EXPO_BASE_URL}/`);
+}
