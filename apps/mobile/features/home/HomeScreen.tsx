@@ -1,17 +1,16 @@
 import { pointsWorth } from '@intercity/core/rules/loyalty';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Bus from 'lucide-react-native/icons/bus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/IconButton';
 import { Inline, Stack } from '@/components/Layout';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useResumedPayment } from '@/features/checkout/pending-payment';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { UpcomingOrders } from '@/features/orders/UpcomingOrders';
 import { VehicleSearchForm } from '@/features/rental/VehicleSearchForm';
 import { TripSearchForm } from '@/features/search/TripSearchForm';
@@ -40,7 +39,7 @@ export function HomeScreen(): ReactNode {
             {name}
           </Text>
         </Stack>
-        <IconButton icon={Bell} label={t('home.notifications')} onPress={() => router.push('/notifications')} />
+        <NotificationBell />
       </Inline>
       <RoleSwitch />
       <Segmented

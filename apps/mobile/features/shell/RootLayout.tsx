@@ -9,6 +9,7 @@ import { ToastHost } from '@/components/Toast';
 import { colors } from '@/components/tokens';
 import { DemoBanner } from '@/features/demo/DemoBanner';
 import { queryClient } from '@/lib/api/cache';
+import { startCrashReports } from '@/lib/crash-reports';
 import { useDirection, useLanguageChoice } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
 import { restoreSession } from '@/lib/session/lifecycle';
@@ -16,6 +17,7 @@ import { Host } from './Host';
 import { OfflineBanner } from './OfflineBanner';
 import { PlainStack } from './PlainStack';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 function useRestored(): boolean {
