@@ -1,0 +1,1 @@
+export { AgencyRentalScreen as default } from '@/features/fleet/AgencyRentalScreen';

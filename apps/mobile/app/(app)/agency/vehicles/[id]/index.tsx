@@ -1,0 +1,1 @@
+export { FleetVehicleScreen as default } from '@/features/fleet/FleetVehicleScreen';

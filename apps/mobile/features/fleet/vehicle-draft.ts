@@ -1,0 +1,57 @@
+import { MAX_VEHICLE_PHOTOS, vehicleFields, type Vehicle } from '@intercity/core/contract/vehicles';
+import { z } from 'zod';
+
+export interface VehicleDraft extends Pick<
+  Vehicle,
+  | 'photos'
+  | 'city'
+  | 'make'
+  | 'model'
+  | 'description'
+  | 'driverOption'
+  | 'dayRateMRU'
+  | 'driverDayRateMRU'
+  | 'depositMRU'
+  | 'instantBooking'
+> {
+  type: string;
+  transmission: string;
+  fuel: string;
+  year: string;
+  seats: string;
+}
+
+export const BLANK_VEHICLE: VehicleDraft = {
+  photos: [],
+  city: '',
+  type: '',
+  make: '',
+  model: '',
+  year: '',
+  seats: '',
+  transmission: '',
+  fuel: '',
+  description: '',
+  driverOption: 'both',
+  dayRateMRU: '',
+  driverDayRateMRU: '',
+  depositMRU: '',
+  instantBooking: false,
+};
+
+export function draftOf(vehicle: Vehicle): VehicleDraft {
+  return { ...vehicleFields.parse(vehicle), year: String(vehicle.year), seats: String(vehicle.seats) };
+}
+
+/** The API takes a vehicle with no photo, but travellers would pass it over, so the form insists. */
+export const vehicleFormFields = vehicleFields.extend({
+  photos: z.array(z.string()).min(1, 'required').max(MAX_VEHICLE_PHOTOS),
+});
+
+export function inputOf(draft: VehicleDraft): unknown {
+  return {
+    ...draft,
+    driverDayRateMRU: draft.driverOption === 'self' ? undefined : draft.driverDayRateMRU,
+    depositMRU: draft.depositMRU.trim() || undefined,
+  };
+}
