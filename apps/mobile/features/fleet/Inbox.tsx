@@ -1,6 +1,6 @@
 import { listAgencyRentals, type Rental } from '@intercity/core/contract/rentals';
 import { vehicleTitle } from '@intercity/core/rules/rental';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Empty } from '@/components/Empty';
@@ -10,7 +10,6 @@ import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { orderPeriod } from '@/features/orders/subject';
-import { invalidate } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -23,11 +22,6 @@ const QUERIES = {
   past: { status: 'returned,declined,cancelled' },
 };
 const POLL_MS = 20_000;
-
-function pollInbox(): () => void {
-  const timer = setInterval(() => void invalidate(listAgencyRentals), POLL_MS);
-  return () => clearInterval(timer);
-}
 
 function InboxCard({ rental }: { rental: Rental }): ReactNode {
   const t = useT();
@@ -58,8 +52,7 @@ function InboxCard({ rental }: { rental: Rental }): ReactNode {
 export function Inbox(): ReactNode {
   const t = useT();
   const [tray, setTray] = useState<(typeof TRAYS)[number]>('requests');
-  const rentals = useApiPages(listAgencyRentals, { query: QUERIES[tray] });
-  useFocusEffect(pollInbox);
+  const rentals = useApiPages(listAgencyRentals, { query: QUERIES[tray] }, { poll: POLL_MS });
   return (
     <Section title={t('fleet.inbox.title')}>
       <Segmented

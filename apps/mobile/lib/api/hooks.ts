@@ -64,7 +64,7 @@ function joinPages<Answer>({ pages }: InfiniteData<Answer>): Answer {
 export function useApiPages<C extends Call>(
   call: C,
   request: RequestOf<C>,
-  options: ReadOptions = {},
+  { poll, ...options }: ReadOptions & { poll?: number } = {},
 ): UseInfiniteQueryResult<ResponseOf<C>> {
   return useInfiniteQuery({
     ...useReadOptions(options),
@@ -74,6 +74,7 @@ export function useApiPages<C extends Call>(
       api(call, { ...request, query: { ...(request as Parts).query, cursor } }, { signal }),
     getNextPageParam: (page: ResponseOf<C>) => (page as Page<unknown>).nextCursor,
     select: joinPages<ResponseOf<C>>,
+    refetchInterval: poll,
   });
 }
 
