@@ -1,4 +1,5 @@
 import type { Vehicle } from '@intercity/core/contract/vehicles';
+import { vehicleTitle } from '@intercity/core/rules/rental';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ export function FleetVehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPre
       <Inline gap="md">
         <Photo id={vehicle.photos[0]} style={styles.photo} />
         <Stack gap="none" grow>
-          <Text variant="strong">{`${vehicle.make} ${vehicle.model}`}</Text>
+          <Text variant="strong">{vehicleTitle(vehicle)}</Text>
           <Text variant="label" color="muted">
             {format.town(vehicle.city)} · {vehicle.year}
           </Text>

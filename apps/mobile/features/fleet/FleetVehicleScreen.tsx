@@ -1,4 +1,5 @@
 import { editVehicle, getFleetVehicle, listFleet, type Vehicle } from '@intercity/core/contract/vehicles';
+import { vehicleTitle } from '@intercity/core/rules/rental';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -67,7 +68,7 @@ export function FleetVehicleScreen(): ReactNode {
   const { data } = query;
   return (
     <Screen
-      title={data && `${data.make} ${data.model}`}
+      title={data && vehicleTitle(data)}
       subtitle={data && `${format.town(data.city)} · ${data.year} · ${t('common.seats', { count: data.seats })}`}
       onRefresh={reloadScreen}
       footer={
