@@ -3,6 +3,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { RoleSwitch } from '@/features/shell/RoleSwitch';
 import { reloadScreen } from '@/lib/api/cache';
 import { useT } from '@/lib/i18n/language';
@@ -11,7 +12,7 @@ import { Inbox } from './Inbox';
 export function AgencyHomeScreen(): ReactNode {
   const t = useT();
   return (
-    <Screen title={t('common.roles.agency_staff')} back={false} onRefresh={reloadScreen}>
+    <Screen title={t('common.roles.agency_staff')} back={false} action={<NotificationBell />} onRefresh={reloadScreen}>
       <RoleSwitch />
       <Row
         icon={CarFront}

@@ -14,8 +14,8 @@ export function folderStore(folder: string): FileStore {
       await rename(draft, join(folder, name));
     },
     read: (name) =>
-      readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') throw error;
+      readFile(join(folder, name)).catch((error: unknown) => {
+        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
         return undefined;
       }),
     remove: (name) => rm(join(folder, name), { force: true }),
