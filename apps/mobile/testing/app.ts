@@ -20,4 +20,6 @@ export function launchApp(initialUrl = '/'): void {
   renderRouter('./app', { initialUrl });
   // The router's helper turns on fake timers, under which no answer of the server would arrive.
   jest.useRealTimers();
+  // A real server answers when it likes, outside any `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 }

@@ -12,6 +12,8 @@ import { MapDrawing } from './MapDrawing';
 import { cameraFitting, toPoint, type Camera } from './viewport';
 
 const TAP_SLOP = 8;
+// Keeps a browser from scrolling the page under a drag.
+const DRAGGABLE: object = { touchAction: 'none' };
 const SCALE = { least: 20, most: 20_000 };
 
 /** The country, its roads, towns and districts, drawn from data in the app: no tiles and no network. */
@@ -49,7 +51,7 @@ export function BundledMap({ label, fit, onPress, height = MAP_HEIGHT, ...overla
         accessible
         role="img"
         aria-label={label}
-        style={[styles.surface, moved && styles.draggable]}
+        style={[styles.surface, moved && DRAGGABLE]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => !moved}
@@ -80,7 +82,5 @@ export function BundledMap({ label, fit, onPress, height = MAP_HEIGHT, ...overla
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: mapColors.abroad },
   surface: { flex: 1 },
-  // Keeps a browser from scrolling the page under a drag.
-  draggable: { touchAction: 'none' } as object,
   zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
 });
