@@ -1,0 +1,49 @@
+import type { FilterName, VehicleFilters } from '@intercity/core/contract/vehicle-search';
+import { allowsDriverChoice, takesDriver } from '@intercity/core/rules/rental';
+import type { Listing } from './catalogue.service';
+
+export const HUNDREDTHS = 100;
+
+/** In ouguiya, with the driver where one is taken. */
+export function pricePerDay({ card, dayRate, driverDayRate }: Listing, withDriver: boolean | undefined): number {
+  return (dayRate + (takesDriver(card, withDriver) ? driverDayRate : 0)) / HUNDREDTHS;
+}
+
+type Tests = {
+  [Name in FilterName]: (listing: Listing, wanted: Required<VehicleFilters>[Name], all: VehicleFilters) => boolean;
+};
+
+const TESTS: Tests = {
+  type: ({ card }, types) => types.includes(card.type),
+  make: ({ makeKey }, makes) => makes.includes(makeKey),
+  model: ({ modelKey }, models) => models.includes(modelKey),
+  transmission: ({ card }, transmissions) => transmissions.includes(card.transmission),
+  fuel: ({ card }, fuels) => fuels.includes(card.fuel),
+  agency: ({ card }, agencies) => agencies.includes(card.agencyId),
+  withDriver: ({ card }, withDriver) => allowsDriverChoice(card, withDriver),
+  instantBooking: ({ card }, isInstant) => card.instantBooking === isInstant,
+  minSeats: ({ card }, seats) => card.seats >= seats,
+  minYear: ({ card }, year) => card.year >= year,
+  minRating: ({ card }, rating) => card.ratingAvg >= rating,
+  minPrice: (listing, price, { withDriver }) => pricePerDay(listing, withDriver) >= price,
+  maxPrice: (listing, price, { withDriver }) => pricePerDay(listing, withDriver) <= price,
+};
+const NAMES = Object.keys(TESTS) as FilterName[];
+
+/** An empty list is no filter. */
+export function activeFilters(filters: VehicleFilters): FilterName[] {
+  return NAMES.filter((name) => [filters[name] ?? []].flat().length > 0);
+}
+
+function passing<Name extends FilterName>(listings: Listing[], name: Name, filters: VehicleFilters): Listing[] {
+  const [test, wanted] = [TESTS[name], filters[name] as Required<VehicleFilters>[Name]];
+  return listings.filter((listing) => test(listing, wanted, filters));
+}
+
+export function matching(listings: Listing[], filters: VehicleFilters): Listing[] {
+  return activeFilters(filters).reduce((kept, name) => passing(kept, name, filters), listings);
+}
+
+export function without(filters: VehicleFilters, name: FilterName): VehicleFilters {
+  return { ...filters, [name]: undefined };
+}
