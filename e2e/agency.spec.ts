@@ -1,6 +1,6 @@
 import type { OrderStatus } from '@intercity/core/contract/orders';
 import { getRental } from '@intercity/core/contract/rentals';
-import { getFleetVehicle } from '@intercity/core/contract/vehicles';
+import { editVehicle, getFleetVehicle } from '@intercity/core/contract/vehicles';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -60,7 +60,8 @@ test('an agency lists a vehicle with a photo, blocks dates, changes its price an
 
   await button(page, t('common.save')).click();
   await expect(page.getByRole('heading', { name: 'Toyota Fortuner' })).toBeVisible();
-  const stored = () => api.call(getFleetVehicle, { params: { id: String(page.url().split('/').at(-1)) } });
+  const params = { id: String(page.url().split('/').at(-1)) };
+  const stored = () => api.call(getFleetVehicle, { params });
   const photo = await page.request.get(`/photos/${(await stored()).photos.join()}`);
   expect(await sharp(await photo.body()).metadata()).toMatchObject({ width: 1024, height: 2048 });
 
@@ -78,8 +79,10 @@ test('an agency lists a vehicle with a photo, blocks dates, changes its price an
 
   await button(page, t('fleet.edit')).click();
   await fill(t('fleet.field.dayRateMRU'), '3200');
+  await api.call(editVehicle, { params, body: { depositMRU: 7000 } });
   await button(page, t('common.save')).click();
   await expect(page.getByText(format.money(3200), { exact: true })).toBeVisible();
+  await expect(page.getByText(format.money(7000)), 'what a colleague saved meanwhile stays').toBeVisible();
 
   await button(page, t('fleet.retire.action')).click();
   await page

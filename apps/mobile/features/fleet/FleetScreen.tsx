@@ -23,7 +23,7 @@ export function FleetScreen(): ReactNode {
     <Screen
       title={t('fleet.title')}
       onRefresh={reloadScreen}
-      footer={<Button icon={Plus} label={t('fleet.add')} onPress={() => router.push('/agency/vehicles/new')} />}
+      footer={<Button icon={Plus} label={t('fleet.add')} onPress={() => router.push('/agency/vehicles/form')} />}
     >
       <Segmented
         label={t('fleet.title')}

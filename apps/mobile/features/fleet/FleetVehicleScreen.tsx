@@ -73,7 +73,11 @@ export function FleetVehicleScreen(): ReactNode {
       onRefresh={reloadScreen}
       footer={
         data && (
-          <Button icon={Pencil} label={t('fleet.edit')} onPress={() => router.push(`/agency/vehicles/${id}/edit`)} />
+          <Button
+            icon={Pencil}
+            label={t('fleet.edit')}
+            onPress={() => router.push(`/agency/vehicles/form?vehicleId=${id}`)}
+          />
         )
       }
     >

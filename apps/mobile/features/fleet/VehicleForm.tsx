@@ -26,25 +26,27 @@ import { PhotoPicker } from '@/features/photos/PhotoPicker';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
 import { AmountField, ChoiceField, NameField } from './DraftFields';
-import { inputOf, vehicleFormFields, type VehicleDraft } from './vehicle-draft';
+import { changedFields, inputOf, vehicleFormFields, type VehicleDraft } from './vehicle-draft';
 
 interface Props {
   title: string;
   initial: VehicleDraft;
-  save: (fields: VehicleFields) => Promise<Vehicle>;
+  /** An edit sends only what was changed here, so that it undoes nothing that a colleague saved meanwhile. */
+  save: (all: VehicleFields, changed: Partial<VehicleFields>) => Promise<Vehicle>;
 }
 
 export function VehicleForm({ title, initial, save }: Props): ReactNode {
   const t = useT();
   const [isUploading, setUploading] = useState(false);
+  const [opened] = useState(initial);
   const [savedId, setSavedId] = useState<string>();
   const { control, submit, busy, error, formState } = useCheckedForm({
     schema: vehicleFormFields,
-    defaultValues: initial,
+    defaultValues: opened,
     toInput: inputOf,
     errorFields: { vehicle_has_rentals: 'city' },
-    onSubmit: async (fields) => {
-      setSavedId((await save(fields)).id);
+    onSubmit: async (fields, draft) => {
+      setSavedId((await save(fields, changedFields(fields, draft, opened))).id);
       toast(t('common.saved'));
     },
   });

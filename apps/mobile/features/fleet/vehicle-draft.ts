@@ -1,4 +1,4 @@
-import { MAX_VEHICLE_PHOTOS, vehicleFields, type Vehicle } from '@intercity/core/contract/vehicles';
+import { MAX_VEHICLE_PHOTOS, vehicleFields, type Vehicle, type VehicleFields } from '@intercity/core/contract/vehicles';
 import { z } from 'zod';
 
 export interface VehicleDraft extends Pick<
@@ -54,4 +54,13 @@ export function inputOf(draft: VehicleDraft): unknown {
     driverDayRateMRU: draft.driverOption === 'self' ? undefined : draft.driverDayRateMRU,
     depositMRU: draft.depositMRU.trim() || undefined,
   };
+}
+
+export function changedFields(
+  fields: VehicleFields,
+  draft: VehicleDraft,
+  opened: VehicleDraft,
+): Partial<VehicleFields> {
+  const isChanged = (name: keyof VehicleDraft): boolean => String(draft[name]) !== String(opened[name]);
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => isChanged(name as keyof VehicleDraft)));
 }

@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { currentLanguage } from '@/lib/i18n/language';
 import { translator } from '@/locales/translator';
-import { PhotoPicker } from './PhotoPicker';
+import { PhotoField } from './PhotoField';
 
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-image-picker', () => ({
@@ -14,7 +14,7 @@ jest.mock('expo-image-picker', () => ({
 
 test('with the camera denied, the picker says so and offers the gallery alone', async () => {
   const t = translator(currentLanguage());
-  render(<PhotoPicker upload={uploadVehiclePhoto} value={[]} onChange={jest.fn()} max={3} />);
+  render(<PhotoField upload={uploadVehiclePhoto} value={[]} onChange={jest.fn()} max={3} />);
   fireEvent.press(screen.getByRole('button', { name: t('fleet.photos.take') }));
 
   expect(await screen.findByText(t('fleet.photos.cameraOff'))).toBeOnTheScreen();

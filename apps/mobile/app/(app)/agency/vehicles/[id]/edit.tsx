@@ -1,1 +1,0 @@
-export { EditVehicleScreen as default } from '@/features/fleet/EditVehicleScreen';

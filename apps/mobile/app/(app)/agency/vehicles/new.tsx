@@ -1,1 +1,0 @@
-export { NewVehicleScreen as default } from '@/features/fleet/NewVehicleScreen';
