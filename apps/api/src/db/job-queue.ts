@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, Sql } from './sql';
@@ -12,29 +13,48 @@ export interface JobQueue {
 // About a day of retries in all.
 const RETRIES = { retryLimit: 12, retryDelay: 15, retryBackoff: true };
 const PARALLEL_JOBS = 20;
+const POLL_MS = 2000;
 
 export async function startJobQueue(database: Database, log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({ db: { executeSql: database.raw }, schedule: false });
   boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
   await boss.start();
+  const stopping = new AbortController();
+  const workers: Promise<void>[] = [];
+
+  // pg-boss's own worker does not await a job's completion, so a database restart at that moment ends the process.
+  async function keepWorking(name: string, handler: (recordId: string) => Promise<void>): Promise<void> {
+    const warn = (error: unknown): void => log.warn({ err: error, name }, 'job failed');
+    const run = ({ id, data }: PgBoss.Job<{ recordId: string }>): Promise<unknown> =>
+      handler(data.recordId)
+        .then(
+          () => boss.complete(name, id),
+          (error: unknown) => {
+            warn(error);
+            return boss.fail(name, id);
+          },
+        )
+        .catch(warn);
+    while (!stopping.signal.aborted) {
+      // It gives no job, and no error, while the database is down.
+      const jobs = await boss.fetch<{ recordId: string }>(name, { batchSize: PARALLEL_JOBS });
+      await Promise.all(jobs.map(run));
+      if (jobs.length < PARALLEL_JOBS) await delay(POLL_MS, null, { signal: stopping.signal }).catch(() => null);
+    }
+  }
+
   return {
     async send(db, name, recordId) {
       await boss.send(name, { recordId }, { ...RETRIES, db: { executeSql: db.raw } });
     },
     async work(name, handler) {
       await boss.createQueue(name);
-      await boss.work<{ recordId: string }>(name, { batchSize: PARALLEL_JOBS }, (jobs) =>
-        // Each fails alone: an error thrown from here would repeat the whole batch.
-        Promise.all(
-          jobs.map((job) =>
-            handler(job.data.recordId).catch((error: unknown) => {
-              log.warn({ err: error, name }, 'job failed');
-              return boss.fail(name, job.id);
-            }),
-          ),
-        ),
-      );
+      workers.push(keepWorking(name, handler));
     },
-    stop: () => boss.stop({ close: false }),
+    async stop() {
+      stopping.abort();
+      await Promise.all(workers);
+      await boss.stop({ close: false });
+    },
   };
 }
