@@ -29,13 +29,13 @@ test('an agency lists a vehicle with a photo, blocks dates, changes its price an
   await button(page, t('fleet.add')).click();
   await page.getByRole('button', { name: t('fleet.field.city') }).click();
   await page.getByRole('button', { name: format.town('oualata') }).click();
-  await choose(t('fleet.field.type'), t('fleet.type.4x4'));
+  await choose(t('fleet.field.type'), t('rental.type.4x4'));
   await fill(t('fleet.field.make'), 'تويوتا');
   await button(page, 'Fortuner').click();
   await fill(t('fleet.field.year'), '٢٠٢٣');
   await fill(t('fleet.field.seats'), '7');
-  await choose(t('fleet.field.transmission'), t('fleet.transmission.automatic'));
-  await choose(t('fleet.field.fuel'), t('fleet.fuel.diesel'));
+  await choose(t('fleet.field.transmission'), t('rental.transmission.automatic'));
+  await choose(t('fleet.field.fuel'), t('rental.fuel.diesel'));
   await fill(t('fleet.field.dayRateMRU'), '3 000');
   await fill(t('fleet.field.driverDayRateMRU'), '1000');
   await button(page, t('common.save')).click();

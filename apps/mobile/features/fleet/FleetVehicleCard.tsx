@@ -24,8 +24,8 @@ export function FleetVehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPre
           <Text variant="label" color="muted">
             {format.town(vehicle.city)} · {vehicle.year}
           </Text>
-          <Text weight="semibold">{t('fleet.perDay', { price: format.money(vehicle.dayRateMRU) })}</Text>
-          {vehicle.instantBooking && !vehicle.retired && <Pill tone="success" icon={Zap} label={t('fleet.instant')} />}
+          <Text weight="semibold">{t('rental.perDay', { amount: format.money(vehicle.dayRateMRU) })}</Text>
+          {vehicle.instantBooking && !vehicle.retired && <Pill tone="success" icon={Zap} label={t('rental.instant')} />}
         </Stack>
       </Inline>
     </Card>

@@ -25,12 +25,12 @@ function Terms({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <Card gap="sm">
       <KeyValue label={t('fleet.field.dayRateMRU')} value={format.money(vehicle.dayRateMRU)} />
-      <KeyValue label={t('fleet.field.driverOption')} value={t(`fleet.driverOption.${vehicle.driverOption}`)} />
+      <KeyValue label={t('fleet.field.driverOption')} value={t(`rental.driverOption.${vehicle.driverOption}`)} />
       {vehicle.driverOption !== 'self' && (
         <KeyValue label={t('fleet.field.driverDayRateMRU')} value={format.money(vehicle.driverDayRateMRU)} />
       )}
       <KeyValue label={t('fleet.field.depositMRU')} value={format.money(vehicle.depositMRU)} />
-      <KeyValue label={t('fleet.instant')} value={t(vehicle.instantBooking ? 'fleet.yes' : 'fleet.no')} />
+      <KeyValue label={t('rental.instant')} value={t(vehicle.instantBooking ? 'fleet.yes' : 'fleet.no')} />
     </Card>
   );
 }

@@ -96,7 +96,7 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
           />
         )}
       />
-      <ChoiceField control={control} name="type" choices={VEHICLE_TYPES} labelOf={(type) => t(`fleet.type.${type}`)} />
+      <ChoiceField control={control} name="type" choices={VEHICLE_TYPES} labelOf={(type) => t(`rental.type.${type}`)} />
       <NameField control={control} name="make" common={COMMON_MAKES} />
       <NameField control={control} name="model" common={commonModelsOf(make)} />
       <Inline gap="md" align="flex-start">
@@ -110,15 +110,15 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
         control={control}
         name="transmission"
         choices={TRANSMISSIONS}
-        labelOf={(transmission) => t(`fleet.transmission.${transmission}`)}
+        labelOf={(transmission) => t(`rental.transmission.${transmission}`)}
       />
-      <ChoiceField control={control} name="fuel" choices={FUELS} labelOf={(fuel) => t(`fleet.fuel.${fuel}`)} />
+      <ChoiceField control={control} name="fuel" choices={FUELS} labelOf={(fuel) => t(`rental.fuel.${fuel}`)} />
       <FormField control={control} name="description" label={t('fleet.field.description')} multiline />
       <ChoiceField
         control={control}
         name="driverOption"
         choices={DRIVER_OPTIONS}
-        labelOf={(option) => t(`fleet.driverOption.${option}`)}
+        labelOf={(option) => t(`rental.driverOption.${option}`)}
       />
       <AmountField control={control} name="dayRateMRU" hint={t('fleet.form.priceHint')} />
       {driverOption !== 'self' && <AmountField control={control} name="driverDayRateMRU" />}
@@ -128,7 +128,7 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
         name="instantBooking"
         render={({ field }) => (
           <Toggle
-            label={t('fleet.instant')}
+            label={t('rental.instant')}
             hint={t('fleet.form.instantHint')}
             value={field.value}
             onChange={field.onChange}

@@ -6,8 +6,6 @@ export const fleet: Arabic<typeof english> = {
   subtitle: 'المركبات والأسعار والتواريخ المحجوبة',
   add: 'إضافة مركبة',
   edit: 'تعديل المركبة',
-  perDay: '{{price}} لليوم',
-  instant: 'حجز فوري',
   yes: 'نعم',
   no: 'لا',
   period: 'من {{from}} إلى {{to}}',
@@ -46,11 +44,6 @@ export const fleet: Arabic<typeof english> = {
     driverDayRateMRU: 'أجرة السائق لليوم',
     depositMRU: 'مبلغ الضمان',
   },
-  driverOption: {
-    self: 'بدون سائق',
-    driver: 'مع سائق دائمًا',
-    both: 'مع سائق أو بدونه',
-  },
   form: {
     photosHint: 'حتى {{max}} صورة. الأولى هي صورة الغلاف.',
     needsPhoto: 'أضف صورة واحدة على الأقل.',
@@ -72,22 +65,6 @@ export const fleet: Arabic<typeof english> = {
     reservation: 'حجز',
     free: 'إلغاء الحجب: {{period}}',
     freed: 'أصبحت التواريخ متاحة من جديد',
-  },
-  type: {
-    car: 'سيارة',
-    '4x4': 'دفع رباعي',
-    van: 'حافلة صغيرة',
-    bus: 'حافلة',
-  },
-  transmission: {
-    manual: 'يدوي',
-    automatic: 'أوتوماتيكي',
-  },
-  fuel: {
-    petrol: 'بنزين',
-    diesel: 'ديزل',
-    hybrid: 'هجين',
-    electric: 'كهربائي',
   },
   inbox: {
     title: 'الحجوزات',

@@ -3,8 +3,6 @@ export const fleet = {
   subtitle: 'Vehicles, prices and blocked dates',
   add: 'Add a vehicle',
   edit: 'Edit the vehicle',
-  perDay: '{{price}} a day',
-  instant: 'Instant booking',
   yes: 'Yes',
   no: 'No',
   period: 'From {{from}} to {{to}}',
@@ -43,11 +41,6 @@ export const fleet = {
     driverDayRateMRU: 'Driver, per day',
     depositMRU: 'Deposit',
   },
-  driverOption: {
-    self: 'Without',
-    driver: 'Always with',
-    both: 'With or without',
-  },
   form: {
     photosHint: 'Up to {{max}}. The first is the cover.',
     needsPhoto: 'Add at least one photo.',
@@ -69,22 +62,6 @@ export const fleet = {
     reservation: 'Reservation',
     free: 'Unblock: {{period}}',
     freed: 'The dates are free again',
-  },
-  type: {
-    car: 'Car',
-    '4x4': '4x4',
-    van: 'Van',
-    bus: 'Bus',
-  },
-  transmission: {
-    manual: 'Manual',
-    automatic: 'Automatic',
-  },
-  fuel: {
-    petrol: 'Petrol',
-    diesel: 'Diesel',
-    hybrid: 'Hybrid',
-    electric: 'Electric',
   },
   inbox: {
     title: 'Reservations',

@@ -6,8 +6,6 @@ export const fleet: French<typeof english> = {
   subtitle: 'Véhicules, tarifs et dates bloquées',
   add: 'Ajouter un véhicule',
   edit: 'Modifier le véhicule',
-  perDay: '{{price}} par jour',
-  instant: 'Réservation immédiate',
   yes: 'Oui',
   no: 'Non',
   period: 'Du {{from}} au {{to}}',
@@ -46,11 +44,6 @@ export const fleet: French<typeof english> = {
     driverDayRateMRU: 'Chauffeur, par jour',
     depositMRU: 'Caution',
   },
-  driverOption: {
-    self: 'Sans',
-    driver: 'Toujours avec',
-    both: 'Avec ou sans',
-  },
   form: {
     photosHint: 'Jusqu’à {{max}}. La première sert de couverture.',
     needsPhoto: 'Ajoutez au moins une photo.',
@@ -72,22 +65,6 @@ export const fleet: French<typeof english> = {
     reservation: 'Réservation',
     free: 'Débloquer : {{period}}',
     freed: 'Les dates sont de nouveau libres',
-  },
-  type: {
-    car: 'Voiture',
-    '4x4': '4x4',
-    van: 'Minibus',
-    bus: 'Bus',
-  },
-  transmission: {
-    manual: 'Manuelle',
-    automatic: 'Automatique',
-  },
-  fuel: {
-    petrol: 'Essence',
-    diesel: 'Gazole',
-    hybrid: 'Hybride',
-    electric: 'Électrique',
   },
   inbox: {
     title: 'Réservations',
