@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Countdown } from '@/components/Countdown';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useJourneyLink } from '@/features/journey/link';
 import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { useFormat } from '@/lib/format';
@@ -22,11 +23,12 @@ export function SeatMapFooter({ trip, selection }: { trip: Trip; selection: Seat
   const format = useFormat();
   const isOnline = useOnline();
   const { chosen, hold, lapsed, refusal, select, whenHeld } = selection;
+  const link = useJourneyLink();
   const proceed = useMutation({
     async mutationFn() {
       const bookingId = await whenHeld();
       if (!bookingId) return;
-      cacheBooking(await api(priceBooking, { body: { bookingId } }));
+      cacheBooking(await api(priceBooking, { body: { bookingId, ...link } }));
       router.push({ pathname: '/traveller/checkout/[id]', params: { id: bookingId } });
     },
   });

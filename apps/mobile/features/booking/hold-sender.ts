@@ -1,5 +1,6 @@
 import { holdSeats } from '@intercity/core/contract/bookings';
 import type { ResponseOf } from '@intercity/core/contract/call';
+import type { JourneyLink } from '@intercity/core/contract/journey-link';
 import { ApiError, hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 
@@ -26,7 +27,10 @@ export function seatsLostIn(error: unknown): string[] {
 }
 
 /** Keeps one request in flight, always with the latest selection. A hold names its whole selection, so repeating it is safe. */
-export function createHoldSender(tripId: string, { onWanted, onHeld, onRefused }: Listener): HoldSender {
+export function createHoldSender(
+  target: JourneyLink & { tripId: string },
+  { onWanted, onHeld, onRefused }: Listener,
+): HoldSender {
   let wanted: string[] | null = null;
   let sending = Promise.resolve(true);
 
@@ -40,7 +44,7 @@ export function createHoldSender(tripId: string, { onWanted, onHeld, onRefused }
     let wasGranted = true;
     for (let seats = wanted; seats; seats = wanted) {
       try {
-        onHeld(await api(holdSeats, { body: { tripId, seats } }));
+        onHeld(await api(holdSeats, { body: { ...target, seats } }));
         if (wanted === seats) want(null);
       } catch (error) {
         const delay =

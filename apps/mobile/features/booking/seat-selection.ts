@@ -1,9 +1,11 @@
-import { getSeatMap, listBookings, type SeatMap } from '@intercity/core/contract/bookings';
+import { getSeatMap, type SeatMap } from '@intercity/core/contract/bookings';
+import { getAgenda } from '@intercity/core/contract/journeys';
 import { getOrder } from '@intercity/core/contract/orders';
 import { compareSeats, MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/seats';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { toast } from '@/components/Toast';
+import { useJourneyLink } from '@/features/journey/link';
 import { errorMessage } from '@/lib/api/error-message';
 import { cacheAnswer, cachedAnswer, invalidate, keyOf, queryClient } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -60,22 +62,28 @@ export function useSeatSelection(tripId: string): SeatSelection {
   const [wanted, setWanted] = useState<string[] | null>(null);
   const [refusal, setRefusal] = useState<unknown>(null);
   const [lastHold, setLastHold] = useState<Hold | null>(null);
+  const link = useJourneyLink();
   const [sender] = useState(() =>
-    createHoldSender(tripId, {
-      onWanted: setWanted,
-      onHeld(hold) {
-        setLastHold(hold);
-        amendMap(tripId, (cached) => withHold(cached, hold));
-        void invalidate(getOrder, listBookings);
+    createHoldSender(
+      { tripId, ...link },
+      {
+        onWanted: setWanted,
+        onHeld(hold) {
+          setLastHold(hold);
+          amendMap(tripId, (cached) => withHold(cached, hold));
+          void invalidate(getOrder);
+          // Home reads it again when it is next in view.
+          void queryClient.invalidateQueries({ queryKey: [getAgenda.path], refetchType: 'none' });
+        },
+        onRefused(error) {
+          const lost = seatsLostIn(error);
+          if (lost.length > 0) toast(errorMessage(error, translator(currentLanguage())), 'warning');
+          else setRefusal(error);
+          amendMap(tripId, (cached) => withLost(cached, lost));
+          void invalidate(getSeatMap);
+        },
       },
-      onRefused(error) {
-        const lost = seatsLostIn(error);
-        if (lost.length > 0) toast(errorMessage(error, translator(currentLanguage())), 'warning');
-        else setRefusal(error);
-        amendMap(tripId, (cached) => withLost(cached, lost));
-        void invalidate(getSeatMap);
-      },
-    }),
+    ),
   );
 
   const hold = map.data?.hold && map.data.hold.expiresAt > now ? map.data.hold : null;

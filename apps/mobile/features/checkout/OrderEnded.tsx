@@ -30,7 +30,7 @@ function RetakeSeats({ bookingId }: { bookingId: string }): ReactNode {
     async mutationFn() {
       if (!expired) return;
       const { tripId, seats, passengers, pickupPoint, usePoints } = expired;
-      const hold = await api(holdSeats, { body: { tripId, seats } });
+      const hold = await api(holdSeats, { body: { tripId, seats, fromOrderId: bookingId } });
       const booking = await api(priceBooking, {
         body: { bookingId: hold.bookingId ?? '', passengers, pickupPoint, usePoints: usePoints ?? true },
       });
@@ -42,7 +42,7 @@ function RetakeSeats({ bookingId }: { bookingId: string }): ReactNode {
   const chooseOthers = (): void =>
     router.dismissTo({
       pathname: '/traveller/trips/[id]/seats',
-      params: { id: expired.tripId, pax: expired.seats.length },
+      params: { id: expired.tripId, pax: expired.seats.length, from: bookingId },
     });
   return (
     <>

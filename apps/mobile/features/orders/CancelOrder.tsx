@@ -1,6 +1,7 @@
 import type { cancelBooking } from '@intercity/core/contract/bookings';
 import type { Call } from '@intercity/core/contract/call';
 import type { Order } from '@intercity/core/contract/orders';
+import { refundAt } from '@intercity/core/rules/cancellation';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -37,7 +38,7 @@ export function CancelOrder({ order, call }: { order: Order; call: CancelCall })
 
   const { freeUntil } = order.cancellation;
   const isPaid = order.expiresAt === null;
-  const refundMRU = now < freeUntil ? order.cancellation.refundMRU : '0';
+  const refundMRU = refundAt(order.cancellation, now);
   return (
     <>
       <Button

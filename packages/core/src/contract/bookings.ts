@@ -3,6 +3,7 @@ import { MAX_SEATS_PER_BOOKING } from '../rules/seats';
 import { compact } from '../rules/text';
 import { defineCall } from './call';
 import { byId, id, idInput, instant, optionalLineInput, pageOf, pageQuery, point } from './fields';
+import { journeyLink } from './journey-link';
 import { cancellationBody, order } from './orders';
 import { layout, seatCodeInput, trip } from './trips';
 
@@ -32,7 +33,7 @@ export const holdSeats = defineCall({
   method: 'POST',
   path: '/holds',
   access: 'signed_in',
-  body: z.object({ tripId: idInput, seats: seatsInput }),
+  body: journeyLink.extend({ tripId: idInput, seats: seatsInput }),
   response: z.object({ bookingId: id.nullable(), seats: z.array(z.string()), expiresAt: instant.nullable() }),
   status: 201,
 });
@@ -75,7 +76,7 @@ export const priceBooking = defineCall({
   method: 'POST',
   path: '/bookings',
   access: 'signed_in',
-  body: z.object({
+  body: journeyLink.extend({
     bookingId: idInput,
     passengers: passengersInput.optional(),
     pickupPoint: point.extend({ note: optionalLineInput(200).default('') }).nullish(),

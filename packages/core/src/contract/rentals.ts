@@ -15,6 +15,7 @@ import {
   pageOf,
   pageQuery,
 } from './fields';
+import { journeyLink } from './journey-link';
 import { cancellationBody, order } from './orders';
 import { vehicle } from './vehicles';
 
@@ -65,6 +66,7 @@ export const requestRental = defineCall({
   path: '/rentals',
   access: 'signed_in',
   body: z.object({
+    fromOrderId: journeyLink.shape.fromOrderId,
     vehicleId: idInput,
     start: instantInput,
     end: instantInput,

@@ -26,7 +26,8 @@ function needOfOrder(order: AnyOrder, now: Instant): Pressing[] {
     if (order.status === 'used' || order.trip.status === 'en_route') return [{ need: 'track', order }];
     return isWithin(REMINDER_MINUTES, order.startsAt) ? [{ need: 'board', order }] : [];
   }
-  if (order.status === 'active') return isWithin(VEHICLE_NOTICE_MINUTES, order.endsAt) ? [{ need: 'return', order }] : [];
+  if (order.status === 'active')
+    return isWithin(VEHICLE_NOTICE_MINUTES, order.endsAt) ? [{ need: 'return', order }] : [];
   return isWithin(VEHICLE_NOTICE_MINUTES, order.startsAt) ? [{ need: 'collect', order }] : [];
 }
 
@@ -38,7 +39,9 @@ export function adviceKey({ cause, booking }: Advice): string {
 /** Advice that has been read presses only while it upsets another order and the trip's time has not passed. */
 function needsOfJourney(journey: Journey, now: Instant, readAdvice: readonly string[]): Pressing[] {
   const needs = journeyAdvice(journey, now)
-    .filter((advice) => !readAdvice.includes(adviceKey(advice)) || (advice.effects.length > 0 && now < advice.booking.endsAt))
+    .filter(
+      (advice) => !readAdvice.includes(adviceKey(advice)) || (advice.effects.length > 0 && now < advice.booking.endsAt),
+    )
     .map((advice): Pressing => ({ need: 'rearrange', journey, advice }));
   const leg = journey.nextLeg;
   return leg && leg.departAt > now ? [...needs, { need: 'next_leg', journey, leg }] : needs;

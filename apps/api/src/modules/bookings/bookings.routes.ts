@@ -27,7 +27,7 @@ export const bookingsArea: Area = {
   eraseUser: erasePassengers,
   routes: [
     route(getSeatMap, (context, { caller, params }) => readSeatMap(context, params.id, caller?.id)),
-    route(holdSeats, (context, { caller, body }) => setHeldSeats(context, caller.id, body.tripId, body.seats)),
+    route(holdSeats, (context, { caller, body }) => setHeldSeats(context, caller.id, body)),
     route(priceBooking, (context, { caller, body }) => detailBooking(context, caller.id, body)),
     route(listBookings, (context, { caller, query }) => listOwnBookings(context, caller.id, query)),
     route(getBooking, (context, { caller, params }) => readOwnBooking(context, caller.id, params.id)),

@@ -6,6 +6,7 @@ import { isInsideZone } from '@intercity/core/rules/geo';
 import { transact, type Context, type Tx } from '../../context';
 import { Refusal } from '../../middleware/refusal';
 import { lockLiveAccount } from '../deletion/account-lock.service';
+import { linkOrder } from '../journeys/links.service';
 import { lockOwnOrder } from '../orders/lifecycle.service';
 import { assertNoPaymentUnderWay, assertUnpaid, reviseOrder } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
@@ -30,7 +31,7 @@ async function setPickup(tx: Tx, order: StoredOrder, trip: Trip, point: StoredBo
 export function detailBooking(
   context: Context,
   userId: string,
-  { bookingId, passengers, pickupPoint, usePoints }: BookingDetails,
+  { bookingId, passengers, pickupPoint, usePoints, ...link }: BookingDetails,
 ): Promise<Booking> {
   return transact(context, async (tx) => {
     const order = await lockOwnOrder(tx, userId, bookingId, 'booking');
@@ -38,6 +39,7 @@ export function detailBooking(
     const trip = await readTrip(tx, order.inventoryId);
     if (pickupPoint !== undefined) await setPickup(tx, order, trip, pickupPoint);
     if (passengers) await storePassengers(tx, order, passengers);
+    await linkOrder(tx, order, link);
     await reviseOrder(tx, order, {
       charges: bookedCharges(order, trip, { hasPickup: pickupPoint === undefined ? undefined : pickupPoint !== null }),
       usePoints: usePoints ?? order.usePoints ?? true,

@@ -1,5 +1,5 @@
 import type { holdSeats } from '@intercity/core/contract/bookings';
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
 import type { OrderSubject } from '@intercity/core/contract/orders';
 import type { Trip } from '@intercity/core/contract/trips';
 import { bookingCharges } from '@intercity/core/rules/pricing';
@@ -7,6 +7,7 @@ import { compareSeats, HOLD_MINUTES, seatCodes } from '@intercity/core/rules/sea
 import { plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { transact, type Context, type Tx } from '../../context';
 import { Refusal } from '../../middleware/refusal';
+import { linkOrder } from '../journeys/links.service';
 import { endOrder, lockInventory } from '../orders/lifecycle.service';
 import { assertNoPaymentUnderWay, createOrder, reviseOrder, unpaidOrdersOf } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
@@ -96,8 +97,7 @@ async function firstHold(
 export function setHeldSeats(
   context: Context,
   userId: string,
-  tripId: string,
-  seats: string[],
+  { tripId, seats, ...link }: ParsedRequestOf<typeof holdSeats>['body'],
 ): Promise<ResponseOf<typeof holdSeats>> {
   return transact(context, async (tx) => {
     await lockInventory(tx, tripId, userId);
@@ -110,6 +110,7 @@ export function setHeldSeats(
     }
     if (!isOnSale(trip, tx.now())) throw new Refusal('sales_closed');
     const order = held ? await changeSeats(tx, trip, held, seats) : await firstHold(tx, trip, userId, seats, unpaid);
+    await linkOrder(tx, order, link);
     return { bookingId: order.id, seats: seats.toSorted(compareSeats), expiresAt: order.expiresAt };
   });
 }

@@ -51,7 +51,10 @@ export async function readJourneys(scope: Scope, userId: string, journeyIds: str
      ORDER BY o.starts_at, o.id`,
     [userId, journeyIds, now],
   );
-  const all = await readOrders(scope, steps.map(({ id }) => id));
+  const all = await readOrders(
+    scope,
+    steps.map(({ id }) => id),
+  );
   const nextTripIds = steps.flatMap(({ nextTripId }) => nextTripId ?? []);
   const nextTrips = nextTripIds.length > 0 ? await readTrips(scope, nextTripIds) : [];
   const stepOf = new Map(steps.map((step) => [step.id, step]));

@@ -6,7 +6,11 @@ import type { StoredOrder } from '../orders/stored-order';
  * Joins a locked, unpaid order to the journey of the user's order that it is made from. Made from an order on the same
  * trip, as a retaken hold is, it inherits that one's second leg.
  */
-export async function linkOrder({ db }: Tx, order: StoredOrder, { fromOrderId, thenTripId }: JourneyLink): Promise<void> {
+export async function linkOrder(
+  { db }: Tx,
+  order: StoredOrder,
+  { fromOrderId, thenTripId }: JourneyLink,
+): Promise<void> {
   if (!fromOrderId && !thenTripId) return;
   await db.run(
     `WITH origin AS (

@@ -25,7 +25,11 @@ export async function readAgenda(scope: Scope, userId: string): Promise<Agenda> 
      ORDER BY o.starts_at, o.id`,
     [userId, dayAgo(scope)],
   );
-  const journeys = await readJourneys(scope, userId, candidates.map(({ journeyId }) => journeyId));
+  const journeys = await readJourneys(
+    scope,
+    userId,
+    candidates.map(({ journeyId }) => journeyId),
+  );
   const ahead = ({ orders }: Journey): AnyOrder[] => orders.filter((order) => isUpcoming(order, now));
   return {
     upcoming: journeys
@@ -67,7 +71,14 @@ export async function listOwnOrders(
       ),
     when === 'past' ? 'newest' : 'oldest',
   );
-  const orders = await readOrders(scope, page.items.map(({ id }) => id));
-  const journeys = await readJourneys(scope, userId, page.items.map(({ journeyId }) => journeyId));
+  const orders = await readOrders(
+    scope,
+    page.items.map(({ id }) => id),
+  );
+  const journeys = await readJourneys(
+    scope,
+    userId,
+    page.items.map(({ journeyId }) => journeyId),
+  );
   return { ...page, items: orders.map((order) => listed(order, journeys)) };
 }

@@ -17,6 +17,7 @@ import { oncePerKey } from '../accounts/idempotency.service';
 import { lockLiveAccount } from '../deletion/account-lock.service';
 import { takeBlock } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';
+import { linkOrder } from '../journeys/links.service';
 import { lockInventory } from '../orders/lifecycle.service';
 import { createOrder, unpaidOrdersOf } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
@@ -63,6 +64,7 @@ export async function openRental(tx: Tx, userId: string, request: RentalRequest)
     withDriver,
     vehicle.depositMRU,
   ]);
+  await linkOrder(tx, order, request);
   if (order.status === 'requested') await tellAgency(tx, order, 'requested');
   return order;
 }
