@@ -1,7 +1,16 @@
-import { searchTrips } from '@intercity/core/contract/trip-search';
+import {
+  compareTrips,
+  getAlternatives,
+  listDayFares,
+  searchTrips,
+  suggestRoutes,
+} from '@intercity/core/contract/trip-search';
 import { route } from '../../middleware/route';
 import type { Area } from '../area';
-import { findTrips } from './trip-search.service';
+import { findConnections } from './connections.service';
+import { findNearestDays, findWeekOfFares } from './day-fares.service';
+import { findSuggestedRoutes } from './suggestions.service';
+import { findComparedTrips, findTrips } from './trip-search.service';
 
 export const tripSearchArea: Area = {
   routes: [
@@ -9,5 +18,21 @@ export const tripSearchArea: Area = {
       items: await findTrips(context, query, caller?.id),
       nextCursor: null,
     })),
+    route(listDayFares, async (context, { caller, query }) => ({
+      items: await findWeekOfFares(context, query, caller?.id),
+      nextCursor: null,
+    })),
+    route(getAlternatives, async (context, { caller, query }) => {
+      const [days, connections] = await Promise.all([
+        findNearestDays(context, query, caller?.id),
+        findConnections(context, query, caller?.id),
+      ]);
+      return { days, connections };
+    }),
+    route(compareTrips, async (context, { caller, query }) => ({
+      items: await findComparedTrips(context, query, caller?.id),
+      nextCursor: null,
+    })),
+    route(suggestRoutes, (context, { caller, query }) => findSuggestedRoutes(context, query, caller?.id)),
   ],
 };

@@ -1,26 +1,41 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { searchTrips, TripOffer } from '@intercity/core/contract/trip-search';
-import { lineAmount } from '@intercity/core/rules/money';
+import type { ComparedTrip, TripOffer, TripQuery, TripSort } from '@intercity/core/contract/trip-search';
 import { instantAt, plusDays } from '@intercity/core/rules/time';
+import { sortTrips } from '@intercity/core/rules/trip-ranking';
 import type { Scope } from '../../context';
+import { readTrackRecord } from '../carriers/track-record.service';
+import { IS_ON_SALE, OFFER_COLUMNS, priced, shopper, TRIPS_WITH_CARRIERS, type OfferRow } from './offer-sql';
 
-/** The caller's own held seats count as available to them. */
+const DAY_OF_TRIPS = `SELECT ${OFFER_COLUMNS} FROM ${TRIPS_WITH_CARRIERS}
+  WHERE t.origin_city = $3 AND t.dest_city = $4 AND t.depart_at >= $5 AND t.depart_at < $6 AND ${IS_ON_SALE}`;
+
+/** One query, whatever it finds. */
 export async function findTrips(
-  { db, now }: Scope,
-  query: ParsedRequestOf<typeof searchTrips>['query'],
+  scope: Scope,
+  { origin, dest, date, pax, sort = 'departure' }: TripQuery & { sort?: TripSort },
   userId?: string,
 ): Promise<TripOffer[]> {
-  const rows = await db.many<Omit<TripOffer, 'totalMRU'>>(
-    `SELECT t.id, t.depart_at, t.depart_at + make_interval(mins => t.duration_min) AS arrive_at, t.duration_min, t.fare_mru,
-            t.vehicle_kind, t.amenities, CASE WHEN t.pickup_zone IS NOT NULL THEN t.pickup_fee_mru END AS pickup_fee_mru,
-            json_build_object('id', c.id, 'name', c.name, 'ratingAvg', c.rating_avg, 'ratingCount', c.rating_count) AS carrier,
-            t.seat_count - (SELECT count(*) FROM seat_claims s WHERE s.trip_id = t.id
-                              AND (s.expires_at IS NULL OR (s.expires_at > $5 AND s.user_id IS DISTINCT FROM $6))) AS seats_left
-     FROM trips t JOIN organizations c ON c.id = t.carrier_id
-     WHERE t.origin_city = $1 AND t.dest_city = $2 AND t.depart_at >= $3 AND t.depart_at < $4 AND t.depart_at > $5
-       AND t.status IN ('scheduled', 'boarding')
-     ORDER BY t.depart_at, t.id`,
-    [query.origin, query.dest, instantAt(query.date), instantAt(plusDays(query.date, 1)), now(), userId ?? null],
+  const rows = await scope.db.many<OfferRow>(DAY_OF_TRIPS, [
+    ...shopper(scope, userId),
+    origin,
+    dest,
+    instantAt(date),
+    instantAt(plusDays(date, 1)),
+  ]);
+  return sortTrips(priced(rows, pax), sort, pax);
+}
+
+/** In the order of their ids. */
+export async function findComparedTrips(
+  scope: Scope,
+  { ids, pax }: { ids: string[]; pax: number },
+  userId?: string,
+): Promise<ComparedTrip[]> {
+  const rows = await scope.db.many<Omit<OfferRow<ComparedTrip>, 'record'>>(
+    `SELECT ${OFFER_COLUMNS}, t.origin_city, t.dest_city, t.departure_point FROM ${TRIPS_WITH_CARRIERS}
+     WHERE t.id = ANY($3::uuid[]) AND ${IS_ON_SALE} ORDER BY array_position($3::uuid[], t.id)`,
+    [...shopper(scope, userId), ids],
   );
-  return rows.map((row) => ({ ...row, totalMRU: lineAmount(row.fareMRU, query.pax) }));
+  return Promise.all(
+    priced(rows, pax).map(async (trip) => ({ ...trip, record: await readTrackRecord(scope, trip.carrier.id) })),
+  );
 }

@@ -1,0 +1,20 @@
+import { wholeOuguiya, type Amount } from '@intercity/core/rules/money';
+import type { ReactNode } from 'react';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+
+/** A price whose figure stands out and whose currency does not. */
+export function Fare({ amount, muted }: { amount: Amount; muted?: boolean }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const color = muted ? 'muted' : 'action';
+  return (
+    <Text variant="title" color={color} align="end">
+      {format.number(Number(wholeOuguiya(amount)))}
+      <Text variant="caption" weight="semibold" color={color}>
+        {`\u00a0${t('common.currency')}`}
+      </Text>
+    </Text>
+  );
+}

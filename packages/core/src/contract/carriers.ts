@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { defineCall } from './call';
+import { amount, byId, id, instant, pageOf, pageQuery } from './fields';
+import { organization } from './organizations';
+
+/** Counted over the last 90 days. A share is null while it rests on fewer than ten trips. */
+export const trackRecord = z.object({
+  /** Trips that left or were cancelled. */
+  trips: z.int(),
+  departures: z.int(),
+  /** Of the departures. */
+  onTimePercent: z.int().nullable(),
+  /** Of the trips. */
+  cancelledPercent: z.int().nullable(),
+});
+export type TrackRecord = z.output<typeof trackRecord>;
+
+const carrierPage = organization.extend({
+  /** How many reviews give one, two, three, four and five stars. */
+  starCounts: z.array(z.int()),
+  record: trackRecord,
+  /** Those with a trip on sale. */
+  routes: z.array(
+    z.object({ originCity: z.string(), destCity: z.string(), nextDepartAt: instant, lowestFareMRU: amount }),
+  ),
+});
+export type CarrierPage = z.output<typeof carrierPage>;
+
+export const getCarrier = defineCall({
+  summary: 'A carrier, with its ratings, punctuality and routes',
+  method: 'GET',
+  path: '/carriers/:id',
+  access: 'public',
+  params: byId,
+  response: carrierPage,
+});
+
+export const listCarrierReviews = defineCall({
+  summary: 'A carrier’s reviews that have a comment, newest first',
+  method: 'GET',
+  path: '/carriers/:id/reviews',
+  access: 'public',
+  params: byId,
+  query: z.object(pageQuery),
+  response: pageOf(z.object({ id, stars: z.int(), text: z.string(), createdAt: instant })),
+});
