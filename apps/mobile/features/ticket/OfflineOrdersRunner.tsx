@@ -1,30 +1,36 @@
-import { getBooking, listBookings } from '@intercity/core/contract/bookings';
 import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import { listOrders } from '@intercity/core/contract/journeys';
 import { getPayment, listPayments } from '@intercity/core/contract/payments';
 import { useQuery } from '@tanstack/react-query';
-import { cacheAnswer, keyOf, queryClient } from '@/lib/api/cache';
+import { keepOrders, useAgenda } from '@/features/journey/agenda';
+import { PAST_ORDERS, RECENT_PAYMENTS } from '@/features/orders/history';
+import { keepFirstPage } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
+import { keepEach } from './keep-each';
 
-const SYNC_MS = 60_000;
+/** History changes only with a payment or a notification, and both reload it at once. */
+const HISTORY_POLL_MS = 5 * 60_000;
 
-/** An answer that came while the list was on its way is the newer one, and stays. */
-function keepEach<C extends Call>(call: C, items: (ResponseOf<C> & { id: string })[], askedAt: number): void {
-  for (const item of items) {
-    const request = { params: { id: item.id } } as RequestOf<C>;
-    if ((queryClient.getQueryState(keyOf(call, request))?.dataUpdatedAt ?? 0) < askedAt)
-      cacheAnswer(call, request, item, { keep: true });
-  }
+async function fetchFirstPage<C extends Call>(call: C, request: RequestOf<C>): Promise<ResponseOf<C>> {
+  const page = await api(call, request, { conditional: true });
+  keepFirstPage(call, request, page);
+  return page;
 }
 
-async function keepOrders(): Promise<null> {
+async function keepHistory(): Promise<null> {
   const askedAt = Date.now();
-  keepEach(getBooking, (await api(listBookings, { query: {} }, { conditional: true })).items, askedAt);
-  keepEach(getPayment, (await api(listPayments, { query: {} }, { conditional: true })).items, askedAt);
+  const [orders, payments] = await Promise.all([
+    fetchFirstPage(listOrders, PAST_ORDERS),
+    fetchFirstPage(listPayments, RECENT_PAYMENTS),
+  ]);
+  keepOrders(orders.items, askedAt);
+  keepEach(getPayment, payments.items, askedAt);
   return null;
 }
 
-/** Stores tickets and receipts on the phone as soon as they exist, even those that were never opened here. */
+/** Stores orders, journeys, receipts and the lists that lead to them as soon as they exist, even if never opened here. */
 export function OfflineOrdersRunner(): null {
-  useQuery({ queryKey: ['kept orders'], queryFn: keepOrders, refetchInterval: SYNC_MS });
+  useAgenda({ polls: true });
+  useQuery({ queryKey: ['kept history'], queryFn: keepHistory, refetchInterval: HISTORY_POLL_MS });
   return null;
 }

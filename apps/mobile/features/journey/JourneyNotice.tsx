@@ -1,0 +1,26 @@
+import { hasSeveralSteps } from '@intercity/core/rules/journey';
+import { journeyAdvice } from '@intercity/core/rules/journey-advice';
+import type { ReactNode } from 'react';
+import { PressingCard } from '@/features/home/PressingCard';
+import { useNow } from '@/lib/clock';
+import { useJourneyOf } from './agenda';
+import { JourneyRow } from './JourneyRow';
+
+/** For the top of a ticket or a reservation: a change that concerns this order, or the second leg that follows it. */
+export function JourneyNotice({ orderId }: { orderId: string }): ReactNode {
+  const journey = useJourneyOf(orderId);
+  const now = useNow();
+  if (!journey) return null;
+  const advice = journeyAdvice(journey, now).find(
+    ({ booking, effects }) => booking.id === orderId || effects.some(({ order }) => order.id === orderId),
+  );
+  if (advice) return <PressingCard pressing={{ need: 'rearrange', journey, advice }} />;
+  const leg = journey.nextLeg;
+  return leg?.afterOrderId === orderId ? <PressingCard pressing={{ need: 'next_leg', journey, leg }} /> : null;
+}
+
+/** The way from an order to its journey, where it has one. */
+export function OrderJourneyRow({ orderId }: { orderId: string }): ReactNode {
+  const journey = useJourneyOf(orderId);
+  return journey && hasSeveralSteps(journey) ? <JourneyRow journey={journey} /> : null;
+}

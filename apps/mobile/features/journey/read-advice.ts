@@ -1,0 +1,11 @@
+import { createStored } from '@/lib/stored';
+
+const MOST_REMEMBERED = 20;
+
+/** The advice that this phone has shown, by `adviceKey`, so that Home stops pressing it. */
+export const useReadAdvice = createStored<{ keys: string[] }>('read-advice', { keys: [] });
+
+export function markAdviceRead(key: string): void {
+  const { keys } = useReadAdvice.getState();
+  if (!keys.includes(key)) useReadAdvice.setState({ keys: [...keys, key].slice(-MOST_REMEMBERED) });
+}
