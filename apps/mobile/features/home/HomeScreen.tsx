@@ -19,6 +19,7 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
+import { NeededNow } from './NeededNow';
 import { changePlan, usePlan } from './plan';
 
 export function HomeScreen(): ReactNode {
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactNode {
         <NotificationBell />
       </Inline>
       <RoleSwitch />
+      <NeededNow />
       <Segmented
         label={t('home.mode')}
         options={[

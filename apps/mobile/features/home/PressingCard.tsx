@@ -76,7 +76,14 @@ function contentOf(pressing: Pressing, now: Instant, t: Translate, format: Forma
     const address = offices.find(({ city }) => city === order.city)?.address ?? format.town(order.city);
     const actions = [{ label: t('home.now.reservation'), href: orderHref(order) }];
     const lead = t(need === 'collect' ? 'home.now.collect' : 'home.now.return', { when: format.dayTime(due) });
-    return { tone: due < now ? 'warning' : 'info', icon: KeyRound, lead, title, detail: `${name} · ${address}`, actions };
+    return {
+      tone: due < now ? 'warning' : 'info',
+      icon: KeyRound,
+      lead,
+      title,
+      detail: `${name} · ${address}`,
+      actions,
+    };
   }
   const { trip, pickupPoint } = order;
   const ticket = { label: t('home.now.ticket'), href: orderHref(order) };

@@ -34,12 +34,15 @@ function Replacements({ journey, advice: { booking } }: Props): ReactNode {
   const hasOtherSteps = journey.orders.some((order) => isLive(order) && !isSameRoute(order, booking));
   const fitOf = (trip: TripOffer): ReactNode => {
     const names = clashes(journey, booking, trip, now).map(({ order }) => subjectTitle(order.subject, format));
-    if (names.length > 0) return <Pill tone="warning" label={t('journey.advice.clashes', { names: format.list(names) })} />;
+    if (names.length > 0)
+      return <Pill tone="warning" label={t('journey.advice.clashes', { names: format.list(names) })} />;
     return hasOtherSteps && <Pill tone="success" label={t('journey.advice.fits')} />;
   };
   return (
     <Section title={t('journey.advice.alternatives')}>
-      <QueryView query={query}>{(choices) => <TripChoices choices={choices} from={booking.id} noteOf={fitOf} />}</QueryView>
+      <QueryView query={query}>
+        {(choices) => <TripChoices choices={choices} from={booking.id} noteOf={fitOf} />}
+      </QueryView>
     </Section>
   );
 }
@@ -71,7 +74,8 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
         )}
         {effects.map(({ order, kind }) => (
           <Text key={order.id} tone={tone}>
-            • {t(`journey.advice.effect.${kind}`, {
+            •{' '}
+            {t(`journey.advice.effect.${kind}`, {
               name: subjectTitle(order.subject, format),
               when: format.dayTime(kind === 'overrun' ? order.endsAt : order.startsAt),
             })}

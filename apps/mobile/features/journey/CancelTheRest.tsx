@@ -67,7 +67,9 @@ export function CancelTheRest({ orders }: { orders: AnyOrder[] }): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const refunds = orders.flatMap((order): Refund[] => {
     const terms = order.cancellation;
-    return terms && order.startsAt > now ? [{ order, refundMRU: refundAt(terms, now), freeUntil: terms.freeUntil }] : [];
+    return terms && order.startsAt > now
+      ? [{ order, refundMRU: refundAt(terms, now), freeUntil: terms.freeUntil }]
+      : [];
   });
   const cancel = useMutation({
     async mutationFn() {

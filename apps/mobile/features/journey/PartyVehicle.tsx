@@ -2,7 +2,7 @@ import { getPartyVehicle } from '@intercity/core/contract/offers';
 import type { TripOffer, TripQuery } from '@intercity/core/contract/trip-search';
 import { compareAmounts } from '@intercity/core/rules/money';
 import { hasRoom } from '@intercity/core/rules/trip-ranking';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Bus from 'lucide-react-native/icons/bus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
@@ -20,6 +20,13 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 
 const LARGE_PARTY = 4;
+
+interface Props {
+  search: TripQuery;
+  trips: readonly TripOffer[];
+  /** The order that the search continues. */
+  from: string | undefined;
+}
 
 function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: string[] }): ReactNode {
   const [main, ...notes] = lines;
@@ -42,12 +49,13 @@ function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: stri
 }
 
 /** For a large party, or when no trip has room: the cheapest vehicle with a driver, beside the cheapest seats. */
-export function PartyVehicle({ search, trips }: { search: TripQuery; trips: readonly TripOffer[] }): ReactNode {
+export function PartyVehicle({ search, trips, from }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { from } = useLocalSearchParams<{ from?: string }>();
   const { origin, date, pax } = search;
-  const [cheapest] = trips.filter((trip) => hasRoom(trip, pax)).sort((one, other) => compareAmounts(one.totalMRU, other.totalMRU));
+  const [cheapest] = trips
+    .filter((trip) => hasRoom(trip, pax))
+    .sort((one, other) => compareAmounts(one.totalMRU, other.totalMRU));
   const isWanted = pax >= LARGE_PARTY || !cheapest;
   const offer = useApiQuery(getPartyVehicle, { query: { origin, date, pax } }, { enabled: isWanted }).data?.offer;
   if (!isWanted || !offer) return null;
@@ -75,7 +83,7 @@ export function PartyVehicle({ search, trips }: { search: TripQuery; trips: read
           <Price icon={Bus} label={t('common.seats', { count: pax })} lines={seats} />
           <Price
             icon={CarFront}
-            label={t('journey.withDriver')}
+            label={t('rental.withDriver')}
             lines={[format.money(offer.perDayMRU), t('journey.party.perDay'), perPerson(offer.perPersonMRU)]}
           />
         </Inline>

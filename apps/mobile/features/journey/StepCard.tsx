@@ -79,7 +79,8 @@ function RentalStep({ rental }: { rental: Rental }): ReactNode {
             {subjectTitle(rental.subject, format)}
           </Text>
           <Text variant="label" color="muted">
-            {t('common.days', { count: rental.days })} · {t(rental.withDriver ? 'journey.withDriver' : 'journey.selfDrive')}
+            {t('common.days', { count: rental.days })} ·{' '}
+            {t(rental.withDriver ? 'rental.withDriver' : 'rental.withoutDriver')}
           </Text>
         </Stack>
         <Photo id={rental.vehicle.photos[0]} style={styles.photo} />

@@ -54,7 +54,9 @@ function Wait({ town, from, until }: { town: string; from: string; until: string
   const minutes = minutesBetween(from, until);
   if (minutes < LEAST_WAIT_MINUTES) return null;
   const duration =
-    minutes < MINUTES_PER_DAY ? format.duration(minutes) : t('common.days', { count: Math.round(minutes / MINUTES_PER_DAY) });
+    minutes < MINUTES_PER_DAY
+      ? format.duration(minutes)
+      : t('common.days', { count: Math.round(minutes / MINUTES_PER_DAY) });
   return (
     <Text variant="label" color="muted" style={styles.wait}>
       {t('journey.wait', { duration, town: format.town(town) })}
@@ -62,7 +64,13 @@ function Wait({ town, from, until }: { town: string; from: string; until: string
   );
 }
 
-export function Timeline({ journey: { orders, nextLeg }, effects }: { journey: Journey; effects: Effect[] }): ReactNode {
+export function Timeline({
+  journey: { orders, nextLeg },
+  effects,
+}: {
+  journey: Journey;
+  effects: Effect[];
+}): ReactNode {
   const now = useNow();
   const toneOf = (order: AnyOrder, effect: Effect | undefined): Tone => {
     if (order.endedBy === 'provider') return 'danger';

@@ -1,6 +1,5 @@
 import type { TripChoices as Choices } from '@intercity/core/contract/offers';
 import type { TripOffer } from '@intercity/core/contract/trip-search';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Divider, Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { openResults, openSeats } from '@/features/search/links';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 
@@ -29,9 +29,7 @@ export function TripChoices({ choices: { trips, ...search }, from, noteOf }: Pro
       {trips.length === 0 && <Text color="muted">{t('journey.offers.noTrip')}</Text>}
       {trips.map((trip) => (
         <Fragment key={trip.id}>
-          <Touchable
-            onPress={() => router.push({ pathname: '/traveller/trips/[id]/seats', params: { id: trip.id, pax, from } })}
-          >
+          <Touchable onPress={() => openSeats(trip.id, { pax, from })}>
             <Stack gap="xs">
               <Inline>
                 <Stack gap="none" grow>
@@ -62,7 +60,7 @@ export function TripChoices({ choices: { trips, ...search }, from, noteOf }: Pro
         small
         variant="link"
         label={t('journey.offers.allTrips')}
-        onPress={() => router.push({ pathname: '/traveller/trips', params: { ...search, from } })}
+        onPress={() => openResults({ ...search, from })}
       />
     </Card>
   );

@@ -1,8 +1,7 @@
-import { listBookings } from '@intercity/core/contract/bookings';
 import { reminderTime } from '@intercity/core/rules/reminders';
 import { useEffect } from 'react';
+import { useAgenda } from '@/features/journey/agenda';
 import { subjectTitle } from '@/features/orders/subject';
-import { useApiQuery } from '@/lib/api/hooks';
 import { serverNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -14,12 +13,14 @@ export function DepartureReminders(): null {
   const t = useT();
   const format = useFormat();
   const isWanted = useUser().notifPrefs.trip;
-  const { data } = useApiQuery(listBookings, { query: { limit: 100 } }, { enabled: isWanted });
+  const { data } = useAgenda();
   useEffect(() => {
     if (!isWanted) return void scheduleAlerts([]);
     if (!data) return;
     const now = serverNow();
-    const tickets = data.items.filter(({ status, startsAt }) => status === 'confirmed' && startsAt > now);
+    const tickets = data.upcoming
+      .filter((order) => order.kind === 'booking')
+      .filter(({ status, startsAt }) => status === 'confirmed' && startsAt > now);
     void scheduleAlerts(
       tickets.map(({ id, subject, startsAt, seats }) => ({
         id: `${id} ${startsAt}`,

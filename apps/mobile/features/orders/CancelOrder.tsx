@@ -20,7 +20,7 @@ type CancelCall = Omit<typeof cancelBooking, 'summary' | 'path' | 'access' | 're
   Pick<Call, 'summary' | 'path' | 'access' | 'response'>;
 
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
-export function CancelOrder({ order, call }: { order: Order; call: CancelCall }): ReactNode {
+export function CancelOrder({ order, call, small }: { order: Order; call: CancelCall; small?: boolean }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
@@ -43,7 +43,8 @@ export function CancelOrder({ order, call }: { order: Order; call: CancelCall })
     <>
       <Button
         variant="dangerLink"
-        label={t('ticket.cancel.action')}
+        small={small}
+        label={t(small ? 'common.cancel' : 'ticket.cancel.action')}
         disabled={!isOnline}
         onPress={() => setOpen(true)}
       />

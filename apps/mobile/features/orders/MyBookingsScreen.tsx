@@ -83,7 +83,11 @@ function Past({ kind }: { kind: Kind }): ReactNode {
   const { over } = useAgendaOrders();
   const all = useApiPages(listOrders, PAST_ORDERS, { keep: true });
   const needsMore = kind !== undefined && all.hasNextPage;
-  const narrowed = useApiPages(listOrders, { query: { ...PAST_ORDERS.query, kind } }, { enabled: needsMore, keep: true });
+  const narrowed = useApiPages(
+    listOrders,
+    { query: { ...PAST_ORDERS.query, kind } },
+    { enabled: needsMore, keep: true },
+  );
   const pages = needsMore && narrowed.data ? narrowed : all;
   const listed = pages.data?.items ?? [];
   const items = ofKind([...over.filter(({ id }) => !listed.some((order) => order.id === id)), ...listed], kind);

@@ -62,7 +62,13 @@ export function OrderActions({ order, isPast }: { order: ListedOrder; isPast: bo
           />
         )}
         {isPast && (
-          <Button small variant="link" icon={Repeat} label={t('journey.list.again')} onPress={open(againHref(order, now))} />
+          <Button
+            small
+            variant="link"
+            icon={Repeat}
+            label={t('journey.list.again')}
+            onPress={open(againHref(order, now))}
+          />
         )}
         {journeyId && (
           <Button small variant="link" icon={Route} label={t('journey.short')} onPress={open(journeyHref(journeyId))} />

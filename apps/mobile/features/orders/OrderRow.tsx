@@ -51,7 +51,9 @@ export function OrderRow({ order, isPast = false }: { order: AnyOrder; isPast?: 
         </Stack>
         <Inline wrap>
           <OrderStatusPill status={order.status} />
-          {order.kind === 'booking' && order.soldDepartAt && !isPast && <Pill tone="warning" label={t('journey.moved')} />}
+          {order.kind === 'booking' && order.soldDepartAt && !isPast && (
+            <Pill tone="warning" label={t('journey.moved')} />
+          )}
           <Inline gap="xs" style={styles.provider}>
             <Icon of={ORDER_ICONS[order.kind]} color="muted" size={14} />
             <Text variant="caption" color="muted" numberOfLines={1}>
@@ -66,7 +68,13 @@ export function OrderRow({ order, isPast = false }: { order: AnyOrder; isPast?: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  leaf: { minWidth: 52, padding: space.xs, paddingVertical: space.sm, borderRadius: radius.control, backgroundColor: colors.ink },
+  leaf: {
+    minWidth: 52,
+    padding: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.ink,
+  },
   faded: { backgroundColor: colors.divider },
   provider: { flexShrink: 1 },
 });

@@ -24,3 +24,7 @@ export function orderPeriod(
 export function orderHref({ kind, id }: { kind: OrderSubject['kind']; id: string }): Href {
   return { pathname: kind === 'booking' ? '/traveller/ticket/[id]' : '/traveller/rentals/[id]', params: { id } };
 }
+
+export function checkoutHref(id: string): Href {
+  return { pathname: '/traveller/checkout/[id]', params: { id } };
+}

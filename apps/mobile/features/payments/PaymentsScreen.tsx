@@ -9,6 +9,7 @@ import { Inline, Stack } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { RECENT_PAYMENTS } from '@/features/orders/history';
 import { ORDER_ICONS, subjectTitle } from '@/features/orders/subject';
 import { cacheAnswer, cachedAnswer, reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
@@ -47,7 +48,7 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
 
 export function PaymentsScreen(): ReactNode {
   const t = useT();
-  const payments = useApiPages(listPayments, { query: {} }, { keep: true });
+  const payments = useApiPages(listPayments, RECENT_PAYMENTS, { keep: true });
   const empty = (
     <Empty
       icon={ReceiptText}

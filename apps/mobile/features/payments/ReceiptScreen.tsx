@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { lineLabel, PriceLines } from '@/features/checkout/PriceLines';
 import { OrderHeading } from '@/features/orders/OrderHeading';
 import { orderHref, orderPeriod, subjectTitle } from '@/features/orders/subject';
+import { HelpAction } from '@/features/support/HelpAction';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat, type Format } from '@/lib/format';
 import { useT, type Translate } from '@/lib/i18n/language';
@@ -71,6 +72,7 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
           <KeyValue key={label} label={label} value={value} />
         ))}
       </Card>
+      <HelpAction paymentId={payment.id} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { Inline } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toast';
+import { PartyVehicle } from '@/features/journey/PartyVehicle';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow, useToday } from '@/lib/clock';
@@ -42,6 +43,8 @@ function TripResults({ query, from }: { query: TripQuery; from?: string }): Reac
 
   const search = useApiQuery(searchTrips, { query }, { poll: POLL_MS });
   const trips = search.data?.items.filter(({ departAt }) => departAt > now) ?? [];
+  const hasSeats = trips.some((trip) => hasRoom(trip, query.pax));
+  const vehicle = <PartyVehicle search={query} trips={trips} from={from} />;
   const party = { pax: query.pax, from };
   const picked = ticked.filter((id) => trips.some((trip) => trip.id === id));
 
@@ -77,7 +80,7 @@ function TripResults({ query, from }: { query: TripQuery; from?: string }): Reac
       <QueryView query={search}>
         {() => (
           <>
-            {!trips.some((trip) => hasRoom(trip, query.pax)) && (
+            {!hasSeats && (
               <Alternatives
                 query={query}
                 party={party}
@@ -86,9 +89,11 @@ function TripResults({ query, from }: { query: TripQuery; from?: string }): Reac
                 onEdit={() => setEditing(true)}
               />
             )}
+            {!hasSeats && vehicle}
             {trips.length > 0 && (
               <TripList trips={trips} party={party} view={view} onViewChange={setView} picked={picked} onPick={pick} />
             )}
+            {hasSeats && vehicle}
           </>
         )}
       </QueryView>

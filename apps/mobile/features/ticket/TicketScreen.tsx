@@ -14,9 +14,13 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { PassengersRow } from '@/features/booking/PassengersRow';
 import { DeadlineLine } from '@/features/checkout/DeadlineLine';
+import { JourneyNotice, OrderJourneyRow } from '@/features/journey/JourneyNotice';
+import { OrderOffers } from '@/features/journey/OrderOffers';
 import { CallRow } from '@/features/orders/CallRow';
 import { CancelOrder } from '@/features/orders/CancelOrder';
 import { orderPeriod, subjectTitle } from '@/features/orders/subject';
+import { ReviewAction } from '@/features/reviews/ReviewAction';
+import { HelpAction } from '@/features/support/HelpAction';
 import { TrackAction } from '@/features/tracking/TrackAction';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
@@ -57,9 +61,11 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
   const { trip, paymentId } = booking;
   return (
     <>
+      <JourneyNotice orderId={booking.id} />
       <TicketNotice booking={booking} />
       <BoardingPass booking={booking} />
       <TrackAction booking={booking} />
+      <ReviewAction order={booking} />
       <Card gap="sm">
         <Row flat icon={booking.pickupPoint ? House : MapPin} {...meetingOf(booking, t, format)} />
         {booking.endedBy === null && now < trip.departAt && (
@@ -76,6 +82,9 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
           />
         )}
       </Card>
+      <OrderJourneyRow orderId={booking.id} />
+      <OrderOffers order={booking} />
+      <HelpAction orderId={booking.id} />
       <CancelOrder order={booking} call={cancelBooking} />
     </>
   );

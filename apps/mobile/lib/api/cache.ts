@@ -45,6 +45,13 @@ export function cachedAnswer<C extends Call>(call: C, request: RequestOf<C>): Re
   return queryClient.getQueryData(keyOf(call, request));
 }
 
+function store(queryKey: QueryKey, data: unknown, keep: boolean): void {
+  const options = queryClient.defaultQueryOptions({ queryKey, ...(keep && KEPT) });
+  const query = queryClient.getQueryCache().build(queryClient, options);
+  if (keep) query.setOptions({ ...query.options, ...KEPT });
+  query.setData(data, { manual: true });
+}
+
 /** Stores an answer that came another way, such as from a write or a list. */
 export function cacheAnswer<C extends Call>(
   call: C,
@@ -52,8 +59,12 @@ export function cacheAnswer<C extends Call>(
   answer: ResponseOf<C>,
   { keep = false } = {},
 ): void {
-  const options = queryClient.defaultQueryOptions({ queryKey: keyOf(call, request), ...(keep && KEPT) });
-  const query = queryClient.getQueryCache().build(queryClient, options);
-  if (keep) query.setOptions({ ...query.options, ...KEPT });
-  query.setData(answer, { manual: true });
+  store(keyOf(call, request), answer, keep);
+}
+
+/** Stores the start of a list for `useApiPages`, unless the list is on screen and so looks after itself. */
+export function keepFirstPage<C extends Call>(call: C, request: RequestOf<C>, page: ResponseOf<C>): void {
+  const queryKey = [...keyOf(call, request), 'pages'];
+  const isOnScreen = queryClient.getQueryCache().find({ queryKey, type: 'active' });
+  if (!isOnScreen) store(queryKey, { pages: [page], pageParams: [undefined] }, true);
 }

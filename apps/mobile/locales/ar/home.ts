@@ -9,24 +9,24 @@ export const home: Arabic<typeof english> = {
   notifications: 'الإشعارات',
   pointsWorth: 'تساوي خصم {{amount}} على مقعد أو تأجير',
   pointsHint: 'اكسب نقطة عن كل 100 أوقية تدفعها',
-  "seeAll": "عرض الكل",
-  "now": {
-    "pay": {
-      "booking": "مقاعدك محجوزة مؤقتًا",
-      "rental": "قُبل طلب التأجير"
+  seeAll: 'عرض الكل',
+  now: {
+    pay: {
+      booking: 'مقاعدك محجوزة مؤقتًا',
+      rental: 'قُبل طلب التأجير',
     },
-    "paying": "الدفع قيد التنفيذ",
-    "followPayment": "تابع الدفع",
-    "board": "المغادرة بعد {{duration}}",
-    "boardNow": "حان وقت الصعود",
-    "aboard": "أنت على متن الحافلة",
-    "track": "في الطريق",
-    "arrives": "الوصول المقرر {{time}}",
-    "ticket": "اعرض التذكرة",
-    "collect": "الاستلام يوم {{when}}",
-    "return": "الإرجاع يوم {{when}}",
-    "reservation": "اعرض الحجز",
-    "rearrange": "طرأ تغيير على سفرك",
-    "next_leg": "بقيت تذكرة واحدة"
-  }
+    paying: 'الدفع قيد التنفيذ',
+    followPayment: 'تابع الدفع',
+    board: 'المغادرة بعد {{duration}}',
+    boardNow: 'حان وقت الصعود',
+    aboard: 'أنت على متن الحافلة',
+    track: 'في الطريق',
+    arrives: 'الوصول المقرر {{time}}',
+    ticket: 'اعرض التذكرة',
+    collect: 'الاستلام يوم {{when}}',
+    return: 'الإرجاع يوم {{when}}',
+    reservation: 'اعرض الحجز',
+    rearrange: 'طرأ تغيير على سفرك',
+    next_leg: 'بقيت تذكرة واحدة',
+  },
 };

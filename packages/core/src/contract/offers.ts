@@ -36,7 +36,11 @@ export const getOffers = defineCall({
     home: townInput.default('nouakchott'),
     pax: wholeNumberInput(1, MAX_SEATS_PER_BOOKING).default(1),
   }),
-  response: z.object({ vehicles: vehicleChoices.nullable(), there: tripChoices.nullable(), back: tripChoices.nullable() }),
+  response: z.object({
+    vehicles: vehicleChoices.nullable(),
+    there: tripChoices.nullable(),
+    back: tripChoices.nullable(),
+  }),
 });
 
 export const listReplacements = defineCall({

@@ -12,7 +12,7 @@ export const STRIP_DAYS = 7;
 export const MOST_COMPARED = 3;
 export const MOST_RECENT_ROUTES = 3;
 
-const tripOffer = trip
+export const tripOffer = trip
   .pick({
     id: true,
     departAt: true,

@@ -56,7 +56,9 @@ function gapsAfterBooking(journey: Journey, live: AnyOrder[], booking: Booking, 
   const rental = after.findLast((order) => !isBooking(order));
   const isChange =
     journey.nextLeg?.afterOrderId === booking.id ||
-    (onward && endTown(onward) !== startTown(booking) && minutesBetween(booking.endsAt, onward.startsAt) <= MINUTES_PER_DAY);
+    (onward &&
+      endTown(onward) !== startTown(booking) &&
+      minutesBetween(booking.endsAt, onward.startsAt) <= MINUTES_PER_DAY);
   if (city === home || isChange) return NO_GAPS;
   const stay = rental ? null : stayPeriod(booking.endsAt, onward, now);
   const limit = rental ? plusMinutes(rental.endsAt, TRANSFER_MINUTES) : instantAt(plusDays(dayOf(booking.endsAt), 1));
@@ -71,7 +73,8 @@ function gapsAroundRental(journey: Journey, live: AnyOrder[], rental: Rental, pa
   const { city } = rental;
   const firstTrip = journey.orders.find(isBooking);
   // A journey's first trip leaves from home, unless it is the way back from this very rental.
-  const tripHome = firstTrip && (startTown(firstTrip) === city && firstTrip.startsAt > rental.start ? endTown : startTown)(firstTrip);
+  const tripHome =
+    firstTrip && (startTown(firstTrip) === city && firstTrip.startsAt > rental.start ? endTown : startTown)(firstTrip);
   const home = tripHome ?? party.home;
   const pax = firstTrip?.seats.length ?? party.pax;
   if (home === city) return NO_GAPS;
@@ -97,5 +100,7 @@ export function journeyGaps(journey: Journey, orderId: string, party: Party, now
   // A traveller who has arrived may still want a vehicle or the way back.
   const isRecent = order && (isUpcoming(order, now) || minutesBetween(order.endsAt, now) < MINUTES_PER_DAY);
   if (!order || !isRecent) return NO_GAPS;
-  return isBooking(order) ? gapsAfterBooking(journey, live, order, now) : gapsAroundRental(journey, live, order, party, now);
+  return isBooking(order)
+    ? gapsAfterBooking(journey, live, order, now)
+    : gapsAroundRental(journey, live, order, party, now);
 }

@@ -23,3 +23,8 @@ export function subtractAmount(amount: Amount, less: Amount): Amount {
 export function compareAmounts(first: Amount, second: Amount): number {
   return new Big(first).cmp(second);
 }
+
+/** One of so many equal shares, for display: the shares need not add up to the amount. */
+export function shareOf(amount: Amount, shares: number): Amount {
+  return wholeOuguiya(new Big(amount).div(shares));
+}

@@ -28,7 +28,12 @@ const ids = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 const trip = (originCity: string, destCity: string, departAt: string, changes = {}): Promise<Trip> =>
   publishTrip(carrier, { originCity, destCity, departAt, durationMin: 360, ...changes });
 
-async function buy(traveller: TestUser, { id: tripId }: Trip, link: JourneyLink = {}, seats = ['3A', '3B']): Promise<Booking> {
+async function buy(
+  traveller: TestUser,
+  { id: tripId }: Trip,
+  link: JourneyLink = {},
+  seats = ['3A', '3B'],
+): Promise<Booking> {
   const { bookingId } = await traveller.call(holdSeats, { body: { tripId, seats, ...link } });
   const booking = await traveller.call(priceBooking, { body: { bookingId: String(bookingId), usePoints: false } });
   await payOrder(traveller, booking);
@@ -69,8 +74,8 @@ describe('journeys', () => {
     expect((await traveller.call(getAgenda)).journeys).toEqual([journey]);
 
     const stranger = await api.traveller();
-    for (const read of [journeyOf(stranger, out), offersOf(stranger, out), stranger.call(listReplacements, { params: { id: out.id } })])
-      await expect(read).rejects.toMatchObject({ status: 404 });
+    for (const call of [getJourney, getOffers, listReplacements])
+      expect((await stranger.attempt(call, { params: { id: out.id } })).status).toBe(404);
     const own = await buy(stranger, await trip('atar', 'choum', at(5, '08:00')), { fromOrderId: out.id });
     expect(await journeyOf(stranger, own)).toMatchObject({ id: own.id, orders: [{ id: own.id }] });
     expect(await journeyOf(traveller, out)).toEqual(journey);
@@ -80,7 +85,9 @@ describe('journeys', () => {
     const traveller = await api.traveller();
     const first = await trip('nouadhibou', 'nouakchott', at(3, '07:00'));
     const second = await trip('nouakchott', 'kiffa', at(3, '16:00'));
-    const lapsed = await traveller.call(holdSeats, { body: { tripId: first.id, seats: ['3A'], thenTripId: second.id } });
+    const lapsed = await traveller.call(holdSeats, {
+      body: { tripId: first.id, seats: ['3A'], thenTripId: second.id },
+    });
     await api.advance(11);
     const leg = await buy(traveller, first, { fromOrderId: String(lapsed.bookingId) });
     const journey = await journeyOf(traveller, leg);
@@ -89,15 +96,23 @@ describe('journeys', () => {
     expect(await offersOf(traveller, leg)).toEqual({ vehicles: null, there: null, back: null });
 
     const onward = await buy(traveller, second, { fromOrderId: leg.id });
-    expect(await journeyOf(traveller, journey)).toMatchObject({ orders: [{ id: leg.id }, { id: onward.id }], nextLeg: null });
+    expect(await journeyOf(traveller, journey)).toMatchObject({
+      orders: [{ id: leg.id }, { id: onward.id }],
+      nextLeg: null,
+    });
     expect((await offersOf(traveller, onward)).back).toMatchObject({ origin: 'kiffa', dest: 'nouadhibou' });
   });
 
   it('a second leg that does not leave from where the first arrives is left out', async () => {
     const traveller = await api.traveller();
     const elsewhere = await trip('rosso', 'aleg', at(4, '07:00'));
-    const booking = await buy(traveller, await trip('nouakchott', 'boghe', at(3, '07:00')), { thenTripId: elsewhere.id });
-    expect(await traveller.call(getAgenda)).toMatchObject({ upcoming: [{ id: booking.id, journeyId: null }], journeys: [] });
+    const booking = await buy(traveller, await trip('nouakchott', 'boghe', at(3, '07:00')), {
+      thenTripId: elsewhere.id,
+    });
+    expect(await traveller.call(getAgenda)).toMatchObject({
+      upcoming: [{ id: booking.id, journeyId: null }],
+      journeys: [],
+    });
   });
 });
 
@@ -110,14 +125,26 @@ describe('advice', () => {
     await carrier.call(cancelTrip, { params: { id: out.tripId } });
 
     expect(await adviceOf(traveller, back)).toEqual([
-      { cause: 'cancelled', about: out.id, effects: [[rental.id, 'stranded'], [back.id, 'stranded']] },
+      {
+        cause: 'cancelled',
+        about: out.id,
+        effects: [
+          [rental.id, 'stranded'],
+          [back.id, 'stranded'],
+        ],
+      },
     ]);
     expect(journeyTotals(await journeyOf(traveller, out))).toMatchObject({ totalMRU: '4000', refundedMRU: '1000' });
     expect(await needOf(traveller)).toBe('rearrange');
-    expect(ids((await traveller.call(listReplacements, { params: { id: out.id } })).trips)).toEqual([inTime.id, tooLate.id]);
+    expect(ids((await traveller.call(listReplacements, { params: { id: out.id } })).trips)).toEqual([
+      inTime.id,
+      tooLate.id,
+    ]);
 
     const late = await buy(traveller, tooLate, { fromOrderId: out.id });
-    expect(await adviceOf(traveller, out)).toEqual([{ cause: 'replaced', about: late.id, effects: [[rental.id, 'missed']] }]);
+    expect(await adviceOf(traveller, out)).toEqual([
+      { cause: 'replaced', about: late.id, effects: [[rental.id, 'missed']] },
+    ]);
     await traveller.call(cancelBooking, { params: { id: late.id }, body: {} });
     await buy(traveller, inTime, { fromOrderId: out.id });
     expect(await adviceOf(traveller, out)).toEqual([]);
@@ -155,7 +182,10 @@ describe('offers', () => {
     const city = 'chinguetti';
     const seats = ['3A', '3B', '4A', '4B', '5A'];
     const out = await buy(traveller, await trip('nouakchott', city, at(3, '07:10')), {}, seats);
-    const [early, late] = [await trip(city, 'nouakchott', at(4, '08:00')), await trip(city, 'nouakchott', at(5, '08:00'))];
+    const [early, late] = [
+      await trip(city, 'nouakchott', at(4, '08:00')),
+      await trip(city, 'nouakchott', at(5, '08:00')),
+    ];
     const free = await publishVehicle(agency, { city });
     await publishVehicle(agency, { city, dayRateMRU: 4000 });
     await publishVehicle(agency, { city, type: 'car', seats: 4, dayRateMRU: 1000 });
@@ -164,13 +194,19 @@ describe('offers', () => {
 
     const period = { start: at(3, '13:30'), end: at(4, '13:30') };
     const offers = await offersOf(traveller, out);
-    expect(offers.vehicles).toEqual({ city, ...period, minSeats: 5, types: [{ type: '4x4', count: 2, fromDayMRU: '3000', photo: null }] });
+    expect(offers.vehicles).toEqual({
+      city,
+      ...period,
+      minSeats: 5,
+      types: [{ type: '4x4', count: 2, fromDayMRU: '3000', photo: null }],
+    });
     expect(offers.back).toMatchObject({ pax: 5, trips: [{ id: early.id, totalMRU: '2500' }, { id: late.id }] });
 
     await askForVehicle(traveller, free.id, { ...period, fromOrderId: out.id });
     expect(await offersOf(traveller, out)).toMatchObject({ vehicles: null, back: { trips: [{ id: late.id }] } });
     const back = await buy(traveller, late, { fromOrderId: out.id });
-    for (const order of [out, back]) expect(await offersOf(traveller, order)).toEqual({ vehicles: null, there: null, back: null });
+    for (const order of [out, back])
+      expect(await offersOf(traveller, order)).toEqual({ vehicles: null, there: null, back: null });
   });
 
   it('a rental in another town offers the trips that arrive before its start and leave after its end', async () => {
@@ -196,7 +232,8 @@ describe('offers', () => {
     await publishVehicle(agency, { city, seats: 9, dayRateMRU: 1000, driverOption: 'self' });
     const van = await publishVehicle(agency, { city, seats: 9, dayRateMRU: 3001 });
     await publishVehicle(agency, { city, seats: 9, dayRateMRU: 5000 });
-    const ask = (pax: number) => api.anonymous.call(getPartyVehicle, { query: { origin: city, date: dayOf(at(3, '08:00')), pax } });
+    const ask = (pax: number) =>
+      api.anonymous.call(getPartyVehicle, { query: { origin: city, date: dayOf(at(3, '08:00')), pax } });
     expect((await ask(5)).offer).toMatchObject({ vehicleId: van.id, perDayMRU: '4001', perPersonMRU: '800' });
     expect((await ask(9)).offer).toBeNull();
   });
@@ -207,8 +244,11 @@ describe('one list of orders', () => {
     const { traveller, out, rental, back } = await roundTrip('akjoujt');
     const list = async (query: object) => ids((await traveller.call(listOrders, { query })).items);
     const first = await traveller.call(listOrders, { query: { limit: 2 } });
-    expect(first.items).toMatchObject([{ id: out.id, journeyId: out.id }, { id: rental.id, journeyId: out.id }]);
-    expect(await list({ cursor: first.nextCursor })).toEqual([back.id]);
+    expect(first.items).toMatchObject([
+      { id: out.id, journeyId: out.id },
+      { id: rental.id, journeyId: out.id },
+    ]);
+    expect(await list({ cursor: String(first.nextCursor) })).toEqual([back.id]);
     expect(await list({ kind: 'rental' })).toEqual([rental.id]);
 
     await traveller.call(cancelBooking, { params: { id: back.id }, body: {} });
@@ -243,6 +283,10 @@ describe('one list of orders', () => {
     await advanceTo(plusMinutes(back.endsAt, 1));
     expect(await upcoming()).toEqual([rental.id]);
     await agency.call(returnRental, { params: { id: rental.id } });
-    expect(ids((await traveller.call(listOrders, { query: { when: 'past' } })).items)).toEqual([back.id, rental.id, out.id]);
+    expect(ids((await traveller.call(listOrders, { query: { when: 'past' } })).items)).toEqual([
+      back.id,
+      rental.id,
+      out.id,
+    ]);
   });
 });

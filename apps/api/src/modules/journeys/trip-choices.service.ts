@@ -29,7 +29,8 @@ async function choicesNear(
   return { ...route, date: dayOf(trips[0]?.departAt ?? (limit > now ? limit : now)), trips };
 }
 
-const waitBetween = (from: Instant, until: Instant): number | null => (from <= until ? minutesBetween(from, until) : null);
+const waitBetween = (from: Instant, until: Instant): number | null =>
+  from <= until ? minutesBetween(from, until) : null;
 
 export function tripsThere(scope: Scope, userId: string, gap: TripGap): Promise<TripChoices> {
   return choicesNear(scope, userId, gap, ({ arriveAt }) => waitBetween(arriveAt, gap.limit));

@@ -1,27 +1,32 @@
 import type { ComparedTrip, TripOffer, TripQuery, TripSort } from '@intercity/core/contract/trip-search';
-import { instantAt, plusDays } from '@intercity/core/rules/time';
+import { instantAt, plusDays, type Instant } from '@intercity/core/rules/time';
 import { sortTrips } from '@intercity/core/rules/trip-ranking';
 import type { Scope } from '../../context';
 import { readTrackRecord } from '../carriers/track-record.service';
 import { IS_ON_SALE, OFFER_COLUMNS, priced, shopper, TRIPS_WITH_CARRIERS, type OfferRow } from './offer-sql';
 
-const DAY_OF_TRIPS = `SELECT ${OFFER_COLUMNS} FROM ${TRIPS_WITH_CARRIERS}
+const TRIPS_BETWEEN = `SELECT ${OFFER_COLUMNS} FROM ${TRIPS_WITH_CARRIERS}
   WHERE t.origin_city = $3 AND t.dest_city = $4 AND t.depart_at >= $5 AND t.depart_at < $6 AND ${IS_ON_SALE}`;
 
-/** One query, whatever it finds. */
-export async function findTrips(
+/** Those that leave from one time until another, in no order. One query, whatever it finds. */
+export async function findTripsBetween(
   scope: Scope,
-  { origin, dest, date, pax, sort = 'departure' }: TripQuery & { sort?: TripSort },
+  { origin, dest, pax, from, until }: Omit<TripQuery, 'date'> & { from: Instant; until: Instant },
   userId?: string,
 ): Promise<TripOffer[]> {
-  const rows = await scope.db.many<OfferRow>(DAY_OF_TRIPS, [
-    ...shopper(scope, userId),
-    origin,
-    dest,
-    instantAt(date),
-    instantAt(plusDays(date, 1)),
-  ]);
-  return sortTrips(priced(rows, pax), sort, pax);
+  return priced(
+    await scope.db.many<OfferRow>(TRIPS_BETWEEN, [...shopper(scope, userId), origin, dest, from, until]),
+    pax,
+  );
+}
+
+export async function findTrips(
+  scope: Scope,
+  { date, sort = 'departure', ...route }: TripQuery & { sort?: TripSort },
+  userId?: string,
+): Promise<TripOffer[]> {
+  const day = { from: instantAt(date), until: instantAt(plusDays(date, 1)) };
+  return sortTrips(await findTripsBetween(scope, { ...route, ...day }, userId), sort, route.pax);
 }
 
 /** In the order of their ids. */
