@@ -1,7 +1,7 @@
 import { getManifest } from '@intercity/core/contract/boarding';
 import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
 import { setTripStatus } from '@intercity/core/contract/timetable';
-import { dayOf, plusDays } from '@intercity/core/rules/time';
+import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';
 import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
@@ -45,6 +45,15 @@ test('acceptance 2: a trip that staff create is found with its fare and every se
   await button(page, t('common.back')).click();
   await button(page, t('common.leave.stay')).click();
 
+  await page.getByRole('switch', { name: t('carrier.zone.title') }).click();
+  await button(page, t('carrier.zone.clear')).click();
+  for (const position of [
+    { x: 80, y: 60 },
+    { x: 220, y: 60 },
+    { x: 150, y: 240 },
+  ])
+    await page.getByRole('img', { name: t('carrier.zone.map') }).click({ position });
+
   const fare = page.getByRole('textbox', { name: t('carrier.form.fare') });
   await fare.fill('8300');
   await button(page, t('carrier.form.publish')).click();
@@ -55,13 +64,24 @@ test('acceptance 2: a trip that staff create is found with its fare and every se
   const params = { id: String(page.url().split('/').at(-1)) };
 
   const traveller = await open({ path: `/traveller/trips?origin=nouakchott&dest=nouadhibou&date=${day}&pax=1` });
-  await text(traveller.page, t('common.seats', { count: 14 }))
-    .first()
-    .click();
+  const offer = traveller.page.getByRole('group', { name: /07:00/ });
+  await expect(offer).toContainText(format.money(830));
+  await offer.getByRole('button').first().click();
   await expect(traveller.page).toHaveURL(new RegExp(params.id));
-  await expect(traveller.page.getByRole('checkbox', { disabled: false })).toHaveCount(14);
-  await traveller.page.goBack();
-  await expect(text(traveller.page, format.money(830)).first()).toBeVisible();
+  await expect(traveller.page.getByRole('checkbox', { name: new RegExp(`${t('booking.seat.free')}$`) })).toHaveCount(
+    14,
+  );
+
+  await button(page, t('carrier.form.edit')).click();
+  await page.getByLabel(t('carrier.form.time'), { exact: true }).fill('09:30');
+  await page.getByRole('checkbox', { name: /5D/ }).click();
+  await button(page, t('common.save')).click();
+  await expect(text(page, t('carrier.trips.sold', { sold: 0, total: 13 }))).toBeVisible();
+  const { trip } = await api.call(getManifest, { params });
+  expect([trip.departAt, trip.fareMRU, trip.pickupZone?.length]).toEqual([instantAt(day, '09:30'), '830', 3]);
+  await button(page, t('carrier.repeat.title')).click();
+  await button(page, t('carrier.repeat.confirm')).click();
+  await expect(text(page, t('carrier.repeat.created', { count: 4 }))).toBeVisible();
 
   await button(page, t('carrier.counter.title')).click();
   await page.getByRole('checkbox', { name: /3A/ }).click();

@@ -9,6 +9,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { ApiError } from '@/lib/api/api-error';
+import { queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import * as transport from '@/lib/api/transport';
 import { serverNow } from '@/lib/clock';
@@ -35,6 +36,8 @@ jest.mock('expo-location', () => ({
 
 const locationTask = jest.mocked(defineTask).mock.calls[0]?.[1] as (body: object) => Promise<void>;
 const signInAs = async (phone: string) => signIn(await signInOverHttp(phone));
+
+afterAll(() => queryClient.clear());
 
 function loseNetwork() {
   const send = jest.spyOn(transport, 'send').mockRejectedValue(new ApiError('network'));

@@ -68,11 +68,6 @@ export const carrier: Arabic<typeof english> = {
     fare: 'سعر المقعد',
     departurePoint: 'نقطة الانطلاق',
     departurePointHint: 'إن تُرك فارغًا فهو مكتبكم في تلك المدينة.',
-    amenity: {
-      air_conditioning: 'تكييف',
-      usb: 'USB',
-      luggage: 'الأمتعة مشمولة',
-    },
     amenities: 'على متن الحافلة',
     hasSales:
       'تحتفظ التذاكر المبيعة بسعرها ومقاعدها. يُرسل الموعد الجديد لأصحابها برسالة نصية، وإن تجاوز الفرق ساعة فلهم الإلغاء مجانًا.',

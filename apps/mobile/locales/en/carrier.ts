@@ -61,11 +61,6 @@ export const carrier = {
     fare: 'Fare for a seat',
     departurePoint: 'Departure point',
     departurePointHint: 'Left empty, it is your office in that town.',
-    amenity: {
-      air_conditioning: 'Air conditioning',
-      usb: 'USB',
-      luggage: 'Luggage included',
-    },
     amenities: 'On board',
     hasSales:
       'Tickets already sold keep their price and their seats. A new time is sent to their holders by SMS; beyond an hour, they can cancel free.',

@@ -64,11 +64,6 @@ export const carrier: French<typeof english> = {
     fare: 'Prix d’une place',
     departurePoint: 'Point de départ',
     departurePointHint: 'Laissé vide, c’est votre agence dans cette ville.',
-    amenity: {
-      air_conditioning: 'Climatisation',
-      usb: 'USB',
-      luggage: 'Bagages inclus',
-    },
     amenities: 'À bord',
     hasSales:
       'Les billets vendus gardent leur prix et leurs places. Un nouvel horaire leur est envoyé par SMS ; au-delà d’une heure, l’annulation est gratuite.',
@@ -85,7 +80,7 @@ export const carrier: French<typeof english> = {
   },
   zone: {
     title: 'Ramassage à domicile',
-    hint: 'Touchez la carte à chaque coin de la zone, en en faisant le tour.',
+    hint: 'Touchez la carte à chaque coin de la zone, dans l’ordre.',
     map: 'Zone de ramassage',
     undo: 'Retirer le dernier coin',
     clear: 'Effacer',

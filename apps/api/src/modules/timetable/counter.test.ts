@@ -61,6 +61,6 @@ it('a cancelled trip’s cash is listed until it is given back, once, and its bu
 it('deleting an account erases the counter sales made to its number', async () => {
   const [trip, traveller] = [await publishTrip(carrier), await api.traveller()];
   await sell(trip.id, ['3A'], traveller.phone);
-  await transact(api.context, (tx) => eraseCounterBuyer(tx, traveller.id));
+  await transact(api.context, (tx) => eraseCounterBuyer(tx, traveller.id, traveller.phone));
   expect((await carrier.call(getManifest, { params: { id: trip.id } })).passengers).toMatchObject([{ bookedBy: '' }]);
 });

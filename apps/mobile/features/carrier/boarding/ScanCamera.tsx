@@ -1,10 +1,11 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { Empty } from '@/components/Empty';
-import { colors, radius } from '@/components/tokens';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
 import { preloadQrDecoder } from './qr-decoder';
 
@@ -25,7 +26,7 @@ export function ScanCamera({ onQr }: { onQr: (text: string) => void }): ReactNod
     );
   }, [state]);
 
-  const isDenied = permission?.status === 'denied';
+  const isDenied = permission?.status === PermissionStatus.DENIED;
   if (isDenied || state === 'failed') {
     const needsSettings = isDenied && !permission.canAskAgain && Platform.OS !== 'web';
     const retry = (): void => void askPermission().then(() => setState('loading'));
@@ -45,7 +46,7 @@ export function ScanCamera({ onQr }: { onQr: (text: string) => void }): ReactNod
     );
   }
   return (
-    <View role="img" aria-label={t('carrier.scan.aim')} style={[StyleSheet.absoluteFill, styles.viewfinder]}>
+    <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
       {permission?.granted && state === 'ready' && isFocused && (
         <CameraView
           style={StyleSheet.absoluteFill}
@@ -55,12 +56,15 @@ export function ScanCamera({ onQr }: { onQr: (text: string) => void }): ReactNod
         />
       )}
       <View style={styles.aim} />
+      <Text color="surface" align="center">
+        {t('carrier.scan.aim')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { justifyContent: 'center', backgroundColor: colors.surface },
-  viewfinder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.ink },
+  viewfinder: { gap: space.md, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.ink },
   aim: { width: AIM_SIZE, height: AIM_SIZE, borderWidth: 3, borderColor: colors.surface, borderRadius: radius.hero },
 });

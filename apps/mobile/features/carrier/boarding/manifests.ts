@@ -10,7 +10,7 @@ export const KEPT_DAYS = 2;
 
 export function downloadManifest(tripId: string): Promise<Manifest> {
   const request = { params: { id: tripId } };
-  return queryClient.fetchQuery({
+  return queryClient.query({
     ...KEPT,
     staleTime: 0,
     queryKey: keyOf(getManifest, request),

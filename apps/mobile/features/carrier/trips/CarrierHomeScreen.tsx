@@ -1,6 +1,6 @@
 import { listCashRefunds } from '@intercity/core/contract/counter';
 import { listCarrierTrips, type ListedTrip } from '@intercity/core/contract/timetable';
-import { dayOf, plusDays, type Day } from '@intercity/core/rules/time';
+import { dayOf } from '@intercity/core/rules/time';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bus from 'lucide-react-native/icons/bus';
@@ -10,17 +10,17 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { Empty } from '@/components/Empty';
 import { Inline } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { useDayName } from '@/features/search/day-name';
 import { RoleSwitch } from '@/features/shell/RoleSwitch';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
-import { useToday } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
@@ -47,11 +47,8 @@ function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
 
 function TripList({ view }: { view: 'open' | 'closed' }): ReactNode {
   const t = useT();
-  const format = useFormat();
-  const today = useToday();
+  const nameOf = useDayName();
   const trips = useApiPages(listCarrierTrips, { query: { view } }, { keep: view === 'open' });
-  const nameOf = (day: Day): string =>
-    ({ [today]: t('common.today'), [plusDays(today, 1)]: t('common.tomorrow') })[day] ?? format.day(day);
   const empty = <Empty icon={Bus} title={t('carrier.trips.none')} message={t(`carrier.trips.noneHint.${view}`)} />;
   return (
     <PagedList query={trips} empty={empty}>
@@ -96,15 +93,11 @@ export function CarrierHomeScreen(): ReactNode {
           onPress={() => router.push('/carrier/refunds')}
         />
       )}
-      <Segmented
-        label={t('carrier.trips.title')}
-        value={view}
-        onChange={setView}
-        options={[
-          { value: 'open', label: t('carrier.trips.open') },
-          { value: 'closed', label: t('carrier.trips.closed') },
-        ]}
-      />
+      <Inline role="group" aria-label={t('carrier.trips.title')}>
+        {(['open', 'closed'] as const).map((each) => (
+          <Chip key={each} label={t(`carrier.trips.${each}`)} selected={view === each} onPress={() => setView(each)} />
+        ))}
+      </Inline>
       <TripList view={view} />
     </Screen>
   );

@@ -26,7 +26,7 @@ export function useBinding<Name extends keyof TripDraft>(
   name: Name,
 ): Binding<TripDraft[Name]> {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value as TripDraft[Name], error: fieldState.error?.message, onChange: field.onChange };
+  return { value: field.value, error: fieldState.error?.message, onChange: field.onChange };
 }
 
 /** Where and when the trip runs, and its fare. */

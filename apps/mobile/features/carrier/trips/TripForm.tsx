@@ -69,7 +69,7 @@ export function TripForm({ title, saveLabel, original, soldSeats, onSave }: Prop
           {AMENITIES.map((amenity) => (
             <Chip
               key={amenity}
-              label={t(`carrier.form.amenity.${amenity}`)}
+              label={t(`search.features.${amenity}`)}
               selected={amenities.value.includes(amenity)}
               onPress={() => amenities.onChange(toggled(amenities.value, amenity))}
             />
