@@ -23,14 +23,14 @@ import { signOut } from '@/lib/session/lifecycle';
 import { useUser } from '@/lib/session/user';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 import { AlertToggles } from './AlertToggles';
+import { DeleteAccount } from './DeleteAccount';
 import { NameSheet } from './NameSheet';
-import { PendingDeletion } from './PendingDeletion';
 
 export function ProfileScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
-  const { name, phone, loyaltyPoints, deletionRequestedAt } = useUser();
+  const { name, phone, loyaltyPoints } = useUser();
   const [sheet, setSheet] = useState<'name' | 'signOut' | null>(null);
   return (
     <Screen title={t('common.tabs.profile')} back={false} onRefresh={reloadScreen}>
@@ -46,7 +46,6 @@ export function ProfileScreen(): ReactNode {
           <IconButton icon={Pencil} variant="tint" label={t('profile.editName')} onPress={() => setSheet('name')} />
         </Inline>
       </Card>
-      {deletionRequestedAt !== null && <PendingDeletion requestedAt={deletionRequestedAt} />}
       <Section title={t('profile.language')}>
         <Segmented
           label={t('profile.language')}
@@ -78,6 +77,7 @@ export function ProfileScreen(): ReactNode {
         label={t('profile.signOut.action')}
         onPress={() => setSheet('signOut')}
       />
+      <DeleteAccount />
       {sheet === 'name' && <NameSheet onClose={() => setSheet(null)} />}
       <ConfirmSheet
         visible={sheet === 'signOut'}

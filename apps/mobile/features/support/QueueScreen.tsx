@@ -17,8 +17,8 @@ import { RoleSwitch } from '@/features/shell/RoleSwitch';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
+import { QUEUE_POLL_MS } from './agent/queues';
 
-const POLL_MS = 15_000;
 const QUEUES = [
   ['threads', MessageCircle],
   ['payments', SearchCheck],
@@ -28,7 +28,7 @@ const QUEUES = [
 
 export function QueueScreen(): ReactNode {
   const t = useT();
-  const query = useApiQuery(getQueueCounts, {}, { poll: POLL_MS });
+  const query = useApiQuery(getQueueCounts, {}, { poll: QUEUE_POLL_MS });
   return (
     <Screen title={t('support.queue.title')} back={false} onRefresh={reloadScreen}>
       <RoleSwitch />

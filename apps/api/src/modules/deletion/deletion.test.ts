@@ -8,6 +8,7 @@ import {
   requestDeletion,
   withdrawDeletion,
 } from '@intercity/core/contract/deletion';
+import { getRental, pickUpRental, returnRental } from '@intercity/core/contract/rentals';
 import { createReview } from '@intercity/core/contract/reviews';
 import { closeOrder, getOrderFile, grantRefund, listOwedRefunds, payOutRefund } from '@intercity/core/contract/support';
 import { answerThread, openThread, uploadThreadPhoto } from '@intercity/core/contract/threads';
@@ -15,8 +16,10 @@ import { getTrip } from '@intercity/core/contract/trips';
 import { MINUTES_PER_DAY, minutesBetween } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { buyTicket, payOrder, publishTrip } from '../../../testing/purchases';
+import { rentVehicle } from '../../../testing/rentals';
 import { board, samplePhoto, walletsNeedingSupport } from '../../../testing/support';
 import { startTestApi } from '../../../testing/test-api';
+import { publishVehicle } from '../../../testing/vehicles';
 
 const api = await startTestApi(walletsNeedingSupport);
 const [agent, carrier] = [await api.agent(), await api.staff('carrier')];
@@ -149,4 +152,22 @@ it('goes ahead by itself on day 30, refunding what has not started, and keeps a 
   await payAllRefunds();
   expect(await stillStored([wallet])).toEqual([]);
   expect(await api.context.db.many(`SELECT id FROM notifications WHERE user_id = $1`, [leaver.id])).toEqual([]);
+});
+
+it('leaves a vehicle that is out on day 30 with its agency, which no longer sees who has it', async () => {
+  const [leaver, agency] = [await api.traveller(), await api.staff('agency')];
+  const { id } = await rentVehicle(leaver, agency, (await publishVehicle(agency)).id, { inHours: 3, hours: 40 * 24 });
+  const params = { id };
+  await api.advance(3 * 60);
+  await agency.call(pickUpRental, { params });
+  await leaver.call(requestDeletion);
+  await api.advance(30 * MINUTES_PER_DAY);
+
+  expect(await stillStored([leaver.phone])).toEqual([]);
+  expect(await agency.call(getRental, { params })).toMatchObject({
+    status: 'active',
+    refundedMRU: '0',
+    renter: { phone: null },
+  });
+  expect((await agency.call(returnRental, { params })).status).toBe('returned');
 });

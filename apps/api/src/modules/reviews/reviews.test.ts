@@ -1,9 +1,12 @@
+import { pickUpRental, returnRental } from '@intercity/core/contract/rentals';
 import { createReview, listOwnReviews } from '@intercity/core/contract/reviews';
 import { getTrip } from '@intercity/core/contract/trips';
 import { expect, it } from 'vitest';
 import { buyTicket, publishTrip } from '../../../testing/purchases';
+import { rentVehicle } from '../../../testing/rentals';
 import { board } from '../../../testing/support';
 import { startTestApi } from '../../../testing/test-api';
+import { publishVehicle } from '../../../testing/vehicles';
 
 const api = await startTestApi();
 
@@ -29,4 +32,22 @@ it('takes one review for a booking, from its traveller and once it is used, and 
     ratingAvg: 4,
     ratingCount: 1,
   });
+});
+
+it('takes a rental’s review once it is returned, for both the vehicle and its agency', async () => {
+  const [agency, traveller] = [await api.staff('agency'), await api.traveller()];
+  const vehicle = await publishVehicle(agency);
+  const { id } = await rentVehicle(traveller, agency, vehicle.id, { inHours: 3 });
+  const body = { orderId: id, stars: '٣' };
+  await api.advance(3 * 60);
+  await agency.call(pickUpRental, { params: { id } });
+  expect((await traveller.attempt(createReview, { body })).code).toBe('not_reviewable');
+  await agency.call(returnRental, { params: { id } });
+  expect(await traveller.call(createReview, { body })).toMatchObject({ targetType: 'vehicle', targetId: vehicle.id });
+  expect(
+    await api.context.db.one(
+      `SELECT v.rating_avg AS vehicle, o.rating_avg AS agency FROM vehicles v JOIN organizations o ON o.id = v.agency_id WHERE v.id = $1`,
+      [vehicle.id],
+    ),
+  ).toEqual({ vehicle: 3, agency: 3 });
 });

@@ -1,6 +1,7 @@
 import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
 import { listNotifications } from '@intercity/core/contract/notifications';
 import { getPayment } from '@intercity/core/contract/payments';
+import { pickUpRental } from '@intercity/core/contract/rentals';
 import {
   closeOrder,
   confirmPayment,
@@ -17,8 +18,10 @@ import { localPhone } from '@intercity/core/rules/phone';
 import { groupTicketCode } from '@intercity/core/rules/ticket-code';
 import { expect, it } from 'vitest';
 import { bookSeats, buyTicket, payOrder, publishTrip } from '../../../testing/purchases';
+import { askForVehicle, rentVehicle } from '../../../testing/rentals';
 import { DOUBTFUL_WALLET, walletsNeedingSupport } from '../../../testing/support';
 import { startTestApi } from '../../../testing/test-api';
+import { publishVehicle } from '../../../testing/vehicles';
 
 const api = await startTestApi(walletsNeedingSupport);
 const agent = await api.agent();
@@ -30,7 +33,12 @@ it('finds an order by phone, ticket code or wallet reference, however they are t
   const ticket = await buyTicket(traveller, trip.id, ['2A']);
   const inArabicDigits = localPhone(traveller.phone).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)));
   const find = async (q: string) => (await agent.call(lookUpOrders, { body: { q } })).items.map(({ id }) => id);
-  for (const q of [inArabicDigits, groupTicketCode(String(ticket.code)).toLowerCase(), ` REF-${ticket.paymentId} `])
+  for (const q of [
+    inArabicDigits,
+    groupTicketCode(String(ticket.code)).toLowerCase(),
+    String(ticket.paymentId),
+    ` REF-${ticket.paymentId} `,
+  ])
     expect(await find(q)).toEqual([ticket.id]);
   expect(await find(`%' OR '1'='1`)).toEqual([]);
   await agent.call(getOrderFile, { params: { id: ticket.id } });
@@ -39,7 +47,7 @@ it('finds an order by phone, ticket code or wallet reference, however they are t
       agent.id,
     ]),
   ).toEqual([
-    { action: 'order.lookup', count: 4 },
+    { action: 'order.lookup', count: 5 },
     { action: 'order.view', count: 1 },
   ]);
 });
@@ -112,4 +120,15 @@ it('closes an order with the refund that the agent chose, frees its seat and tel
   expect(seats.find(({ code }) => code === '5A')?.state).toBe('free');
   const { items } = await traveller.call(listNotifications, { query: {} });
   expect(items.map(({ key }) => key).sort()).toEqual(['booking_confirmed', 'order_closed', 'refund_owed']);
+});
+
+it('closes even a rental that is under way, and frees its dates', async () => {
+  const [traveller, agency] = [await api.traveller(), await api.staff('agency')];
+  const vehicle = await publishVehicle(agency);
+  const params = { id: (await rentVehicle(traveller, agency, vehicle.id, { inHours: 3 })).id };
+  await api.advance(3 * 60);
+  await agency.call(pickUpRental, { params });
+  const file = await agent.call(closeOrder, { params, body: { reason } });
+  expect(file).toMatchObject({ status: 'cancelled', refundedMRU: '6000' });
+  expect((await askForVehicle(traveller, vehicle.id, { inHours: 3 })).status).toBe('requested');
 });

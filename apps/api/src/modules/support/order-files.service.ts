@@ -1,4 +1,4 @@
-import type { Page } from '@intercity/core/contract/fields';
+import { idInput, type Page } from '@intercity/core/contract/fields';
 import type { OrderStatus } from '@intercity/core/contract/orders';
 import type { Payment } from '@intercity/core/contract/payments';
 import type { FoundOrder, OrderFile } from '@intercity/core/contract/support';
@@ -36,7 +36,7 @@ function refundable({ status, amountMRU, refunds }: Payment): Amount {
     : '0';
 }
 
-/** The text is tried as all three at once, since eight digits may be a phone, a code or a reference. */
+/** The text is tried as all three at once, since eight digits may be a phone, a code or a reference. A statement may quote a payment's id. */
 export async function findOrders(
   tx: Tx,
   agentId: string,
@@ -48,10 +48,10 @@ export async function findOrders(
       `${SELECT_ORDERS} WHERE (o.created_at, o.id) < ($1, $2) AND o.id IN (
          SELECT owned.id FROM orders owned JOIN users u ON u.id = owned.user_id WHERE u.phone = $4
          UNION SELECT id FROM bookings WHERE code = $5
-         UNION SELECT order_id FROM payments WHERE upper(provider_ref) = upper($6)
+         UNION SELECT order_id FROM payments WHERE upper(provider_ref) = upper($6) OR id = $7
          UNION SELECT p.order_id FROM refunds r JOIN payments p ON p.id = r.payment_id WHERE upper(r.reference) = upper($6)
        ) ORDER BY o.created_at DESC, o.id DESC LIMIT $3`,
-      [...from, readPhone(q), readTicketCode(q), compact(q)],
+      [...from, readPhone(q), readTicketCode(q), compact(q), idInput.safeParse(compact(q)).data ?? null],
     ),
   );
   await audit(tx, agentId, 'order.lookup', agentId, { orderIds: page.items.map(({ id }) => id) });

@@ -26,13 +26,12 @@ import {
 import { transact, type Context, type Tx } from '../../context';
 import { route, type Caller } from '../../middleware/route';
 import type { Area } from '../area';
-import { storePhoto } from '../photos/photos.service';
 import { closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
 import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';
 import { countQueues, owedRefunds, unsettledPayments } from './queues.service';
 import { orderClosed, paymentRejected, supportReplied } from './support.notices';
 import { queuedThreads, readThread, readThreadPhoto, threadsOf } from './thread-views.service';
-import { endThread, eraseSupportRecords, followUp, reply, startThread } from './threads.service';
+import { endThread, eraseSupportRecords, followUp, reply, startThread, storeThreadPhoto } from './threads.service';
 
 /** Makes a decision, and answers with the file of the order that it changed. */
 async function decide(context: Context, agent: Caller, decision: (tx: Tx) => Promise<string>): Promise<OrderFile> {
@@ -53,7 +52,7 @@ export const supportArea: Area = {
       return readThread(context, params.id);
     }),
     route(uploadThreadPhoto, async (context, { caller, file }) => ({
-      id: await storePhoto(context, { userId: caller.id }, file),
+      id: await storeThreadPhoto(context, caller.id, file),
     })),
     route(getThreadPhoto, (context, { caller, params, query }) =>
       readThreadPhoto(context, caller, params.id, query.size),

@@ -1,7 +1,7 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { openThread, ThreadStatus } from '@intercity/core/contract/threads';
 import { tidyLine } from '@intercity/core/rules/text';
-import type { Tx } from '../../context';
+import { transact, type Context, type Tx } from '../../context';
 import { found, invalidField } from '../../middleware/refusal';
 import { oncePerKey } from '../accounts/idempotency.service';
 import { audit } from '../audit/audit.service';
@@ -9,7 +9,7 @@ import { lockAccount, lockLiveAccount } from '../deletion/account-lock.service';
 import { notify } from '../notifications/notify.service';
 import { readOwnOrder } from '../orders/orders.service';
 import { findPayment } from '../payments/stored-payment';
-import { assertOwnPhotos } from '../photos/photos.service';
+import { assertOwnPhotos, eraseUserPhotos, storePhoto } from '../photos/photos.service';
 import { supportReplied } from './support.notices';
 import { PREVIEW_LENGTH } from './thread-views.service';
 
@@ -56,6 +56,15 @@ async function orderInQuestion(tx: Tx, userId: string, { orderId, paymentId }: N
   const paidFor = found(payment?.userId === userId && payment).orderId;
   if (orderId && orderId !== paidFor) throw invalidField('orderId', 'invalid');
   return paidFor;
+}
+
+export async function storeThreadPhoto(context: Context, userId: string, file: Buffer): Promise<string> {
+  const photoId = await storePhoto(context, { userId }, file);
+  // An upload is slow, and the account may have been erased meanwhile.
+  await transact(context, async (tx) => {
+    if (!(await lockAccount(tx, userId))) await eraseUserPhotos(tx, userId);
+  });
+  return photoId;
 }
 
 export async function startThread(tx: Tx, userId: string, draft: NewThread, key?: string): Promise<string> {

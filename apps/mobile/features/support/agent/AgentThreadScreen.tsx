@@ -19,7 +19,7 @@ import { useT } from '@/lib/i18n/language';
 import { Conversation, THREAD_POLL_MS } from '../Conversation';
 import { MessageForm } from '../MessageForm';
 import { CustomerRow } from './CustomerRow';
-import { openOrderFile } from './order-file';
+import { openOrderFile } from './queues';
 
 export function AgentThreadScreen(): ReactNode {
   const t = useT();

@@ -10,7 +10,7 @@ import { useApiMutation } from '@/lib/api/hooks';
 import { useCheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { AFTER_DECISION } from './order-file';
+import { AFTER_DECISION } from './queues';
 
 interface Decision {
   label: string;

@@ -10,7 +10,7 @@ import { useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { FinalButton } from './DecisionButtons';
-import { openOrderFile } from './order-file';
+import { openOrderFile } from './queues';
 import { QueueList } from './QueueList';
 
 function DeletionCard({ request: { id, customer, dueAt, unsettledOrderIds } }: { request: QueuedDeletion }): ReactNode {

@@ -17,7 +17,7 @@ import { invalidate, keyOf } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
-import { openOrderFile } from './order-file';
+import { openOrderFile } from './queues';
 
 function Results({ q }: { q: string }): ReactNode {
   const t = useT();

@@ -58,6 +58,9 @@ function OrderDetails({ file }: { file: OrderFile }): ReactNode {
         {file.code !== null && (
           <KeyValue label={t('support.order.code')} value={format.code(groupTicketCode(file.code))} />
         )}
+        {file.endedBy !== null && (
+          <KeyValue label={t('support.order.endedBy.label')} value={t(`support.order.endedBy.${file.endedBy}`)} />
+        )}
         <PriceLines lines={file.lines} totalMRU={file.totalMRU} />
       </Card>
       {file.payments.length > 0 && (

@@ -13,7 +13,7 @@ import { PaymentStatusPill } from '@/features/payments/PaymentStatusPill';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { FinalButton, ReferenceButton, RefundButton } from './DecisionButtons';
-import { openOrderFile } from './order-file';
+import { openOrderFile } from './queues';
 
 type Refund = Payment['refunds'][number];
 
@@ -75,6 +75,7 @@ export function PaymentFile({ payment, refunds = payment.refunds, refundableMRU 
       ))}
       {payment.needsReview && (
         <>
+          <Text variant="label" color="muted" selectable>{`${t('support.money.operation')}\n${format.code(id)}`}</Text>
           <ReferenceButton
             call={confirmPayment}
             id={id}

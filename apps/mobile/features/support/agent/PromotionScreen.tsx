@@ -4,6 +4,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toast';
 import { useApiMutation } from '@/lib/api/hooks';
@@ -15,7 +16,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 export function PromotionScreen(): ReactNode {
   const t = useT();
   const promote = useApiMutation(sendPromotion);
-  const { control, submit, busy, error } = useCheckedForm({
+  const { control, submit, busy, error, formState } = useCheckedForm({
     schema: sendPromotion.body,
     defaultValues: { ar: { title: '', body: '' }, fr: { title: '', body: '' }, en: { title: '', body: '' } },
     onSubmit: async (body) => {
@@ -32,6 +33,7 @@ export function PromotionScreen(): ReactNode {
   );
   return (
     <Screen title={t('support.promotion.title')} subtitle={t('support.promotion.hint')} footer={footer}>
+      <LeaveGuard when={formState.isDirty && !busy} />
       {LANGUAGES.map((code) => {
         const names = { language: LANGUAGE_NAMES[code] };
         return (

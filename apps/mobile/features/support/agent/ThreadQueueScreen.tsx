@@ -4,12 +4,13 @@ import { Segmented } from '@/components/Segmented';
 import { useApiPages } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
 import { ThreadCard } from '../ThreadCard';
+import { QUEUE_POLL_MS } from './queues';
 import { QueueList } from './QueueList';
 
 export function ThreadQueueScreen(): ReactNode {
   const t = useT();
   const [status, setStatus] = useState<ThreadStatus>('open');
-  const threads = useApiPages(listQueuedThreads, { query: { status } });
+  const threads = useApiPages(listQueuedThreads, { query: { status } }, { poll: QUEUE_POLL_MS });
   const options = THREAD_STATUSES.map((value) => ({ value, label: t(`support.status.${value}`) }));
   return (
     <QueueList

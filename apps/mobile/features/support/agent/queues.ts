@@ -2,6 +2,8 @@ import { listDeletionRequests } from '@intercity/core/contract/deletion';
 import { getOrderFile, getQueueCounts, listOwedRefunds, listUnsettledPayments } from '@intercity/core/contract/support';
 import { router } from 'expo-router';
 
+export const QUEUE_POLL_MS = 15_000;
+
 /** The answers that a decision about an order's money can change. */
 export const AFTER_DECISION = {
   invalidates: [getOrderFile, getQueueCounts, listOwedRefunds, listUnsettledPayments, listDeletionRequests],
