@@ -90,7 +90,6 @@ export const rental: Arabic<typeof english> = {
     reviews: 'الآراء',
     noComments: 'لم يكتب أحد عن هذه المركبة بعد.',
     driverHint: '{{amount}} إضافية لليوم',
-    driverIncluded: 'تؤجَّر هذه المركبة مع سائقها.',
     retired: 'لم تعد هذه المركبة معروضة للإيجار.',
     taken: 'هذه المركبة محجوزة في جزء من هذه التواريخ.',
     reserve: 'احجز',

@@ -79,7 +79,6 @@ export const rental = {
     reviews: 'Reviews',
     noComments: 'No one has written about this vehicle yet.',
     driverHint: '{{amount}} more a day',
-    driverIncluded: 'This vehicle comes with its driver.',
     retired: 'This vehicle is no longer for rent.',
     taken: 'This vehicle is taken for part of these dates.',
     reserve: 'Reserve',

@@ -1,0 +1,58 @@
+import type { Relaxation } from '@intercity/core/contract/vehicle-search';
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { Empty } from '@/components/Empty';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { clearFilters, setFilters, type Chosen } from './route-search';
+
+interface Props {
+  relaxation: Relaxation | null;
+  chosen: Chosen;
+  onChangeSearch: () => void;
+}
+
+/** Names the one change that brings the most back, and makes it in one tap. */
+export function NoVehicles({ relaxation, chosen, onChangeSearch }: Props): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const look = { icon: SearchX, title: t('rental.empty.title') };
+  const vehicles = t('rental.vehicles', { count: relaxation?.count ?? 0 });
+  if (relaxation?.kind === 'filter')
+    return (
+      <Empty
+        {...look}
+        message={t('rental.empty.drop', { filter: t(`rental.filters.name.${relaxation.filter}`), vehicles })}
+        action={{
+          label: t('rental.empty.dropAction', { vehicles }),
+          onPress: () => setFilters({ [relaxation.filter]: [] }),
+        }}
+      />
+    );
+  if (relaxation?.kind === 'dates') {
+    const { start, end } = relaxation;
+    return (
+      <Empty
+        {...look}
+        icon={CalendarRange}
+        message={t('rental.empty.shift', { start: format.day(start), end: format.day(end), vehicles })}
+        action={{ label: t('rental.empty.shiftAction', { vehicles }), onPress: () => router.setParams({ start, end }) }}
+      />
+    );
+  }
+  return Object.values(chosen).flat().length > 0 ? (
+    <Empty
+      {...look}
+      message={t('rental.empty.filtered')}
+      action={{ label: t('rental.filters.clear'), onPress: clearFilters }}
+    />
+  ) : (
+    <Empty
+      {...look}
+      message={t('rental.empty.town')}
+      action={{ label: t('rental.search.change'), onPress: onChangeSearch }}
+    />
+  );
+}
