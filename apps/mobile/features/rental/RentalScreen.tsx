@@ -9,7 +9,10 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { DeadlineLine } from '@/features/checkout/DeadlineLine';
+import { JourneyNotice, OrderJourneyRow } from '@/features/journey/JourneyNotice';
+import { OrderOffers } from '@/features/journey/OrderOffers';
 import { CancelOrder } from '@/features/orders/CancelOrder';
+import { checkoutHref } from '@/features/orders/subject';
 import { ReviewAction } from '@/features/reviews/ReviewAction';
 import { HelpAction } from '@/features/support/HelpAction';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -30,6 +33,7 @@ function Reservation({ rental }: { rental: Rental }): ReactNode {
   const { vehicle, city, withDriver, driverName, paymentId } = rental;
   return (
     <>
+      <JourneyNotice orderId={rental.id} />
       <RentalProgress rental={rental} />
       <ReviewAction order={rental} />
       <RentalSummary vehicle={vehicle} city={city} withDriver={withDriver} period={rental} />
@@ -56,6 +60,8 @@ function Reservation({ rental }: { rental: Rental }): ReactNode {
         )}
         <HelpAction flat orderId={rental.id} />
       </Card>
+      <OrderJourneyRow orderId={rental.id} />
+      <OrderOffers order={rental} />
       <CancelOrder order={rental} call={cancelRental} />
     </>
   );
@@ -76,7 +82,7 @@ function NextStep({
         <Button
           label={t('checkout.pay', { amount: format.money(totalMRU) })}
           disabled={!isOnline}
-          onPress={() => router.push({ pathname: '/traveller/checkout/[id]', params: { id } })}
+          onPress={() => router.push(checkoutHref(id))}
         />
       </>
     );
