@@ -1,0 +1,29 @@
+import { expect, it } from 'vitest';
+import { badInputsFor } from '../testing/every-call/bad-inputs';
+import { EXAMPLES, rightfulCallers, send } from '../testing/every-call/calls';
+import { newScene, signInRegulars } from '../testing/every-call/scene';
+import { startRealWalletApi } from '../testing/real-wallets';
+
+const wallets = await startRealWalletApi();
+const regulars = await signInRegulars(wallets);
+const takingInput = EXAMPLES.filter(([, { call }]) => badInputsFor(call).length > 0);
+
+it.concurrent.each(takingInput)(
+  '%s gives malformed and oversized input a clear 4xx, and never a 500',
+  async (_, example) => {
+    async function prepare() {
+      const scene = await newScene(wallets, regulars);
+      return { token: scene[rightfulCallers(example)[0]!].accessToken, request: await example.request(scene) };
+    }
+    let good = await prepare();
+    const wrong: string[] = [];
+    for (const { label, apply, mustBeRefused } of badInputsFor(example.call)) {
+      const { status, code } = await send(wallets.api.url, good.token, example.call, apply(good.request));
+      const wasAdmitted = code !== 'unauthenticated' && code !== 'forbidden';
+      if (status >= 500 || !wasAdmitted || (mustBeRefused && !code)) wrong.push(`${label}: ${status}`);
+      // A write that went through may have used its records up.
+      if (!code && example.call.method !== 'GET') good = await prepare();
+    }
+    expect(wrong).toEqual([]);
+  },
+);
