@@ -34,7 +34,7 @@ export function sendPage(
   { status = 200, language, text: [title, body, button], form }: Page,
 ): void {
   // A browser also applies form-action to redirects, and a wallet may lead on to hosts that we were never told of.
-  const formTargets = form ? `${new URL(form.action).origin} https:` : `'self'`;
+  const formTargets = form ? `${new URL(form.action).origin} https: 'self'` : `'self'`;
   response.status(status).set({
     'Content-Security-Policy': `default-src 'none'; style-src ${allow(STYLE)}; script-src ${allow(SUBMIT)}; form-action ${formTargets}; base-uri 'none'; frame-ancestors 'none'`,
     'Cache-Control': 'no-store',
