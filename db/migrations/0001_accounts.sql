@@ -56,6 +56,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
+-- Counters that every process shares. A key is a keyed hash, and losing the table in a crash costs nothing.
+CREATE UNLOGGED TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL REFERENCES users,
   key text NOT NULL,

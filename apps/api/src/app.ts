@@ -3,25 +3,44 @@ import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Context } from './context';
+import { allowOrigins, pageHeaders } from './middleware/browser-policy';
 import { dispatch } from './middleware/dispatch';
 import { errorEnvelope } from './middleware/error-envelope';
+import { httpsOnly } from './middleware/https-only';
+import { rateLimits } from './middleware/rate-limits';
 import { Refusal } from './middleware/refusal';
 import { webApp } from './middleware/web-app';
 
-export function createApp(context: Context): Express {
-  const app = express().disable('x-powered-by').disable('etag');
-  app.use(compression());
+export interface Neighbours {
+  /** The proxies whose X-Forwarded headers are believed. */
+  trustedProxies?: string[];
+  /** Other sites whose pages may call the API. */
+  allowedOrigins?: string[];
+}
+
+export function createApp(context: Context, { trustedProxies = [], allowedOrigins = [] }: Neighbours): Express {
+  const app = express().disable('x-powered-by').disable('etag').set('trust proxy', trustedProxies);
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, context.now());
+    response.setHeader('X-Content-Type-Options', 'nosniff');
     next();
   });
+  if (context.mode === 'production') app.use(httpsOnly);
+  if (allowedOrigins.length > 0) app.use(allowOrigins(allowedOrigins));
+  app.use(compression());
+
+  const limits = context.rateLimits ? rateLimits(context) : undefined;
   // `/trips/days` must be tried before `/trips/:id`.
   const routes = context.areas
     .flatMap((area) => area.routes)
     .sort((first, second) => parameterCount(first.call) - parameterCount(second.call));
   for (const route of routes) {
-    app[route.call.method.toLowerCase() as Lowercase<Call['method']>](route.call.path, ...dispatch(context, route));
+    const method = route.call.method.toLowerCase() as Lowercase<Call['method']>;
+    app[method](route.call.path, ...dispatch(context, route, limits));
   }
+
+  // After the API's calls, whose every byte a weak network pays for.
+  app.use(pageHeaders);
   for (const area of context.areas) if (area.pages) app.use(area.pages(context));
   app.use(webApp());
   app.use(() => {

@@ -1,13 +1,15 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { createApp } from './app';
+import type { z } from 'zod';
+import { createApp, type Neighbours } from './app';
+import type { commonSettings } from './config/settings';
 import type { Context, Environment } from './context';
 import { startJobQueue } from './db/job-queue';
+import { DatabaseUnavailable } from './db/sql';
 import { startDueWorkTimer } from './due-work';
+import { listen } from './listener';
 import type { Area } from './modules/area';
 import { AREAS } from './modules/areas';
 
-export interface ServerOptions {
+export interface ServerOptions extends Neighbours {
   host: string;
   port: number;
   extraAreas?: readonly Area[];
@@ -24,6 +26,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+export function serverOptions(settings: z.output<typeof commonSettings>): ServerOptions {
+  return {
+    host: settings.HOST,
+    port: settings.PORT,
+    trustedProxies: settings.TRUST_PROXY,
+    allowedOrigins: settings.ALLOWED_ORIGINS,
+  };
+}
+
 export async function startServer(environment: Environment, options: ServerOptions): Promise<RunningServer> {
   const areas = [...AREAS, ...(options.extraAreas ?? [])];
   const background = new Set<Promise<void>>();
@@ -34,7 +45,10 @@ export async function startServer(environment: Environment, options: ServerOptio
     jobs: await startJobQueue(environment.db, environment.log),
     inBackground(work) {
       const tracked: Promise<void> = work
-        .catch((error: unknown) => environment.log.error({ err: error }, 'background work failed'))
+        .catch((error: unknown) => {
+          if (error instanceof DatabaseUnavailable) environment.log.warn(error.message);
+          else environment.log.error({ err: error }, 'background work failed');
+        })
         .then(() => void background.delete(tracked));
       background.add(tracked);
       return tracked;
@@ -45,16 +59,14 @@ export async function startServer(environment: Environment, options: ServerOptio
   }
   await options.prepare?.(context);
 
-  const server = createApp(context).listen(options.port, options.host);
-  await once(server, 'listening');
+  const listener = await listen(createApp(context, options), options.host, options.port);
   const stopTimer = options.timer === false ? undefined : startDueWorkTimer(context);
-  const { port } = server.address() as AddressInfo;
   return {
-    url: `http://${options.host.includes(':') ? `[${options.host}]` : options.host}:${port}`,
+    url: listener.url,
     context,
     async stop() {
       stopTimer?.();
-      await once(server.close(), 'close');
+      await listener.close();
       while (background.size > 0) await Promise.all(background);
       await context.jobs.stop();
       await environment.db.close();

@@ -1,14 +1,39 @@
+import express from 'express';
 import { z } from 'zod';
 
 /** A reason not to start that the operator can fix. It is printed without a stack. */
 export class StartupError extends Error {}
 
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+
+function isProxyList(proxies: string[]): boolean {
+  try {
+    express().set('trust proxy', proxies);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const databaseUrl = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: ({ input }) => (input === undefined ? undefined : 'must look like postgres://user:password@host/database'),
+});
+
 export const commonSettings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default('.data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  TRUST_PROXY: commaList.refine(isProxyList, 'must list IP addresses or CIDR ranges').default(['loopback']),
+  ALLOWED_ORIGINS: commaList
+    .pipe(
+      z.array(
+        z
+          .url({ protocol: /^https?$/, error: 'must look like https://app.example.org' })
+          .transform((url) => new URL(url).origin),
+      ),
+    )
+    .default([]),
 });
 
 /** Reads settings from the environment, naming every one that is missing or wrong. An empty value is a missing one. */
@@ -19,6 +44,6 @@ export function readSettings<Schema extends z.ZodType>(
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
   const result = schema.safeParse(given, { error: (issue) => (issue.input === undefined ? 'is not set' : undefined) });
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  const problems = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
   throw new StartupError(['Check these settings:', ...problems].join('\n'));
 }

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { COLUMN_PARSERS, sqlOver, type Database, type Sql } from './sql';
+import { COLUMN_PARSERS, DatabaseUnavailable, sqlOver, type Database, type Sql } from './sql';
 
 const MAX_PREPARED_STATEMENTS = 500;
 const statementNames = new Map<string, string>();
@@ -15,21 +15,35 @@ function statementName(text: string): string | undefined {
 const types = new pg.TypeOverrides();
 for (const [type, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(type), parse);
 
+// Connection faults, refused passwords, a missing database, exhausted resources and shutdowns.
+const OUTAGE_STATES = /^(08|28|3D|53|57P)/;
+
+/** The driver reports a lost connection as a plain Error, and a value that it cannot send as a TypeError. */
+function rethrow(error: Error & { code?: string }): never {
+  const isOutage =
+    error instanceof pg.DatabaseError ? OUTAGE_STATES.test(error.code ?? '') : !(error instanceof TypeError);
+  throw isOutage
+    ? new DatabaseUnavailable(`The database is unavailable (${error.message || String(error.code)}).`)
+    : error;
+}
+
 function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   return sqlOver(
     async (text, values) => {
-      const { fields, rows, rowCount } = await client.query({
-        name: statementName(text),
-        text,
-        values,
-        types,
-        rowMode: 'array',
-      });
+      const { fields, rows, rowCount } = await client
+        .query({
+          name: statementName(text),
+          text,
+          values,
+          types,
+          rowMode: 'array',
+        })
+        .catch(rethrow);
       return { columns: fields.map((field) => field.name), rows, rowCount: rowCount ?? 0 };
     },
     async (text, values) => {
       // Several statements give one result each.
-      const last = [await client.query<Record<string, unknown>>(text, values)].flat().at(-1);
+      const last = [await client.query<Record<string, unknown>>(text, values).catch(rethrow)].flat().at(-1);
       return { rows: last?.rows ?? [], rowCount: last?.rowCount ?? 0 };
     },
   );
@@ -39,6 +53,7 @@ export function openPostgres(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: 16,
+    keepAlive: true,
     connectionTimeoutMillis: 10_000,
     options: '-c TimeZone=UTC -c jit=off',
   });
@@ -49,7 +64,7 @@ export function openPostgres(url: string, log: Logger): Database {
   );
 
   async function session<Result>(work: (db: Sql) => Promise<Result>): Promise<Result> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(rethrow);
     try {
       return await work(sqlOn(client));
     } finally {

@@ -19,6 +19,9 @@ export interface Database extends Sql {
   close(): Promise<void>;
 }
 
+/** The database cannot be reached. Whether a commit under way took effect is unknown. */
+export class DatabaseUnavailable extends Error {}
+
 export interface Table {
   columns: string[];
   rows: unknown[][];

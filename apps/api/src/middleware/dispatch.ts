@@ -5,6 +5,7 @@ import express, { type Request, type RequestHandler, type Response } from 'expre
 import { z } from 'zod';
 import type { Context } from '../context';
 import { admit } from './admission';
+import type { RateLimits } from './rate-limits';
 import { Refusal } from './refusal';
 import type { Route } from './route';
 import { readUpload } from './upload';
@@ -42,9 +43,10 @@ function answer(call: Call, result: unknown, request: Request, response: Respons
 }
 
 /** Admits, validates, calls and answers, as the contract describes the call. */
-export function dispatch(context: Context, { call, handle }: Route): RequestHandler[] {
+export function dispatch(context: Context, { call, handle }: Route, limits?: RateLimits): RequestHandler[] {
   const run: RequestHandler = async (request, response) => {
     const caller = await admit(context, call.access, request.headers.authorization);
+    await limits?.count(call, caller?.id, request);
     const incoming = {
       caller,
       params: call.params && validatedPath(call.params, request.params),

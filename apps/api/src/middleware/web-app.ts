@@ -1,10 +1,31 @@
-import express, { Router } from 'express';
+import { Router } from 'express';
+import staticFiles from 'express-static-gzip';
 import { WEB_APP_DIR } from '../config/paths';
 
-/** The app's web build, under /app. A path that is not a file is one of its screens. */
-export function webApp(): Router {
-  return Router()
-    .get('/', (_request, response) => response.redirect('/app/'))
-    .use('/app', express.static(WEB_APP_DIR, { dotfiles: 'allow' }))
-    .get(/^\/app\/[^.]*$/, (_request, response) => response.sendFile('index.html', { root: WEB_APP_DIR }));
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
+
+/** The app's web build, under /app, from the compressed copies that the build makes. */
+export function webApp(folder = WEB_APP_DIR): Router {
+  const files = staticFiles(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      // Libraries' pictures keep their path through `.pnpm`.
+      dotfiles: 'allow',
+      cacheControl: false,
+      setHeaders: (response, path) =>
+        response.setHeader(
+          'Cache-Control',
+          NAMED_BY_CONTENT.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        ),
+    },
+  });
+  return Router({ strict: true })
+    .get(['/', '/app'], (_request, response) => response.redirect('/app/'))
+    .get(/^\/app\/[^.]*$/, (request, _response, next) => {
+      // A path that is not a file is one of the app's screens.
+      request.url = '/app/index.html';
+      next();
+    })
+    .use('/app', files);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCall, ROLES } from './call';
-import { instant, pageOf } from './fields';
+import { done, instant, pageOf } from './fields';
 
 /** Every answer carries the server's time in this header, so that countdowns follow its clock. */
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -11,6 +11,22 @@ export const getHealth = defineCall({
   path: '/health',
   access: 'public',
   response: z.object({ now: instant, mode: z.enum(['demo', 'production']) }),
+});
+
+export const getLiveness = defineCall({
+  summary: 'Whether the process answers, whatever the state of its database',
+  method: 'GET',
+  path: '/health/live',
+  access: 'public',
+  response: done,
+});
+
+export const getOpenApi = defineCall({
+  summary: 'This description of the API',
+  method: 'GET',
+  path: '/openapi.json',
+  access: 'public',
+  response: z.looseObject({ openapi: z.string() }),
 });
 
 export const listCities = defineCall({

@@ -2,7 +2,7 @@ import type { Tx } from '../../context';
 
 /** Records a staff action; an operator's command has no actor. The log is never erased, so keep personal data out of `details`. */
 export async function audit(
-  tx: Tx,
+  tx: Pick<Tx, 'db' | 'now' | 'inTransaction'>,
   actorId: string | null,
   action: string,
   targetId: string,

@@ -22,6 +22,25 @@ export async function createOrganization(
   return id;
 }
 
+export type StoredOrganization = NewOrganization & { id: string };
+
+export function listOrganizations({ db }: Pick<Scope, 'db'>): Promise<StoredOrganization[]> {
+  return db.many(`SELECT id, kind, name, city, phone, offices FROM organizations ORDER BY name`);
+}
+
+export async function updateOrganization(
+  { db }: Pick<Scope, 'db'>,
+  { id, name, city, phone, offices }: StoredOrganization,
+): Promise<void> {
+  await db.run(`UPDATE organizations SET name = $2, city = $3, phone = $4, offices = $5 WHERE id = $1`, [
+    id,
+    name,
+    city,
+    phone,
+    JSON.stringify(offices),
+  ]);
+}
+
 export async function staffIdsOf({ db }: Scope, organizationId: string): Promise<string[]> {
   return (await db.many<{ id: string }>(`SELECT id FROM users WHERE org_id = $1`, [organizationId])).map(
     ({ id }) => id,

@@ -1,0 +1,102 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { freePort } from './cluster';
+
+// Where Debian's kannel and kannel-extras put them.
+const [BEARERBOX, SMSBOX, FAKE_CENTRE] = ['/usr/sbin/bearerbox', '/usr/sbin/smsbox', '/usr/lib/kannel/test/fakesmsc'];
+export const hasKannel = [BEARERBOX, SMSBOX, FAKE_CENTRE].every((program) => existsSync(program));
+
+export interface Kannel {
+  settings: Record<'KANNEL_URL' | 'KANNEL_USERNAME' | 'KANNEL_PASSWORD' | 'SMS_SENDER', string>;
+  /** What reached the SMS centre. */
+  delivered: { from: string; to: string; coding: string; text: string }[];
+  stop(): Promise<void>;
+}
+
+function configuration([admin, boxes, centre, sending]: number[]): string {
+  return `
+group = core
+admin-port = ${String(admin)}
+admin-interface = 127.0.0.1
+admin-password = unused
+smsbox-port = ${String(boxes)}
+smsbox-interface = 127.0.0.1
+
+group = smsc
+smsc = fake
+port = ${String(centre)}
+our-host = 127.0.0.1
+connect-allow-ip = 127.0.0.1
+
+group = smsbox
+bearerbox-host = 127.0.0.1
+sendsms-interface = 127.0.0.1
+sendsms-port = ${String(sending)}
+
+group = sendsms-user
+username = intercity
+password = "p&ss word"
+max-messages = 6
+concatenation = true
+`;
+}
+
+/** The fake centre prints UCS-2 as URL-encoded bytes. */
+function fromUcs2(encoded: string): string {
+  const bytes = encoded
+    .replaceAll('+', ' ')
+    .replace(/%(..)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  return Buffer.from(bytes, 'latin1').swap16().toString('utf16le');
+}
+
+/** Debian's Kannel on loopback, linked to its fake SMS centre. */
+export async function startKannel(): Promise<Kannel> {
+  const folder = await mkdtemp(join(tmpdir(), 'intercity-kannel-'));
+  const file = join(folder, 'kannel.conf');
+  const ports = await Promise.all([freePort(), freePort(), freePort(), freePort()]);
+  await writeFile(file, configuration(ports));
+  const delivered: Kannel['delivered'] = [];
+  const children: ChildProcess[] = [];
+
+  function start(program: string, words: string[], ready: RegExp[]): Promise<void> {
+    const child = spawn(program, words, { cwd: folder, stdio: ['pipe', 'ignore', 'pipe'] });
+    children.push(child);
+    let log = '';
+    return new Promise((resolve, reject) => {
+      createInterface(child.stderr).on('line', (line) => {
+        log += `${line}\n`;
+        if (ready.every((sign) => sign.test(log))) resolve();
+        const [, from, to, coding, text] = /Got message \d+: <(\S+) (\S+) (\S+) (.*)>$/.exec(line) ?? [];
+        if (from && to && coding && text)
+          delivered.push({ from, to, coding, text: coding === 'text' ? text : fromUcs2(text) });
+      });
+      child.once('exit', () => reject(new Error(`${program} stopped:\n${log}`)));
+    });
+  }
+
+  await start(BEARERBOX, [file], [/entering mainloop/]);
+  await start(
+    FAKE_CENTRE,
+    ['-H', '127.0.0.1', '-r', String(ports[2]), '-m', '0', '1 2 text unused'],
+    [/fakesmsc starting/],
+  );
+  await start(SMSBOX, [file], [/Connected to bearerbox/]);
+  return {
+    settings: {
+      KANNEL_URL: `http://127.0.0.1:${ports[3]}`,
+      KANNEL_USERNAME: 'intercity',
+      KANNEL_PASSWORD: 'p&ss word',
+      SMS_SENDER: 'Intercity',
+    },
+    delivered,
+    async stop() {
+      await Promise.all(children.map(async (child) => child.kill('SIGKILL') && once(child, 'exit')));
+      await rm(folder, { recursive: true });
+    },
+  };
+}
