@@ -58,7 +58,7 @@ export function RatingBreakdown({
       <Inline gap="xl">
         <Stack gap="none" align="center">
           <Text variant="amount">{format.number(ratingAvg, 1)}</Text>
-          <Stars value={Math.round(ratingAvg)} />
+          <Stars value={Math.floor(ratingAvg + 0.25)} />
           <Text variant="label" color="muted">
             {t('common.reviews', { count: ratingCount })}
           </Text>

@@ -1,5 +1,6 @@
 import { wholeOuguiya, type Amount } from '@intercity/core/rules/money';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -10,7 +11,7 @@ export function Fare({ amount, muted }: { amount: Amount; muted?: boolean }): Re
   const format = useFormat();
   const color = muted ? 'muted' : 'action';
   return (
-    <Text variant="title" color={color} align="end">
+    <Text variant="title" color={color} align="end" style={styles.fare}>
       {format.number(Number(wholeOuguiya(amount)))}
       <Text variant="caption" weight="semibold" color={color}>
         {`\u00a0${t('common.currency')}`}
@@ -18,3 +19,5 @@ export function Fare({ amount, muted }: { amount: Amount; muted?: boolean }): Re
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ fare: { flexGrow: 1 } });

@@ -38,7 +38,7 @@ export function Arrival({ departAt, arriveAt, variant }: Span & { variant: 'titl
 export function TripTimes({ departAt, arriveAt }: Span): ReactNode {
   const format = useFormat();
   return (
-    <Inline gap="xs" style={styles.times}>
+    <Inline gap="xs">
       <Text variant="title">{format.time(departAt)}</Text>
       <Stack gap="none" style={styles.between}>
         <Text variant="caption" color="muted" align="center">
@@ -56,8 +56,7 @@ export function TripTimes({ departAt, arriveAt }: Span): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  times: { flexGrow: 1 },
-  between: { flexGrow: 1, maxWidth: 96, paddingHorizontal: 2 },
+  between: { minWidth: 52 },
   road: { paddingBottom: 6 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   stop: { width: 6, height: 6, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.muted },

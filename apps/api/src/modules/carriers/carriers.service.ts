@@ -2,9 +2,10 @@ import type { ResponseOf } from '@intercity/core/contract/call';
 import type { CarrierPage, listCarrierReviews } from '@intercity/core/contract/carriers';
 import type { Organization } from '@intercity/core/contract/organizations';
 import type { Scope } from '../../context';
-import { pageByTime, type PageRequest } from '../../db/paging';
+import type { PageRequest } from '../../db/paging';
 import { found } from '../../middleware/refusal';
 import { organizationJson } from '../organizations/organizations.service';
+import { commentsOn } from '../reviews/comments.service';
 import { readTrackRecord } from './track-record.service';
 
 type CarrierReviews = ResponseOf<typeof listCarrierReviews>;
@@ -39,11 +40,5 @@ export async function readCarrierPage(scope: Scope, carrierId: string): Promise<
 
 export async function readCarrierReviews(scope: Scope, carrierId: string, page: PageRequest): Promise<CarrierReviews> {
   await readCarrier(scope, carrierId);
-  return pageByTime(page, (from) =>
-    scope.db.many<CarrierReviews['items'][number]>(
-      `SELECT id, stars, text, created_at FROM reviews WHERE target_id = $4 AND text <> '' AND (created_at, id) < ($1, $2)
-       ORDER BY created_at DESC, id DESC LIMIT $3`,
-      [...from, carrierId],
-    ),
-  );
+  return commentsOn(scope, carrierId, page);
 }
