@@ -48,11 +48,11 @@ export async function startTagPaySimulator(wallet: 'click' | 'masrvi'): Promise<
     fields: Record<string, string>,
     { notifications = 1, delayMs = 0 }: TagPayConduct,
   ): Promise<void> {
-    const spelt = Object.entries(fields).map(([name, value]) => [
+    const spelt = Object.entries(fields).map(([name, value]): [string, string] => [
       wallet === 'click' ? name.toLowerCase() : name,
       value,
     ]);
-    const path = `/wallets/${wallet}/notifications/${NOTIFICATION_SECRET}?${new URLSearchParams(Object.fromEntries(spelt))}`;
+    const path = `/wallets/${wallet}/notifications/${NOTIFICATION_SECRET}?${new URLSearchParams(spelt).toString()}`;
     simulator.notifications.push(new URL(path, simulator.merchantUrl()));
     await delay(delayMs);
     const send = async (): Promise<void> => {
@@ -129,7 +129,9 @@ export interface OpenedPage {
 export async function openPaymentPage(url: string | URL): Promise<OpenedPage> {
   const response = await fetch(url, { headers: { 'x-forwarded-proto': 'https' } });
   const html = await response.text();
-  const fields = [...html.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [name, value]);
+  const fields = [...html.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(
+    ([, name = '', value = '']) => [name, value] as const,
+  );
   return {
     status: response.status,
     html,

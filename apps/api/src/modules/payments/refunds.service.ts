@@ -52,7 +52,8 @@ export async function refundPayment(
   );
   // A late or second payment never confirmed the order, so it earned and spent nothing.
   if (order.paidAt && order.paymentId === paymentId) await unwindPoints(tx, order, payment);
-  if (gatewayOf(tx, payment.wallet)?.refundsAtOnce) await markRefundPaid(tx, id, `${payment.providerRef}-R`);
+  if (gatewayOf(tx, payment.wallet)?.refundsAtOnce)
+    await markRefundPaid(tx, id, `${payment.providerRef ?? paymentId}-R`);
   else
     await notify(
       tx,
