@@ -5,7 +5,10 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
-      { extends: true, test: { name: 'core', include: ['packages/*/src/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'core', include: ['packages/*/src/**/*.test.ts'], setupFiles: 'packages/core/testing/seed.ts' },
+      },
       {
         extends: true,
         test: { name: 'api', include: ['apps/api/**/*.test.ts'], globalSetup: 'apps/api/testing/global-setup.ts' },

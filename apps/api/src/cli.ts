@@ -27,7 +27,7 @@ function withDetails(command: Command): Command {
     .option('--name <name>', 'as travellers see it')
     .option('--city <town>', 'its home town')
     .option('--phone <number>', 'the number that travellers call')
-    .option('--office <"town: address"...>', 'all of its offices');
+    .option('--office <office...>', 'each of its offices, as "town: address"');
 }
 
 program.name('intercity').description('Bus seats and vehicle rental in Mauritania').version(version);

@@ -37,7 +37,7 @@ function bodyOf(call: Call, { body, file }: LooseRequest): FormData | string | u
 }
 
 /** Calls the API over HTTP, and fails on any answer that has more, less or other than the contract says. */
-export function clientOf(baseUrl: string, accessToken?: string): Client {
+export function clientOf(baseUrl: string, accessToken?: string, headers: Record<string, string> = {}): Client {
   async function attempt(call: Call, request: LooseRequest = {}): Promise<Reply<unknown>> {
     const url = new URL(
       call.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(request.params?.[name] ?? '')),
@@ -47,7 +47,7 @@ export function clientOf(baseUrl: string, accessToken?: string): Client {
       if (value !== undefined) url.searchParams.set(name, value);
     const response = await fetch(url, {
       method: call.method,
-      headers: { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...request.headers },
+      headers: { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...headers, ...request.headers },
       body: bodyOf(call, request),
     });
     const reply = { status: response.status, headers: response.headers, code: undefined, details: undefined };

@@ -31,6 +31,8 @@ export interface Cluster {
   url: string;
   /** Kills the server as a crash would, and starts it again. */
   crashAndRestart(): Promise<void>;
+  /** Stops the server for as long as `work` takes. */
+  whileDown(work: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -61,6 +63,7 @@ export async function startCluster(binaries: string, settings: string[] = []): P
   return {
     url: `postgres://postgres@127.0.0.1:${port}/`,
     crashAndRestart: async () => void (await halt().then(start)),
+    whileDown: (work) => halt().then(work).finally(start),
     stop: () => halt().then(() => rm(folder, { recursive: true })),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCall, ROLES } from './call';
-import { digitsInput, done, id, instant, language, lineInput, phoneInput } from './fields';
+import { digitsInput, done, id, instant, language, languageInput, lineInput, phoneInput } from './fields';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -33,7 +33,7 @@ export const requestCode = defineCall({
   method: 'POST',
   path: '/auth/otp/request',
   access: 'public',
-  body: z.object({ phone: phoneInput, language: language.optional() }),
+  body: z.object({ phone: phoneInput, language: languageInput.optional() }),
   response: z.object({ resendAfterSeconds: z.int() }),
 });
 
@@ -42,7 +42,7 @@ export const verifyCode = defineCall({
   method: 'POST',
   path: '/auth/otp/verify',
   access: 'public',
-  body: z.object({ phone: phoneInput, code: digitsInput(SIGN_IN_CODE_LENGTH), language: language.optional() }),
+  body: z.object({ phone: phoneInput, code: digitsInput(SIGN_IN_CODE_LENGTH), language: languageInput.optional() }),
   response: tokens.extend({ user }),
 });
 
@@ -77,6 +77,6 @@ export const updateMe = defineCall({
   method: 'PATCH',
   path: '/me',
   access: 'signed_in',
-  body: z.object({ name: nameInput, language, notifPrefs: notifPrefs.partial() }).partial(),
+  body: z.object({ name: nameInput, language: languageInput, notifPrefs: notifPrefs.partial() }).partial(),
   response: user,
 });

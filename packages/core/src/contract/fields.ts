@@ -78,12 +78,15 @@ export const dayInput = filledText
 export const instantInput = filledText
   .transform((text) => compact(text.replace(/^(\S+) (?=\S+:)/, '$1T')))
   .transform((text) => text.replace(/(T\d\d:\d\d)(?!:)/, '$1:00').replace(/(T[\d:.]+)$/, '$1Z'))
+  .transform((text) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true, error: 'invalid_date' }).regex(THIS_CENTURY, 'invalid_date'))
   .transform((text) => new Date(text).toISOString());
 
 /** One of a few words, in any case. */
 export const choiceInput = <const Choice extends string>(choices: readonly Choice[]) =>
   filledText.toLowerCase().pipe(z.enum(choices));
+
+export const languageInput = choiceInput(language.options);
 
 /** Several values of one filter, separated by commas. */
 export const commaListInput = <Item extends z.ZodType<unknown, string>>(item: Item) =>

@@ -30,7 +30,11 @@ function operationOf(call: Call): ZodOpenApiOperationObject {
     description: typeof access === 'string' ? undefined : `Roles: ${access.join(', ')}.`,
     tags: call.path.split('/').slice(1, 2),
     security: access === 'public' ? [] : [{ bearer: [] }, ...(access === 'optional' ? [{}] : [])],
-    requestParams: { path: call.params, query: call.query, header: call.idempotent && IDEMPOTENCY_HEADER },
+    requestParams: {
+      ...(call.params && { path: call.params }),
+      ...(call.query && { query: call.query }),
+      ...(call.idempotent && { header: IDEMPOTENCY_HEADER }),
+    },
     requestBody: requestBodyOf(call),
     responses: {
       [call.status ?? 200]: {
