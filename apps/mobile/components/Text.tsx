@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
+import { TEXT_SCALE } from './text-scale';
 import { paint, typeScale, weights, type ColorName, type Tone } from './tokens';
 
 type Align = 'start' | 'center' | 'end';
@@ -18,6 +19,7 @@ export interface StyledTextProps extends TextProps {
 }
 
 const LINE_HEIGHT = { ltr: 1.35, rtl: 1.6 };
+const LARGEST_SCALE = 1.8;
 
 // A phone swaps left and right with the layout's direction; a browser does not.
 function textAlign(align: Align, isRtl: boolean): TextStyle['textAlign'] {
@@ -33,11 +35,13 @@ export function Text({
   align = 'start',
   userText,
   grow,
+  maxFontSizeMultiplier = LARGEST_SCALE,
   style,
   ...props
 }: StyledTextProps): ReactNode {
   const direction = useDirection();
-  const { fontSize, fontWeight } = typeScale[variant];
+  const { fontSize: usualSize, fontWeight } = typeScale[variant];
+  const fontSize = usualSize * Math.min(TEXT_SCALE, maxFontSizeMultiplier ?? LARGEST_SCALE);
   const look: TextStyle = {
     fontSize,
     fontWeight: weight ? weights[weight] : fontWeight,
@@ -47,5 +51,5 @@ export function Text({
     writingDirection: userText ? undefined : direction,
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   };
-  return <NativeText maxFontSizeMultiplier={1.8} {...props} style={[look, style]} />;
+  return <NativeText maxFontSizeMultiplier={maxFontSizeMultiplier} {...props} style={[look, style]} />;
 }
