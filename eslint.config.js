@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'e2e/**', 'apps/mobile/testing/**'];
 // Only Expo's own rules and React's: the compiler checks imports, and typescript-eslint is set up below.
 const reactNative = expo.filter(({ rules = {} }) => 'react/jsx-key' in rules || 'expo/no-dynamic-env-var' in rules);
 

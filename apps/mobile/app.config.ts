@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import french from './locales/permissions/fr.json';
 
-const { APP_ID = 'mr.intercity.app', GOOGLE_MAPS_API_KEY, BUGSNAG_API_KEY } = process.env;
+const APP_ID = process.env.APP_ID ?? 'mr.intercity.app';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const BUGSNAG_API_KEY = process.env.BUGSNAG_API_KEY;
 const permissions = french.ios;
 const INK = '#0f172a';
 const LANGUAGES = ['fr', 'ar', 'en'];

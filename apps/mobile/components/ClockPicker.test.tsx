@@ -5,8 +5,6 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DayField } from './DayField';
 import { TimeField } from './TimeField';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 /** Opens the field and moves the system's picker to a face. Answers with the face that it first showed. */
 function pick(field: ReactNode, face: Date): Date {
   render(<SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>{field}</SafeAreaInsetsContext>);

@@ -20,7 +20,7 @@ export function FormField<Values extends FieldValues>({
     <Field
       {...props}
       ref={ref}
-      value={String(value ?? '')}
+      value={String((value as string | number | undefined) ?? '')}
       error={fieldState.error?.message}
       onChangeText={(typed) => {
         onChange(typed);

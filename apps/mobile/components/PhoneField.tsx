@@ -9,7 +9,7 @@ import { Text } from './Text';
 /** A number is Mauritanian unless it is typed with a country code of its own. */
 export function PhoneField<Values extends FieldValues>(props: Bound<Values> & FieldProps): ReactNode {
   const format = useFormat();
-  const typed = String(useWatch({ control: props.control, name: props.name }) ?? '');
+  const typed: string = useWatch({ control: props.control, name: props.name }) ?? '';
   const prefix = !hasCountryCode(typed) && (
     <Text variant="control" color="mutedOnTint">
       {format.code(HOME_CALLING_CODE)}

@@ -2,7 +2,7 @@ import type { Language } from '@intercity/core/contract/fields';
 import { wholeOuguiya, type Amount } from '@intercity/core/rules/money';
 import { internationalPhone } from '@intercity/core/rules/phone';
 import { isolate } from '@intercity/core/rules/text';
-import { dayOf, instantAt, MINUTES_PER_HOUR, timeOf, type Day, type Instant } from '@intercity/core/rules/time';
+import { dayOf, instantAt, MINUTES_PER_HOUR, timeOf, type Instant } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
 import { translator } from './translator';
 
@@ -13,21 +13,23 @@ const MARKS = {
   ar: { thousands: NBSP, decimal: '.', arrow: '←', list: '، ' },
 };
 
+type DayOrInstant = string;
+
 export interface Format {
   /** "1 200", or "4,8" with one decimal. */
   number: (value: number, decimals?: number) => string;
   /** "1 200 MRU", in whole ouguiya. */
   money: (amount: Amount | number) => string;
   /** "mer." */
-  weekday: (when: Day | Instant) => string;
+  weekday: (when: DayOrInstant) => string;
   /** "10 mars" */
-  dayMonth: (when: Day | Instant) => string;
+  dayMonth: (when: DayOrInstant) => string;
   /** "mars 2027" */
-  month: (when: Day | Instant) => string;
+  month: (when: DayOrInstant) => string;
   /** "mer. 10 mars" */
-  day: (when: Day | Instant) => string;
+  day: (when: DayOrInstant) => string;
   /** "10 mars 2027" */
-  date: (when: Day | Instant) => string;
+  date: (when: DayOrInstant) => string;
   /** "07:00" */
   time: (instant: Instant) => string;
   /** "mer. 10 mars, 07:00" */

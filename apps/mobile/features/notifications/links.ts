@@ -11,7 +11,7 @@ const SCREENS = {
 } as const satisfies Record<NotificationLink['screen'], string>;
 
 export function linkHref({ screen, id }: NotificationLink): Href {
-  return `${SCREENS[screen].replace('[id]', id)}` as Href;
+  return SCREENS[screen].replace('[id]', id) as Href;
 }
 
 export interface Tap {

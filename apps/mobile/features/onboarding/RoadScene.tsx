@@ -23,15 +23,15 @@ export function RoadScene(): ReactNode {
       <Path d="M2 135h316" stroke={colors.muted} strokeWidth={2} strokeLinecap="round" />
       <Path d="M18 146h290" stroke={colors.mutedOnTint} strokeWidth={2} strokeDasharray="18 16" strokeLinecap="round" />
       <G transform="translate(92 76)">
-        <Rect x={22} y={-8} width={34} height={8} rx={3} fill={colors.star} />
-        <Rect x={60} y={-6} width={24} height={6} rx={3} fill={colors.mutedOnInk} />
+        <Rect transform="translate(22 -8)" width={34} height={8} rx={3} fill={colors.star} />
+        <Rect transform="translate(60 -6)" width={24} height={6} rx={3} fill={colors.mutedOnInk} />
         <Path
           d="M8 0h108c10 0 15 6 17 16l3 16v12a6 6 0 0 1-6 6H6a6 6 0 0 1-6-6V8a8 8 0 0 1 8-8z"
           fill={colors.surface}
         />
         <Path d="M0 31h136v7H0z" fill={colors.accent} />
         {WINDOWS.map((x) => (
-          <Rect key={x} x={x} y={9} width={19} height={16} rx={3} fill={colors.ink} />
+          <Rect key={x} transform={`translate(${x} 9)`} width={19} height={16} rx={3} fill={colors.ink} />
         ))}
         <Path d="M109 9h9c5 0 7 3 8 7l2 9h-19a3 3 0 0 1-3-3V12a3 3 0 0 1 3-3z" fill={colors.ink} />
         {[30, 106].map((x) => (

@@ -30,8 +30,8 @@ export interface RouteSearch {
 const TAKE_SEVERAL: readonly FilterName[] = ['type', 'make', 'model', 'transmission', 'fuel', 'agency'];
 
 /** A link's values as the server's options spell them. Those that cannot be read are left out. */
-function readValues(name: FilterName, param = ''): string[] {
-  const typed = TAKE_SEVERAL.includes(name) ? String(param).split(/[,\u060c]/) : [param];
+function readValues(name: FilterName, param: string | string[] = ''): string[] {
+  const typed = TAKE_SEVERAL.includes(name) ? String(param).split(/[,\u060c]/) : [String(param)];
   const values = typed.flatMap((value) => {
     const read = String(vehicleFilters.shape[name].safeParse(value).data ?? '');
     if (read === '') return [];

@@ -27,7 +27,7 @@ function Picture({ id, size }: { id: string; size: PhotoSize }): ReactNode {
   const request = { params: { id }, query: { size } };
   const { data: uri, error } = useQuery({
     queryKey: keyOf(getThreadPhoto, request),
-    queryFn: async ({ signal }) => dataUrlOf((await api(getThreadPhoto, request, { signal })) as unknown as Blob),
+    queryFn: async ({ signal }) => dataUrlOf(await api(getThreadPhoto, request, { signal })),
     staleTime: 'static',
   });
   if (error) return <ErrorBanner error={error} />;

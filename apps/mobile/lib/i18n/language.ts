@@ -7,7 +7,7 @@ export { translator, type Translate };
 
 export const useLanguageChoice = createStored<{ chosen: Language | null }>('language', { chosen: null });
 
-const phoneLanguage = LANGUAGES.find((language) => language === getLocales()[0]?.languageCode) ?? 'fr';
+const phoneLanguage = LANGUAGES.find((language) => language === getLocales()[0].languageCode) ?? 'fr';
 
 export function setLanguage(chosen: Language): void {
   useLanguageChoice.setState({ chosen });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { compact } from '../rules/text';
 import { defineCall } from './call';
-import { amount, amountInput, byId, id, instant, lineInput, pageOf, pageQuery } from './fields';
+import { amount, amountInput, byId, instant, lineInput, pageOf, pageQuery } from './fields';
 import { order } from './orders';
 import { payment, refund } from './payments';
 import { customer, threadSummary } from './threads';

@@ -53,7 +53,7 @@ function gapsAfterBooking(journey: Journey, live: AnyOrder[], booking: Booking, 
   const pax = booking.seats.length;
   const after = live.filter((order) => order.endsAt > booking.endsAt && startTown(order) === city);
   const onward = after.find(isBooking);
-  const rental = after.findLast((order) => !isBooking(order));
+  const rental = after.filter((order) => !isBooking(order)).pop();
   const isChange =
     journey.nextLeg?.afterOrderId === booking.id ||
     (onward &&

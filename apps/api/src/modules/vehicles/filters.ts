@@ -35,13 +35,18 @@ export function activeFilters(filters: VehicleFilters): FilterName[] {
   return NAMES.filter((name) => [filters[name] ?? []].flat().length > 0);
 }
 
-function passing<Name extends FilterName>(listings: Listing[], name: Name, filters: VehicleFilters): Listing[] {
-  const [test, wanted] = [TESTS[name], filters[name] as Required<VehicleFilters>[Name]];
-  return listings.filter((listing) => test(listing, wanted, filters));
+function testOf<Name extends FilterName>(
+  name: Name,
+  wanted: Required<VehicleFilters>[Name],
+  all: VehicleFilters,
+): (listing: Listing) => boolean {
+  const test = TESTS[name];
+  return (listing) => test(listing, wanted, all);
 }
 
 export function matching(listings: Listing[], filters: VehicleFilters): Listing[] {
-  return activeFilters(filters).reduce((kept, name) => passing(kept, name, filters), listings);
+  const wanted = filters as Required<VehicleFilters>;
+  return activeFilters(filters).reduce((kept, name) => kept.filter(testOf(name, wanted[name], filters)), listings);
 }
 
 export function without(filters: VehicleFilters, name: FilterName): VehicleFilters {
