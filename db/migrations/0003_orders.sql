@@ -26,6 +26,8 @@ CREATE TABLE orders (
   revision integer NOT NULL DEFAULT 1,
   expires_at timestamptz,
   ended_by text CHECK (ended_by IN ('deadline', 'traveller', 'provider', 'support')),
+  -- For a missed deadline, the deadline itself, however late the timer came.
+  ended_at timestamptz,
   moved_by_carrier boolean NOT NULL DEFAULT false,
   -- The payment that confirmed it once paid_at is set; until then, the latest attempt.
   payment_id uuid,

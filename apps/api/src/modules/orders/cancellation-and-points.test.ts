@@ -105,3 +105,18 @@ it('points taken back after they were spent leave a balance below zero, which bu
   expect(await pointsOf(traveller)).toBe(-196);
   expect((await bookSeats(traveller, trip.id, ['3B'])).totalMRU).toBe('500');
 });
+
+it('an order keeps when it ended: at its cancellation, or at its deadline however late the timer came', async () => {
+  const [trip, traveller] = [await publishTrip(carrier), await api.traveller()];
+  const ticket = await buyTicket(traveller, trip.id, ['3A']);
+  const hold = await bookSeats(traveller, trip.id, ['4A']);
+  stoppedAt = plusMinutes(hold.createdAt, 45);
+  await cancel(traveller, ticket);
+  await api.advance(0);
+  expect(
+    await api.context.db.many(`SELECT id, ended_at FROM orders WHERE user_id = $1 ORDER BY ended_at`, [traveller.id]),
+  ).toEqual([
+    { id: hold.id, endedAt: hold.expiresAt },
+    { id: ticket.id, endedAt: stoppedAt },
+  ]);
+});

@@ -44,12 +44,11 @@ export async function lockOwnOrder(
 /** Frees what a locked order holds. The points of a paid one come back only with its money, which is the caller's affair. */
 export async function endOrder(tx: Tx, order: StoredOrder, status: OrderStatus, endedBy: Ender): Promise<StoredOrder> {
   const ended = { ...order, status, endedBy, expiresAt: null, pointsHeld: order.paidAt ? order.pointsHeld : 0 };
-  await tx.db.run(`UPDATE orders SET status = $2, ended_by = $3, expires_at = NULL, points_held = $4 WHERE id = $1`, [
-    order.id,
-    status,
-    endedBy,
-    ended.pointsHeld,
-  ]);
+  await tx.db.run(
+    `UPDATE orders SET status = $2, ended_by = $3, ended_at = least(expires_at, $5), expires_at = NULL, points_held = $4
+     WHERE id = $1`,
+    [order.id, status, endedBy, ended.pointsHeld, tx.now()],
+  );
   await reservePoints(tx, order, ended.pointsHeld);
   await inventoryOf(tx, order).release(tx, ended);
   return ended;
@@ -70,7 +69,7 @@ export async function reviveOrder(tx: Tx, order: StoredOrder): Promise<boolean> 
 export async function confirmOrder(tx: Tx, order: StoredOrder, paymentId: string | null): Promise<StoredOrder> {
   const paidAt = tx.now();
   await tx.db.run(
-    `UPDATE orders SET status = 'confirmed', expires_at = NULL, ended_by = NULL, points_held = points_used,
+    `UPDATE orders SET status = 'confirmed', expires_at = NULL, ended_by = NULL, ended_at = NULL, points_held = points_used,
                        payment_id = $2, payment_under_way = false, paid_at = $3 WHERE id = $1`,
     [order.id, paymentId, paidAt],
   );
