@@ -16,6 +16,7 @@ CREATE TABLE counter_sales (
   refunded_at timestamptz
 );
 CREATE INDEX counter_sales_by_carrier ON counter_sales (carrier_id) WHERE refunded_at IS NULL;
+CREATE INDEX counter_sales_by_phone ON counter_sales (phone) WHERE phone IS NOT NULL;
 
 -- Every scan of a valid ticket. A seat's boarding is its earliest scan, so the order in which phones sync is of no account.
 CREATE TABLE scans (

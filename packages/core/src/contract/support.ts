@@ -20,7 +20,7 @@ export type FoundOrder = z.output<typeof foundOrder>;
 
 export const lookUpOrders = defineCall({
   // A POST, so that phone numbers stay out of addresses, and so out of a proxy's logs.
-  summary: 'Find orders by an account’s phone, a ticket code or a wallet reference, newest first',
+  summary: 'Find orders by their buyer’s phone, a ticket code or a wallet reference, newest first',
   method: 'POST',
   path: '/support/lookup',
   access: ['support'],

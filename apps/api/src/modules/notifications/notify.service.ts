@@ -2,6 +2,7 @@ import type { Language } from '@intercity/core/contract/fields';
 import type { NotificationLink } from '@intercity/core/contract/notifications';
 import type { Context, Scope, Tx } from '../../context';
 import type { Notice, NoticeText } from './notice';
+import { asSms } from './wording';
 
 export const SMS_JOB = 'notification-sms';
 
@@ -43,5 +44,5 @@ export async function sendNotificationSms(context: Context, notificationId: stri
     `SELECT n.key, n.facts, u.phone, u.language FROM notifications n JOIN users u ON u.id = n.user_id WHERE n.id = $1 AND u.phone IS NOT NULL`,
     [notificationId],
   );
-  if (row) await context.sms.send(row.phone, `Intercity: ${wordNotification(context, row, row.language).body}`);
+  if (row) await context.sms.send(row.phone, asSms(wordNotification(context, row, row.language)));
 }

@@ -1,9 +1,19 @@
 import { REMINDER_MINUTES } from '@intercity/core/rules/reminders';
 import { plusMinutes } from '@intercity/core/rules/time';
-import { transact, type Context } from '../../context';
+import { transact, type Context, type Tx } from '../../context';
 import { lockOrder } from '../orders/lifecycle.service';
 import { departureReminder } from './notifications.notices';
 import { notify } from './notify.service';
+
+async function remind(tx: Tx, id: string): Promise<void> {
+  const { status, userId, subject, startsAt } = await lockOrder(tx, id);
+  if (status !== 'confirmed' || startsAt > plusMinutes(tx.now(), REMINDER_MINUTES)) return;
+  const isFirst = await tx.db.run(`INSERT INTO departure_reminders VALUES ($1, $2) ON CONFLICT DO NOTHING`, [
+    id,
+    startsAt,
+  ]);
+  if (isFirst) await notify(tx, userId, departureReminder, { subject, startsAt }, { screen: 'booking', id });
+}
 
 /** Puts the reminder in the in-app list. The alert itself is scheduled by the phone, so that it fires offline. */
 export async function recordDueReminders(context: Context): Promise<void> {
@@ -15,15 +25,5 @@ export async function recordDueReminders(context: Context): Promise<void> {
        AND NOT EXISTS (SELECT FROM departure_reminders r WHERE r.order_id = o.id AND r.starts_at = o.starts_at)`,
     [now, plusMinutes(now, REMINDER_MINUTES), REMINDER_MINUTES],
   );
-  for (const { id } of due) {
-    await transact(context, async (tx) => {
-      const { status, userId, subject, startsAt } = await lockOrder(tx, id);
-      if (status !== 'confirmed' || startsAt > plusMinutes(tx.now(), REMINDER_MINUTES)) return;
-      const isFirst = await tx.db.run(`INSERT INTO departure_reminders VALUES ($1, $2) ON CONFLICT DO NOTHING`, [
-        id,
-        startsAt,
-      ]);
-      if (isFirst) await notify(tx, userId, departureReminder, { subject, startsAt }, { screen: 'booking', id });
-    });
-  }
+  for (const { id } of due) await context.inBackground(transact(context, (tx) => remind(tx, id)));
 }

@@ -3,6 +3,7 @@ import type { OrderSubject } from '@intercity/core/contract/orders';
 import type { Amount } from '@intercity/core/rules/money';
 import { timeOf, type Instant } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
+import type { NoticeText } from './notice';
 
 const LOCALES: Record<Language, string> = { fr: 'fr-MR', ar: 'ar-MR-u-nu-latn', en: 'en-GB' };
 const AT: Record<Language, string> = { fr: 'à', ar: 'الساعة', en: 'at' };
@@ -25,4 +26,9 @@ export function sayAmount(amount: Amount, language: Language): string {
 export function saySubject(subject: OrderSubject, language: Language): string {
   if (subject.kind === 'rental') return subject.vehicle;
   return `${townById(subject.originCity)[language]} – ${townById(subject.destCity)[language]}`;
+}
+
+/** A curly apostrophe or a long dash is outside the SMS alphabet, and would more than double the messages sent. */
+export function asSms({ body }: NoticeText): string {
+  return `Intercity: ${body.replaceAll('’', "'").replaceAll('–', '-')}`;
 }

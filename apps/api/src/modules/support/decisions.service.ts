@@ -11,6 +11,7 @@ import type { StoredOrder } from '../orders/stored-order';
 import { markRefundPaid, refundPayment } from '../payments/refunds.service';
 import { settleAsFailed, settleAsPaid } from '../payments/settlement.service';
 import { findPayment, type StoredPayment } from '../payments/stored-payment';
+import { tellCounterBuyer } from '../timetable/passenger-news.service';
 import { CLOSABLE } from './order-files.service';
 import { orderClosed, paymentRejected } from './support.notices';
 
@@ -64,7 +65,8 @@ async function lockUnsettledPayment(tx: Tx, paymentId: string): Promise<StoredPa
 
 export async function confirmByAgent(tx: Tx, agentId: string, paymentId: string, reference: string): Promise<string> {
   const payment = await lockUnsettledPayment(tx, paymentId);
-  // One line of a statement must not pay for two orders.
+  // One line of a statement must not pay for two orders. Its lock comes after the order's, and is the last.
+  await tx.db.run(`SELECT pg_advisory_xact_lock(3, hashtext(upper($1)))`, [reference]);
   const earlier = await tx.db.maybe(
     `SELECT id FROM payments WHERE upper(provider_ref) = upper($1) AND wallet = $2 AND succeeded_at IS NOT NULL`,
     [reference, payment.wallet],
@@ -100,7 +102,8 @@ export async function closeByAgent(
   if (order.userId === null || (await lockAccount(tx, order.userId)))
     await tx.db.run(`INSERT INTO order_closures VALUES ($1, $2)`, [orderId, reason]);
   const { subject, startsAt } = order;
-  await notify(tx, order.userId, orderClosed, { subject, startsAt }, { screen: order.kind, id: orderId });
+  if (order.userId === null) await tellCounterBuyer(tx, orderId);
+  else await notify(tx, order.userId, orderClosed, { subject, startsAt }, { screen: order.kind, id: orderId });
   await audit(tx, agentId, 'order.close', orderId, { refundMRU });
   return orderId;
 }

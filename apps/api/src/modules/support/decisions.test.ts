@@ -1,4 +1,5 @@
 import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
+import { listCashRefunds, sellAtCounter } from '@intercity/core/contract/counter';
 import { listNotifications } from '@intercity/core/contract/notifications';
 import { getPayment } from '@intercity/core/contract/payments';
 import { pickUpRental } from '@intercity/core/contract/rentals';
@@ -20,12 +21,13 @@ import { expect, it } from 'vitest';
 import { bookSeats, buyTicket, payOrder, publishTrip } from '../../../testing/purchases';
 import { askForVehicle, rentVehicle } from '../../../testing/rentals';
 import { DOUBTFUL_WALLET, walletsNeedingSupport } from '../../../testing/support';
-import { startTestApi } from '../../../testing/test-api';
+import { hasPostgres, startTestApi } from '../../../testing/test-api';
 import { publishVehicle } from '../../../testing/vehicles';
 
 const api = await startTestApi(walletsNeedingSupport);
 const agent = await api.agent();
-const trip = await publishTrip(await api.staff('carrier'));
+const carrier = await api.staff('carrier');
+const trip = await publishTrip(carrier);
 const reason = 'Climatisation en panne';
 
 it('finds an order by phone, ticket code or wallet reference, however they are typed', async () => {
@@ -103,6 +105,32 @@ it('settles doubtful payments: a confirmed one gives the ticket, a rejected one 
   expect(file.history.map(({ action }) => action)).toContain('payment.reject');
   expect((await unlucky.call(listNotifications, { query: {} })).items).toMatchObject([{ key: 'payment_rejected' }]);
   expect(await agent.call(getQueueCounts)).toMatchObject({ payments: 0 });
+});
+
+it.skipIf(!hasPostgres)('confirms one payment only, when agents enter the same reference at once', async () => {
+  const payments = await Promise.all(
+    ['6A', '6B', '6D', '6E'].map(async (seat) => {
+      const [payer, { id }] = [await api.traveller(), await publishTrip(carrier)];
+      return payOrder(payer, await bookSeats(payer, id, [seat]), DOUBTFUL_WALLET);
+    }),
+  );
+  const replies = await Promise.all(
+    payments.map(({ id }) => agent.attempt(confirmPayment, { params: { id }, body: { reference: 'ST-2' } })),
+  );
+  expect(replies.filter(({ code }) => code === 'reference_used')).toHaveLength(3);
+});
+
+it('finds a counter sale by its buyer’s phone, and closing it tells the buyer and lists its cash as due', async () => {
+  const body = { seats: ['7A'], name: 'Client fictif', phone: '36554433' };
+  const { id } = await carrier.call(sellAtCounter, { params: { id: trip.id }, body });
+  expect((await agent.call(lookUpOrders, { body: { q: '36 55 44 33' } })).items).toMatchObject([
+    { id, customer: null },
+  ]);
+  await agent.call(closeOrder, { params: { id }, body: { reason } });
+  expect((await carrier.call(listCashRefunds, { query: {} })).items).toMatchObject([{ id }]);
+  await expect
+    .poll(() => api.sentSms.find(({ to }) => to === '+22236554433')?.text, { timeout: 15_000 })
+    .toContain("L'assistance a annulé");
 });
 
 it('closes an order with the refund that the agent chose, frees its seat and tells its traveller', async () => {

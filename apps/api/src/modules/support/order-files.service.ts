@@ -47,6 +47,7 @@ export async function findOrders(
     tx.db.many<OrderRow>(
       `${SELECT_ORDERS} WHERE (o.created_at, o.id) < ($1, $2) AND o.id IN (
          SELECT owned.id FROM orders owned JOIN users u ON u.id = owned.user_id WHERE u.phone = $4
+         UNION SELECT id FROM counter_sales WHERE phone = $4
          UNION SELECT id FROM bookings WHERE code = $5
          UNION SELECT order_id FROM payments WHERE upper(provider_ref) = upper($6) OR id = $7
          UNION SELECT p.order_id FROM refunds r JOIN payments p ON p.id = r.payment_id WHERE upper(r.reference) = upper($6)

@@ -12,6 +12,7 @@ import type { Staff } from '../../middleware/route';
 import { oncePerKey } from '../accounts/idempotency.service';
 import { audit } from '../audit/audit.service';
 import { openBooking } from '../bookings/holds.service';
+import { storePassengers } from '../bookings/passengers.service';
 import { cancelOrder } from '../orders/cancellation.service';
 import { confirmOrder, lockOrder } from '../orders/lifecycle.service';
 import { lockOwnTrip } from '../trips/own-trips.service';
@@ -41,6 +42,11 @@ export async function sellForCash(
     const { totalMRU } = order;
     if (compareAmounts(sale.expectedTotalMRU ?? totalMRU, totalMRU) !== 0)
       throw new Refusal('price_changed', { totalMRU });
+    await storePassengers(
+      tx,
+      order,
+      sale.seats.slice(0, 1).map((seat) => ({ seat, name: sale.name })),
+    );
     await confirmOrder(tx, order, null);
     await tx.db.run(`INSERT INTO counter_sales (id, carrier_id, name, phone, language) VALUES ($1, $2, $3, $4, $5)`, [
       order.id,
@@ -90,7 +96,7 @@ export function cashRefundsDue({ db }: Scope, carrierId: string, request: PageRe
   );
 }
 
-/** A counter sale is tied to an account only by its phone number, so this must run while the user still has it. */
+/** A counter sale is tied to an account only by its phone number. */
 export async function eraseCounterBuyer({ db }: Tx, _userId: string, phone: string): Promise<void> {
   await db.run(
     `WITH sales AS (UPDATE counter_sales SET name = '', phone = NULL WHERE phone = $1 RETURNING id)

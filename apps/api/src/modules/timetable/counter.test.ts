@@ -23,6 +23,10 @@ it('a counter sale takes its seats from the shared inventory, once per key, and 
   const sale = await carrier.call(sellAtCounter, request);
   expect(sale).toMatchObject({ seats: ['3A', '3B'], name: 'Client fictif', phone: null, totalMRU: '1000' });
   expect(await carrier.call(sellAtCounter, request)).toEqual(sale);
+  expect((await carrier.call(getManifest, { params: request.params })).passengers).toMatchObject([
+    { seat: '3A', name: 'Client fictif' },
+    { seat: '3B', name: '', bookedBy: 'Client fictif' },
+  ]);
 
   const hold = () => traveller.attempt(holdSeats, { body: { tripId: trip.id, seats: ['3A'] } });
   expect((await hold()).code).toBe('seat_taken');
@@ -52,7 +56,7 @@ it('a cancelled trip’s cash is listed until it is given back, once, and its bu
   expect(await due()).toEqual([{ ...sale, status: 'refund_due' }]);
   await expect
     .poll(() => api.sentSms.find(({ to }) => to === '+22236123456')?.text, { timeout: 15_000 })
-    .toContain('guichet');
+    .toMatch(/Nouakchott - Nouadhibou.*guichet/);
   await carrier.call(payCashRefund, { params: { id: sale.id } });
   expect(await due()).toEqual([]);
   expect((await carrier.attempt(payCashRefund, { params: { id: sale.id } })).code).toBe('wrong_status');
@@ -62,5 +66,7 @@ it('deleting an account erases the counter sales made to its number', async () =
   const [trip, traveller] = [await publishTrip(carrier), await api.traveller()];
   await sell(trip.id, ['3A'], traveller.phone);
   await transact(api.context, (tx) => eraseCounterBuyer(tx, traveller.id, traveller.phone));
-  expect((await carrier.call(getManifest, { params: { id: trip.id } })).passengers).toMatchObject([{ bookedBy: '' }]);
+  expect((await carrier.call(getManifest, { params: { id: trip.id } })).passengers).toMatchObject([
+    { name: '', bookedBy: '' },
+  ]);
 });

@@ -2,7 +2,9 @@ import type { Language } from '@intercity/core/contract/fields';
 import type { Context, Tx } from '../../context';
 import type { Notice } from '../notifications/notice';
 import { notify } from '../notifications/notify.service';
+import { asSms } from '../notifications/wording';
 import type { StoredOrder } from '../orders/stored-order';
+import { orderClosed } from '../support/support.notices';
 import { tripCancelled, tripMoved, type TripNews } from './timetable.notices';
 
 export const COUNTER_SMS_JOB = 'counter-sale-sms';
@@ -13,8 +15,12 @@ function newsOf({ subject, startsAt, movedByCarrier, paidAt, userId }: StoredOrd
 }
 
 /** Someone who bought at the counter has no account, and gets only the SMS. */
+export function tellCounterBuyer(tx: Tx, saleId: string): Promise<void> {
+  return tx.jobs.send(tx.db, COUNTER_SMS_JOB, saleId);
+}
+
 export function tellPassenger(tx: Tx, order: StoredOrder, notice: Notice<TripNews>): Promise<void> {
-  if (order.userId === null) return tx.jobs.send(tx.db, COUNTER_SMS_JOB, order.id);
+  if (order.userId === null) return tellCounterBuyer(tx, order.id);
   return notify(tx, order.userId, notice, newsOf(order), { screen: 'booking', id: order.id });
 }
 
@@ -26,6 +32,7 @@ export async function sendCounterSms({ db, sms }: Context, saleId: string): Prom
     [saleId],
   );
   if (!sale) return;
-  const notice = sale.endedBy ? tripCancelled : tripMoved;
-  await sms.send(sale.phone, `Intercity: ${notice.text[sale.language](newsOf(sale)).body}`);
+  const ending = sale.endedBy === 'support' ? orderClosed : tripCancelled;
+  const notice = sale.endedBy ? ending : tripMoved;
+  await sms.send(sale.phone, asSms(notice.text[sale.language](newsOf(sale))));
 }

@@ -22,10 +22,12 @@ export async function recordPositions(
   const trip = await readOwnTrip(scope, carrierId, tripId);
   if (whyUntracked({ ...trip, ...(await readDeparture(scope, tripId)) }, now)) return false;
   // A phone whose clock runs ahead must not keep its trip "live" after it stops sending.
+  // The row's lock keeps positions from being stored behind a closing, which deletes them.
   await scope.db.run(
     `INSERT INTO vehicle_positions (trip_id, recorded_at, lat, lng, speed_kmh)
      SELECT $1, least("recordedAt", $3), lat, lng, "speedKmh"
      FROM jsonb_to_recordset($2) AS fix ("recordedAt" timestamptz, lat float8, lng float8, "speedKmh" float8)
+     WHERE EXISTS (SELECT FROM trips WHERE id = $1 AND status NOT IN ('arrived', 'cancelled') FOR SHARE)
      ORDER BY "recordedAt" DESC ON CONFLICT DO NOTHING`,
     [tripId, JSON.stringify(positions), now],
   );
