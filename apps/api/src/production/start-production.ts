@@ -8,6 +8,7 @@ import { openPostgres } from '../db/postgres';
 import type { Sql } from '../db/sql';
 import { kannelGateway, kannelSettings } from '../gateways/sms/kannel';
 import { configuredWallets, walletSettings } from '../gateways/wallets/configured-wallets';
+import { smsCodes } from '../modules/accounts/sign-in-codes.service';
 import { serverOptions, startServer, type RunningServer } from '../server';
 import { requireProductionDatabase } from './database';
 
@@ -58,6 +59,7 @@ export async function startProduction(variables: NodeJS.ProcessEnv): Promise<Run
       keys,
       wallets: configuredWallets(settings),
       sms: kannelGateway(settings),
+      signInCodes: smsCodes,
       dataDir: await openDataFolder(settings.DATA_DIR),
       rateLimits: true,
       log,

@@ -2,7 +2,8 @@ import { getMe, refreshSession, requestCode, signOut, updateMe, verifyCode } fro
 import { route } from '../../middleware/route';
 import type { Area } from '../area';
 import { closeSession, openSession, rotateSession } from './sessions.service';
-import { forgetOldAttempts, redeemSignInCode, RESEND_SECONDS, sendSignInCode } from './sign-in-codes.service';
+import { forgetOldAttempts, redeemSignInCode } from './sign-in-attempts.service';
+import { RESEND_SECONDS } from './sign-in-codes.service';
 import { ensureUser, eraseAccount, readUser, updateUser } from './users.service';
 
 export const accountsArea: Area = {
@@ -10,7 +11,7 @@ export const accountsArea: Area = {
   eraseUser: eraseAccount,
   routes: [
     route(requestCode, async (context, { body }) => {
-      await sendSignInCode(context, body.phone, body.language ?? 'fr');
+      await context.signInCodes.send(context, body.phone, body.language ?? 'fr');
       return { resendAfterSeconds: RESEND_SECONDS };
     }),
     route(verifyCode, async (context, { body }) => {

@@ -2,8 +2,9 @@ import { getMe, refreshSession, requestCode, signOut, verifyCode } from '@interc
 import { describe, expect, it } from 'vitest';
 import { clientOf } from '../../../testing/client';
 import { hasPostgres, startTestApi } from '../../../testing/test-api';
+import { smsCodes } from './sign-in-codes.service';
 
-const [demo, real] = await Promise.all([startTestApi(), startTestApi(() => ({ fixedSignInCode: undefined }))]);
+const [demo, real] = await Promise.all([startTestApi(), startTestApi(() => ({ signInCodes: smsCodes }))]);
 
 const ask = (api, phone, language?) => api.anonymous.attempt(requestCode, { body: { phone, language } });
 const verify = (api, phone, code) => api.anonymous.attempt(verifyCode, { body: { phone, code } });
