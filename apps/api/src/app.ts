@@ -1,6 +1,5 @@
 import type { Call } from '@intercity/core/contract/call';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
-import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Context } from './context';
 import { allowOrigins, pageHeaders } from './middleware/browser-policy';
@@ -27,7 +26,6 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
   });
   if (context.mode === 'production') app.use(httpsOnly);
   if (allowedOrigins.length > 0) app.use(allowOrigins(allowedOrigins));
-  app.use(compression());
 
   const limits = context.rateLimits ? rateLimits(context) : undefined;
   // `/trips/days` must be tried before `/trips/:id`.

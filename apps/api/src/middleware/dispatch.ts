@@ -1,10 +1,9 @@
-import { hash } from 'node:crypto';
-import type { Call } from '@intercity/core/contract/call';
 import { check } from '@intercity/core/contract/field-problems';
-import express, { type Request, type RequestHandler, type Response } from 'express';
+import express, { type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { admit } from './admission';
+import { answer } from './answer';
 import type { RateLimits } from './rate-limits';
 import { Refusal } from './refusal';
 import type { Route } from './route';
@@ -25,21 +24,6 @@ function validatedPath(schema: z.ZodType, params: unknown): unknown {
   const result = schema.safeParse(params);
   if (!result.success) throw new Refusal('not_found');
   return result.data;
-}
-
-function answer(call: Call, result: unknown, request: Request, response: Response): void {
-  const body = call.mediaType ? (result as Buffer) : JSON.stringify(result);
-  response.statusCode = call.status ?? 200;
-  const isPublicFile = call.mediaType !== undefined && call.access === 'public';
-  response.setHeader('Cache-Control', isPublicFile ? 'public, max-age=31536000, immutable' : 'no-store');
-  if (call.method === 'GET') {
-    // Express's own check gives up on `Cache-Control: no-cache`, which fetch adds to every conditional request.
-    const tag = `W/"${hash('sha1', body, 'base64url')}"`;
-    response.setHeader('ETag', tag);
-    if (request.headers['if-none-match'] === tag) return void response.writeHead(304).end();
-  }
-  response.setHeader('Content-Type', call.mediaType ?? 'application/json; charset=utf-8');
-  response.end(body);
 }
 
 /** Admits, validates, calls and answers, as the contract describes the call. */
