@@ -14,32 +14,42 @@ export interface Listing {
 }
 
 interface Catalogue {
-  revision: string;
   listings: Listing[];
+  placeById: Map<string, number>;
 }
 
-// Used only while the database gives the same revision, which is random, so no answer is ever stale.
-const catalogues = new Map<string, Catalogue>();
-
-async function loadCatalogue({ db }: Scope, city: string): Promise<Listing[]> {
-  const rows = await db.many<Card & Omit<Listing, 'card'> & { revision: string }>(
-    `SELECT v.id, v.agency_id, json_build_object('id', a.id, 'name', a.name) AS agency, v.city, v.type, v.make, v.model,
-            v.year, v.transmission, v.fuel, v.seats, v.photos, v.day_rate_mru, v.driver_day_rate_mru, v.driver_option,
-            v.deposit_mru, v.instant_booking, v.rating_avg, v.rating_count, v.make_key, v.model_key, r.revision,
-            (v.day_rate_mru * 100)::int8 AS day_rate, (v.driver_day_rate_mru * 100)::int8 AS driver_day_rate
-     FROM vehicles v JOIN organizations a ON a.id = v.agency_id JOIN catalogue_revisions r ON r.city = v.city
-     WHERE v.city = $1 AND NOT v.retired ORDER BY v.day_rate_mru, v.id`,
+async function loadCatalogue({ db }: Scope, city: string): Promise<Catalogue> {
+  // As JSON, whose parser makes compact objects and shares their short strings.
+  const rows = await db.many<{ listing: Listing }>(
+    `SELECT json_build_object(
+       'card', json_build_object(
+         'id', v.id, 'agencyId', a.id, 'agency', json_build_object('id', a.id, 'name', a.name), 'city', v.city, 'type', v.type,
+         'make', v.make, 'model', v.model, 'year', v.year, 'transmission', v.transmission, 'fuel', v.fuel, 'seats', v.seats,
+         'photos', v.photos, 'dayRateMRU', trim_scale(v.day_rate_mru)::text,
+         'driverDayRateMRU', trim_scale(v.driver_day_rate_mru)::text, 'driverOption', v.driver_option,
+         'depositMRU', trim_scale(v.deposit_mru)::text, 'instantBooking', v.instant_booking,
+         'ratingAvg', v.rating_avg, 'ratingCount', v.rating_count),
+       'makeKey', v.make_key, 'modelKey', v.model_key,
+       'dayRate', (v.day_rate_mru * 100)::int8, 'driverDayRate', (v.driver_day_rate_mru * 100)::int8) AS listing
+     FROM vehicles v JOIN organizations a ON a.id = v.agency_id WHERE v.city = $1 AND NOT v.retired`,
     [city],
   );
-  const listings = rows.map(({ makeKey, modelKey, dayRate, driverDayRate, revision, ...card }) => ({
-    card,
-    makeKey,
-    modelKey,
-    dayRate,
-    driverDayRate,
-  }));
-  if (rows[0]) catalogues.set(city, { revision: rows[0].revision, listings });
-  return listings;
+  const listings = rows.map(({ listing }) => listing);
+  const agencies = new Map(listings.map(({ card: { agencyId, agency } }) => [agencyId, { agencyId, agency }]));
+  for (const { card } of listings) Object.assign(card, agencies.get(card.agencyId));
+  return { listings, placeById: new Map(listings.map(({ card }, place) => [card.id, place])) };
+}
+
+const catalogues = new Map<string, { revision: string; loading: Promise<Catalogue> }>();
+
+/** A copy is read after its revision, and used only while the database gives that revision, so it is never stale. */
+function catalogueAt(scope: Scope, city: string, revision: string): Promise<Catalogue> {
+  const known = catalogues.get(city);
+  if (known?.revision === revision) return known.loading;
+  const loading = loadCatalogue(scope, city);
+  catalogues.set(city, { revision, loading });
+  loading.catch(() => catalogues.delete(city));
+  return loading;
 }
 
 const LIVE_BLOCKS = `vehicle_blocks
@@ -57,10 +67,13 @@ export async function readAvailability(
     [city, start, end, scope.now()],
   );
   if (!town) return { all: [], free: [] };
-  const known = catalogues.get(city);
-  const all = known?.revision === town.revision ? known.listings : await loadCatalogue(scope, city);
-  const taken = new Set(town.taken?.split(','));
-  return { all, free: all.filter(({ card }) => !taken.has(card.id)) };
+  const { listings, placeById } = await catalogueAt(scope, city, town.revision);
+  const isTaken = new Uint8Array(listings.length);
+  for (const vehicleId of town.taken?.split(',') ?? []) {
+    const place = placeById.get(vehicleId);
+    if (place !== undefined) isTaken[place] = 1;
+  }
+  return { all: listings, free: listings.filter((_, place) => !isTaken[place]) };
 }
 
 /** The blocks of these vehicles that touch a period. */

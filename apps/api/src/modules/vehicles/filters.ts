@@ -32,7 +32,10 @@ const NAMES = Object.keys(TESTS) as FilterName[];
 
 /** An empty list is no filter. */
 export function activeFilters(filters: VehicleFilters): FilterName[] {
-  return NAMES.filter((name) => [filters[name] ?? []].flat().length > 0);
+  return NAMES.filter((name) => {
+    const wanted = filters[name];
+    return Array.isArray(wanted) ? wanted.length > 0 : wanted !== undefined;
+  });
 }
 
 function testOf<Name extends FilterName>(

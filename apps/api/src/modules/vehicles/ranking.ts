@@ -34,6 +34,19 @@ function compareRanks(first: Rank, second: Rank): number {
   );
 }
 
+/** At least the first `count`, in order, without sorting a whole town for one page. */
+function leading<Ranked extends Rank>(ranks: Ranked[], count: number): Ranked[] {
+  let kept: Ranked[] = [];
+  let bar: Ranked | undefined;
+  for (const rank of ranks) {
+    if (bar && compareRanks(rank, bar) > 0) continue;
+    if (kept.push(rank) < 2 * count) continue;
+    kept = kept.sort(compareRanks).slice(0, count);
+    bar = kept.at(-1);
+  }
+  return kept.sort(compareRanks);
+}
+
 /** The total of `rentalCharges` in integers, as decimals are too slow for a whole town. A property test holds the two equal. */
 function totalOf({ dayRate, driverDayRate }: Listing, days: number, withDriver: boolean): number {
   const line = (rate: number): number => Math.floor((rate * days + HUNDREDTHS / 2) / HUNDREDTHS);
@@ -57,11 +70,10 @@ export function pageOfOffers(listings: Listing[], terms: Terms, { limit, cursor 
       const total = totalOf(listing, terms.days, withDriver);
       return { lead: LEADS[terms.sort](card), total, id: card.id, card, withDriver };
     })
-    .filter((rank) => !after || compareRanks(rank, after) > 0)
-    .sort(compareRanks);
-  const page = pageFrom(ranked, limit, (rank) => [terms.sort, rank.lead, rank.total, rank.id]);
+    .filter((rank) => !after || compareRanks(rank, after) > 0);
+  const page = pageFrom(leading(ranked, limit + 1), limit, (rank) => [terms.sort, rank.lead, rank.total, rank.id]);
   return {
     ...page,
-    items: page.items.map(({ card, withDriver, total }) => ({ ...card, withDriver, totalMRU: String(total) })),
+    items: page.items.map(({ card, withDriver, total }) => ({ withDriver, totalMRU: String(total), ...card })),
   };
 }
