@@ -34,6 +34,7 @@ CREATE TABLE users (
   CHECK ((org_id IS NOT NULL) = (roles && '{carrier_staff,agency_staff}'))
 );
 CREATE INDEX users_by_organization ON users (org_id) WHERE org_id IS NOT NULL;
+CREATE INDEX users_taking_promotions ON users (id) WHERE notif_prefs ->> 'promo' = 'true';
 
 CREATE TABLE sign_in_attempts (
   phone text PRIMARY KEY,

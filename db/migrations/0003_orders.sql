@@ -40,6 +40,7 @@ CREATE TABLE orders (
 CREATE INDEX orders_by_user ON orders (user_id, created_at, id);
 CREATE INDEX orders_by_inventory ON orders (inventory_id);
 CREATE INDEX unpaid_orders_by_deadline ON orders (expires_at) WHERE expires_at IS NOT NULL;
+CREATE INDEX unpaid_orders_by_inventory ON orders (inventory_id, expires_at) WHERE expires_at IS NOT NULL;
 CREATE INDEX unpaid_orders_by_user ON orders (user_id) WHERE expires_at IS NOT NULL;
 CREATE UNIQUE INDEX one_unpaid_booking_per_trip ON orders (inventory_id, user_id)
   WHERE kind = 'booking' AND status = 'pending_payment';
@@ -56,6 +57,13 @@ CREATE FUNCTION lock_order(order_id uuid) RETURNS SETOF orders LANGUAGE plpgsql 
 BEGIN
   PERFORM take_locks(user_id, inventory_id) FROM orders WHERE id = order_id;
   RETURN QUERY SELECT * FROM orders WHERE id = order_id;
+END $$;
+
+-- Gives the earliest deadline among the inventory's unpaid orders, as the last lock holder left them.
+CREATE FUNCTION lock_inventory(owner_id uuid, locked_id uuid) RETURNS timestamptz LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM take_locks(owner_id, locked_id);
+  RETURN (SELECT min(expires_at) FROM orders WHERE inventory_id = locked_id AND expires_at IS NOT NULL);
 END $$;
 
 CREATE TABLE payments (

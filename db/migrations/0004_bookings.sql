@@ -21,7 +21,8 @@ CREATE TABLE seat_claims (
   -- The order's owner and deadline are repeated here, so that a seat map reads one table. A sold seat has no deadline.
   user_id uuid,
   expires_at timestamptz,
-  PRIMARY KEY (trip_id, seat)
+  -- A trip's claims lie scattered over the table, so seat maps and searches read this index alone.
+  PRIMARY KEY (trip_id, seat) INCLUDE (booking_id, user_id, expires_at)
 );
 CREATE INDEX seat_claims_by_booking ON seat_claims (booking_id);
 

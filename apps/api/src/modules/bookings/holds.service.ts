@@ -49,11 +49,6 @@ export async function openBooking(
     usePoints: null,
     expiresAt,
   });
-  await tx.db.run(`INSERT INTO bookings (id, trip_id, seats) VALUES ($1, $2, $3)`, [
-    order.id,
-    trip.id,
-    seats.toSorted(compareSeats),
-  ]);
   return claimOrRefuse(tx, order);
 }
 
@@ -62,12 +57,6 @@ async function changeSeats(tx: Tx, trip: Trip, order: StoredOrder, seats: string
     subject: subjectOf(trip, seats),
     charges: bookedCharges(order, trip, { seatCount: seats.length }),
   });
-  await tx.db.run(
-    `UPDATE bookings SET seats = $2,
-       passengers = (SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(passengers) WHERE key = ANY($2))
-     WHERE id = $1`,
-    [order.id, seats.toSorted(compareSeats)],
-  );
   await releaseSeats(tx, order);
   return claimOrRefuse(tx, revised);
 }

@@ -18,10 +18,14 @@ export async function releaseSeats({ db }: Tx, order: StoredOrder): Promise<void
   await db.run(`DELETE FROM seat_claims WHERE booking_id = $1`, [order.id]);
 }
 
-/** Claims those of the order's seats that are free, and returns the others. */
+/** Writes the order's seats on its booking, claims those that are free, and returns the others. */
 export async function claimSeats({ db }: Tx, order: StoredOrder): Promise<string[]> {
   const claimed = await db.many<{ seat: string }>(
-    `INSERT INTO seat_claims (trip_id, seat, booking_id, user_id, expires_at)
+    `WITH booking AS (
+       INSERT INTO bookings AS b (id, trip_id, seats) VALUES ($3, $1, $2) ON CONFLICT (id) DO UPDATE SET seats = $2,
+         passengers = (SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(b.passengers) WHERE key = ANY($2))
+     )
+     INSERT INTO seat_claims (trip_id, seat, booking_id, user_id, expires_at)
      SELECT $1, unnest($2::text[]), $3, $4, $5 ON CONFLICT DO NOTHING RETURNING seat`,
     [order.inventoryId, seatsOf(order), order.id, order.userId, order.expiresAt],
   );

@@ -13,7 +13,11 @@ export type Ender = NonNullable<StoredOrder['endedBy']>;
 
 /** Locks a trip or a vehicle, after the user who may spend points on it, and ends its overdue orders. */
 export async function lockInventory(tx: Tx, inventoryId: string, userId: string | null = null): Promise<void> {
-  await tx.db.run(`SELECT take_locks($1, $2)`, [userId, inventoryId]);
+  const earliest = await tx.db.one<Pick<StoredOrder, 'expiresAt'>>(`SELECT lock_inventory($1, $2) AS expires_at`, [
+    userId,
+    inventoryId,
+  ]);
+  if (!isOverdue(earliest, tx.now())) return;
   const overdue = await tx.db.many<StoredOrder>(`SELECT * FROM orders WHERE inventory_id = $1 AND expires_at <= $2`, [
     inventoryId,
     tx.now(),

@@ -21,7 +21,7 @@ export const CANCELLATION_REASONS = {
   support: 'support',
 } satisfies Record<string, RefundReason>;
 
-export function isOverdue(order: StoredOrder, now: Instant): boolean {
+export function isOverdue(order: Pick<StoredOrder, 'expiresAt'>, now: Instant): boolean {
   return order.expiresAt !== null && order.expiresAt <= now;
 }
 

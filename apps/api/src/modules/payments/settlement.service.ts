@@ -12,6 +12,7 @@ import type { StoredPayment } from './stored-payment';
 // A wallet's answer, its notification and an agent's decision all end here. Each may come late, or more than once.
 
 type PaymentKey = Pick<StoredPayment, 'id' | 'orderId'>;
+type Paid = Pick<StoredPayment, 'amountMRU' | 'orderRevision'>;
 
 /** Lets the order be changed, or paid another way, unless a later attempt has taken this one's place. */
 async function unfreezeOrder(tx: Tx, { id, orderId }: PaymentKey): Promise<void> {
@@ -29,7 +30,7 @@ export async function leavePage(tx: Tx, key: PaymentKey, { forReview }: { forRev
 }
 
 /** Null when the order now holds what this payment paid for. */
-async function reasonToRefund(tx: Tx, order: StoredOrder, payment: StoredPayment): Promise<RefundReason | null> {
+async function reasonToRefund(tx: Tx, order: StoredOrder, payment: Paid): Promise<RefundReason | null> {
   if (order.paidAt) return 'paid_twice';
   if (order.endedBy && order.endedBy !== 'deadline') return CANCELLATION_REASONS[order.endedBy];
   if (order.revision !== payment.orderRevision) return 'order_changed';
@@ -39,18 +40,18 @@ async function reasonToRefund(tx: Tx, order: StoredOrder, payment: StoredPayment
 /** The money has arrived: it confirms the order, or is owed back in full. This holds even for a payment given up as failed. */
 export async function settleAsPaid(tx: Tx, key: PaymentKey, reference: string): Promise<void> {
   const order = await lockOrder(tx, key.orderId);
-  const payment = await tx.db.maybe<StoredPayment>(
+  const payment = await tx.db.maybe<Paid>(
     `UPDATE payments SET status = 'succeeded', provider_ref = $2, succeeded_at = $3, next_check_at = NULL, failure_reason = NULL, needs_review = false
-     WHERE id = $1 AND succeeded_at IS NULL RETURNING *`,
+     WHERE id = $1 AND succeeded_at IS NULL RETURNING amount_mru, order_revision`,
     [key.id, reference, tx.now()],
   );
   if (!payment) return;
   const reason = await reasonToRefund(tx, order, payment);
   if (reason) {
-    await unfreezeOrder(tx, payment);
-    await refundPayment(tx, order, { paymentId: payment.id, amountMRU: payment.amountMRU, reason });
+    await unfreezeOrder(tx, key);
+    await refundPayment(tx, order, { paymentId: key.id, amountMRU: payment.amountMRU, reason });
   } else {
-    await confirmOrder(tx, order, payment.id);
+    await confirmOrder(tx, order, key.id);
     await recordPoints(tx, {
       userId: order.userId,
       orderId: order.id,
