@@ -28,7 +28,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Tickets and manifests name people: they stay on the phone.
     allowBackup: false,
-    permissions: ['POST_NOTIFICATIONS'],
+    // Drive mode's task is a persisted job, which Android refuses to schedule without the second.
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'fr', themeColor: INK },
@@ -47,7 +48,6 @@ const config: ExpoConfig = {
         locationAlwaysPermission: permissions.NSLocationAlwaysUsageDescription,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
