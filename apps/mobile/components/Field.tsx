@@ -1,3 +1,4 @@
+import { latinDigits } from '@intercity/core/rules/text';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
@@ -7,6 +8,7 @@ import { useOnInk } from './Hero';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { TEXT_SCALE } from './text-scale';
 import { colors, radius, sizes, space, typeScale } from './tokens';
 
 export interface FieldProps extends TextInputProps {
@@ -33,12 +35,15 @@ export function Field({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: FieldProps): ReactNode {
   const languageDirection = useDirection();
   const isOnInk = useOnInk();
   const [isFocused, setFocused] = useState(false);
   const direction = ltr ? 'ltr' : languageDirection;
+  // Groups of Arabic digits would run right to left, and read as another number.
+  const holdsFigures = ltr || input.inputMode === 'numeric' || input.inputMode === 'decimal';
   const flow: TextStyle = {
     textAlign: direction === 'rtl' ? 'right' : 'left',
     writingDirection: ltr ? 'ltr' : undefined,
@@ -56,6 +61,7 @@ export function Field({
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           {...input}
+          onChangeText={(typed) => onChangeText?.(holdsFigures ? latinDigits(typed) : typed)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -90,7 +96,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.control - 2,
-    fontSize: typeScale.control.fontSize,
+    fontSize: typeScale.control.fontSize * TEXT_SCALE,
     color: colors.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,

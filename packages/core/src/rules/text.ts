@@ -2,7 +2,7 @@ const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Arabic-Indic and Persian digits become Latin; both blocks start on a multiple of 16. */
-function latinDigits(text: string): string {
+export function latinDigits(text: string): string {
   return text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
