@@ -6,6 +6,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
@@ -13,6 +14,25 @@ const app = join(root, 'apps/mobile');
 // Expo exports only inside the app's folder. A failed export leaves the last good build in place.
 const staging = join(app, 'dist/web');
 const output = join(root, 'dist/web');
+
+/**
+ * Core's `browser` entry. Metro would bundle all of zod and libphonenumber, where esbuild keeps only what core uses.
+ * @returns {Promise<void>}
+ */
+async function buildCore() {
+  const core = join(root, 'packages/core');
+  const sources = await readdir(join(core, 'src'), { recursive: true });
+  await rm(join(core, 'dist'), { recursive: true, force: true });
+  await build({
+    absWorkingDir: join(core, 'src'),
+    entryPoints: sources.filter((file) => file.endsWith('.ts') && !file.endsWith('.test.ts')),
+    outdir: '../dist',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    logLevel: 'warning',
+  });
+}
 
 /** @returns {void} */
 function exportApp() {
@@ -58,6 +78,7 @@ async function compress(path) {
 }
 
 const { values } = parseArgs({ options: { compress: { type: 'boolean' } } });
+await buildCore();
 exportApp();
 await writeServiceWorker();
 if (values.compress) {

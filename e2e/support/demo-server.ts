@@ -10,10 +10,10 @@ export interface DemoServer {
 }
 
 /** Runs `intercity demo` from source, on a free port and with data of its own. */
-export async function startDemoServer(): Promise<DemoServer> {
+export async function startDemoServer(checkout = '.'): Promise<DemoServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'intercity-demo-'));
   const server = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/cli.ts', 'demo'], {
-    cwd: join(__dirname, '../..'),
+    cwd: checkout,
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,10 +1,7 @@
-// Hermes may lack Intl.PluralRules, and i18next would then give Arabic two forms in place of six.
-import 'intl-pluralrules';
 import type { Language } from '@intercity/core/contract/fields';
 import { createInstance } from 'i18next';
-import { ar } from './ar/all';
-import { en } from './en/all';
-import { fr } from './fr/all';
+import { BUNDLED_CATALOGS, fetchCatalog } from './catalogs';
+import type { en } from './en/all';
 import type { KeyOf } from './types';
 
 export const LANGUAGES = ['ar', 'fr', 'en'] as const;
@@ -14,16 +11,24 @@ export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', 
 export type TextKey = KeyOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;
 
+const NAMESPACE = 'translation';
 const i18n = createInstance();
 void i18n.init({
-  resources: { ar, fr, en },
-  ns: Object.keys(en),
-  // A key starts with its namespace: "search.title".
-  nsSeparator: '.',
+  resources: {},
+  nsSeparator: false,
   fallbackLng: false,
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+for (const [language, catalog] of Object.entries(BUNDLED_CATALOGS))
+  i18n.addResourceBundle(language, NAMESPACE, catalog);
+
+/** Await it before showing a language. */
+export async function loadLanguage(language: Language): Promise<void> {
+  if (!i18n.hasResourceBundle(language, NAMESPACE))
+    i18n.addResourceBundle(language, NAMESPACE, await fetchCatalog(language));
+}
 
 function fixedTo(lng: Language): Translate {
   return (key, values = {}) =>

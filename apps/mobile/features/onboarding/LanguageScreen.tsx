@@ -6,13 +6,13 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { setLanguage, useT } from '@/lib/i18n/language';
+import { useT } from '@/lib/i18n/language';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
+import { chooseLanguage } from './choose-language';
 import { RoadScene } from './RoadScene';
 
-function choose(language: Language): void {
-  setLanguage(language);
-  router.push('/phone');
+async function choose(language: Language): Promise<void> {
+  if (await chooseLanguage(language)) router.push('/phone');
 }
 
 export function LanguageScreen(): ReactNode {

@@ -28,7 +28,7 @@ export function SeatShape({ look, code }: { look: SeatLook; code?: string }): Re
     <View style={[code ? styles.seat : styles.sample, styles.centred, { backgroundColor: fill, borderColor: edge }]}>
       {glyph && <Icon of={glyph} {...ink} size={code && !showsCode ? 18 : 12} />}
       {showsCode && (
-        <Text variant="label" weight="semibold" {...ink} allowFontScaling={false} style={styles.code}>
+        <Text variant="label" weight="semibold" {...ink} maxFontSizeMultiplier={1} style={styles.code}>
           {code}
         </Text>
       )}

@@ -1,12 +1,11 @@
+import { validateWithoutEval } from '@intercity/core/contract/without-eval';
 import { useEffect, type ReactNode } from 'react';
-import { z } from 'zod';
 import { useDirection, useLanguage } from '@/lib/i18n/language';
 
 /** Long enough for the first screen to have the network to itself. */
 const PRECACHE_DELAY_MS = 1500;
 
-// The content security policy forbids the code that zod would generate.
-z.config({ jitless: true });
+validateWithoutEval();
 
 /** A new version waits for the next start, so that it never replaces the files of a page in use. */
 async function takeWaitingVersion(workers: ServiceWorkerContainer): Promise<void> {

@@ -10,7 +10,7 @@ import { colors } from '@/components/tokens';
 import { DemoBanner } from '@/features/demo/DemoBanner';
 import { queryClient } from '@/lib/api/cache';
 import { startCrashReports } from '@/lib/crash-reports';
-import { useDirection, useLanguageChoice } from '@/lib/i18n/language';
+import { restoreLanguage, useDirection } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
 import { restoreSession } from '@/lib/session/lifecycle';
 import { Host } from './Host';
@@ -23,7 +23,7 @@ void SplashScreen.preventAutoHideAsync();
 function useRestored(): boolean {
   const [isRestored, setRestored] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), useLanguageChoice.persist.rehydrate()]).then(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => {
       setRestored(true);
       void SplashScreen.hideAsync();
     });

@@ -1,7 +1,7 @@
 import type { Language } from '@intercity/core/contract/fields';
 import { getLocales } from 'expo-localization';
 import { createStored } from '../stored';
-import { LANGUAGES, translator, type Translate } from '@/locales/translator';
+import { LANGUAGES, loadLanguage, translator, type Translate } from '@/locales/translator';
 
 export { translator, type Translate };
 
@@ -9,12 +9,19 @@ export const useLanguageChoice = createStored<{ chosen: Language | null }>('lang
 
 const phoneLanguage = LANGUAGES.find((language) => language === getLocales()[0].languageCode) ?? 'fr';
 
-export function setLanguage(chosen: Language): void {
+/** Fails, and changes nothing, where the language has to be downloaded and cannot be. */
+export async function setLanguage(chosen: Language): Promise<void> {
+  await loadLanguage(chosen);
   useLanguageChoice.setState({ chosen });
 }
 
 export function currentLanguage(): Language {
   return useLanguageChoice.getState().chosen ?? phoneLanguage;
+}
+
+export async function restoreLanguage(): Promise<void> {
+  await useLanguageChoice.persist.rehydrate();
+  await loadLanguage(currentLanguage());
 }
 
 export function useLanguage(): Language {
