@@ -1,7 +1,7 @@
 import type { Journey } from '@intercity/core/contract/journeys';
 import { listReplacements } from '@intercity/core/contract/offers';
 import type { TripOffer } from '@intercity/core/contract/trip-search';
-import { isLive, isSameRoute } from '@intercity/core/rules/journey';
+import { isLive, isSameLeg } from '@intercity/core/rules/journey';
 import { clashes, type Advice } from '@intercity/core/rules/journey-advice';
 import { adviceKey } from '@intercity/core/rules/pressing';
 import { useEffect, type ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { Pill } from '@/components/Pill';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { CANCEL_CALLS } from '@/features/orders/cancel-calls';
 import { CancelOrder } from '@/features/orders/CancelOrder';
 import { subjectTitle } from '@/features/orders/subject';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -31,7 +30,7 @@ function Replacements({ journey, advice: { booking } }: Props): ReactNode {
   const format = useFormat();
   const now = useNow();
   const query = useApiQuery(listReplacements, { params: { id: booking.id } });
-  const hasOtherSteps = journey.orders.some((order) => isLive(order) && !isSameRoute(order, booking));
+  const hasOtherSteps = journey.orders.some((order) => isLive(order) && !isSameLeg(journey.orders, order, booking));
   const fitOf = (trip: TripOffer): ReactNode => {
     const names = clashes(journey, booking, trip, now).map(({ order }) => subjectTitle(order.subject, format));
     if (names.length > 0)
@@ -63,7 +62,7 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
     amount: format.money(booking.refundedMRU),
   });
   const others = journey.orders.filter((order) => isLive(order) && order.id !== booking.id);
-  const hasStandIn = others.some((order) => isSameRoute(order, booking));
+  const hasStandIn = others.some((order) => isSameLeg(journey.orders, order, booking));
   return (
     <>
       <Banner tone={tone} title={adviceTitle(advice, t, format)} message={message}>
@@ -87,11 +86,7 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
           </Text>
         )}
       </Banner>
-      {hasStandIn ? (
-        <CancelOrder order={booking} call={CANCEL_CALLS.booking} />
-      ) : (
-        <Replacements journey={journey} advice={advice} />
-      )}
+      {hasStandIn ? <CancelOrder order={booking} /> : <Replacements journey={journey} advice={advice} />}
     </>
   );
 }

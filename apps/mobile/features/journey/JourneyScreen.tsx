@@ -1,10 +1,10 @@
 import { getJourney, type Journey } from '@intercity/core/contract/journeys';
-import { isBooking, isLive, isUpcoming, journeyTotals, startTown, endTown } from '@intercity/core/rules/journey';
+import { isLive, journeyTotals } from '@intercity/core/rules/journey';
 import { journeyAdvice } from '@intercity/core/rules/journey-advice';
+import { orderToComplete } from '@intercity/core/rules/journey-gaps';
 import { router, useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { Hero } from '@/components/Hero';
 import { Inline, Stack } from '@/components/Layout';
@@ -12,8 +12,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { DeadlineLine } from '@/features/checkout/DeadlineLine';
-import { checkoutHref } from '@/features/orders/subject';
+import { PayOrder } from '@/features/orders/PayOrder';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
@@ -59,18 +58,14 @@ function Steps({ journey }: { journey: Journey }): ReactNode {
   const t = useT();
   const now = useNow();
   const advice = journeyAdvice(journey, now);
-  const live = journey.orders.filter(isLive);
-  const firstTrip = live.find(isBooking);
-  // The furthest point of the journey: that is where a vehicle or a way back may still be missing.
-  const outermost = live.findLast((order) => isBooking(order) && firstTrip && endTown(order) !== startTown(firstTrip));
-  const offered = live.find((order) => !isBooking(order) && isUpcoming(order, now)) ?? outermost;
+  const offered = orderToComplete(journey);
   return (
     <>
       <Overview journey={journey} />
       {advice.map((piece) => (
         <AdvicePanel key={piece.booking.id} journey={journey} advice={piece} />
       ))}
-      {advice.length > 0 && <CancelTheRest orders={live} />}
+      {advice.length > 0 && <CancelTheRest orders={journey.orders.filter(isLive)} />}
       <Section title={t('journey.timeline')}>
         <Timeline journey={journey} effects={advice.flatMap(({ effects }) => effects)} />
       </Section>
@@ -81,19 +76,9 @@ function Steps({ journey }: { journey: Journey }): ReactNode {
 
 export function JourneyScreen(): ReactNode {
   const t = useT();
-  const format = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(getJourney, { params: { id } }, { keep: true, poll: POLL_MS });
   const unpaid = query.data?.orders.find(({ status }) => status === 'pending_payment');
-  const footer = unpaid?.expiresAt && (
-    <>
-      <DeadlineLine until={unpaid.expiresAt} />
-      <Button
-        label={t('checkout.pay', { amount: format.money(unpaid.totalMRU) })}
-        onPress={() => router.push(checkoutHref(unpaid.id))}
-      />
-    </>
-  );
   const empty = (
     <Empty
       icon={Route}
@@ -102,7 +87,7 @@ export function JourneyScreen(): ReactNode {
     />
   );
   return (
-    <Screen title={t('journey.title')} footer={footer} onRefresh={reloadScreen}>
+    <Screen title={t('journey.title')} footer={unpaid && <PayOrder order={unpaid} />} onRefresh={reloadScreen}>
       <QueryView query={query} empty={empty} isEmpty={({ orders }) => orders.length === 0}>
         {(journey) => <Steps journey={journey} />}
       </QueryView>

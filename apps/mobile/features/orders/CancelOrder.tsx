@@ -14,13 +14,22 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { CANCEL_CALLS } from './cancel-calls';
 import { OrderHeading } from './OrderHeading';
 
 type CancelCall = Omit<typeof cancelBooking, 'summary' | 'path' | 'access' | 'response'> &
   Pick<Call, 'summary' | 'path' | 'access' | 'response'>;
 
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
-export function CancelOrder({ order, call, small }: { order: Order; call: CancelCall; small?: boolean }): ReactNode {
+export function CancelOrder({
+  order,
+  call = CANCEL_CALLS[order.kind],
+  small,
+}: {
+  order: Order;
+  call?: CancelCall;
+  small?: boolean;
+}): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();

@@ -1,6 +1,6 @@
 import type { Booking } from '../contract/bookings';
 import type { AnyOrder, Journey } from '../contract/journeys';
-import { endTown, isBooking, isLive, isSameRoute, isUpcoming, startTown } from './journey';
+import { endTown, isBooking, isLive, isSameLeg, isUpcoming, plannedStart, startTown } from './journey';
 import { plusMinutes, type Instant } from './time';
 
 /** The least time in which to get off one coach and on to another. */
@@ -19,16 +19,11 @@ export interface Advice {
   effects: Effect[];
 }
 
-/** When an order was meant to start, before any move. It tells which orders come before and after it. */
-export function plannedStart(order: AnyOrder): Instant {
-  return (isBooking(order) && order.soldDepartAt) || order.startsAt;
-}
-
 const isCancelledByCarrier = ({ endedBy, code }: Booking): boolean => endedBy === 'provider' && code !== null;
 const isDisrupted = (booking: Booking): boolean => isCancelledByCarrier(booking) || booking.soldDepartAt !== null;
 
-function standsInFor(later: Booking, earlier: Booking): boolean {
-  return later.createdAt > earlier.createdAt && isSameRoute(later, earlier) && isDisrupted(earlier);
+function standsInFor(orders: AnyOrder[], later: Booking, earlier: Booking): boolean {
+  return later.createdAt > earlier.createdAt && isSameLeg(orders, later, earlier) && isDisrupted(earlier);
 }
 
 /** What would go wrong with the journey's other orders, were this booking's leg travelled at these times. */
@@ -38,9 +33,9 @@ export function clashes(
   { departAt, arriveAt }: { departAt: Instant; arriveAt: Instant },
   now: Instant,
 ): Effect[] {
-  const planned = plannedStart(orders.filter(isBooking).find((other) => standsInFor(leg, other)) ?? leg);
+  const planned = plannedStart(orders.filter(isBooking).find((other) => standsInFor(orders, leg, other)) ?? leg);
   return orders.flatMap((order): Effect[] => {
-    if (!isUpcoming(order, now) || isSameRoute(order, leg)) return [];
+    if (!isUpcoming(order, now) || isSameLeg(orders, order, leg)) return [];
     const margin = isBooking(order) ? CHANGE_MINUTES : 0;
     if (plannedStart(order) > planned)
       return order.startsAt < plusMinutes(arriveAt, margin) ? [{ order, kind: 'missed' }] : [];
@@ -49,15 +44,23 @@ export function clashes(
   });
 }
 
+/** What follows a lost trip, until the journey passes again through the town that the traveller never left. */
+function strandedBy({ orders }: Journey, lost: Booking, now: Instant): Effect[] {
+  const following = orders.filter((order) => isLive(order) && plannedStart(order) > plannedStart(lost));
+  const resumed = following.findIndex((order) => startTown(order) === startTown(lost));
+  return following
+    .slice(0, resumed < 0 ? undefined : resumed)
+    .filter(({ startsAt }) => startsAt > now)
+    .map((order) => ({ order, kind: 'stranded' }));
+}
+
 function adviceOn(journey: Journey, booking: Booking, now: Instant): Advice[] {
   const bookings = journey.orders.filter(isBooking);
   if (isCancelledByCarrier(booking)) {
     const isReplaced = bookings.some(
-      (other) => standsInFor(other, booking) && (isLive(other) || isCancelledByCarrier(other)),
+      (other) => standsInFor(bookings, other, booking) && (isLive(other) || isCancelledByCarrier(other)),
     );
-    const effects = journey.orders
-      .filter((order) => isLive(order) && order.startsAt > now && plannedStart(order) > plannedStart(booking))
-      .map((order): Effect => ({ order, kind: 'stranded' }));
+    const effects = strandedBy(journey, booking, now);
     // A traveller who has begun a later step got there some other way.
     const hasMovedOn = journey.orders.some(
       ({ status, startsAt }) => ['used', 'active', 'returned'].includes(status) && startsAt > booking.startsAt,
@@ -68,7 +71,7 @@ function adviceOn(journey: Journey, booking: Booking, now: Instant): Advice[] {
   if (!isLive(booking) || booking.status === 'used' || booking.startsAt <= now) return [];
   const effects = clashes(journey, booking, booking.trip, now);
   if (booking.soldDepartAt !== null) return [{ cause: 'moved', booking, effects }];
-  const isStandIn = bookings.some((other) => standsInFor(booking, other));
+  const isStandIn = bookings.some((other) => standsInFor(bookings, booking, other));
   return isStandIn && effects.length > 0 ? [{ cause: 'replaced', booking, effects }] : [];
 }
 

@@ -1,7 +1,7 @@
 import type { Booking } from '../contract/bookings';
 import type { AnyOrder, Journey } from '../contract/journeys';
 import type { Rental } from '../contract/rentals';
-import { endTown, isBooking, isLive, isUpcoming, startTown } from './journey';
+import { endTown, isBooking, isLive, isUpcoming, journeyTowns, startTown } from './journey';
 import { earliestRentalStart, MAX_RENTAL_DAYS, rentalDays, type Period } from './rental';
 import { dayOf, instantAt, MINUTES_PER_DAY, minutesBetween, plusDays, plusMinutes, type Instant } from './time';
 
@@ -47,9 +47,19 @@ function stayPeriod(arrival: Instant, onward: AnyOrder | undefined, now: Instant
   return rentalDays(stay) > MAX_RENTAL_DAYS ? oneDay : stay;
 }
 
+/** Where the first trip leaves from, unless that trip is the way back from a rental. */
+function homeOf(journey: Journey): string | undefined {
+  const firstTrip = journey.orders.find(isBooking);
+  if (!firstTrip) return undefined;
+  const isWayBack = journey.orders.some(
+    (order) => order.startsAt < firstTrip.startsAt && endTown(order) === startTown(firstTrip),
+  );
+  return isWayBack ? journeyTowns(journey).at(-1) : startTown(firstTrip);
+}
+
 function gapsAfterBooking(journey: Journey, live: AnyOrder[], booking: Booking, now: Instant): Gaps {
   const city = endTown(booking);
-  const home = startTown(journey.orders.find(isBooking) ?? booking);
+  const home = homeOf(journey) ?? startTown(booking);
   const pax = booking.seats.length;
   const after = live.filter((order) => order.endsAt > booking.endsAt && startTown(order) === city);
   const onward = after.find(isBooking);
@@ -71,16 +81,12 @@ function gapsAfterBooking(journey: Journey, live: AnyOrder[], booking: Booking, 
 
 function gapsAroundRental(journey: Journey, live: AnyOrder[], rental: Rental, party: Party, now: Instant): Gaps {
   const { city } = rental;
-  const firstTrip = journey.orders.find(isBooking);
-  // A journey's first trip leaves from home, unless it is the way back from this very rental.
-  const tripHome =
-    firstTrip && (startTown(firstTrip) === city && firstTrip.startsAt > rental.start ? endTown : startTown)(firstTrip);
-  const home = tripHome ?? party.home;
-  const pax = firstTrip?.seats.length ?? party.pax;
+  const home = homeOf(journey) ?? party.home;
+  const pax = journey.orders.find(isBooking)?.seats.length ?? party.pax;
   if (home === city) return NO_GAPS;
   const trips = live.filter(isBooking);
   const hasWayThere = rental.start <= now || journey.nextLeg !== null || trips.some((trip) => endTown(trip) === city);
-  const hasWayBack = trips.some((trip) => startTown(trip) === city);
+  const hasWayBack = trips.some((trip) => startTown(trip) === city && trip.startsAt > rental.start);
   return {
     vehicle: null,
     there: hasWayThere ? null : { origin: home, dest: city, pax, limit: rental.start },
@@ -103,4 +109,9 @@ export function journeyGaps(journey: Journey, orderId: string, party: Party, now
   return isBooking(order)
     ? gapsAfterBooking(journey, live, order, now)
     : gapsAroundRental(journey, live, order, party, now);
+}
+
+/** The last order that ends away from home, where a vehicle or a way back may still be missing. */
+export function orderToComplete(journey: Journey): AnyOrder | undefined {
+  return journey.orders.filter((order) => isLive(order) && endTown(order) !== homeOf(journey)).pop();
 }

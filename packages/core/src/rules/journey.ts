@@ -24,15 +24,25 @@ export function hasSeveralSteps({ orders, nextLeg }: Journey): boolean {
 
 /** Its towns in order: Nouakchott, Atar, Nouakchott. */
 export function journeyTowns({ orders, nextLeg }: Journey): string[] {
-  const lastOnItsRoute = (order: AnyOrder): boolean =>
-    isLive(order) || !orders.some((other) => isLive(other) && isSameRoute(other, order));
-  const towns = orders.filter(lastOnItsRoute).flatMap((order) => [startTown(order), endTown(order)]);
+  const isUnreplaced = (order: AnyOrder): boolean =>
+    isLive(order) || !orders.some((other) => isLive(other) && isSameLeg(orders, other, order));
+  const towns = orders.filter(isUnreplaced).flatMap((order) => [startTown(order), endTown(order)]);
   if (nextLeg) towns.push(nextLeg.originCity, nextLeg.destCity);
   return towns.filter((town, index) => town !== towns[index - 1]);
 }
 
-export function isSameRoute(one: AnyOrder, other: AnyOrder): boolean {
-  return one.kind === other.kind && startTown(one) === startTown(other) && endTown(one) === endTown(other);
+/** When an order was meant to start, before any move. It tells which orders come before and after it. */
+export function plannedStart(order: AnyOrder): Instant {
+  return (isBooking(order) && order.soldDepartAt) || order.startsAt;
+}
+
+/** Two ways to travel one leg: they share a route, and no trip between them leads back to its start. */
+export function isSameLeg(orders: AnyOrder[], one: AnyOrder, other: AnyOrder): boolean {
+  if (one.kind !== other.kind || startTown(one) !== startTown(other) || endTown(one) !== endTown(other)) return false;
+  const follows = (order: AnyOrder, earlier: AnyOrder): boolean => plannedStart(order) > plannedStart(earlier);
+  return !orders.some(
+    (order) => isBooking(order) && endTown(order) === startTown(one) && follows(order, one) !== follows(order, other),
+  );
 }
 
 interface JourneyTotals {

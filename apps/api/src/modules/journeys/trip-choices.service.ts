@@ -1,7 +1,7 @@
 import type { TripChoices } from '@intercity/core/contract/offers';
 import type { TripOffer } from '@intercity/core/contract/trip-search';
-import { isBooking } from '@intercity/core/rules/journey';
-import { clashes, plannedStart } from '@intercity/core/rules/journey-advice';
+import { isBooking, plannedStart } from '@intercity/core/rules/journey';
+import { clashes } from '@intercity/core/rules/journey-advice';
 import type { TripGap } from '@intercity/core/rules/journey-gaps';
 import { dayOf, MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { hasRoom } from '@intercity/core/rules/trip-ranking';
