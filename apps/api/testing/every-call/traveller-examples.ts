@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import * as accounts from '@intercity/core/contract/accounts';
 import * as bookings from '@intercity/core/contract/bookings';
-import { getCarrier, listCarrierReviews } from '@intercity/core/contract/carriers';
+import { getCarrier, listCarrierReviews, listTrackRecords } from '@intercity/core/contract/carriers';
 import type { JourneyLink } from '@intercity/core/contract/journey-link';
 import { getJourney } from '@intercity/core/contract/journeys';
 import { listNotifications, markNotificationsRead } from '@intercity/core/contract/notifications';
@@ -49,6 +49,7 @@ export const TRAVELLER_EXAMPLES: Example[] = [
       })),
   ),
   example(search.compareTrips, 'anyone', async (scene) => ({ query: { ids: (await scene.trip()).id } })),
+  example(listTrackRecords, 'anyone', async (scene) => ({ query: { carriers: (await scene.trip()).carrierId } })),
   ...[getCarrier, listCarrierReviews].map((call) =>
     example(call, 'anyone', async (scene) => ({ params: { id: (await scene.trip()).carrierId }, query: {} })),
   ),

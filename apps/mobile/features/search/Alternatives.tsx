@@ -1,4 +1,5 @@
 import { getAlternatives, type TripQuery } from '@intercity/core/contract/trip-search';
+import { connectionBadges } from '@intercity/core/rules/connections';
 import type { Day } from '@intercity/core/rules/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -11,6 +12,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useApiQuery } from '@/lib/api/hooks';
+import { useToday } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { ConnectionCard } from './ConnectionCard';
@@ -33,6 +35,7 @@ export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Prop
   const dayName = useDayName();
   const alternatives = useApiQuery(getAlternatives, { query });
   const full = t('search.none.full', { passengers: t('common.passengers', { count: query.pax }) });
+  const emptyDay = t(query.date === useToday() ? 'search.none.today' : 'search.none.day');
   const empty = (
     <Empty
       icon={Route}
@@ -52,7 +55,7 @@ export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Prop
           <Banner
             tone="neutral"
             icon={days.length > 0 ? CalendarX : Route}
-            title={isFull ? full : t(days.length > 0 ? 'search.none.day' : 'search.none.direct')}
+            title={isFull ? full : days.length > 0 ? emptyDay : t('search.none.direct')}
           />
           {days.length > 0 && (
             <Section title={t('search.none.nearestDays')}>
@@ -78,6 +81,7 @@ export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Prop
                   key={connection.first.id + connection.second.id}
                   connection={connection}
                   party={party}
+                  badges={connectionBadges(connection, connections)}
                 />
               ))}
             </Section>

@@ -15,7 +15,7 @@ function Share({ label, percent, count }: { label: string; percent: number | nul
   const t = useT();
   const format = useFormat();
   return (
-    <Stack role="group" aria-label={label} gap="none" grow style={styles.share}>
+    <Stack role="group" aria-label={label} gap="none" style={styles.share}>
       <Text variant={percent === null ? 'strong' : 'hero'} color="surface">
         {percent === null ? t('search.record.tooFew') : format.code(t('search.record.percent', { percent }))}
       </Text>
@@ -34,7 +34,7 @@ export function RecordFigures({ record }: { record: TrackRecord }): ReactNode {
   const t = useT();
   return (
     <>
-      <Inline align="stretch">
+      <Inline align="stretch" wrap>
         <Share label={t('search.compare.rows.punctuality')} percent={record.onTimePercent} count={record.departures} />
         <Share label={t('search.compare.rows.cancellations')} percent={record.cancelledPercent} count={record.trips} />
       </Inline>
@@ -92,6 +92,9 @@ export function RatingBreakdown({
 
 const styles = StyleSheet.create({
   share: {
+    flexGrow: 1,
+    minWidth: '44%',
+    maxWidth: '100%',
     justifyContent: 'flex-end',
     padding: space.md,
     borderRadius: radius.control,

@@ -16,7 +16,7 @@ export function CarrierMark({ name, large }: { name: string; large?: boolean }):
   const tone = TONES[letters.reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TONES.length] ?? 'neutral';
   return (
     <View aria-hidden style={[styles.mark, large && styles.large, { backgroundColor: tones[tone].background }]}>
-      <Text variant={large ? 'title' : 'label'} weight="bold" tone={tone} align="center" allowFontScaling={false}>
+      <Text variant={large ? 'title' : 'label'} weight="bold" tone={tone} align="center" maxFontSizeMultiplier={1}>
         {(initials.join('') || letters[0])?.toUpperCase()}
       </Text>
     </View>

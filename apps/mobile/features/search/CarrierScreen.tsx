@@ -9,13 +9,13 @@ import { Hero } from '@/components/Hero';
 import { Inline, Stack } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
-import { Stars } from '@/components/Rating';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { usePlan } from '@/features/home/plan';
 import { CallRow } from '@/features/orders/CallRow';
+import { CommentCard } from '@/features/reviews/CommentCard';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages, useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -30,21 +30,10 @@ const ROUTES_AT_FIRST = 4;
 
 function Reviews({ carrierId }: { carrierId: string }): ReactNode {
   const t = useT();
-  const format = useFormat();
   const reviews = useApiPages(listCarrierReviews, { params: { id: carrierId }, query: { limit: REVIEWS_PER_PAGE } });
   return (
     <PagedList query={reviews} empty={<Text color="muted">{t('search.carrier.noComments')}</Text>}>
-      {({ stars, text, createdAt }) => (
-        <Card gap="sm">
-          <Inline justify="space-between">
-            <Stars value={stars} />
-            <Text variant="caption" color="muted">
-              {format.date(createdAt)}
-            </Text>
-          </Inline>
-          <Text userText>{text}</Text>
-        </Card>
-      )}
+      {(comment) => <CommentCard comment={comment} />}
     </PagedList>
   );
 }

@@ -36,7 +36,7 @@ function Heads({ trips }: Pick<Props, 'trips'>): ReactNode {
     <Inline gap="xs" align="stretch" style={styles.heads}>
       {trips.map(({ id, carrier, departAt }) => (
         <Touchable key={id} role="link" onPress={() => openCarrier(carrier.id)} style={styles.head}>
-          <Inline gap="xs">
+          <Inline gap="xs" wrap justify="center">
             <CarrierMark name={carrier.name} />
             <Text variant="strong" color="surface">
               {format.time(departAt)}
@@ -87,7 +87,7 @@ function Table({ trips, party }: Props): ReactNode {
           );
         })}
         <Text variant="caption" color="muted" style={styles.label}>
-          {t('search.compare.legend')} {t('search.record.method')}
+          {t('search.compare.legend')} {t('search.compare.ratingRule')} {t('search.record.method')}
         </Text>
       </ScrollView>
     </View>
@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.card,
   },
   heads: { padding: space.sm, borderRadius: radius.card, backgroundColor: colors.ink },
-  head: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.xs, paddingVertical: space.xs },
+  head: { flex: 1, justifyContent: 'flex-start', gap: space.xs, paddingVertical: space.xs },
   rows: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.md },
   label: { paddingHorizontal: space.xs },
   cell: {

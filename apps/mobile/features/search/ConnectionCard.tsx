@@ -1,5 +1,6 @@
 import type { Connection, TripLeg } from '@intercity/core/contract/trip-search';
 import { dayOf } from '@intercity/core/rules/time';
+import type { TripBadge } from '@intercity/core/rules/trip-ranking';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Tickets from 'lucide-react-native/icons/tickets';
@@ -16,6 +17,7 @@ import { useOnline } from '@/lib/online';
 import { Fare } from './Fare';
 import { VEHICLE_GLYPHS } from './glyphs';
 import { openSeats, type Party } from './links';
+import { TripBadges } from './TripBadges';
 import { TripTimes } from './TripTimes';
 
 function Leg({ leg }: { leg: TripLeg }): ReactNode {
@@ -41,7 +43,13 @@ function Leg({ leg }: { leg: TripLeg }): ReactNode {
   );
 }
 
-export function ConnectionCard({ connection, party }: { connection: Connection; party: Party }): ReactNode {
+interface Props {
+  connection: Connection;
+  party: Party;
+  badges: TripBadge[];
+}
+
+export function ConnectionCard({ connection, party, badges }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
@@ -51,6 +59,7 @@ export function ConnectionCard({ connection, party }: { connection: Connection; 
   return (
     <Card>
       <Stack gap="xs">
+        <TripBadges badges={badges} />
         <Inline wrap justify="space-between">
           <TripTimes departAt={first.departAt} arriveAt={second.arriveAt} />
           <Fare amount={totalMRU} />

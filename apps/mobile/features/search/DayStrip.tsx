@@ -1,5 +1,5 @@
 import { listDayFares, STRIP_DAYS, type TripQuery } from '@intercity/core/contract/trip-search';
-import { compareAmounts, wholeOuguiya } from '@intercity/core/rules/money';
+import { compareAmounts } from '@intercity/core/rules/money';
 import { plusDays, type Day } from '@intercity/core/rules/time';
 import { winners } from '@intercity/core/rules/trip-ranking';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -16,6 +16,7 @@ import { useToday } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { fareFigure } from './Fare';
 
 const DAYS_BEFORE_CHOSEN = 3;
 
@@ -32,17 +33,15 @@ function DayCell({ day, fare, isChosen, isCheapest, onPress }: DayProps): ReactN
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const spoken = [format.day(day)];
-  if (fare !== undefined)
-    spoken.push(fare ? t('search.fromFare', { fare: format.money(fare) }) : t('search.days.none'));
+  const spoken = [fare ? t('search.fromFare', { fare: format.money(fare) }) : t('search.days.none')];
   if (isCheapest) spoken.push(t('search.badges.cheapest'));
   const quiet = isChosen ? 'mutedOnInk' : 'muted';
-  const small = { variant: 'caption', align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
+  // Seven days share the screen's width, which leaves room to enlarge only their numbers.
+  const small = { variant: 'caption', align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
   return (
     <Touchable
       role="tab"
       aria-selected={isChosen}
-      aria-label={format.list(spoken)}
       disabled={!isOnline}
       onPress={onPress}
       style={[styles.day, isChosen && styles.chosen]}
@@ -55,12 +54,13 @@ function DayCell({ day, fare, isChosen, isCheapest, onPress }: DayProps): ReactN
       </Text>
       <Text
         {...small}
+        {...(fare !== undefined && { role: 'img', 'aria-label': format.list(spoken) })}
         color={quiet}
         tone={isCheapest ? 'success' : undefined}
         weight={isCheapest ? 'bold' : 'regular'}
         style={isCheapest && styles.cheapest}
       >
-        {fare ? format.number(Number(wholeOuguiya(fare))) : fare === null ? '—' : '…'}
+        {fare ? fareFigure(fare, format) : fare === null ? '—' : '…'}
       </Text>
     </Touchable>
   );
@@ -75,6 +75,7 @@ export function DayStrip({ query, onChoose }: { query: TripQuery; onChoose: (day
   const [shown, setShown] = useState(around);
   const wanted = shown.chosen === query.date ? shown.start : around.start;
   const start = wanted > today ? wanted : today;
+  const end = plusDays(start, STRIP_DAYS - 1);
   const days = Array.from({ length: STRIP_DAYS }, (_, index) => plusDays(start, index));
 
   const fares = useApiQuery(listDayFares, { query: { ...query, date: start } }).data?.items;
@@ -95,7 +96,9 @@ export function DayStrip({ query, onChoose }: { query: TripQuery; onChoose: (day
         />
         <Text variant="label" color="muted" align="center" grow>
           <Text variant="label" weight="semibold">
-            {format.month(start)}
+            {format.month(start) === format.month(end)
+              ? format.month(start)
+              : [start, end].map(format.dayMonth).join(' – ')}
           </Text>
           {` · ${t('search.days.caption')}`}
         </Text>

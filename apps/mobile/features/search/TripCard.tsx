@@ -2,9 +2,6 @@ import type { TripOffer } from '@intercity/core/contract/trip-search';
 import { hasRoom, type TripBadge } from '@intercity/core/rules/trip-ranking';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import Tag from 'lucide-react-native/icons/tag';
-import Trophy from 'lucide-react-native/icons/trophy';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -21,20 +18,18 @@ import { CarrierMark } from './CarrierMark';
 import { Fare } from './Fare';
 import { FEATURE_GLYPHS, VEHICLE_GLYPHS } from './glyphs';
 import { openCarrier } from './links';
+import { Punctuality } from './Punctuality';
+import { TripBadges } from './TripBadges';
 import { TripTimes } from './TripTimes';
 
 const FEW_SEATS = 5;
-const BADGES = {
-  cheapest: { tone: 'success', icon: Tag },
-  fastest: { tone: 'info', icon: Zap },
-  bestRated: { tone: 'warning', icon: Trophy },
-} as const;
 
 interface Props {
   trip: TripOffer;
   pax: number;
   onPress: () => void;
   badges?: readonly TripBadge[];
+  onTimePercent: number | null;
   /** Given, the card can be ticked for the side-by-side view. */
   comparison?: { isPicked: boolean; toggle: () => void };
 }
@@ -84,7 +79,7 @@ function Pickup({ feeMRU }: { feeMRU: string }): ReactNode {
   );
 }
 
-export function TripCard({ trip, pax, onPress, badges = [], comparison }: Props): ReactNode {
+export function TripCard({ trip, pax, onPress, badges, onTimePercent, comparison }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
@@ -97,23 +92,26 @@ export function TripCard({ trip, pax, onPress, badges = [], comparison }: Props)
       style={[styles.card, comparison?.isPicked && styles.picked]}
     >
       <Touchable disabled={!isOnline || !fits} onPress={onPress} style={[styles.offer, !fits && styles.readable]}>
-        {badges.length > 0 && (
-          <Inline gap="xs" wrap>
-            {badges.map((badge) => (
-              <Pill key={badge} label={t(`search.badges.${badge}`)} {...BADGES[badge]} />
-            ))}
-          </Inline>
-        )}
+        <TripBadges badges={badges} />
         <Stack gap="none">
           <Inline wrap justify="space-between">
             <TripTimes departAt={trip.departAt} arriveAt={trip.arriveAt} />
             <Fare amount={trip.fareMRU} muted={!fits} />
           </Inline>
-          {pax > 1 && (
-            <Text variant="label" weight="semibold" color={fits ? 'ink' : 'muted'} align="end">
-              {t('search.trip.totalFor', { total: format.money(trip.totalMRU), pax })}
+          <Inline wrap>
+            {onTimePercent !== null && <Punctuality percent={onTimePercent} />}
+            <Text
+              variant="label"
+              weight={pax > 1 ? 'semibold' : 'regular'}
+              color={fits && pax > 1 ? 'ink' : 'muted'}
+              align="end"
+              style={styles.total}
+            >
+              {pax > 1
+                ? t('search.trip.totalFor', { total: format.money(trip.totalMRU), pax })
+                : t('search.trip.perSeat')}
             </Text>
-          )}
+          </Inline>
         </Stack>
         <Inline wrap justify="space-between">
           <Comforts trip={trip} />
@@ -126,9 +124,7 @@ export function TripCard({ trip, pax, onPress, badges = [], comparison }: Props)
         <Touchable role="link" onPress={() => openCarrier(carrier.id)} style={styles.carrier}>
           <CarrierMark name={carrier.name} />
           <Stack gap="none" grow>
-            <Text weight="semibold" numberOfLines={1}>
-              {carrier.name}
-            </Text>
+            <Text weight="semibold">{carrier.name}</Text>
             <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
           </Stack>
         </Touchable>
@@ -150,6 +146,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: EDGE, borderColor: colors.surface, backgroundColor: colors.surface },
   picked: { borderColor: colors.ink },
   offer: { gap: 6, paddingHorizontal: space.lg - EDGE, paddingVertical: space.md },
+  total: { flexGrow: 1 },
   readable: { opacity: 1 },
   foot: { paddingHorizontal: space.lg - EDGE, paddingVertical: space.xs },
   carrier: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -17,6 +17,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useT } from '@/lib/i18n/language';
 import { openSeats, type Party } from './links';
+import { useOnTimePercents } from './Punctuality';
 import { TripCard } from './TripCard';
 import { TripFilterSheet, useFilterOptions } from './TripFilterSheet';
 
@@ -45,6 +46,7 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
   const active = useFilterOptions(trips, filters).filter((option) => isChosen(filters, option));
   const shown = sortTrips(filterTrips(trips, filters), view.sort, party.pax);
   const badges = tripBadges(shown, party.pax);
+  const onTimePercents = useOnTimePercents(trips);
 
   return (
     <Stack gap="sm">
@@ -92,6 +94,7 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
             trip={trip}
             pax={party.pax}
             badges={badges.get(trip.id)}
+            onTimePercent={onTimePercents.get(trip.carrier.id) ?? null}
             comparison={
               trips.length > 1 ? { isPicked: picked.includes(trip.id), toggle: () => onPick(trip.id) } : undefined
             }

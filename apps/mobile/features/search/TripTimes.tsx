@@ -1,6 +1,7 @@
 import { dayOf, instantAt, MINUTES_PER_DAY, minutesBetween, type Instant } from '@intercity/core/rules/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Direction } from '@/components/Direction';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius } from '@/components/tokens';
@@ -12,13 +13,13 @@ interface Span {
   arriveAt: Instant;
 }
 
-/** The arrival time, with "+1" when it falls on the next day. */
+/** The arrival time, with "+1" when it falls on the next day. Mirrored, the two would read as one number. */
 export function Arrival({ departAt, arriveAt, variant }: Span & { variant: 'title' | 'strong' }): ReactNode {
   const t = useT();
   const format = useFormat();
   const days = minutesBetween(instantAt(dayOf(departAt)), instantAt(dayOf(arriveAt))) / MINUTES_PER_DAY;
   return (
-    <Inline gap="none" align="flex-start">
+    <Direction value="ltr" style={styles.arrival}>
       <Text variant={variant}>{format.time(arriveAt)}</Text>
       {days > 0 && (
         <Text
@@ -31,14 +32,14 @@ export function Arrival({ departAt, arriveAt, variant }: Span & { variant: 'titl
           {format.code(`+${days}`)}
         </Text>
       )}
-    </Inline>
+    </Direction>
   );
 }
 
 export function TripTimes({ departAt, arriveAt }: Span): ReactNode {
   const format = useFormat();
   return (
-    <Inline gap="xs">
+    <Inline gap="xs" wrap style={styles.times}>
       <Text variant="title">{format.time(departAt)}</Text>
       <Stack gap="none" style={styles.between}>
         <Text variant="caption" color="muted" align="center">
@@ -56,6 +57,8 @@ export function TripTimes({ departAt, arriveAt }: Span): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  times: { flexShrink: 1 },
+  arrival: { flexDirection: 'row', alignItems: 'flex-start', gap: 1 },
   between: { minWidth: 52 },
   road: { paddingBottom: 6 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -1,9 +1,12 @@
 import type { ComparedTrip } from '@intercity/core/contract/trip-search';
+import type { Amount } from '@intercity/core/rules/money';
 import type { Criterion } from '@intercity/core/rules/trip-comparison';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { fareFigure } from './Fare';
 import { Arrival } from './TripTimes';
 
 export interface ComparisonRow {
@@ -13,20 +16,31 @@ export interface ComparisonRow {
   cell: (trip: ComparedTrip) => ReactNode;
 }
 
-function value(text: string, note?: string, variant: 'strong' | 'label' = 'strong'): ReactNode {
+/** Past this, a long word no longer fits a third of a narrow phone. */
+const LARGEST_WORD_SCALE = 1.1;
+
+function remark(text: string): ReactNode {
+  return (
+    <Text variant="caption" color="mutedOnTint" align="center" style={styles.text}>
+      {text}
+    </Text>
+  );
+}
+
+function value(text: string, note?: string): ReactNode {
   return (
     <>
-      <Text variant={variant} weight="semibold" align="center">
+      <Text variant="strong" align="center" style={styles.text}>
         {text}
       </Text>
-      {Boolean(note) && remark(note)}
+      {note !== undefined && remark(note)}
     </>
   );
 }
 
-function remark(text?: string): ReactNode {
+function words(text: string): ReactNode {
   return (
-    <Text key={text} variant="caption" color="mutedOnTint" align="center">
+    <Text variant="label" weight="semibold" align="center" maxFontSizeMultiplier={LARGEST_WORD_SCALE}>
       {text}
     </Text>
   );
@@ -35,7 +49,8 @@ function remark(text?: string): ReactNode {
 export function useComparisonRows(pax: number): ComparisonRow[] {
   const t = useT();
   const format = useFormat();
-  const words = (text: string, note?: string): ReactNode => value(text, note, 'label');
+  // With an ordinary space, so that the currency can go to the next line.
+  const price = (amount: Amount): ReactNode => value(`${fareFigure(amount, format)} ${t('common.currency')}`);
   const no = remark(t('search.compare.no'));
   const share = (percent: number | null, count: number): ReactNode =>
     percent === null
@@ -51,7 +66,7 @@ export function useComparisonRows(pax: number): ComparisonRow[] {
     {
       label: t('search.change.totalFor', { passengers: t('common.passengers', { count: pax }) }),
       criterion: 'total',
-      cell: ({ totalMRU }) => value(format.money(totalMRU)),
+      cell: ({ totalMRU }) => price(totalMRU),
     },
     row('departure', ({ departAt }) => value(format.time(departAt))),
     row('arrival', ({ departAt, arriveAt }) => <Arrival variant="strong" departAt={departAt} arriveAt={arriveAt} />),
@@ -73,9 +88,11 @@ export function useComparisonRows(pax: number): ComparisonRow[] {
     }),
     row('luggage', ({ amenities }) => (amenities.includes('luggage') ? words(t('search.compare.yes')) : no)),
     row('pickup', ({ pickupFeeMRU: fee }) =>
-      fee === null ? no : words(fee === '0' ? t('search.trip.free') : format.money(fee)),
+      fee === null ? no : fee === '0' ? words(t('search.trip.free')) : price(fee),
     ),
     row('seatsLeft', ({ seatsLeft }) => value(format.number(seatsLeft))),
     { label: t('search.compare.rows.departurePoint'), cell: ({ departurePoint }) => remark(departurePoint || '—') },
   ];
 }
+
+const styles = StyleSheet.create({ text: { alignSelf: 'stretch' } });

@@ -77,6 +77,7 @@ export const search: Arabic<typeof english> = {
     noRoom_other: 'لا تتسع لعددكم ({{pax}}): بقي {{count}} مقعد',
     full: 'مكتملة',
     free: 'مجانًا',
+    perSeat: 'للمقعد',
     totalFor: '{{total}} لـ {{pax}}',
   },
   days: {
@@ -108,6 +109,7 @@ export const search: Arabic<typeof english> = {
   none: {
     day: 'لا رحلات مباشرة متاحة في هذا اليوم',
     full: 'لا مقاعد كافية في هذا اليوم ({{passengers}})',
+    today: 'لم تبقَ رحلات مباشرة اليوم',
     direct: 'لا رحلات مباشرة بين هاتين المدينتين',
     route: 'لا رحلات متاحة بين هاتين المدينتين',
     routeHint: 'جرّب مدينة أكبر قريبة، أو استأجر مركبة.',
@@ -139,6 +141,7 @@ export const search: Arabic<typeof english> = {
     no: 'لا',
     best: 'الأفضل: {{name}}',
     legend: 'تشير العلامة إلى أفضل قيمة في كل سطر.',
+    ratingRule: 'يزداد وزن التقييم بعدد الآراء.',
     someGone: 'إحدى الرحلات التي اخترتها لم تعد متاحة.',
     allGone: 'هذه الرحلات لم تعد متاحة',
     backToList: 'العودة إلى الرحلات',
@@ -158,6 +161,7 @@ export const search: Arabic<typeof english> = {
   },
   record: {
     percent: '{{percent}}%',
+    onTime: '{{share}} في الموعد',
     tooFew: 'رحلات غير كافية',
     basis_zero: 'لا رحلات مسجلة',
     basis_one: 'من رحلة واحدة',

@@ -54,6 +54,7 @@ export const search = {
     noRoom_other: 'No room for {{pax}}: {{count}} seats left',
     full: 'Full',
     free: 'Free',
+    perSeat: 'per seat',
     totalFor: '{{total}} for {{pax}}',
   },
   days: {
@@ -81,6 +82,7 @@ export const search = {
   none: {
     day: 'No direct trip on sale that day',
     full: 'No room that day for {{passengers}}',
+    today: 'No more direct trips today',
     direct: 'No direct trip between these towns',
     route: 'No trip on sale between these towns',
     routeHint: 'Try a larger town nearby, or rent a vehicle.',
@@ -108,6 +110,7 @@ export const search = {
     no: 'No',
     best: 'Best: {{name}}',
     legend: 'A tick marks the best value of a row.',
+    ratingRule: 'A rating counts for more with more reviews.',
     someGone: 'A trip that you picked is no longer on sale.',
     allGone: 'These trips are no longer on sale',
     backToList: 'Back to the trips',
@@ -127,6 +130,7 @@ export const search = {
   },
   record: {
     percent: '{{percent}}%',
+    onTime: '{{share}} on time',
     tooFew: 'Too few trips',
     basis_one: 'of {{count}} trip',
     basis_other: 'of {{count}} trips',

@@ -57,6 +57,7 @@ export const search: French<typeof english> = {
     noRoom_other: 'Pas de place pour {{pax}}\u00a0: il en reste {{count}}',
     full: 'Complet',
     free: 'Gratuit',
+    perSeat: 'par place',
     totalFor: '{{total}} pour {{pax}}',
   },
   days: {
@@ -84,6 +85,7 @@ export const search: French<typeof english> = {
   none: {
     day: 'Aucun trajet direct en vente ce jour-là',
     full: 'Plus de place ce jour-là pour {{passengers}}',
+    today: 'Plus de départ direct aujourd’hui',
     direct: 'Aucun trajet direct entre ces deux villes',
     route: 'Aucun trajet en vente entre ces deux villes',
     routeHint: 'Essayez une grande ville voisine, ou louez un véhicule.',
@@ -112,6 +114,7 @@ export const search: French<typeof english> = {
     no: 'Non',
     best: 'Meilleur\u00a0: {{name}}',
     legend: 'Une coche signale la meilleure valeur de la ligne.',
+    ratingRule: 'Une note pèse selon son nombre d’avis.',
     someGone: 'Un trajet choisi n’est plus en vente.',
     allGone: 'Ces trajets ne sont plus en vente',
     backToList: 'Retour aux trajets',
@@ -131,6 +134,7 @@ export const search: French<typeof english> = {
   },
   record: {
     percent: '{{percent}}\u00a0%',
+    onTime: '{{share}} à l’heure',
     tooFew: 'Trop peu de trajets',
     basis_one: 'sur {{count}} trajet',
     basis_other: 'sur {{count}} trajets',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from './call';
-import { amount, byId, id, instant, pageOf, pageQuery } from './fields';
+import { amount, byId, commaListInput, id, idInput, instant, pageOf, pageQuery } from './fields';
 import { organization } from './organizations';
 
 /** Counted over the last 90 days. A share is null while it rests on fewer than ten trips. */
@@ -19,7 +19,7 @@ const carrierPage = organization.extend({
   /** How many reviews give one, two, three, four and five stars. */
   starCounts: z.array(z.int()),
   record: trackRecord,
-  /** Those with a trip on sale. */
+  /** Those with a trip on sale, busiest first, each with the lowest fare of its next day of service. */
   routes: z.array(
     z.object({ originCity: z.string(), destCity: z.string(), nextDepartAt: instant, lowestFareMRU: amount }),
   ),
@@ -33,6 +33,15 @@ export const getCarrier = defineCall({
   access: 'public',
   params: byId,
   response: carrierPage,
+});
+
+export const listTrackRecords = defineCall({
+  summary: 'The punctuality and cancellations of those of the given carriers that have a recorded trip',
+  method: 'GET',
+  path: '/track-records',
+  access: 'public',
+  query: z.object({ carriers: commaListInput(idInput).default([]) }),
+  response: pageOf(trackRecord.extend({ carrierId: id })),
 });
 
 export const listCarrierReviews = defineCall({

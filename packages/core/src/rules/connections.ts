@@ -3,7 +3,7 @@ import { compareAmounts, sumAmounts } from './money';
 import { roadBetween } from './roads';
 import { dayOf, MINUTES_PER_HOUR, minutesBetween } from './time';
 import { TOWNS } from './towns';
-import { byText } from './trip-ranking';
+import { byText, winners, type Ranking, type TripBadge } from './trip-ranking';
 
 const MIN_GAP_MINUTES = 90;
 /** A longer first leg can run later, so it needs a longer gap. */
@@ -60,4 +60,13 @@ export function bestConnections(firstLegs: readonly TripLeg[], secondLegs: reado
   for (const connection of ranked)
     if (kept.length < MOST_CONNECTIONS && !kept.some((better) => isAsGood(better, connection))) kept.push(connection);
   return kept;
+}
+
+const BADGE_RANKINGS: [TripBadge, Ranking<Connection>][] = [
+  ['cheapest', (one, other) => compareAmounts(one.totalMRU, other.totalMRU)],
+  ['fastest', (one, other) => one.durationMin - other.durationMin],
+];
+
+export function connectionBadges(connection: Connection, among: readonly Connection[]): TripBadge[] {
+  return BADGE_RANKINGS.filter(([, ranking]) => winners(among, ranking).includes(connection)).map(([badge]) => badge);
 }

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TRIP_SORTS, type ComparedTrip, type TripLeg, type TripOffer } from '../contract/trip-search';
 import { AMENITIES, VEHICLE_KINDS } from '../contract/trips';
-import { bestConnections, changeTowns } from './connections';
+import { bestConnections, changeTowns, connectionBadges } from './connections';
 import { plusMinutes } from './time';
-import { findTowns } from './towns';
+import { findTowns, TOWNS } from './towns';
 import { trackRecordOf } from './track-record';
 import { bestOn } from './trip-comparison';
 import {
@@ -148,6 +148,10 @@ it('offers only changes with a safe gap, and always the quickest of them', () =>
       const connections = bestConnections(firsts, seconds);
       expect(connections[0]?.durationMin ?? Infinity).toBe(Math.min(...durations));
       expect(connections.every(({ first, second }) => isSafe(first, second))).toBe(true);
+      const totals = connections.map(({ totalMRU }) => Number(totalMRU));
+      expect(connections.map((one) => connectionBadges(one, connections).includes('cheapest'))).toEqual(
+        totals.map((total) => total === Math.min(...totals) && total < Math.max(...totals)),
+      );
     }),
     SEEDED,
   );
@@ -187,4 +191,12 @@ it.each([
   ['اطار', 'atar'],
 ])('"%s" finds %s first', (typed, id) => {
   expect(findTowns(typed)[0]?.id).toBe(id);
+});
+
+it('every town comes first by its name in each language, and is still found with a letter missing', () => {
+  for (const { id, fr, ar, en } of TOWNS)
+    for (const name of [fr.toUpperCase(), ar, en]) {
+      expect(findTowns(name)[0]?.id).toBe(id);
+      expect(findTowns(name.slice(0, 2) + name.slice(3)).map((town) => town.id)).toContain(id);
+    }
 });

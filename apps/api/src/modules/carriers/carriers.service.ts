@@ -28,9 +28,10 @@ export async function readCarrierPage(scope: Scope, carrierId: string): Promise<
       [carrierId],
     ),
     scope.db.many<CarrierPage['routes'][number]>(
-      `SELECT origin_city, dest_city, min(depart_at) AS next_depart_at, min(fare_mru) AS lowest_fare_mru
+      `SELECT origin_city, dest_city, min(depart_at) AS next_depart_at,
+              (array_agg(fare_mru ORDER BY (depart_at AT TIME ZONE 'UTC')::date, fare_mru))[1] AS lowest_fare_mru
        FROM trips WHERE carrier_id = $1 AND depart_at > $2 AND status IN ('scheduled', 'boarding')
-       GROUP BY 1, 2 ORDER BY least(origin_city, dest_city), greatest(origin_city, dest_city), origin_city`,
+       GROUP BY 1, 2 ORDER BY count(*) DESC, least(origin_city, dest_city), greatest(origin_city, dest_city), origin_city`,
       [carrierId, scope.now()],
     ),
   ]);

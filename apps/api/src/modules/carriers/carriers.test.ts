@@ -1,4 +1,4 @@
-import { getCarrier, listCarrierReviews } from '@intercity/core/contract/carriers';
+import { getCarrier, listCarrierReviews, listTrackRecords } from '@intercity/core/contract/carriers';
 import { cancelTrip, setTripStatus } from '@intercity/core/contract/timetable';
 import { searchTrips } from '@intercity/core/contract/trip-search';
 import { dayOf, MINUTES_PER_DAY, plusDays } from '@intercity/core/rules/time';
@@ -25,9 +25,25 @@ it('computes punctuality from recorded departures, from the tenth, and forgets t
   await carrier.call(cancelTrip, { params: { id: (await publishTrip(carrier, { inMinutes: 3 })).id } });
   await leave(5);
   expect(await record()).toEqual({ trips: 11, departures: 10, onTimePercent: 80, cancelledPercent: 9 });
+  const carriers = [carrier.orgId, (await api.staff('carrier')).orgId].join();
+  expect((await api.anonymous.call(listTrackRecords, { query: { carriers } })).items).toEqual([
+    { carrierId: carrier.orgId, ...(await record()) },
+  ]);
 
   await api.advance(90 * MINUTES_PER_DAY, { dueWork: false });
   expect(await record()).toMatchObject({ trips: 0, onTimePercent: null });
+});
+
+it('lists the busiest route first, with a fare that its next day of service really has', async () => {
+  const carrier = await api.staff('carrier');
+  await publishTrip(carrier, { destCity: 'aleg', fareMRU: 300 });
+  await publishTrip(carrier, { destCity: 'rosso', fareMRU: 400 });
+  await publishTrip(carrier, { destCity: 'rosso', fareMRU: 350 });
+  await publishTrip(carrier, { destCity: 'rosso', fareMRU: 100, inMinutes: 9 * MINUTES_PER_DAY });
+  expect((await api.anonymous.call(getCarrier, { params: { id: carrier.orgId } })).routes).toMatchObject([
+    { destCity: 'rosso', lowestFareMRU: '350' },
+    { destCity: 'aleg', lowestFareMRU: '300' },
+  ]);
 });
 
 it('an agency has no carrier page', async () => {
