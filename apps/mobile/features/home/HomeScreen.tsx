@@ -1,4 +1,6 @@
 import { pointsWorth } from '@intercity/core/rules/loyalty';
+import { timeOf } from '@intercity/core/rules/time';
+import { DAY_PARTS } from '@intercity/core/rules/trip-filters';
 import { router } from 'expo-router';
 import Bus from 'lucide-react-native/icons/bus';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -16,6 +18,7 @@ import { VehicleSearchForm } from '@/features/rental/VehicleSearchForm';
 import { TripSearchForm } from '@/features/search/TripSearchForm';
 import { RoleSwitch } from '@/features/shell/RoleSwitch';
 import { reloadScreen } from '@/lib/api/cache';
+import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
@@ -28,15 +31,16 @@ export function HomeScreen(): ReactNode {
   const { id, name, loyaltyPoints } = useUser();
   useResumedPayment(id);
   const { mode } = usePlan();
+  const isEvening = timeOf(useNow()) >= DAY_PARTS.evening[0];
   const worth = pointsWorth(loyaltyPoints);
   return (
     <Screen back={false} onRefresh={reloadScreen}>
       <Inline>
         <Stack gap="none" grow>
           <Text variant="label" color="muted">
-            {t('home.greeting')}
+            {t(isEvening ? 'home.eveningGreeting' : 'home.greeting')}
           </Text>
-          <Text role="heading" variant="title" userText numberOfLines={1}>
+          <Text role="heading" variant="title" userText numberOfLines={2}>
             {name}
           </Text>
         </Stack>

@@ -18,7 +18,7 @@ import { Text } from '@/components/Text';
 import { tones, type Tone } from '@/components/tokens';
 import { journeyHref, nextLegHref } from '@/features/journey/hrefs';
 import { adviceTitle } from '@/features/journey/wording';
-import { checkoutHref, orderHref, orderPeriod, subjectTitle } from '@/features/orders/subject';
+import { checkoutHref, orderHref, orderPeriod, subjectTitle, trackingHref } from '@/features/orders/subject';
 import { useNow } from '@/lib/clock';
 import { useFormat, type Format } from '@/lib/format';
 import { useT, type Translate } from '@/lib/i18n/language';
@@ -87,9 +87,7 @@ function contentOf(pressing: Pressing, now: Instant, t: Translate, format: Forma
   }
   const { trip, pickupPoint } = order;
   const ticket = { label: t('home.now.ticket'), href: orderHref(order) };
-  const tracking: Content['actions'] = whyUntracked(trip, now)
-    ? []
-    : [{ label: t('journey.track'), href: { pathname: '/traveller/trips/[id]/tracking', params: { id: trip.id } } }];
+  const tracking = whyUntracked(trip, now) ? [] : [{ label: t('journey.track'), href: trackingHref(trip.id) }];
   if (need === 'track') {
     const detail = t('home.now.arrives', { time: format.time(trip.arriveAt) });
     const lead = t(trip.status === 'en_route' ? 'home.now.track' : 'home.now.aboard');

@@ -39,15 +39,17 @@ function RefundLines({ refunds }: { refunds: Refund[] }): ReactNode {
   return (
     <>
       {refunds.map((refund) => (
-        <Inline key={refund.order.id} gap="lg" align="flex-start">
-          <Stack gap="none" grow>
-            <Text variant="strong">{subjectTitle(refund.order.subject, format)}</Text>
-            <Text variant="label" color="muted">
-              {termsOf(refund)}
+        <Stack key={refund.order.id} gap="none">
+          <Inline gap="lg" align="flex-start">
+            <Text variant="strong" grow>
+              {subjectTitle(refund.order.subject, format)}
             </Text>
-          </Stack>
-          <Text variant="strong">{format.money(refund.refundMRU)}</Text>
-        </Inline>
+            <Text variant="strong">{format.money(refund.refundMRU)}</Text>
+          </Inline>
+          <Text variant="label" color="muted">
+            {termsOf(refund)}
+          </Text>
+        </Stack>
       ))}
       <Divider />
       <KeyValue

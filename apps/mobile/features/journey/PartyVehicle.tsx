@@ -1,6 +1,8 @@
 import { getPartyVehicle } from '@intercity/core/contract/offers';
 import type { TripOffer, TripQuery } from '@intercity/core/contract/trip-search';
 import { compareAmounts } from '@intercity/core/rules/money';
+import { roadBetween } from '@intercity/core/rules/roads';
+import { MINUTES_PER_HOUR } from '@intercity/core/rules/time';
 import { hasRoom } from '@intercity/core/rules/trip-ranking';
 import { router } from 'expo-router';
 import Bus from 'lucide-react-native/icons/bus';
@@ -31,7 +33,7 @@ interface Props {
 function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: string[] }): ReactNode {
   const [main, ...notes] = lines;
   return (
-    <Stack gap="none" grow style={styles.price}>
+    <Stack role="group" aria-label={label} gap="none" style={styles.price}>
       <Inline gap="xs">
         <Icon of={icon} color="mutedOnTint" size={16} />
         <Text variant="label" weight="semibold" color="mutedOnTint">
@@ -52,7 +54,7 @@ function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: stri
 export function PartyVehicle({ search, trips, from }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { origin, date, pax } = search;
+  const { origin, dest, date, pax } = search;
   const [cheapest] = trips
     .filter((trip) => hasRoom(trip, pax))
     .sort((one, other) => compareAmounts(one.totalMRU, other.totalMRU));
@@ -61,9 +63,11 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
   if (!isWanted || !offer) return null;
 
   const { vehicleId: id, start, end } = offer;
-  const perPerson = (amount: string): string => t('journey.party.perPerson', { amount: format.money(amount) });
+  const road = roadBetween(origin, dest);
+  const perPerson = (amount: string): string[] =>
+    pax > 1 ? [t('journey.party.perPerson', { amount: format.money(amount) })] : [];
   const seats = cheapest
-    ? [format.money(cheapest.totalMRU), t('journey.party.oneWay'), perPerson(cheapest.fareMRU)]
+    ? [format.money(cheapest.totalMRU), t('journey.party.oneWay'), ...perPerson(cheapest.fareMRU)]
     : [t('journey.party.noSeats')];
   return (
     <Section title={t('journey.party.title')}>
@@ -79,16 +83,23 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
             </Text>
           </Stack>
         </Inline>
-        <Inline align="stretch">
+        <Inline align="stretch" wrap>
           <Price icon={Bus} label={t('common.seats', { count: pax })} lines={seats} />
           <Price
             icon={CarFront}
             label={t('rental.withDriver')}
-            lines={[format.money(offer.perDayMRU), t('journey.party.perDay'), perPerson(offer.perPersonMRU)]}
+            lines={[format.money(offer.perDayMRU), t('journey.party.perDay'), ...perPerson(offer.perPersonMRU)]}
           />
         </Inline>
         <Text variant="label" color="muted">
           {t('journey.party.covers', { start: format.dayTime(start), town: format.town(origin) })}
+        </Text>
+        <Text variant="label" weight="semibold" color="mutedOnTint">
+          {t('journey.party.road', {
+            town: format.town(dest),
+            km: format.number(road.km),
+            duration: format.duration(Math.ceil(road.minutes / MINUTES_PER_HOUR) * MINUTES_PER_HOUR),
+          })}
         </Text>
         <Button
           small
@@ -105,5 +116,12 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   photo: { width: 84, height: 56, borderRadius: radius.small },
-  price: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.divider },
+  price: {
+    flexGrow: 1,
+    minWidth: '44%',
+    maxWidth: '100%',
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.divider,
+  },
 });

@@ -4,7 +4,7 @@ import type { Rental } from '@intercity/core/contract/rentals';
 import { isLive } from '@intercity/core/rules/journey';
 import type { Effect } from '@intercity/core/rules/journey-advice';
 import { lineAmount } from '@intercity/core/rules/money';
-import { dayOf } from '@intercity/core/rules/time';
+import { dayOf, type Instant } from '@intercity/core/rules/time';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { Divider, Inline, Stack } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { colors, radius } from '@/components/tokens';
+import { colors, radius, space } from '@/components/tokens';
 import { OrderStatusPill } from '@/features/orders/OrderStatusPill';
 import { orderHref, subjectTitle } from '@/features/orders/subject';
 import { useFormat } from '@/lib/format';
@@ -24,31 +24,37 @@ import { nextLegHref } from './hrefs';
 
 type Leg = Pick<Booking['trip'], 'originCity' | 'destCity' | 'departAt' | 'arriveAt'>;
 
-function LegTimes({ leg, isOff = false }: { leg: Leg; isOff?: boolean }): ReactNode {
+type End = readonly [at: Instant, place: string];
+
+function Times({ from, to, isOff }: { from: End; to: End; isOff: boolean }): ReactNode {
   const format = useFormat();
-  const ends = [
-    [leg.departAt, leg.originCity],
-    [leg.arriveAt, leg.destCity],
-  ] as const;
+  const color = isOff ? 'muted' : 'ink';
   return (
     <Stack gap="xs">
-      {ends.map(([at, town]) => (
-        <Inline key={town} gap="md" align="baseline">
-          <Text variant="heading" color={isOff ? 'muted' : 'ink'} style={[styles.time, isOff && styles.struck]}>
+      {[from, to].map(([at, place]) => (
+        <Inline key={at} gap="md" align="baseline">
+          <Text variant="heading" color={color} style={[styles.time, isOff && styles.struck]}>
             {format.time(at)}
           </Text>
-          <Text variant="control" color={isOff ? 'muted' : 'ink'}>
-            {format.town(town)}
-          </Text>
-          {dayOf(at) !== dayOf(leg.departAt) && (
-            <Text variant="caption" color="muted">
-              {format.dayMonth(at)}
+          <Inline grow wrap align="baseline" style={styles.place}>
+            <Text variant="control" color={color}>
+              {place}
             </Text>
-          )}
+            {dayOf(at) !== dayOf(from[0]) && (
+              <Text variant="label" color="muted">
+                {format.dayMonth(at)}
+              </Text>
+            )}
+          </Inline>
         </Inline>
       ))}
     </Stack>
   );
+}
+
+function LegTimes({ leg, isOff }: { leg: Leg; isOff: boolean }): ReactNode {
+  const { town } = useFormat();
+  return <Times from={[leg.departAt, town(leg.originCity)]} to={[leg.arriveAt, town(leg.destCity)]} isOff={isOff} />;
 }
 
 function BookingStep({ booking }: { booking: Booking }): ReactNode {
@@ -85,12 +91,14 @@ function RentalStep({ rental }: { rental: Rental }): ReactNode {
         </Stack>
         <Photo id={rental.vehicle.photos[0]} style={styles.photo} />
       </Inline>
-      <Stack gap="none">
-        <Text>{t('journey.rentalTimes', { time: format.time(rental.start), until: format.dayTime(rental.end) })}</Text>
-        <Text variant="label" color="muted">
-          {rental.subject.provider} · {format.town(rental.city)}
-        </Text>
-      </Stack>
+      <Times
+        from={[rental.start, t('journey.collect')]}
+        to={[rental.end, t('journey.giveBack')]}
+        isOff={!isLive(rental)}
+      />
+      <Text variant="label" color="muted">
+        {rental.subject.provider} · {format.town(rental.city)}
+      </Text>
     </>
   );
 }
@@ -131,6 +139,7 @@ export function NextLegCard({ leg }: { leg: NonNullable<Journey['nextLeg']> }): 
 
 const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+  place: { rowGap: space.none },
   struck: { textDecorationLine: 'line-through' },
   photo: { width: 84, height: 56, borderRadius: radius.small },
   unbooked: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border },

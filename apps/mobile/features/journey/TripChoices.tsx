@@ -1,12 +1,15 @@
 import type { TripChoices as Choices } from '@intercity/core/contract/offers';
 import type { TripOffer } from '@intercity/core/contract/trip-search';
+import { dayOf } from '@intercity/core/rules/time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Divider, Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { openResults, openSeats } from '@/features/search/links';
 import { useFormat } from '@/lib/format';
@@ -24,34 +27,40 @@ export function TripChoices({ choices: { trips, ...search }, from, noteOf }: Pro
   const t = useT();
   const format = useFormat();
   const { pax } = search;
+  const arrivalOf = ({ departAt, arriveAt }: TripOffer): string =>
+    dayOf(arriveAt) === dayOf(departAt)
+      ? format.time(arriveAt)
+      : `${format.weekday(arriveAt)} ${format.time(arriveAt)}`;
   return (
-    <Card gap="sm">
+    <Card gap="sm" style={styles.card}>
       {trips.length === 0 && <Text color="muted">{t('journey.offers.noTrip')}</Text>}
       {trips.map((trip) => (
         <Fragment key={trip.id}>
           <Touchable onPress={() => openSeats(trip.id, { pax, from })}>
-            <Stack gap="xs">
-              <Inline>
-                <Stack gap="none" grow>
-                  <Text variant="control" weight="bold">
-                    {format.timeRange(trip.departAt, trip.arriveAt)}
-                  </Text>
-                  <Text variant="label" color="muted">
-                    {format.day(trip.departAt)} · {trip.carrier.name}
-                  </Text>
-                </Stack>
+            <Inline>
+              <Stack gap="xs" grow>
                 <Stack gap="none">
-                  <Text variant="control" weight="bold" align="end">
-                    {format.money(trip.totalMRU)}
-                  </Text>
-                  <Text variant="caption" color="muted" align="end">
-                    {t('common.seats', { count: pax })}
-                  </Text>
+                  <Inline wrap justify="space-between" style={styles.line}>
+                    <Text variant="strong" weight="bold">
+                      {format.dayTime(trip.departAt)}
+                    </Text>
+                    <Text variant="strong" weight="bold" color="action">
+                      {format.money(trip.totalMRU)}
+                    </Text>
+                  </Inline>
+                  <Inline wrap justify="space-between" style={styles.line}>
+                    <Text variant="label" color="muted">
+                      {t('journey.offers.arrives', { time: arrivalOf(trip) })} · {trip.carrier.name}
+                    </Text>
+                    <Text variant="label" color="muted">
+                      {t('common.seats', { count: pax })}
+                    </Text>
+                  </Inline>
                 </Stack>
-                <Icon of={ChevronRight} color="muted" size={18} mirror />
-              </Inline>
-              {noteOf?.(trip)}
-            </Stack>
+                {noteOf?.(trip)}
+              </Stack>
+              <Icon of={ChevronRight} color="muted" size={18} mirror />
+            </Inline>
           </Touchable>
           <Divider />
         </Fragment>
@@ -65,3 +74,5 @@ export function TripChoices({ choices: { trips, ...search }, from, noteOf }: Pro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.sm }, line: { rowGap: space.none } });

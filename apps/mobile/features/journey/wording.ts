@@ -6,11 +6,11 @@ import { subjectTitle } from '@/features/orders/subject';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
 
-/** "Nouakchott ⇄ Atar", or each town in turn. */
+/** "Nouakchott ⇄ Atar" for a journey that comes back the way it went, or else each town in turn. */
 export function journeyTitle(journey: Journey, t: Translate, format: Format): string {
   const towns = journeyTowns(journey).map(format.town);
-  const isRoundTrip = towns.length === 3 && towns[0] === towns[2];
-  return isRoundTrip ? towns.slice(0, 2).join(' ⇄ ') : towns.join(` ${t('journey.arrow')} `);
+  const isRoundTrip = towns.length > 2 && towns.every((town, index) => town === towns.at(-1 - index));
+  return isRoundTrip ? [towns[0], towns[(towns.length - 1) / 2]].join(' ⇄ ') : towns.join(` ${t('journey.arrow')} `);
 }
 
 /** "10 mars – 13 mars · 3 étapes" */

@@ -16,11 +16,13 @@ import { useAgenda } from '@/features/journey/agenda';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { PAST_ORDERS } from './history';
 import { OrderActions } from './OrderActions';
+import { OrderGroups } from './OrderGroups';
 import { OrderRow } from './OrderRow';
-import { ORDER_ICONS } from './subject';
+import { ORDER_ICONS, subjectTitle } from './subject';
 
 type When = 'upcoming' | 'past';
 type Kind = OrderKind | undefined;
@@ -28,12 +30,13 @@ type Kind = OrderKind | undefined;
 const ofKind = (orders: ListedOrder[], kind: Kind): ListedOrder[] =>
   orders.filter((order) => order.kind === (kind ?? order.kind));
 
-function OrderCard({ order, isPast = false }: { order: ListedOrder; isPast?: boolean }): ReactNode {
+function OrderEntry({ order, isPast = false }: { order: ListedOrder; isPast?: boolean }): ReactNode {
+  const format = useFormat();
   return (
-    <Card gap="sm">
+    <Stack role="group" aria-label={subjectTitle(order.subject, format)} gap="sm">
       <OrderRow order={order} isPast={isPast} />
       <OrderActions order={order} isPast={isPast} />
-    </Card>
+    </Stack>
   );
 }
 
@@ -67,11 +70,11 @@ function Upcoming({ kind }: { kind: Kind }): ReactNode {
   const orders = ofKind(ahead, kind);
   return (
     <QueryView query={query} isEmpty={() => orders.length === 0} empty={<NoOrders when="upcoming" kind={kind} />}>
-      {() => (
+      {({ journeys }) => (
         <Stack>
-          {orders.map((order) => (
-            <OrderCard key={order.id} order={order} />
-          ))}
+          <OrderGroups orders={orders} journeys={journeys}>
+            {(order) => <OrderEntry order={order} />}
+          </OrderGroups>
         </Stack>
       )}
     </QueryView>
@@ -97,7 +100,11 @@ function Past({ kind }: { kind: Kind }): ReactNode {
       query={{ ...(needsMore && !isKnown ? narrowed : pages), data: isKnown ? { items } : undefined }}
       empty={<NoOrders when="past" kind={kind} />}
     >
-      {(order) => <OrderCard order={order} isPast />}
+      {(order) => (
+        <Card>
+          <OrderEntry order={order} isPast />
+        </Card>
+      )}
     </PagedList>
   );
 }

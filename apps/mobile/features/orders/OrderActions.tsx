@@ -7,16 +7,18 @@ import Radio from 'lucide-react-native/icons/radio';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Divider, Inline } from '@/components/Layout';
+import type { Glyph } from '@/components/Icon';
+import { Inline } from '@/components/Layout';
+import { space } from '@/components/tokens';
 import { journeyHref } from '@/features/journey/hrefs';
 import { ReviewAction } from '@/features/reviews/ReviewAction';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { CANCEL_CALLS } from './cancel-calls';
 import { CancelOrder } from './CancelOrder';
-import { checkoutHref } from './subject';
+import { PayButton } from './PayOrder';
+import { trackingHref } from './subject';
 
 /** The same route and party, or the same vehicle for as long, on the first day that can still be booked. */
 function againHref(order: ListedOrder, now: Instant): Href {
@@ -35,47 +37,31 @@ function againHref(order: ListedOrder, now: Instant): Href {
 
 export function OrderActions({ order, isPast }: { order: ListedOrder; isPast: boolean }): ReactNode {
   const t = useT();
-  const format = useFormat();
   const now = useNow();
-  const { journeyId, status } = order;
-  const open = (href: Href) => () => router.push(href);
-  const tripId = order.kind === 'booking' && order.code && !isPast && !whyUntracked(order.trip, now) && order.tripId;
-  if (!isPast && !tripId && !journeyId && !order.cancellation) return null;
+  const link = (icon: Glyph, label: string, href: Href): ReactNode => (
+    <Button small variant="link" icon={icon} label={label} onPress={() => router.push(href)} />
+  );
+  const isTracked = !isPast && order.kind === 'booking' && order.code !== null && !whyUntracked(order.trip, now);
   return (
     <>
-      <Divider />
-      <Inline wrap justify="space-between">
-        {status === 'pending_payment' && (
-          <Button
-            small
-            label={t('checkout.pay', { amount: format.money(order.totalMRU) })}
-            onPress={open(checkoutHref(order.id))}
-          />
+      {order.status === 'pending_payment' && <PayButton small order={order} />}
+      {isPast && <ReviewAction order={order} />}
+      <Inline wrap justify="space-between" style={styles.links}>
+        {isTracked && link(Radio, t('journey.track'), trackingHref(order.tripId))}
+        {isPast && link(Repeat, t('journey.list.again'), againHref(order, now))}
+        {isPast && order.journeyId && link(Route, t('journey.short'), journeyHref(order.journeyId))}
+        {order.cancellation && (
+          <View style={styles.last}>
+            <CancelOrder small order={order} />
+          </View>
         )}
-        {tripId && (
-          <Button
-            small
-            variant="link"
-            icon={Radio}
-            label={t('journey.track')}
-            onPress={open({ pathname: '/traveller/trips/[id]/tracking', params: { id: tripId } })}
-          />
-        )}
-        {isPast && (
-          <Button
-            small
-            variant="link"
-            icon={Repeat}
-            label={t('journey.list.again')}
-            onPress={open(againHref(order, now))}
-          />
-        )}
-        {journeyId && (
-          <Button small variant="link" icon={Route} label={t('journey.short')} onPress={open(journeyHref(journeyId))} />
-        )}
-        <ReviewAction order={order} />
-        <CancelOrder small order={order} call={CANCEL_CALLS[order.kind]} />
       </Inline>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A link's touch target is taller than its text, and gives the card all the padding that it needs.
+  links: { marginTop: -space.xs, marginBottom: -space.sm, rowGap: space.none },
+  last: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -56,7 +56,7 @@ export function OrderRow({ order, isPast = false }: { order: AnyOrder; isPast?: 
           )}
           <Inline gap="xs" style={styles.provider}>
             <Icon of={ORDER_ICONS[order.kind]} color="muted" size={14} />
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted">
               {subject.provider}
             </Text>
           </Inline>

@@ -28,3 +28,7 @@ export function orderHref({ kind, id }: { kind: OrderSubject['kind']; id: string
 export function checkoutHref(id: string): Href {
   return { pathname: '/traveller/checkout/[id]', params: { id } };
 }
+
+export function trackingHref(tripId: string): Href {
+  return { pathname: '/traveller/trips/[id]/tracking', params: { id: tripId } };
+}

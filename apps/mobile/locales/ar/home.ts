@@ -3,6 +3,7 @@ import type { Arabic } from '../types';
 
 export const home: Arabic<typeof english> = {
   greeting: 'مرحبًا',
+  eveningGreeting: 'مساء الخير',
   mode: 'السفر أو التأجير',
   travel: 'سفر',
   rent: 'تأجير',

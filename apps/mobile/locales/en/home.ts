@@ -1,5 +1,6 @@
 export const home = {
   greeting: 'Hello',
+  eveningGreeting: 'Good evening',
   mode: 'Travel or rent',
   travel: 'Travel',
   rent: 'Rent',

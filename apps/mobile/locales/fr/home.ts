@@ -3,6 +3,7 @@ import type { French } from '../types';
 
 export const home: French<typeof english> = {
   greeting: 'Bonjour',
+  eveningGreeting: 'Bonsoir',
   mode: 'Voyager ou louer',
   travel: 'Voyager',
   rent: 'Louer',
