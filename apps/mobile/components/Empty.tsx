@@ -21,7 +21,7 @@ export function Empty({ title, message, icon = Inbox, tone = 'neutral', action }
     <Stack align="center" gap="lg" style={styles.empty}>
       <IconTile of={icon} tone={tone} size={56} />
       <Stack gap="xs">
-        <Text variant="heading" align="center">
+        <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
         {Boolean(message) && (

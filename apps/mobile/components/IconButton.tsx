@@ -43,7 +43,7 @@ export function IconButton({
       <Icon of={icon} color={glyph} mirror={mirror} />
       {badge > 0 && (
         <View style={styles.badge}>
-          <Text variant="caption" weight="bold" color="surface" align="center">
+          <Text variant="caption" weight="bold" color="surface" align="center" allowFontScaling={false}>
             {badge}
           </Text>
         </View>

@@ -35,13 +35,14 @@ export function Text({
   align = 'start',
   userText,
   grow,
-  maxFontSizeMultiplier = LARGEST_SCALE,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: StyledTextProps): ReactNode {
   const direction = useDirection();
   const { fontSize: usualSize, fontWeight } = typeScale[variant];
-  const fontSize = usualSize * Math.min(TEXT_SCALE, maxFontSizeMultiplier ?? LARGEST_SCALE);
+  const largestScale = props.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? LARGEST_SCALE);
+  const fontSize = usualSize * Math.min(TEXT_SCALE, largestScale);
   const look: TextStyle = {
     fontSize,
     fontWeight: weight ? weights[weight] : fontWeight,
@@ -51,5 +52,5 @@ export function Text({
     writingDirection: userText ? undefined : direction,
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   };
-  return <NativeText maxFontSizeMultiplier={maxFontSizeMultiplier} {...props} style={[look, style]} />;
+  return <NativeText maxFontSizeMultiplier={largestScale} {...props} style={[look, style]} />;
 }
