@@ -1,5 +1,6 @@
 import type { Call, Role } from '@intercity/core/contract/call';
 import { errorEnvelope } from '@intercity/core/contract/errors';
+import * as undici from 'undici';
 import { AREAS } from '../../src/modules/areas';
 import type { Example, LooseRequest } from './example';
 import type { Persona } from './scene';
@@ -52,15 +53,15 @@ export interface RawRequest extends LooseRequest {
 const asText = (value: unknown): string =>
   Buffer.from(typeof value === 'string' ? value : JSON.stringify(value)).toString();
 
-function payload(call: Call, { body, file, rawBody }: RawRequest): FormData | string | undefined {
+function payload(call: Call, { body, file, rawBody }: RawRequest): undici.FormData | string | undefined {
   if (call.method === 'GET') return undefined;
   if (!call.upload || !file) return rawBody ?? JSON.stringify(body);
-  const form = new FormData();
+  const form = new undici.FormData();
   form.set(call.upload, new Blob([file]), 'photo.jpg');
   return form;
 }
 
-/** Unlike the typed client, it sends anything and checks nothing. */
+/** Unlike the typed client, it sends anything and checks nothing. Thousands go through it, so it spares fetch's cost. */
 export async function send(
   baseUrl: string,
   token: string | undefined,
@@ -72,15 +73,11 @@ export async function send(
   for (const [name, value] of Object.entries(request.query ?? {}))
     for (const item of Array.isArray(value) ? value.slice(0, 200) : [value])
       url.searchParams.append(name, asText(item));
-  const response = await fetch(url, {
+  const { statusCode: status, body } = await undici.request(url, {
     method: call.method,
     headers: { ...(token && { authorization: `Bearer ${token}` }), ...request.headers },
     body: payload(call, request),
   });
-  const text = await response.text();
-  return {
-    status: response.status,
-    text,
-    code: response.ok ? undefined : errorEnvelope.parse(JSON.parse(text)).error.code,
-  };
+  const text = await body.text();
+  return { status, text, code: status < 400 ? undefined : errorEnvelope.parse(JSON.parse(text)).error.code };
 }
