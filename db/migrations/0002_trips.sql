@@ -32,4 +32,6 @@ CREATE TABLE trips (
   arrived_at timestamptz
 );
 CREATE INDEX trips_by_towns ON trips (origin_city, dest_city, depart_at);
-CREATE INDEX trips_by_carrier ON trips (carrier_id, depart_at);
+-- With all that a carrier's page sums up: its routes, their lowest fares and its punctuality.
+CREATE INDEX trips_by_carrier ON trips (carrier_id, depart_at) INCLUDE (origin_city, dest_city, fare_mru, status, departed_at);
+CREATE INDEX trips_by_route ON trips (route_id, depart_at);

@@ -26,7 +26,7 @@ CREATE TABLE reviews (
   text text NOT NULL DEFAULT '' CHECK (char_length(text) <= 500),
   created_at timestamptz NOT NULL
 );
-CREATE INDEX reviews_by_target ON reviews (target_id, created_at, id);
+CREATE INDEX reviews_by_target ON reviews (target_id, created_at, id) INCLUDE (stars);
 
 CREATE FUNCTION rate_organizations() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

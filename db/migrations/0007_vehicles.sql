@@ -41,10 +41,20 @@ CREATE TABLE vehicles (
   rating_sum integer NOT NULL DEFAULT 0,
   rating_count integer NOT NULL DEFAULT 0,
   rating_avg float8 GENERATED ALWAYS AS (round(rating_sum::numeric / greatest(rating_count, 1), 2)) STORED,
+  -- New at each change, so that a process that holds a town's vehicles reloads only those that changed.
+  version uuid NOT NULL DEFAULT gen_random_uuid(),
   created_at timestamptz NOT NULL,
   UNIQUE (city, id)
 );
 CREATE INDEX vehicles_by_agency ON vehicles (agency_id, created_at, id);
+CREATE INDEX vehicles_on_offer ON vehicles (city, version) INCLUDE (id) WHERE NOT retired;
+
+CREATE FUNCTION renew_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.version = gen_random_uuid();
+  RETURN NEW;
+END $$;
+CREATE TRIGGER renew_version BEFORE UPDATE ON vehicles FOR EACH ROW EXECUTE FUNCTION renew_version();
 
 -- Periods are half open: one may start at the instant when another ends.
 CREATE TABLE vehicle_blocks (
@@ -63,7 +73,8 @@ CREATE TABLE vehicle_blocks (
   FOREIGN KEY (city, vehicle_id) REFERENCES vehicles (city, id) ON UPDATE CASCADE,
   CONSTRAINT one_use_at_a_time EXCLUDE USING gist (vehicle_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
 );
-CREATE INDEX vehicle_blocks_by_town ON vehicle_blocks (city, ends_at) INCLUDE (starts_at, vehicle_id, expires_at);
+CREATE INDEX vehicle_blocks_by_town ON vehicle_blocks USING gist (city, tstzrange(starts_at, ends_at))
+  INCLUDE (starts_at, ends_at, vehicle_id, expires_at);
 CREATE INDEX vehicle_blocks_by_vehicle ON vehicle_blocks (vehicle_id, ends_at);
 
 CREATE FUNCTION rate_vehicles() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -9,7 +9,8 @@ import type {
 import { overlaps, periodProblem, rentalDays, shiftPeriod, type Period } from '@intercity/core/rules/rental';
 import type { Scope } from '../../context';
 import { assertValidPeriod } from '../rentals/requests.service';
-import { blocksOf, readAvailability, type Listing } from './catalogue.service';
+import { blocksOf, readAvailability } from './availability.service';
+import type { Listing } from './catalogue.service';
 import { countFacets } from './facets';
 import { activeFilters, matching, without } from './filters';
 import { pageOfOffers } from './ranking';
