@@ -9,13 +9,15 @@ interface SessionClaims {
   generation: number;
 }
 type Claims = SessionClaims & { exp: number };
+/** Short names, since each request carries them over a weak network. */
+type Payload = { sub: string; sid: string; gen: number; exp: number };
 
 // Lifetimes follow real time, so that moving the demo's clock signs no one out.
 const LIFETIMES = { access: '30m', refresh: '365d' };
 type Audience = keyof typeof LIFETIMES;
 
 function signToken(keys: Keys, audience: Audience, claims: SessionClaims): Promise<string> {
-  return new SignJWT({ ...claims })
+  return new SignJWT({ sub: claims.userId, sid: claims.sessionId, gen: claims.generation })
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(audience)
     .setExpirationTime(LIFETIMES[audience])
@@ -24,7 +26,8 @@ function signToken(keys: Keys, audience: Audience, claims: SessionClaims): Promi
 
 async function readToken(keys: Keys, audience: Audience, token: string): Promise<Claims | undefined> {
   try {
-    return (await jwtVerify<Claims>(token, keys.token, { audience, algorithms: ['HS256'] })).payload;
+    const { payload } = await jwtVerify<Payload>(token, keys.token, { audience, algorithms: ['HS256'] });
+    return { userId: payload.sub, sessionId: payload.sid, generation: payload.gen, exp: payload.exp };
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;
