@@ -1,5 +1,7 @@
 import type { VehicleOffer } from '@intercity/core/contract/vehicle-search';
+import { LRUCache } from 'lru-cache';
 import type { Scope } from '../../context';
+import type { Subset } from './subset';
 
 export type Card = Omit<VehicleOffer, 'withDriver' | 'totalMRU'>;
 
@@ -13,10 +15,14 @@ export interface Listing {
   version: string;
 }
 
-interface Catalogue {
+export interface Catalogue {
   listings: Listing[];
   placeById: Map<string, number>;
+  /** What each value of each filter lets through, once it has been asked for. */
+  subsets: LRUCache<string, Subset>;
 }
+
+const MOST_SUBSETS = 1000;
 
 // As JSON, whose parser makes compact objects and shares their short strings.
 const LISTING = `json_build_object(
@@ -55,13 +61,17 @@ async function nameAgencies({ db }: Scope, listings: Listing[]): Promise<void> {
 async function loadCatalogue(scope: Scope, city: string, earlier?: Promise<Catalogue>): Promise<Catalogue> {
   const listings = await bringUpToDate(scope, city, (await earlier)?.listings ?? []);
   await nameAgencies(scope, listings);
-  return { listings, placeById: new Map(listings.map(({ card }, place) => [card.id, place])) };
+  return {
+    listings,
+    placeById: new Map(listings.map(({ card }, place) => [card.id, place])),
+    subsets: new LRUCache({ max: MOST_SUBSETS }),
+  };
 }
 
-const catalogues = new Map<string, { revision: string; loading: Promise<Catalogue> }>();
+const catalogues = new Map<string, { revision: string | null; loading: Promise<Catalogue> }>();
 
 /** A town's vehicles. The copy is read after its revision, and used only while the database gives that one, so it is never stale. */
-export function catalogueAt(scope: Scope, city: string, revision: string): Promise<Catalogue> {
+export function catalogueAt(scope: Scope, city: string, revision: string | null): Promise<Catalogue> {
   const known = catalogues.get(city);
   if (known?.revision === revision) return known.loading;
   const loading = loadCatalogue(scope, city, known?.loading);

@@ -1,7 +1,9 @@
 import type { FacetOption, FilterName, VehicleFilters, VehicleResults } from '@intercity/core/contract/vehicle-search';
 import { FUELS, TRANSMISSIONS, VEHICLE_TYPES } from '@intercity/core/contract/vehicles';
+import type { Availability } from './availability.service';
 import type { Listing } from './catalogue.service';
-import { activeFilters, matching, pricePerDay, without } from './filters';
+import { activeFilters, matching, passing, without } from './filters';
+import { sizeOf } from './subset';
 
 const SEAT_STEPS = [4, 5, 7, 9, 15, 25];
 const AGE_STEPS = [1, 3, 5, 10];
@@ -41,49 +43,37 @@ function choicesOf(all: Listing[]): Choices {
   return choices;
 }
 
-function tally(listings: Listing[], keyOf: (listing: Listing) => string): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const key of listings.map(keyOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
-}
-
-/** `found` is what `free` gives with every filter; each facet is counted with its own filter left out. */
+/** Each facet is counted with its own filter left out. */
 export function countFacets(
-  { all, free, found }: Record<'all' | 'free' | 'found', Listing[]>,
+  { catalogue, free }: Availability,
   filters: VehicleFilters,
   thisYear: number,
 ): VehicleResults['facets'] {
   const active = activeFilters(filters);
-  const others = (name: FilterName): Listing[] =>
-    active.includes(name) ? matching(free, without(filters, name)) : found;
+  const found = matching(catalogue, free, filters);
 
-  const fixed = (name: 'type' | 'transmission' | 'fuel', values: readonly string[]): FacetOption[] => {
-    const counts = tally(others(name), ({ card }) => card[name]);
-    return values.map((value) => ({ value, count: counts.get(value) ?? 0 }));
-  };
-  const named = (name: NamedFilter): FacetOption[] => {
-    const counts = tally(others(name), KEY_OF[name]);
+  function counter<Name extends FilterName>(name: Name): (wanted: Required<VehicleFilters>[Name]) => number {
+    const others = active.includes(name) ? matching(catalogue, free, without(filters, name)) : found;
+    return (wanted) => sizeOf(others, passing(catalogue, name, wanted, filters.withDriver));
+  }
+  function fixed<Name extends 'type' | 'transmission' | 'fuel'>(name: Name, values: readonly string[]): FacetOption[] {
+    const count = counter(name);
+    return values.map((value) => ({ value, count: count([value] as Required<VehicleFilters>[Name]) }));
+  }
+  function named(name: NamedFilter): FacetOption[] {
+    const count = counter(name);
     const makes = name === 'model' && active.includes('make') ? filters.make : undefined;
-    const offered = choicesOf(all)[name].filter(({ makeKey }) => makes?.includes(makeKey) ?? true);
+    const offered = choicesOf(catalogue.listings)[name].filter(({ makeKey }) => makes?.includes(makeKey) ?? true);
     // Two makes may have a model of one name, which is one value of the filter.
     const once = new Map(offered.map(({ key, choice }) => [key, choice]));
-    return [...once].map(([key, choice]) => ({ ...choice, count: counts.get(key) ?? 0 }));
-  };
-  const bounds = (
-    name: Extract<FilterName, `m${'in' | 'ax'}${string}`>,
-    steps: number[],
-    measure: (listing: Listing) => number,
-  ): FacetOption[] => {
-    const measures = others(name).map(measure);
-    const sign = name === 'maxPrice' ? -1 : 1;
+    return [...once].map(([key, choice]) => ({ count: count([key]), ...choice }));
+  }
+  function bounds(name: Extract<FilterName, `m${'in' | 'ax'}${string}`>, steps: number[]): FacetOption[] {
+    const count = counter(name);
     return [...new Set(steps.concat(filters[name] ?? []))]
       .sort((a, b) => a - b)
-      .map((step) => ({
-        value: String(step),
-        count: measures.reduce((count, value) => count + Number(sign * value >= sign * step), 0),
-      }));
-  };
-  const price = (listing: Listing): number => pricePerDay(listing, filters.withDriver);
+      .map((step) => ({ value: String(step), count: count(step) }));
+  }
 
   return {
     type: fixed('type', VEHICLE_TYPES),
@@ -95,17 +85,16 @@ export function countFacets(
     // The driver changes the price, so the price filters are applied anew.
     withDriver: [true, false].map((withDriver) => ({
       value: String(withDriver),
-      count: matching(free, { ...filters, withDriver }).length,
+      count: sizeOf(matching(catalogue, free, { ...filters, withDriver })),
     })),
-    instantBooking: [{ value: 'true', count: matching(others('instantBooking'), { instantBooking: true }).length }],
-    minSeats: bounds('minSeats', SEAT_STEPS, ({ card }) => card.seats),
+    instantBooking: [{ value: 'true', count: counter('instantBooking')(true) }],
+    minSeats: bounds('minSeats', SEAT_STEPS),
     minYear: bounds(
       'minYear',
       AGE_STEPS.map((age) => thisYear - age),
-      ({ card }) => card.year,
     ),
-    minRating: bounds('minRating', RATING_STEPS, ({ card }) => card.ratingAvg),
-    minPrice: bounds('minPrice', MIN_PRICE_STEPS, price),
-    maxPrice: bounds('maxPrice', MAX_PRICE_STEPS, price),
+    minRating: bounds('minRating', RATING_STEPS),
+    minPrice: bounds('minPrice', MIN_PRICE_STEPS),
+    maxPrice: bounds('maxPrice', MAX_PRICE_STEPS),
   };
 }

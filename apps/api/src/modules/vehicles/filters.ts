@@ -1,16 +1,17 @@
 import type { FilterName, VehicleFilters } from '@intercity/core/contract/vehicle-search';
 import { allowsDriverChoice, takesDriver } from '@intercity/core/rules/rental';
-import type { Listing } from './catalogue.service';
+import type { Catalogue, Listing } from './catalogue.service';
+import { intersection, subsetWhere, type Subset } from './subset';
 
 export const HUNDREDTHS = 100;
 
 /** In ouguiya, with the driver where one is taken. */
-export function pricePerDay({ card, dayRate, driverDayRate }: Listing, withDriver: boolean | undefined): number {
+function pricePerDay({ card, dayRate, driverDayRate }: Listing, withDriver: boolean): number {
   return (dayRate + (takesDriver(card, withDriver) ? driverDayRate : 0)) / HUNDREDTHS;
 }
 
 type Tests = {
-  [Name in FilterName]: (listing: Listing, wanted: Required<VehicleFilters>[Name], all: VehicleFilters) => boolean;
+  [Name in FilterName]: (listing: Listing, wanted: Required<VehicleFilters>[Name], withDriver: boolean) => boolean;
 };
 
 const TESTS: Tests = {
@@ -25,8 +26,8 @@ const TESTS: Tests = {
   minSeats: ({ card }, seats) => card.seats >= seats,
   minYear: ({ card }, year) => card.year >= year,
   minRating: ({ card }, rating) => card.ratingAvg >= rating,
-  minPrice: (listing, price, { withDriver }) => pricePerDay(listing, withDriver) >= price,
-  maxPrice: (listing, price, { withDriver }) => pricePerDay(listing, withDriver) <= price,
+  minPrice: (listing, price, withDriver) => pricePerDay(listing, withDriver) >= price,
+  maxPrice: (listing, price, withDriver) => pricePerDay(listing, withDriver) <= price,
 };
 const NAMES = Object.keys(TESTS) as FilterName[];
 
@@ -38,18 +39,27 @@ export function activeFilters(filters: VehicleFilters): FilterName[] {
   });
 }
 
-function testOf<Name extends FilterName>(
+/** The vehicles that one filter lets through. A price depends on the wish for a driver. */
+export function passing<Name extends FilterName>(
+  { listings, subsets }: Catalogue,
   name: Name,
   wanted: Required<VehicleFilters>[Name],
-  all: VehicleFilters,
-): (listing: Listing) => boolean {
+  withDriver = false,
+): Subset {
+  const key = `${name} ${String(wanted)} ${withDriver && name.endsWith('Price')}`;
+  const known = subsets.get(key);
+  if (known) return known;
   const test = TESTS[name];
-  return (listing) => test(listing, wanted, all);
+  const subset = subsetWhere(listings, (listing) => test(listing, wanted, withDriver));
+  subsets.set(key, subset);
+  return subset;
 }
 
-export function matching(listings: Listing[], filters: VehicleFilters): Listing[] {
+export function matching(catalogue: Catalogue, among: Subset, filters: VehicleFilters): Subset {
   const wanted = filters as Required<VehicleFilters>;
-  return activeFilters(filters).reduce((kept, name) => kept.filter(testOf(name, wanted[name], filters)), listings);
+  return activeFilters(filters)
+    .map((name) => passing(catalogue, name, wanted[name], filters.withDriver))
+    .reduce(intersection, among);
 }
 
 export function without(filters: VehicleFilters, name: FilterName): VehicleFilters {
