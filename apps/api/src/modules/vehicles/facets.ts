@@ -56,9 +56,9 @@ export function countFacets(
     const others = active.includes(name) ? matching(catalogue, free, without(filters, name)) : found;
     return (wanted) => sizeOf(others, passing(catalogue, name, wanted, filters.withDriver));
   }
-  function fixed<Name extends 'type' | 'transmission' | 'fuel'>(name: Name, values: readonly string[]): FacetOption[] {
+  function fixed(name: 'type' | 'transmission' | 'fuel', values: readonly string[]): FacetOption[] {
     const count = counter(name);
-    return values.map((value) => ({ value, count: count([value] as Required<VehicleFilters>[Name]) }));
+    return values.map((value) => ({ value, count: count([value] as Required<VehicleFilters>[typeof name]) }));
   }
   function named(name: NamedFilter): FacetOption[] {
     const count = counter(name);
