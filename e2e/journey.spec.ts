@@ -5,6 +5,7 @@ import { listPayments } from '@intercity/core/contract/payments';
 import { acceptRental, pickUpRental } from '@intercity/core/contract/rentals';
 import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/timetable';
 import { dayOf, instantAt, minutesBetween, plusDays } from '@intercity/core/rules/time';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import type { Page } from '@playwright/test';
 import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
 import { askForVehicle } from '../apps/api/testing/rentals';
@@ -118,7 +119,7 @@ for (const [language, inDays, year] of [
 }
 
 test('Home shares one plan between Travel and Rent, and shows the one thing needed now', async ({ demo, open }) => {
-  const today = plusDays(dayOf(await demo.now()), 1);
+  const today = firstTravelDay(await demo.now());
   const [tomorrow, later] = [plusDays(today, 1), plusDays(today, 4)];
   await demo.advance(Math.ceil(minutesBetween(await demo.now(), instantAt(today, '21:00'))));
   const [carrier, agency] = [(await demo.account('20000001')).api, (await demo.account('30000001')).api];
@@ -181,6 +182,20 @@ test('Home shares one plan between Travel and Rent, and shows the one thing need
     await expect(heading(t('journey.list.upcoming'))).toBeVisible();
     await expect(button('Toyota Hilux')).toContainText(t('ticket.status.active'));
     await expect(button(format.route('nouakchott', 'sangrava')).last()).toContainText(t('ticket.status.confirmed'));
+  });
+
+  await test.step('the next user of the phone does not see that plan', async () => {
+    const { tokens, user } = await demo.account();
+    await page.evaluate(
+      (session) => {
+        for (const [key, value] of Object.entries(session))
+          localStorage.setItem(`intercity.${key}`, JSON.stringify(value));
+      },
+      { tokens, user },
+    );
+    await page.reload();
+    await expect(button(t('common.points', { count: 0 }))).toBeVisible();
+    await expect(button(`${t('search.form.to')}:`)).not.toContainText(format.town('rosso'));
   });
 });
 

@@ -1,4 +1,5 @@
-import { dayOf, plusDays, timeOf, type Day } from '@intercity/core/rules/time';
+import { dayOf, type Day } from '@intercity/core/rules/time';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import { useNow } from '@/lib/clock';
 import { createOwnStore } from './own-store';
 
@@ -11,9 +12,6 @@ export interface Plan {
   returnDay: Day | null;
   partySize: number;
 }
-
-/** By then the day's coaches have nearly all left, and the agencies have closed. */
-const TOO_LATE_FOR_TODAY = '20:00';
 
 const [useStoredPlan, changeStoredPlan] = createOwnStore<Plan>('plan', {
   mode: 'travel',
@@ -28,12 +26,10 @@ export function changePlan(change: Partial<Plan>): void {
   changeStoredPlan(() => change);
 }
 
-/** A plan left from an earlier visit never lies in the past. Without a day of its own, it is for the next that is of use. */
+/** A plan left from an earlier visit never lies in the past. */
 export function usePlan(): Plan {
   const plan = useStoredPlan();
   const now = useNow();
-  const today = dayOf(now);
-  const usualDay = timeOf(now) < TOO_LATE_FOR_TODAY ? today : plusDays(today, 1);
-  const day = plan.day >= today ? plan.day : usualDay;
+  const day = plan.day >= dayOf(now) ? plan.day : firstTravelDay(now);
   return { ...plan, day, returnDay: plan.returnDay && plan.returnDay >= day ? plan.returnDay : null };
 }

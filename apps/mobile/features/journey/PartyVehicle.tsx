@@ -68,7 +68,7 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
     pax > 1 ? [t('journey.party.perPerson', { amount: format.money(amount) })] : [];
   const seats = cheapest
     ? [format.money(cheapest.totalMRU), t('journey.party.oneWay'), ...perPerson(cheapest.fareMRU)]
-    : [t('journey.party.noSeats')];
+    : [t('journey.party.noSeats'), t('journey.party.thatDay')];
   return (
     <Section title={t('journey.party.title')}>
       <Card>

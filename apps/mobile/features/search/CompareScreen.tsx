@@ -117,9 +117,11 @@ function BookButtons({ trips, party }: Props): ReactNode {
 export function CompareScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { ids = '', pax = '1', from } = useLocalSearchParams<{ ids?: string; pax?: string; from?: string }>();
-  const query = useApiQuery(compareTrips, { query: { ids, pax } });
-  const party = { pax: Number(pax), from };
+  const { from, ...params } = useLocalSearchParams<{ from?: string }>();
+  // A mangled link names no trip.
+  const { ids = [], pax = 1 } = compareTrips.query.safeParse(params).data ?? {};
+  const query = useApiQuery(compareTrips, { query: { ids: ids.join(), pax } }, { enabled: ids.length > 0 });
+  const party = { pax, from };
   const trips = query.data?.items ?? [];
   const [first] = trips;
   const empty = (
@@ -136,12 +138,14 @@ export function CompareScreen(): ReactNode {
       subtitle={first && `${format.route(first.originCity, first.destCity)} · ${format.day(first.departAt)}`}
       footer={first && <BookButtons trips={trips} party={party} />}
     >
-      {first && trips.length < ids.split(',').length && (
-        <Banner tone="warning" message={t('search.compare.someGone')} />
+      {first && trips.length < new Set(ids).size && <Banner tone="warning" message={t('search.compare.someGone')} />}
+      {ids.length === 0 ? (
+        empty
+      ) : (
+        <QueryView query={query} empty={empty}>
+          {() => <Table trips={trips} party={party} />}
+        </QueryView>
       )}
-      <QueryView query={query} empty={empty}>
-        {() => <Table trips={trips} party={party} />}
-      </QueryView>
     </Screen>
   );
 }

@@ -98,7 +98,7 @@ export function TripCard({ trip, pax, onPress, badges, onTimePercent, comparison
             <TripTimes departAt={trip.departAt} arriveAt={trip.arriveAt} />
             <Fare amount={trip.fareMRU} muted={!fits} />
           </Inline>
-          <Inline wrap>
+          <Inline style={styles.notes}>
             {onTimePercent !== null && <Punctuality percent={onTimePercent} />}
             <Text
               variant="label"
@@ -146,6 +146,8 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: EDGE, borderColor: colors.surface, backgroundColor: colors.surface },
   picked: { borderColor: colors.ink },
   offer: { gap: 6, paddingHorizontal: space.lg - EDGE, paddingVertical: space.md },
+  // Where the two need a line each, the total stays under its fare.
+  notes: { flexWrap: 'wrap-reverse', rowGap: space.none },
   total: { flexGrow: 1 },
   readable: { opacity: 1 },
   foot: { paddingHorizontal: space.lg - EDGE, paddingVertical: space.xs },

@@ -83,7 +83,8 @@ export const journey = {
     covers:
       'The price covers the vehicle and its driver for 24 hours from {{start}}, from and back to {{town}}. Fuel and the deposit are not part of it.',
     road: '{{town}} is {{km}}\u00a0km away, about {{duration}} each way. Every day begun is charged.',
-    noSeats: 'None direct',
+    noSeats: 'None',
+    thatDay: 'direct that day',
     open: 'See this vehicle',
   },
   list: {

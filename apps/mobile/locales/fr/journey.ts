@@ -86,7 +86,8 @@ export const journey: French<typeof english> = {
     covers:
       'Ce prix couvre le véhicule et son chauffeur pendant 24\u00a0h à partir du {{start}}, départ et retour à {{town}}. Carburant et caution non compris.',
     road: '{{town}} est à {{km}}\u00a0km, soit environ {{duration}} par sens. Chaque jour commencé est dû.',
-    noSeats: 'Pas en direct',
+    noSeats: 'Aucune',
+    thatDay: 'en direct ce jour',
     open: 'Voir ce véhicule',
   },
   list: {

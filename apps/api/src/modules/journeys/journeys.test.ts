@@ -237,6 +237,15 @@ describe('offers', () => {
     expect((await ask(5)).offer).toMatchObject({ vehicleId: van.id, perDayMRU: '4001', perPersonMRU: '800' });
     expect((await ask(9)).offer).toBeNull();
   });
+
+  it('late in the evening that vehicle is for the next morning, and not for the middle of the night', async () => {
+    await publishVehicle(agency, { city: 'bassikounou' });
+    await advanceTo(at(1, '22:00'));
+    const { offer } = await api.anonymous.call(getPartyVehicle, {
+      query: { origin: 'bassikounou', date: dayOf(now()) },
+    });
+    expect(offer?.start).toBe(at(1, '08:00'));
+  });
 });
 
 describe('one list of orders', () => {

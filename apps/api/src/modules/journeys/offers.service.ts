@@ -4,6 +4,7 @@ import { journeyGaps, rentalStartFrom, type Gaps, type Party } from '@intercity/
 import { shareOf } from '@intercity/core/rules/money';
 import { rentalDays, vehicleTitle } from '@intercity/core/rules/rental';
 import { dayOf, instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import type { Scope } from '../../context';
 import { freeOffers } from '../vehicles/search.service';
 import { readJourney } from './journeys.service';
@@ -42,8 +43,9 @@ export async function findPartyVehicle(
   scope: Scope,
   { origin, date, pax }: ParsedRequestOf<typeof getPartyVehicle>['query'],
 ): Promise<ResponseOf<typeof getPartyVehicle>> {
-  if (date < dayOf(scope.now())) return { offer: null };
-  const start = rentalStartFrom(instantAt(date, MORNING), scope.now());
+  const now = scope.now();
+  if (date < dayOf(now)) return { offer: null };
+  const start = rentalStartFrom(instantAt(date === dayOf(now) ? firstTravelDay(now) : date, MORNING), now);
   const end = plusMinutes(start, MINUTES_PER_DAY);
   // The driver takes one of the vehicle's seats.
   const [cheapest] = await freeOffers(scope, { city: origin, start, end, withDriver: true, minSeats: pax + 1 });
