@@ -87,7 +87,7 @@ export function CancelTheRest({ orders }: { orders: AnyOrder[] }): ReactNode {
   if (refunds.length === 0) return null;
   const label = t('journey.rest.action', { count: refunds.length });
   return (
-    <Section title={t('journey.rest.title')}>
+    <Section title={t(refunds.length > 1 ? 'journey.rest.title' : 'journey.rest.only')}>
       <Card>
         <RefundLines refunds={refunds} />
         <Button variant="dangerLink" label={label} disabled={!isOnline} onPress={() => setOpen(true)} />

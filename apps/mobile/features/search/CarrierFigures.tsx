@@ -16,11 +16,11 @@ function Share({ label, percent, count }: { label: string; percent: number | nul
   const format = useFormat();
   return (
     <Stack role="group" aria-label={label} gap="none" style={styles.share}>
+      <Text variant="label" weight="semibold" color="mutedOnInk">
+        {label}
+      </Text>
       <Text variant={percent === null ? 'strong' : 'hero'} color="surface">
         {percent === null ? t('search.record.tooFew') : format.code(t('search.record.percent', { percent }))}
-      </Text>
-      <Text variant="label" weight="semibold" color="surface">
-        {label}
       </Text>
       <Text variant="caption" color="mutedOnInk">
         {t('search.record.basis', { count })}
@@ -95,7 +95,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '44%',
     maxWidth: '100%',
-    justifyContent: 'flex-end',
     padding: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.inkRaised,

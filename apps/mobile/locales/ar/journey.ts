@@ -64,6 +64,7 @@ export const journey: Arabic<typeof english> = {
   },
   rest: {
     title: 'أو ألغِ ما تبقّى',
+    only: 'أو ألغِ الحجز',
     free: 'الإلغاء مجاني حتى {{when}}',
     late: 'انتهت مهلة الإلغاء المجاني: لا يُردّ مبلغ {{amount}} المدفوع',
     unpaid: 'غير مدفوع: بلا رسوم',

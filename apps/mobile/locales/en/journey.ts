@@ -54,6 +54,7 @@ export const journey = {
   },
   rest: {
     title: 'Or cancel the rest',
+    only: 'Or cancel',
     free: 'Free to cancel until {{when}}',
     late: 'Free cancellation has ended: the {{amount}} paid is not refunded',
     unpaid: 'Not paid, so it costs nothing',

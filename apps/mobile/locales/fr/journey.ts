@@ -57,6 +57,7 @@ export const journey: French<typeof english> = {
   },
   rest: {
     title: 'Ou annuler le reste',
+    only: 'Ou annuler',
     free: 'Sans frais jusqu’au {{when}}',
     late: 'Délai gratuit dépassé : les {{amount}} payés ne sont pas remboursés',
     unpaid: 'Non payée : sans frais',
