@@ -31,19 +31,15 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   return sqlOver(
     async (text, values) => {
       const { fields, rows, rowCount } = await client
-        .query({
-          name: statementName(text),
-          text,
-          values,
-          types,
-          rowMode: 'array',
-        })
+        .query({ name: statementName(text), text, rowMode: 'array' }, values)
         .catch(rethrow);
       return { columns: fields.map((field) => field.name), rows, rowCount: rowCount ?? 0 };
     },
     async (text, values) => {
       // Several statements give one result each.
-      const last = [await client.query<Record<string, unknown>>(text, values).catch(rethrow)].flat().at(-1);
+      const last = [await client.query<Record<string, unknown>>({ text, values, types: pg.types }).catch(rethrow)]
+        .flat()
+        .at(-1);
       return { rows: last?.rows ?? [], rowCount: last?.rowCount ?? 0 };
     },
   );
@@ -52,6 +48,7 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
 export function openPostgres(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
+    types,
     max: 16,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
@@ -63,10 +60,10 @@ export function openPostgres(url: string, log: Logger): Database {
     client.on('error', (error) => log.debug({ err: error }, 'lost a database connection')),
   );
 
-  async function session<Result>(work: (db: Sql) => Promise<Result>): Promise<Result> {
+  async function withClient<Result>(work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
     const client = await pool.connect().catch(rethrow);
     try {
-      return await work(sqlOn(client));
+      return await work(client);
     } finally {
       client.release();
     }
@@ -74,16 +71,16 @@ export function openPostgres(url: string, log: Logger): Database {
 
   return {
     ...sqlOn(pool),
-    session,
+    session: (work) => withClient((client) => work(sqlOn(client))),
     transaction: (work) =>
-      session(async (db) => {
-        await db.raw('BEGIN');
+      withClient(async (client) => {
+        await client.query('BEGIN').catch(rethrow);
         try {
-          const result = await work(db);
-          await db.raw('COMMIT');
+          const result = await work(sqlOn(client));
+          await client.query('COMMIT').catch(rethrow);
           return result;
         } catch (error) {
-          await db.raw('ROLLBACK');
+          await client.query('ROLLBACK').catch(rethrow);
           throw error;
         }
       }),

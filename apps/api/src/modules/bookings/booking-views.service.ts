@@ -7,12 +7,13 @@ import type { Scope } from '../../context';
 import { pageByTime, type PageRequest } from '../../db/paging';
 import { found } from '../../middleware/refusal';
 import { presentOrder, type StoredOrder } from '../orders/stored-order';
-import { readTrip, readTrips } from '../trips/trips.service';
+import { readTrip, readTrips, SELECT_TRIPS } from '../trips/trips.service';
 import { presentPassengers, type StoredPassengers } from './passengers.service';
 
 const READY_MINUTES_BEFORE_DEPARTURE = 45;
 
-export interface StoredBooking extends StoredOrder {
+/** A row of `bookings`. */
+export interface BookingRow {
   tripId: string;
   soldDepartAt: string | null;
   seats: string[];
@@ -21,6 +22,8 @@ export interface StoredBooking extends StoredOrder {
   code: string | null;
   qrToken: string | null;
 }
+
+export type StoredBooking = StoredOrder & BookingRow;
 
 /** SQL for a `StoredBooking`; add a WHERE on `o` or `b`. */
 export const SELECT_BOOKINGS = `SELECT * FROM orders o JOIN bookings b USING (id)`;
@@ -53,6 +56,18 @@ export async function presentBookings(scope: Scope, bookings: StoredBooking[]): 
   return bookings.map((booking) =>
     presentBooking(scope, booking, found(trips.find(({ id }) => id === booking.tripId))),
   );
+}
+
+/** What a booking has besides its order, in one query. */
+export async function readRowAndTrip({ db }: Scope, bookingId: string): Promise<{ row: BookingRow; trip: Trip }> {
+  const { soldDepartAt, seats, passengers, pickupPoint, code, qrToken, ...trip } = found(
+    await db.maybe<Omit<BookingRow, 'tripId'> & Trip>(
+      `SELECT b.sold_depart_at, b.seats, b.passengers, b.pickup_point, b.code, b.qr_token, trip.*
+       FROM bookings b JOIN (${SELECT_TRIPS}) trip ON trip.id = b.trip_id WHERE b.id = $1`,
+      [bookingId],
+    ),
+  );
+  return { row: { tripId: trip.id, soldDepartAt, seats, passengers, pickupPoint, code, qrToken }, trip };
 }
 
 export async function ownStoredBooking({ db }: Scope, userId: string, bookingId: string): Promise<StoredBooking> {

@@ -10,19 +10,13 @@ import { linkOrder } from '../journeys/links.service';
 import { lockOwnOrder } from '../orders/lifecycle.service';
 import { assertNoPaymentUnderWay, assertUnpaid, reviseOrder } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
-import { readTrip } from '../trips/trips.service';
 import { bookedCharges } from './booked-charges';
-import { ownStoredBooking, presentBooking, readOwnBooking, type StoredBooking } from './booking-views.service';
+import { presentBooking, readOwnBooking, readRowAndTrip, type BookingRow } from './booking-views.service';
 import { storePassengers } from './passengers.service';
 
 type BookingDetails = ParsedRequestOf<typeof priceBooking>['body'];
 
-async function setPickup(tx: Tx, order: StoredOrder, trip: Trip, point: StoredBooking['pickupPoint']): Promise<void> {
-  const stored = await tx.db.one<Pick<StoredBooking, 'pickupPoint'>>(
-    `SELECT pickup_point FROM bookings WHERE id = $1`,
-    [order.id],
-  );
-  if (isDeepStrictEqual(stored.pickupPoint, point)) return;
+async function setPickup(tx: Tx, order: StoredOrder, trip: Trip, point: BookingRow['pickupPoint']): Promise<void> {
   assertNoPaymentUnderWay(order);
   if (point && !isInsideZone(point, trip.pickupZone ?? [])) throw new Refusal('outside_pickup_area');
   await tx.db.run(`UPDATE bookings SET pickup_point = $2 WHERE id = $1`, [order.id, point && JSON.stringify(point)]);
@@ -36,15 +30,18 @@ export function detailBooking(
   return transact(context, async (tx) => {
     const order = await lockOwnOrder(tx, userId, bookingId, 'booking');
     assertUnpaid(order);
-    const trip = await readTrip(tx, order.inventoryId);
-    if (pickupPoint !== undefined) await setPickup(tx, order, trip, pickupPoint);
     if (passengers) await storePassengers(tx, order, passengers);
+    const { row, trip } = await readRowAndTrip(tx, bookingId);
+    if (pickupPoint !== undefined && !isDeepStrictEqual(row.pickupPoint, pickupPoint)) {
+      await setPickup(tx, order, trip, pickupPoint);
+      row.pickupPoint = pickupPoint;
+    }
     await linkOrder(tx, order, link);
-    await reviseOrder(tx, order, {
+    const revised = await reviseOrder(tx, order, {
       charges: bookedCharges(order, trip, { hasPickup: pickupPoint === undefined ? undefined : pickupPoint !== null }),
       usePoints: usePoints ?? order.usePoints ?? true,
     });
-    return presentBooking(tx, await ownStoredBooking(tx, userId, bookingId), trip);
+    return presentBooking(tx, { ...row, ...revised }, trip);
   });
 }
 
