@@ -14,6 +14,7 @@ const period = await periodIn(agency);
 // With modules of its own, it shares only the database and the clock with the first, as another process would.
 vi.resetModules();
 const { startServer } = await import('../../server');
+const { DatabaseUnavailable } = await import('../../db/sql');
 const other = await startServer(
   { ...api.context, db: { ...api.context.db, close: () => Promise.resolve() } },
   { host: '127.0.0.1', port: 0, timer: false },
@@ -70,4 +71,16 @@ it('dates blocked, requested, paid, freed or lapsed through one server show at o
   await agency.call(blockVehicle, { params: { id }, body: period });
   await agency.call(editVehicle, { params: { id }, body: { city: 'kiffa' } });
   expect(await isFree('kiffa')).toBe(false);
+});
+
+it('a reload that an outage cut short is made again by the next search', async () => {
+  const cheap = await publishVehicle(agency, { city: 'nema', dayRateMRU: 1000 });
+  expect(await offersIn('nema')).toHaveLength(1);
+  const dear = await publishVehicle(agency, { city: 'nema' });
+  vi.spyOn(other.context.db, 'many').mockRejectedValueOnce(new DatabaseUnavailable());
+
+  await expect(offersIn('nema')).rejects.toThrow('503');
+  expect(await offersIn('nema')).toMatchObject([{ id: cheap.id }, { id: dear.id }]);
+  await agency.call(editVehicle, { params: dear, body: { dayRateMRU: 900 } });
+  expect(await offersIn('nema')).toMatchObject([{ id: dear.id }, { id: cheap.id }]);
 });
