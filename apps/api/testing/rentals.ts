@@ -1,6 +1,7 @@
 import type { RequestOf } from '@intercity/core/contract/call';
 import { acceptRental, getRental, requestRental, type Rental } from '@intercity/core/contract/rentals';
 import { getHealth } from '@intercity/core/contract/system';
+import { getVehicle } from '@intercity/core/contract/vehicle-search';
 import type { Period } from '@intercity/core/rules/rental';
 import { MINUTES_PER_HOUR, plusMinutes } from '@intercity/core/rules/time';
 import type { Client } from './client';
@@ -37,5 +38,14 @@ export async function rentVehicle(
 ): Promise<Rental> {
   const { id } = await askForVehicle(traveller, vehicleId, changes);
   await payOrder(traveller, await agency.call(acceptRental, { params: { id } }));
-  return traveller.call(getRental, { params: { id } });
+  return rentalNow(traveller, { id });
+}
+
+export function rentalNow(reader: Client, { id }: { id: string }): Promise<Rental> {
+  return reader.call(getRental, { params: { id } });
+}
+
+/** The periods that a vehicle's calendar shows as taken. */
+export async function takenPeriods(reader: Client, vehicleId: string): Promise<Period[]> {
+  return (await reader.call(getVehicle, { params: { id: vehicleId } })).unavailable;
 }

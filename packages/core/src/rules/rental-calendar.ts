@@ -1,5 +1,5 @@
-import { overlaps, type Period } from './rental';
-import { instantAt, plusDays, type Day } from './time';
+import { MAX_RENTAL_DAYS, overlaps, periodProblem, shiftPeriod, type Period } from './rental';
+import { instantAt, plusDays, type Day, type Instant } from './time';
 
 const DAYS_PER_WEEK = 7;
 
@@ -25,4 +25,12 @@ export function dayAvailability(day: Day, taken: readonly Period[]): 'free' | 'p
   if (touching.length === 0) return 'free';
   const firstFree = touching.reduce((reached, { start, end }) => (start <= reached ? end : reached), whole.start);
   return firstFree >= whole.end ? 'taken' : 'partly';
+}
+
+/** The same length and hours on the nearest days that can be rented, later before earlier. */
+export function nearestFreePeriod(wanted: Period, taken: readonly Period[], now: Instant): Period | undefined {
+  return Array.from({ length: MAX_RENTAL_DAYS }, (_, index) => [index + 1, -index - 1])
+    .flat()
+    .map((days) => shiftPeriod(wanted, days))
+    .find((period) => !periodProblem(period, now) && !taken.some((block) => overlaps(block, period)));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import makes from '../data/vehicle-makes.json';
-import { commonModelsOf, readMake, readModel } from './vehicle-names';
+import { commonModelsOf, isSpeltWith, readMake, readModel } from './vehicle-names';
 
 it.each(['toyota', 'TOYOTA ', 'تويوتا', 'تُويُوتَا', '\u200fتويوتـا'])('reads "%s" as Toyota', (typed) => {
   expect(readMake(typed)).toEqual({ key: 'toyota', name: 'Toyota' });
@@ -35,4 +35,13 @@ it('gives any name one key whatever its case and spaces, and reads that key back
 it("suggests a known make's models, and none for another", () => {
   expect(commonModelsOf('نيسان')).toContain('Patrol');
   expect(commonModelsOf('Geely')).toEqual([]);
+});
+
+it.each([
+  ['تويو', ['Toyota']],
+  ['CRUIS ', ['Land Cruiser']],
+  ['لاند', ['Land Cruiser']],
+  ['gee', ['Geely']],
+])('finds the names that "%s" is part of', (typed, names) => {
+  expect(['Toyota', 'Land Cruiser', 'Geely'].filter((name) => isSpeltWith(name, typed))).toEqual(names);
 });

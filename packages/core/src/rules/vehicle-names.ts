@@ -20,8 +20,15 @@ function readerOf(known: readonly { name: string; spellings: string[] }[]): (typ
   };
 }
 
+const models = makes.flatMap((make) => make.models);
 export const readMake = readerOf(makes);
-export const readModel = readerOf(makes.flatMap(({ models }) => models));
+export const readModel = readerOf(models);
+
+/** Whether what was typed so far is part of a make's or a model's name, in any of its spellings. */
+export function isSpeltWith(name: string, typed: string): boolean {
+  const spellings = [...makes, ...models].find((known) => known.name === name)?.spellings ?? [];
+  return [name, ...spellings].some((spelling) => foldSpelling(spelling).includes(foldSpelling(typed)));
+}
 
 export const COMMON_MAKES: readonly string[] = makes.map(({ name }) => name);
 

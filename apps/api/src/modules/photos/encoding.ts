@@ -2,6 +2,9 @@ import { LARGE_PHOTO_EDGE, type PhotoSize } from '@intercity/core/contract/photo
 import sharp from 'sharp';
 import { Refusal } from '../../middleware/refusal';
 
+// Each photo is encoded once, so libvips's cache would only hold memory.
+sharp.cache(false);
+
 const MAX_PIXELS = 64_000_000;
 const SMALL_EDGE = 720;
 const MAX_SMALL_BYTES = 25_000;

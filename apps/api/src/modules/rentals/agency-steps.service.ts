@@ -8,10 +8,10 @@ import { cancelOrder } from '../orders/cancellation.service';
 import { endOrder, lockOrder } from '../orders/lifecycle.service';
 import { advanceOrder } from '../orders/orders.service';
 import type { StoredOrder } from '../orders/stored-order';
-import { copyDeadlineToBlock, freeDates } from './date-inventory.service';
+import { blockFromNow, copyDeadlineToBlock, freeDates } from './date-inventory.service';
 import { tellRenter } from './tell.service';
 
-type Clerk = Pick<Staff, 'id' | 'orgId'>;
+export type Clerk = Pick<Staff, 'id' | 'orgId'>;
 
 interface Step {
   from: readonly OrderStatus[];
@@ -35,7 +35,14 @@ const STEPS = {
     to: 'cancelled',
     apply: (tx, order) => cancelOrder(tx, order, 'provider'),
   },
-  pickup: { from: ['confirmed'], to: 'active', apply: (tx, order) => advanceOrder(tx, order, 'active') },
+  pickup: {
+    from: ['confirmed'],
+    to: 'active',
+    async apply(tx, order) {
+      await advanceOrder(tx, order, 'active');
+      await blockFromNow(tx, order);
+    },
+  },
   return: {
     from: ['active'],
     to: 'returned',
@@ -48,7 +55,7 @@ const STEPS = {
 } satisfies Record<string, Step>;
 export type AgencyStep = keyof typeof STEPS;
 
-async function lockAgencyRental(tx: Tx, staff: Clerk, rentalId: string): Promise<StoredOrder> {
+export async function lockAgencyRental(tx: Tx, staff: Clerk, rentalId: string): Promise<StoredOrder> {
   const order = await lockOrder(tx, rentalId);
   return found(order.kind === 'rental' && order.organizationId === staff.orgId && order);
 }
@@ -62,25 +69,4 @@ export async function takeAgencyStep(tx: Tx, staff: Clerk, rentalId: string, nam
     throw new Refusal(name === 'cancel' ? 'not_cancellable' : 'wrong_status', { status: order.status });
   await step.apply(tx, order);
   await audit(tx, staff.id, `rental.${name}`, rentalId);
-}
-
-export async function nameDriver(tx: Tx, staff: Clerk, rentalId: string, driverName: string): Promise<void> {
-  const order = await lockAgencyRental(tx, staff, rentalId);
-  if (order.endedBy !== null || order.status === 'returned')
-    throw new Refusal('wrong_status', { status: order.status });
-  if (!order.lines.some(({ kind }) => kind === 'driver')) throw new Refusal('rental_without_driver');
-  const changed = await tx.db.run(
-    `UPDATE rentals SET driver_name = $2 WHERE id = $1 AND driver_name IS DISTINCT FROM $2`,
-    [rentalId, driverName],
-  );
-  if (changed === 0) return;
-  await audit(tx, staff.id, 'rental.driver', rentalId);
-  await tellRenter(tx, order, 'driverNamed');
-}
-
-/** The renter's name and phone are read from the account. A driver's name is what could still lead back to them. */
-export async function eraseDriverNames({ db }: Tx, userId: string): Promise<void> {
-  await db.run(`UPDATE rentals SET driver_name = NULL WHERE id IN (SELECT id FROM orders WHERE user_id = $1)`, [
-    userId,
-  ]);
 }

@@ -2,6 +2,7 @@ import type { Tx } from '../../context';
 import { tryBlock } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';
 import type { Inventory } from '../orders/inventory';
+import { lockInventory } from '../orders/lifecycle.service';
 import type { StoredOrder } from '../orders/stored-order';
 import { periodOf } from './rental-views.service';
 import { tellAgency, tellRenter } from './tell.service';
@@ -13,6 +14,17 @@ export async function freeDates({ db }: Tx, order: StoredOrder): Promise<void> {
 /** A block lapses with its order. */
 export async function copyDeadlineToBlock({ db }: Tx, order: StoredOrder): Promise<void> {
   await db.run(`UPDATE vehicle_blocks SET expires_at = $2 WHERE order_id = $1`, [order.id, order.expiresAt]);
+}
+
+/** A vehicle that leaves early is no longer free in between. The block grows back until it meets another. */
+export async function blockFromNow(tx: Tx, order: StoredOrder): Promise<void> {
+  await lockInventory(tx, order.inventoryId);
+  await tx.db.run(
+    `UPDATE vehicle_blocks b SET starts_at = greatest(
+       $2, (SELECT max(ends_at) FROM vehicle_blocks WHERE vehicle_id = b.vehicle_id AND ends_at <= b.starts_at))
+     WHERE order_id = $1 AND starts_at > $2`,
+    [order.id, tx.now()],
+  );
 }
 
 function tellOfEnd(tx: Tx, order: StoredOrder): Promise<void> {

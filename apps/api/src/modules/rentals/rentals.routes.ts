@@ -15,9 +15,11 @@ import { transact, type Context } from '../../context';
 import { route, type Staff } from '../../middleware/route';
 import type { Area } from '../area';
 import { cancelOwnOrder } from '../orders/cancellation.service';
-import { eraseDriverNames, nameDriver, takeAgencyStep, type AgencyStep } from './agency-steps.service';
+import { takeAgencyStep, type AgencyStep } from './agency-steps.service';
 import { dateInventory } from './date-inventory.service';
-import { agencyInbox, listOwnRentals, readRental } from './rental-views.service';
+import { eraseDriverNames, nameDriver } from './drivers.service';
+import { agencyInbox } from './inbox.service';
+import { listOwnRentals, readRental } from './rental-views.service';
 import { toAgency, toRenter } from './rentals.notices';
 import { sendRequest } from './requests.service';
 
