@@ -123,7 +123,7 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   await demo.advance(2);
   await page.goto('/app/');
   await expect(page.getByText(t('checkout.waiting.title', { wallet: t('checkout.wallet.bankily') }))).toBeVisible();
-  await expect(page.getByRole('timer').last()).toHaveText(/07:[2-5]\d/);
+  await expect(page.getByRole('timer').last()).toHaveText(/\b7:[2-5]\d/);
   isSlow = false;
   await expect(ticketQr(visit)).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -13,7 +13,7 @@ interface Props {
 
 export function KeyValue({ label, value, strong, tone }: Props): ReactNode {
   return (
-    <Inline gap="lg" justify="space-between" align="baseline">
+    <Inline gap="lg" justify="space-between" align="baseline" wrap={strong}>
       <Text variant={strong ? 'control' : 'body'} color={strong ? 'ink' : 'muted'}>
         {label}
       </Text>

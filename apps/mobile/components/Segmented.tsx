@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { colors, radius, space } from './tokens';
+import { colors, radius, sizes, space } from './tokens';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -38,9 +38,15 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.xs,
+    borderRadius: sizes.touch / 2 + space.xs,
+    backgroundColor: colors.track,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

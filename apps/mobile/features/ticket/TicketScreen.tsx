@@ -1,4 +1,4 @@
-import { cancelBooking, getBooking, type Booking } from '@intercity/core/contract/bookings';
+import { getBooking, type Booking } from '@intercity/core/contract/bookings';
 import { groupTicketCode } from '@intercity/core/rules/ticket-code';
 import { router, useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
@@ -6,18 +6,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { PassengersRow } from '@/features/booking/PassengersRow';
-import { DeadlineLine } from '@/features/checkout/DeadlineLine';
 import { JourneyNotice, OrderJourneyRow } from '@/features/journey/JourneyNotice';
 import { OrderOffers } from '@/features/journey/OrderOffers';
 import { CallRow } from '@/features/orders/CallRow';
 import { CancelOrder } from '@/features/orders/CancelOrder';
+import { PayOrder } from '@/features/orders/PayOrder';
 import { orderPeriod, subjectTitle } from '@/features/orders/subject';
 import { ReviewAction } from '@/features/reviews/ReviewAction';
 import { HelpAction } from '@/features/support/HelpAction';
@@ -61,8 +60,8 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
   const { trip, paymentId } = booking;
   return (
     <>
-      <JourneyNotice orderId={booking.id} />
       <TicketNotice booking={booking} />
+      <JourneyNotice orderId={booking.id} />
       <BoardingPass booking={booking} />
       <TrackAction booking={booking} />
       <ReviewAction order={booking} />
@@ -85,7 +84,7 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
       <OrderJourneyRow orderId={booking.id} />
       <OrderOffers order={booking} />
       <HelpAction orderId={booking.id} />
-      <CancelOrder order={booking} call={cancelBooking} />
+      <CancelOrder order={booking} />
     </>
   );
 }
@@ -104,15 +103,7 @@ export function TicketScreen(): ReactNode {
       onPress={() => void shareText(ticketText(booking, code, t, format))}
     />
   );
-  const footer = booking?.expiresAt && (
-    <>
-      <DeadlineLine until={booking.expiresAt} />
-      <Button
-        label={t('checkout.pay', { amount: format.money(booking.totalMRU) })}
-        onPress={() => router.push({ pathname: '/traveller/checkout/[id]', params: { id } })}
-      />
-    </>
-  );
+  const footer = booking?.expiresAt && <PayOrder order={booking} />;
   return (
     <Screen
       title={t(booking && !code ? 'ticket.booking' : 'ticket.title')}

@@ -4,7 +4,7 @@ import type { Arabic } from '../types';
 export const booking: Arabic<typeof english> = {
   pickSeat: 'اختر مقعدك',
   perSeat: '{{fare}} للمقعد',
-  heldFor: 'محجوز لك: {{time}}',
+  heldFor: 'محجوز لك، بقي {{time}}',
   lapsed: 'انتهت مهلة الحجز، وعادت المقاعد للبيع.',
   retake: 'احجز {{seats}} من جديد',
   tooMany: 'الحد الأقصى للحجز الواحد {{most}} مقاعد.',

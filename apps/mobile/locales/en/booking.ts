@@ -1,7 +1,7 @@
 export const booking = {
   pickSeat: 'Pick your seat',
   perSeat: '{{fare}} a seat',
-  heldFor: 'Held for you: {{time}}',
+  heldFor: 'Held for you, {{time}} left',
   lapsed: 'Your hold has expired, and the seats are on sale again.',
   retake: 'Take {{seats}} again',
   tooMany: 'A booking has {{most}} seats at most.',

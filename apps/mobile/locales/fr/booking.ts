@@ -4,7 +4,7 @@ import type { French } from '../types';
 export const booking: French<typeof english> = {
   pickSeat: 'Choisissez votre place',
   perSeat: '{{fare}} la place',
-  heldFor: 'Gardé pour vous : {{time}}',
+  heldFor: 'Gardé encore {{time}}',
   lapsed: 'Le délai est écoulé : vos places sont de nouveau en vente.',
   retake: 'Reprendre {{seats}}',
   tooMany: 'Une réservation compte {{most}} places au plus.',
