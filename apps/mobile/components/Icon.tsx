@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
 import { colors, paint, radius, tones, type ColorName, type Tone } from './tokens';
@@ -16,7 +16,14 @@ interface Props {
   mirror?: boolean;
 }
 
-export function Icon({ of: Shape, size = 20, color = 'ink', tone, filled, mirror }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  of: Shape,
+  size = 20,
+  color = 'ink',
+  tone,
+  filled,
+  mirror,
+}: Props): ReactNode {
   const isRtl = useDirection() === 'rtl';
   const stroke = paint(color, tone);
   return (
@@ -24,7 +31,7 @@ export function Icon({ of: Shape, size = 20, color = 'ink', tone, filled, mirror
       <Shape size={size} color={stroke} fill={filled ? stroke : 'none'} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square. */
 export function IconTile({ of, tone, size = 40 }: { of: Glyph; tone?: Tone; size?: number }): ReactNode {

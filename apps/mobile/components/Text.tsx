@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
 import { TEXT_SCALE } from './text-scale';
@@ -27,7 +27,8 @@ function textAlign(align: Align, isRtl: boolean): TextStyle['textAlign'] {
   return (align === 'end') === (isRtl && Platform.OS === 'web') ? 'left' : 'right';
 }
 
-export function Text({
+// Texts and icons are most of any screen, and rarely change when it renders again.
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   tone,
@@ -53,4 +54,4 @@ export function Text({
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   };
   return <NativeText maxFontSizeMultiplier={largestScale} {...props} style={[look, style]} />;
-}
+});

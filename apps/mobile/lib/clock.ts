@@ -6,7 +6,15 @@ import { createStored } from './stored';
 const TOLERANCE_MS = 2000;
 const useClock = createStored('clock', { offsetMs: 0 });
 
+let lastHeard: Instant = '';
+
+/** The time on the server's latest answer: unlike an estimate, it is never ahead of the server. */
+export function lastServerTime(): Instant {
+  return lastHeard;
+}
+
 export function followServerTime(serverTime: Instant): void {
+  lastHeard = serverTime;
   const offsetMs = Date.parse(serverTime) - Date.now();
   if (Math.abs(offsetMs - useClock.getState().offsetMs) > TOLERANCE_MS) useClock.setState({ offsetMs });
 }

@@ -24,19 +24,24 @@ interface Props {
 const Seat = memo(function Seat({
   code,
   look,
-  label,
+  place,
   onPress,
 }: {
   code: string;
   look: SeatLook;
-  label: string;
+  place: ReturnType<typeof seatPlace>;
   onPress: Props['onPress'];
 }): ReactNode {
+  const t = useT();
   const isChosen = look === 'chosen';
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={t('booking.seatLabel', {
+        code,
+        place: t(`booking.place.${place}`),
+        state: t(`booking.seat.${look}`),
+      })}
       aria-checked={isChosen}
       disabled={!isChosen && look !== 'free'}
       onPress={() => onPress(code)}
@@ -77,15 +82,10 @@ export function SeatGrid({ layout, lookOf, onPress, editable }: Props): ReactNod
   );
 
   const cell = (code: string): ReactNode => {
-    if (!layout.blocked.includes(code)) {
-      const look = lookOf(code);
-      const label = t('booking.seatLabel', {
-        code,
-        place: t(`booking.place.${seatPlace(layout, cabin, code)}`),
-        state: t(`booking.seat.${look}`),
-      });
-      return <Seat key={code} code={code} look={look} label={label} onPress={onPress} />;
-    }
+    if (!layout.blocked.includes(code))
+      return (
+        <Seat key={code} code={code} look={lookOf(code)} place={seatPlace(layout, cabin, code)} onPress={onPress} />
+      );
     const fitting = (code === cabin.driverCell && driver) || (code === cabin.doorCell && door);
     if (!editable)
       return (

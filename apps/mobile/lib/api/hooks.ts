@@ -14,7 +14,7 @@ import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { uuid } from '../uuid';
 import { ApiError } from './api-error';
-import { invalidate, KEPT, keyOf } from './cache';
+import { invalidate, KEPT, keyOf, queryClient } from './cache';
 import { api } from './client';
 import type { Parts } from './transport';
 
@@ -53,6 +53,14 @@ export function useApiQuery<C extends Call>(
     queryKey: keyOf(call, request),
     queryFn: ({ signal }) => api(call, request, { signal, conditional: poll !== undefined }),
     refetchInterval: typeof poll === 'function' ? ({ state }) => poll(state.data) : poll,
+  });
+}
+
+/** Starts a request at the tap that opens its screen, so that the network and the navigation take their time together. */
+export function prefetch<C extends Call>(call: C, request: RequestOf<C>): void {
+  void queryClient.prefetchQuery({
+    queryKey: keyOf(call, request),
+    queryFn: () => api(call, request, { conditional: true }),
   });
 }
 
