@@ -1,11 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/chromium';
+import { findChromium, QUIET_CHROMIUM } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   tsconfig: 'e2e/tsconfig.json',
   // Each worker runs a demo server of its own.
-  workers: 1,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -19,9 +20,9 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--no-pings',
+        ...QUIET_CHROMIUM,
+        // Without a graphics card, drawing in software is faster than emulating one.
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         '--use-file-for-fake-video-capture=test-results/camera.mjpeg',
       ],

@@ -7,3 +7,6 @@ export function findChromium(): string | undefined {
     .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
   return process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
 }
+
+/** Keeps Chromium from calling its makers. */
+export const QUIET_CHROMIUM = ['--disable-background-networking', '--disable-component-update', '--no-pings'];

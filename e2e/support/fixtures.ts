@@ -7,6 +7,7 @@ import { clientOf, type Client } from '../../apps/api/testing/client';
 import { FORMATS, type Format } from '../../apps/mobile/locales/formats';
 import { translator, type Translate } from '../../apps/mobile/locales/translator';
 import { startDemoServer } from './demo-server';
+import { storedSession } from './stored-session';
 
 export { expect };
 export const DEMO_CODE = '123456';
@@ -17,7 +18,7 @@ export interface Account {
   api: Client;
 }
 
-interface Demo {
+export interface Demo {
   url: string;
   /** A number that no other test of this server has used. It does not end in 0, so its wallet pays. */
   freshPhone: () => string;
@@ -45,7 +46,6 @@ interface Fixtures {
   open: (options?: Opening & { as?: string | Account }) => Promise<Visit & Account>;
   /** A fresh install. `language` only chooses the labels that `t` gives. */
   openSignedOut: (options?: Opening) => Promise<Visit>;
-  visit: (options: Opening, storage: Record<string, unknown>) => Promise<Visit>;
 }
 
 function demoAt(url: string): Demo {
@@ -76,19 +76,11 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
   ],
 
   // Any uncaught error, and any request to another host, fails the test.
-  visit: async ({ browser, demo }, provide) => {
+  openSignedOut: async ({ browser, demo }, provide) => {
     const faults: string[] = [];
     const pages: Page[] = [];
-    await provide(async ({ language = 'fr', path = '/', ...options }, storage) => {
-      const localStorage = Object.entries(storage).map(([name, value]) => ({
-        name: `intercity.${name}`,
-        value: JSON.stringify(value),
-      }));
-      const context = await browser.newContext({
-        baseURL: demo.url,
-        storageState: { cookies: [], origins: [{ origin: demo.url, localStorage }] },
-        ...options,
-      });
+    await provide(async ({ language = 'fr', path = '/', ...options } = {}) => {
+      const context = await browser.newContext({ baseURL: demo.url, ...options });
       context.on('weberror', (error) => faults.push(String(error.error().stack)));
       context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
@@ -103,12 +95,10 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
     expect(faults).toEqual([]);
   },
 
-  open: ({ demo, visit }, provide) =>
+  open: ({ demo, openSignedOut }, provide) =>
     provide(async ({ as, ...options } = {}) => {
       const account = typeof as === 'object' ? as : await demo.account(as);
-      const language = { state: { chosen: options.language ?? 'fr' }, version: 0 };
-      return { ...account, ...(await visit(options, { tokens: account.tokens, user: account.user, language })) };
+      const storageState = storedSession(demo.url, account, options.language ?? 'fr');
+      return { ...account, ...(await openSignedOut({ storageState, ...options })) };
     }),
-
-  openSignedOut: ({ visit }, provide) => provide((options = {}) => visit(options, {})),
 });
