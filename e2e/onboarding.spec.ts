@@ -1,5 +1,6 @@
 import { getMe } from '@intercity/core/contract/accounts';
 import { DEMO_CODE, expect, test, type Visit } from './support/fixtures';
+import { accessFlaws, textFlaws } from './support/inspection';
 
 async function askForCode({ page, t }: Visit, phone: string) {
   await page.getByRole('textbox', { name: t('onboarding.phone.label') }).fill(phone);
@@ -17,7 +18,8 @@ test('acceptance 1, cases 16 and 17: a fresh install signs in in Arabic, right t
   const visit = await openSignedOut({ language: 'ar' });
   const { page, t } = visit;
   await page.getByRole('button', { name: 'العربية' }).click();
-  await askForCode(visit, '٢٢٠٠');
+  await askForCode(visit, '٢٢ ٠٠');
+  await expect(page.getByRole('textbox')).toHaveValue('22 00');
   await expect(page.getByRole('alert')).toHaveText(t('problems.invalid_phone'));
   await askForCode(visit, '٢٢٠٠٠٠٠١');
 
@@ -33,8 +35,11 @@ test('acceptance 1, cases 16 and 17: a fresh install signs in in Arabic, right t
   });
   expect(drawn).toEqual(drawn.toSorted((first, second) => first - second));
 
+  expect([...(await textFlaws(page)), ...(await accessFlaws(page))]).toEqual([]);
+
   await typeCode(visit, '١٢٣٤٥٦');
   await page.getByRole('textbox', { name: t('onboarding.name.label') }).fill('مسافر تجريبي');
+  expect([...(await textFlaws(page)), ...(await accessFlaws(page))]).toEqual([]);
   await page.getByRole('button', { name: t('common.continue') }).click();
 
   await expect(page.getByText(t('common.points', { count: 0 })).first()).toBeVisible();

@@ -157,7 +157,10 @@ test('a traveller searches, sorts and filters, and finds it all as it was after 
   });
 });
 
-test('a trip that has left is gone from the results, and a popular route opens a day that has some', async ({ demo, open }) => {
+test('a trip that has left is gone from the results, and a popular route opens a day that has some', async ({
+  demo,
+  open,
+}) => {
   const route = { originCity: 'ouadane', destCity: 'choum', inMinutes: 3 };
   const { departAt } = await publishTrip((await demo.account('20000001')).api, route);
   const { page, t } = await open({ path: `/traveller/trips?origin=ouadane&dest=choum&date=${dayOf(departAt)}` });
