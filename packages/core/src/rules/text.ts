@@ -1,4 +1,4 @@
-const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Arabic-Indic and Persian digits become Latin; both blocks start on a multiple of 16. */
@@ -8,12 +8,17 @@ export function latinDigits(text: string): string {
 
 /** A code or number as typed or pasted, without its spaces and direction marks, in Latin digits. */
 export function compact(text: string): string {
-  return latinDigits(text).replace(DIRECTION_MARKS, '').replace(/\s/g, '');
+  return latinDigits(text)
+    .replace(DIRECTION_MARKS, '')
+    .replace(/\s|\u200c|\u200d/g, '');
 }
 
-/** One line of free text: single spaces, no direction marks. */
+/** One line of free text: single spaces, no direction marks. Joiners stay within a word or an emoji, whose shape they set. */
 export function tidyLine(text: string): string {
-  return text.replace(DIRECTION_MARKS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(DIRECTION_MARKS, '')
+    .replace(/(^|\s)(\s|\u200c|\u200d)*/g, ' ')
+    .trim();
 }
 
 /** The key under which spellings match: no case, accents, vowel marks, Arabic letter variants or punctuation. */
