@@ -60,14 +60,14 @@ const missing = [
 ].filter((message) => message !== false);
 
 const building = hasChromium && succeeds(process.execPath, ['scripts/build.mjs']);
-const tallies = [
-  await suite('Rules and API', jestReport, (file) =>
+const tallies = await Promise.all([
+  suite('Rules and API', jestReport, (file) =>
     succeeds('npx', ['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${file}`]),
   ),
-  await suite('Phone app', jestReport, (file) =>
+  suite('Phone app', jestReport, (file) =>
     succeeds('npm', ['--prefix', 'apps/mobile', '--silent', 'test', '--', '--json', `--outputFile=${file}`]),
   ),
-];
+]);
 if (hasChromium) {
   tallies.push(
     await suite(

@@ -36,5 +36,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/testing/start-demo.ts',
   globalTeardown: '<rootDir>/testing/stop-demo.ts',
+  // Most of the time goes to compiling libraries, which every worker would do again.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };
