@@ -1,20 +1,11 @@
 import { getManifest, type Manifest } from '@intercity/core/contract/boarding';
-import type { Trip } from '@intercity/core/contract/trips';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useApiQuery } from '@/lib/api/hooks';
-import type { Format } from '@/locales/formats';
 
 const POLL_MS = 20_000;
-
-export function tripLine(
-  { originCity, destCity, departAt }: Pick<Trip, 'originCity' | 'destCity' | 'departAt'>,
-  format: Format,
-): string {
-  return `${format.route(originCity, destCity)} · ${format.dayTime(departAt)}`;
-}
 
 /** Every screen of one trip reads it from the manifest, which is kept on the phone. The child draws the whole screen. */
 export function WithManifest({ children }: { children: (manifest: Manifest) => ReactNode }): ReactNode {

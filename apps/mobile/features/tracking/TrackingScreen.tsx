@@ -52,7 +52,7 @@ function Whereabouts({ tracking }: { tracking: Tracking }): ReactNode {
   return (
     <>
       {state === 'delayed' && (
-        <Banner tone="warning" title={t('tracking.delayed')} message={t('tracking.delayedHint')} />
+        <Banner tone="warning" title={t('tracking.delayed')} message={t('tracking.delayedHint', { age })} />
       )}
       <MapView
         label={t('tracking.map', { town: format.town(trip.destCity) })}

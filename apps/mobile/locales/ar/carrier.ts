@@ -14,7 +14,7 @@ export const carrier: Arabic<typeof english> = {
     title: 'الرحلات',
     open: 'القادمة',
     closed: 'المنتهية',
-    sold: 'بيع {{sold}} من {{total}}',
+    sold: 'المقاعد المبيعة: {{sold}} من {{total}}',
     none: 'لا رحلات هنا',
     noneHint: {
       open: 'انشر رحلة ليتمكن المسافرون من حجزها فورًا.',
@@ -23,6 +23,7 @@ export const carrier: Arabic<typeof english> = {
   },
   steps: {
     confirm: 'تأكيد',
+    early: 'لم يحن موعد هذه الرحلة بعد: {{when}}. تأكد من أنها الرحلة المقصودة.',
     boarding: {
       action: 'بدء صعود الركاب',
       effect: 'تبقى المقاعد معروضة للبيع حتى الانطلاق.',
@@ -67,16 +68,16 @@ export const carrier: Arabic<typeof english> = {
     duration: 'المدة بالدقائق',
     fare: 'سعر المقعد',
     departurePoint: 'نقطة الانطلاق',
-    departurePointHint: 'إن تُرك فارغًا فهو مكتبكم في تلك المدينة.',
+    departurePointHint: 'إن تُركت فارغة فهي مكتبكم في تلك المدينة.',
     amenities: 'على متن الحافلة',
     hasSales:
       'تحتفظ التذاكر المبيعة بسعرها ومقاعدها. يُرسل الموعد الجديد لأصحابها برسالة نصية، وإن تجاوز الفرق ساعة فلهم الإلغاء مجانًا.',
     checkFields: 'بعض الحقول تحتاج إلى تصحيح.',
     unusualFare: 'هل هذا السعر بالأوقية الجديدة؟',
     unusualFareMessage:
-      '{{fare}} أعلى بكثير من السعر المعتاد لمسافة {{km}} كم. إن كنت تقصد الأوقية القديمة فأدخل {{tenth}}.',
+      '{{fare}} أعلى بكثير من السعر المعتاد لمسافة {{km}} كم. إن كنت تقصد الأوقية القديمة فالسعر هو {{tenth}}.',
     keepFare: 'إبقاء {{fare}}',
-    correctFare: 'تصحيح السعر',
+    correctFare: 'البيع بسعر {{tenth}}',
   },
   layout: {
     title: 'مخطط المقاعد',
@@ -84,9 +85,9 @@ export const carrier: Arabic<typeof english> = {
   },
   zone: {
     title: 'النقل من المنزل',
-    hint: 'المس الخريطة عند كل زاوية من المنطقة بالترتيب.',
+    hint: 'المس الخريطة لإضافة زاوية إلى المنطقة، أو امسحها لترسم منطقتك.',
     map: 'منطقة النقل من المنزل',
-    undo: 'حذف آخر زاوية',
+    undo: 'تراجع',
     clear: 'مسح',
     corners: 'للمنطقة من 3 زوايا إلى 100 زاوية.',
     fee: 'الرسم عن كل حجز',
@@ -132,7 +133,7 @@ export const carrier: Arabic<typeof english> = {
     bookedBy: 'حجز باسم {{name}}',
     unnamed: 'بدون اسم',
     counter: 'الشباك',
-    expected: 'منتظَر',
+    expected: 'لم يصعد',
     boardedAt: 'صعد {{time}}',
     duplicate: 'مُسح مجددًا: {{times}}',
   },
@@ -151,7 +152,7 @@ export const carrier: Arabic<typeof english> = {
     codeLength: 'يتكون رمز التذكرة من 8 أحرف وأرقام.',
     check: 'التحقق من الرمز',
     next: 'التذكرة التالية',
-    cameraDenied: 'الكاميرا غير مسموح بها',
+    cameraDenied: 'لم يُسمح باستخدام الكاميرا',
     cameraFailed: 'الكاميرا غير متاحة',
     typeInstead: 'اكتب رمز التذكرة أدناه.',
     results: {
@@ -177,13 +178,13 @@ export const carrier: Arabic<typeof english> = {
     toSync_few: '{{count}} عمليات مسح بانتظار المزامنة',
     toSync_many: '{{count}} عملية مسح بانتظار المزامنة',
     toSync_other: '{{count}} عملية مسح بانتظار المزامنة',
-    refusedLater: 'قبل هذا الهاتف {{seats}} الساعة {{time}} ثم رفضها الخادم. تحقق مع الراكب.',
+    refusedLater: 'قَبِل هذا الهاتف {{seats}} الساعة {{time}} ثم رفضها الخادم. تحقق مع الراكب.',
   },
   drive: {
     title: 'وضع القيادة',
     start: 'مشاركة الموقع',
     stop: 'إيقاف المشاركة',
-    off: 'الموقع غير مشارَك',
+    off: 'مشاركة الموقع متوقفة',
     purpose: 'يُرسل موقع هذا الهاتف كل 30 ثانية حتى الوصول، ولا يراه إلا مسافرو هذه الرحلة وشركتكم.',
     sharing: 'تجري مشاركة الموقع',
     searching: 'جارٍ تحديد الموقع…',

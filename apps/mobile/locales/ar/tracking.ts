@@ -5,7 +5,7 @@ export const tracking: Arabic<typeof english> = {
   title: 'التتبع المباشر',
   live: 'مباشر',
   delayed: 'الموقع متأخر',
-  delayedHint: 'قد تكون المركبة خارج تغطية الشبكة. هذا آخر موقع معروف لها.',
+  delayedHint: 'قد تكون المركبة خارج تغطية الشبكة. هذا موقعها {{age}}.',
   hidden: 'لا يوجد موقع حديث',
   lastSeen: 'شوهدت آخر مرة الساعة {{time}}، {{age}}. أقرب مدينة: {{town}}.',
   eta: 'الوصول المتوقع',

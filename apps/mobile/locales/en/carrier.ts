@@ -20,6 +20,7 @@ export const carrier = {
   },
   steps: {
     confirm: 'Confirm',
+    early: 'This trip does not leave until {{when}}. Check that it is the right one.',
     boarding: {
       action: 'Start boarding',
       effect: 'Seats stay on sale until departure.',
@@ -67,9 +68,9 @@ export const carrier = {
     checkFields: 'Some fields need correcting.',
     unusualFare: 'Is this fare in new ouguiya?',
     unusualFareMessage:
-      '{{fare}} is far above the usual fare for {{km}} km. If you meant old ouguiya, enter {{tenth}}.',
+      '{{fare}} is far above the usual fare for {{km}} km. If you meant old ouguiya, that is {{tenth}}.',
     keepFare: 'Keep {{fare}}',
-    correctFare: 'Correct the fare',
+    correctFare: 'Sell at {{tenth}}',
   },
   layout: {
     title: 'Seats',
@@ -77,9 +78,9 @@ export const carrier = {
   },
   zone: {
     title: 'Home pick-up',
-    hint: 'Tap the map at each corner of the zone, going round it.',
+    hint: 'Tap the map to add a corner to the zone, or clear it to draw your own.',
     map: 'Pick-up zone',
-    undo: 'Remove the last corner',
+    undo: 'Undo',
     clear: 'Clear',
     corners: 'A zone has from 3 to 100 corners.',
     fee: 'Fee for a booking',
@@ -126,7 +127,7 @@ export const carrier = {
     unnamed: 'No name',
     counter: 'Counter',
     expected: 'Expected',
-    boardedAt: 'On at {{time}}',
+    boardedAt: 'Boarded {{time}}',
     duplicate: 'Scanned again: {{times}}',
   },
   list: {

@@ -2,7 +2,7 @@ export const tracking = {
   title: 'Live tracking',
   live: 'Live',
   delayed: 'Position delayed',
-  delayedHint: 'The vehicle may be out of network range. This is where it last was.',
+  delayedHint: 'The vehicle may be out of network range. This is where it was {{age}}.',
   hidden: 'No recent position',
   lastSeen: 'Last seen at {{time}}, {{age}}. Nearest town: {{town}}.',
   eta: 'Estimated arrival',
@@ -20,7 +20,7 @@ export const tracking = {
     },
     no_position: {
       title: 'No position yet',
-      message: 'The map appears as soon as the driver shares it.',
+      message: 'The map appears as soon as the driver shares a position.',
     },
     arrived: {
       title: 'This trip is over',

@@ -23,6 +23,7 @@ export const carrier: French<typeof english> = {
   },
   steps: {
     confirm: 'Confirmer',
+    early: 'Ce trajet ne part que le {{when}}. Vérifiez que c’est le bon.',
     boarding: {
       action: 'Ouvrir l’embarquement',
       effect: 'Les places restent en vente jusqu’au départ.',
@@ -63,16 +64,16 @@ export const carrier: French<typeof english> = {
     duration: 'Durée en minutes',
     fare: 'Prix d’une place',
     departurePoint: 'Point de départ',
-    departurePointHint: 'Laissé vide, c’est votre agence dans cette ville.',
+    departurePointHint: 'Par défaut, votre agence dans cette ville.',
     amenities: 'À bord',
     hasSales:
-      'Les billets vendus gardent leur prix et leurs places. Un nouvel horaire leur est envoyé par SMS ; au-delà d’une heure, l’annulation est gratuite.',
+      'Les billets vendus gardent leur prix et leurs places. Les passagers reçoivent tout nouvel horaire par SMS, et peuvent annuler sans frais s’il change de plus d’une heure.',
     checkFields: 'Certains champs sont à corriger.',
     unusualFare: 'Ce prix est-il en nouvelle ouguiya ?',
     unusualFareMessage:
-      '{{fare}}, c’est bien plus que le prix habituel pour {{km}} km. Si vous pensiez en ancienne ouguiya, saisissez {{tenth}}.',
+      '{{fare}}, c’est bien plus que le prix habituel pour {{km}} km. Si vous pensiez en ancienne ouguiya, cela fait {{tenth}}.',
     keepFare: 'Garder {{fare}}',
-    correctFare: 'Corriger le prix',
+    correctFare: 'Vendre à {{tenth}}',
   },
   layout: {
     title: 'Plan des places',
@@ -80,9 +81,9 @@ export const carrier: French<typeof english> = {
   },
   zone: {
     title: 'Ramassage à domicile',
-    hint: 'Touchez la carte à chaque coin de la zone, dans l’ordre.',
+    hint: 'Touchez la carte pour ajouter un coin à la zone, ou effacez-la pour tracer la vôtre.',
     map: 'Zone de ramassage',
-    undo: 'Retirer le dernier coin',
+    undo: 'Revenir en arrière',
     clear: 'Effacer',
     corners: 'Une zone compte de 3 à 100 coins.',
     fee: 'Supplément par réservation',
@@ -129,7 +130,7 @@ export const carrier: French<typeof english> = {
     unnamed: 'Sans nom',
     counter: 'Guichet',
     expected: 'Attendu',
-    boardedAt: 'Monté {{time}}',
+    boardedAt: 'Monté à {{time}}',
     duplicate: 'Scanné aussi à {{times}}',
   },
   list: {

@@ -5,11 +5,11 @@ export const tracking: French<typeof english> = {
   title: 'Suivi en direct',
   live: 'En direct',
   delayed: 'Position retardée',
-  delayedHint: 'Le véhicule est peut-être hors réseau. Voici sa dernière position connue.',
+  delayedHint: 'Le véhicule est peut-être hors réseau. Voici où il était {{age}}.',
   hidden: 'Pas de position récente',
   lastSeen: 'Vu pour la dernière fois à {{time}}, {{age}}. Ville la plus proche : {{town}}.',
   eta: 'Arrivée estimée',
-  planned: 'Arrivée prévue',
+  planned: 'Horaire annoncé',
   left: 'Route restante',
   km: '{{km}} km',
   updated: 'Mise à jour',
@@ -23,7 +23,7 @@ export const tracking: French<typeof english> = {
     },
     no_position: {
       title: 'Pas encore de position',
-      message: 'La carte s’affichera dès que le chauffeur la partagera.',
+      message: 'La carte s’affichera dès que le chauffeur partagera sa position.',
     },
     arrived: {
       title: 'Ce trajet est terminé',

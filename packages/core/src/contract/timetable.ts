@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TRIP_STEPS } from '../rules/timetable';
 import { defineCall } from './call';
 import { byId, choiceInput, dayInput, pageOf, pageQuery, wholeNumberInput } from './fields';
 import { trip, tripFields } from './trips';
@@ -49,7 +50,7 @@ export const setTripStatus = defineCall({
   path: '/trips/:id/status',
   access: ['carrier_staff'],
   params: byId,
-  body: z.object({ status: choiceInput(['scheduled', 'boarding', 'en_route', 'arrived']) }),
+  body: z.object({ status: choiceInput(TRIP_STEPS) }),
   response: trip,
 });
 

@@ -95,6 +95,7 @@ export const createTrip = defineCall({
   }),
   response: trip,
   status: 201,
+  idempotent: true,
 });
 
 export const getTrip = defineCall({

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { withCorner } from './pickup-zone';
 import { pointWithKmLeft, roadKmLeft } from './road-progress';
 import { roadBetween } from './roads';
 import { judgeScan } from './scans';
 import { plusMinutes } from './time';
-import { isUnusualFare } from './timetable';
+import { inNewOuguiya, isUnusualFare } from './timetable';
 import { TOWNS } from './towns';
 import { positionState } from './tracking';
 
@@ -53,6 +54,22 @@ it('on any road, a usual fare passes and the same fare in old ouguiya is doubted
         false,
         true,
       ]);
+      expect(inNewOuguiya(String(fare * 10))).toBe(String(fare));
+    }),
+    SEEDED,
+  );
+});
+
+it('the corners of a round zone, tapped in any order, end up each beside its neighbours', () => {
+  const corners = Array.from({ length: 8 }, (_, step) => ({
+    lat: 18 + Math.sin((step * Math.PI) / 4) / 20,
+    lng: -16 + Math.cos((step * Math.PI) / 4) / 20,
+  }));
+  fc.assert(
+    fc.property(fc.shuffledSubarray(corners, { minLength: 8 }), (taps) => {
+      const steps = taps.reduce<typeof corners>(withCorner, []).map((corner) => corners.indexOf(corner));
+      for (const [index, step] of steps.entries())
+        expect([1, 7]).toContain(Math.abs(step - Number(steps.at(index - 1))));
     }),
     SEEDED,
   );

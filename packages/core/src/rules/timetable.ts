@@ -1,11 +1,11 @@
 import type { Trip } from '../contract/trips';
-import { compareAmounts, type Amount } from './money';
+import { compareAmounts, shareOf, type Amount } from './money';
 import { roadBetween } from './roads';
 import { dayOf, instantAt, MINUTES_PER_DAY, plusDays, plusMinutes, type Day, type Instant } from './time';
 
 /** A trip that nobody marked as arrived closes this long after it should have. */
 export const FORGOTTEN_AFTER_MINUTES = 6 * 60;
-export const MAX_REPEAT_DAYS = 180;
+const MAX_REPEAT_DAYS = 180;
 
 export const TRIP_STEPS = ['scheduled', 'boarding', 'en_route', 'arrived'] as const;
 
@@ -21,6 +21,11 @@ export function isClosed({ status }: Pick<Trip, 'status'>): boolean {
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(instantAt(day)).getUTCDay() || 7;
+}
+
+/** Counted from the trip's day, or from today for a past trip. */
+export function lastRepeatDay({ departAt }: Pick<Trip, 'departAt'>, today: Day): Day {
+  return plusDays(dayOf(departAt) > today ? dayOf(departAt) : today, MAX_REPEAT_DAYS);
 }
 
 /** The same time on each chosen weekday after the first departure's day, up to and including `until`. */
@@ -39,4 +44,10 @@ const HIGHEST_USUAL_FARE = { base: 300, perKm: 5 };
 export function isUnusualFare(fareMRU: Amount, originCity: string, destCity: string): boolean {
   const highest = HIGHEST_USUAL_FARE.base + HIGHEST_USUAL_FARE.perKm * roadBetween(originCity, destCity).km;
   return compareAmounts(fareMRU, String(highest)) > 0;
+}
+
+const OLD_OUGUIYA_PER_NEW = 10;
+
+export function inNewOuguiya(oldAmount: Amount): Amount {
+  return shareOf(oldAmount, OLD_OUGUIYA_PER_NEW);
 }

@@ -1,12 +1,13 @@
 import { listCashRefunds, payCashRefund, sellAtCounter, voidCounterSale } from '@intercity/core/contract/counter';
 import { cancelTrip, editTrip, listCarrierTrips, repeatTrip, setTripStatus } from '@intercity/core/contract/timetable';
+import { createTrip } from '@intercity/core/contract/trips';
 import { transact } from '../../context';
 import { route } from '../../middleware/route';
 import type { Area } from '../area';
 import { cashRefundsDue, eraseCounterBuyer, recordCashRefund, sellForCash, voidSale } from './counter.service';
 import { COUNTER_SMS_JOB, sendCounterSms } from './passenger-news.service';
 import { tripCancelled, tripMoved } from './timetable.notices';
-import { listOwnTrips, repeatOwnTrip } from './timetable.service';
+import { listOwnTrips, publishOwnTrip, repeatOwnTrip } from './timetable.service';
 import { editOwnTrip } from './trip-edits.service';
 import { advanceTrip, cancelOwnTrip, closeForgottenTrips } from './trip-status.service';
 
@@ -17,6 +18,9 @@ export const timetableArea: Area = {
   eraseUser: eraseCounterBuyer,
   routes: [
     route(listCarrierTrips, (context, { caller, query }) => listOwnTrips(context, caller.orgId, query)),
+    route(createTrip, (context, { caller, body, idempotencyKey }) =>
+      transact(context, (tx) => publishOwnTrip(tx, caller, body, idempotencyKey)),
+    ),
     route(editTrip, (context, { caller, params, body }) =>
       transact(context, (tx) => editOwnTrip(tx, caller, params.id, body)),
     ),

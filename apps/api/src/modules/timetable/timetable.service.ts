@@ -1,15 +1,18 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { Page } from '@intercity/core/contract/fields';
 import type { ListedTrip, listCarrierTrips, repeatTrip } from '@intercity/core/contract/timetable';
+import type { Trip, TripFields } from '@intercity/core/contract/trips';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
-import { MAX_REPEAT_DAYS, repeatedDepartures } from '@intercity/core/rules/timetable';
+import { lastRepeatDay, repeatedDepartures } from '@intercity/core/rules/timetable';
 import type { Scope, Tx } from '../../context';
 import { pageByTime } from '../../db/paging';
-import { invalidField } from '../../middleware/refusal';
+import { found, invalidField } from '../../middleware/refusal';
 import type { Staff } from '../../middleware/route';
+import { oncePerKey } from '../accounts/idempotency.service';
 import { audit } from '../audit/audit.service';
+import { lockLiveAccount } from '../deletion/account-lock.service';
 import { lockOwnTrip } from '../trips/own-trips.service';
-import { insertTrips } from '../trips/trips.service';
+import { insertTrips, readTrip } from '../trips/trips.service';
 
 const VIEWS = {
   open: { statuses: `'scheduled', 'boarding', 'en_route'`, past: '>', order: 'ASC', first: 'oldest' },
@@ -39,6 +42,18 @@ export async function listOwnTrips(
   return { ...page, items: page.items.map(({ createdAt, ...trip }) => trip) };
 }
 
+/** Once for each key: a trip published twice would sell one vehicle's seats twice. */
+export async function publishOwnTrip(tx: Tx, staff: Staff, fields: TripFields, key?: string): Promise<Trip> {
+  await lockLiveAccount(tx, staff.id);
+  const tripId = await oncePerKey(tx, { userId: staff.id, key, request: ['trip', fields] }, async () => {
+    if (fields.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
+    const id = found((await insertTrips(tx, staff.orgId, fields, [fields.departAt]))[0]);
+    await audit(tx, staff.id, 'trip.create', id);
+    return id;
+  });
+  return readTrip(tx, tripId);
+}
+
 export async function repeatOwnTrip(
   tx: Tx,
   staff: Staff,
@@ -48,7 +63,7 @@ export async function repeatOwnTrip(
   const trip = await lockOwnTrip(tx, staff.orgId, tripId);
   const today = dayOf(tx.now());
   if (until < today) throw invalidField('until', 'in_the_past');
-  if (until > plusDays(today, MAX_REPEAT_DAYS)) throw invalidField('until', 'invalid_date');
+  if (until > lastRepeatDay(trip, today)) throw invalidField('until', 'invalid_date');
   // Two copies of one series may be repeated at once.
   await tx.db.run(`SELECT FROM routes WHERE id = $1 FOR NO KEY UPDATE`, [trip.routeId]);
   const running = await tx.db.many<{ departAt: string }>(

@@ -1,7 +1,7 @@
 import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
 import { listPayments } from '@intercity/core/contract/payments';
 import { cancelTrip, editTrip, listCarrierTrips, repeatTrip, setTripStatus } from '@intercity/core/contract/timetable';
-import { getTrip } from '@intercity/core/contract/trips';
+import { createTrip, getTrip } from '@intercity/core/contract/trips';
 import { LAYOUT_TEMPLATES } from '@intercity/core/rules/layout-templates';
 import { dayOf, plusDays, plusMinutes, timeOf } from '@intercity/core/rules/time';
 import { weekdayOf } from '@intercity/core/rules/timetable';
@@ -20,6 +20,18 @@ const timesOf = (tripId: string) =>
   api.context.db.one<{ departedAt: string | null }>(`SELECT departed_at, arrived_at FROM trips WHERE id = $1`, [
     tripId,
   ]);
+
+it('a trip is published once for each key', async () => {
+  const staff = await api.staff('carrier');
+  const { originCity, destCity, departAt, durationMin, fareMRU, layout } = await publishTrip(carrier);
+  const request = {
+    body: { originCity, destCity, departAt, durationMin, fareMRU, layout },
+    headers: { 'idempotency-key': 'trip' },
+  };
+  const [first, second] = await Promise.all([staff.call(createTrip, request), staff.call(createTrip, request)]);
+  expect(second).toEqual(first);
+  expect((await staff.call(listCarrierTrips, { query: {} })).items).toHaveLength(1);
+});
 
 it('an edit changes no sold price, and removes no sold seat or town', async () => {
   const [trip, traveller] = [await publishTrip(carrier), await api.traveller()];
@@ -71,6 +83,8 @@ it('repeating a trip adds it on the chosen weekdays, and adds nothing the second
   const request = { params: { id: trip.id }, body: { weekdays: [1, 5], until: plusDays(dayOf(trip.departAt), 14) } };
   expect(await staff.call(repeatTrip, request)).toEqual({ created: 4 });
   expect(await staff.call(repeatTrip, request)).toEqual({ created: 0 });
+  const tooFar = { weekdays: [1], until: plusDays(dayOf(trip.departAt), 181) };
+  expect((await staff.attempt(repeatTrip, { ...request, body: tooFar })).code).toBe('invalid_input');
 
   const first = await staff.call(listCarrierTrips, { query: { limit: 1 } });
   const { items } = await staff.call(listCarrierTrips, { query: { cursor: String(first.nextCursor) } });

@@ -22,17 +22,28 @@ export function PassengerRow({ passenger, onVoid }: { passenger: Passenger; onVo
   ];
   const unnamed = bookedBy ? t('carrier.manifest.bookedBy', { name: bookedBy }) : t('carrier.manifest.unnamed');
   return (
-    <Inline role="listitem" gap="md" align="flex-start">
+    <Inline role="listitem" align="baseline">
       <Text variant="heading" style={styles.seat}>
         {format.code(seat)}
       </Text>
-      <Stack gap="xs" align="flex-start" grow>
+      <Stack gap="xs" grow>
         <Text variant="strong" weight={name ? 'semibold' : 'regular'}>
           {name || unnamed}
         </Text>
-        <Text variant="label" color="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <Inline gap="xs" justify="space-between" wrap>
+          <Text variant="label" color="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          {boardedAt ? (
+            <Pill
+              tone="success"
+              icon={Check}
+              label={t('carrier.manifest.boardedAt', { time: format.time(boardedAt) })}
+            />
+          ) : (
+            <Pill label={t('carrier.manifest.expected')} />
+          )}
+        </Inline>
         {duplicateScans.length > 0 && (
           <Pill
             tone="warning"
@@ -40,13 +51,12 @@ export function PassengerRow({ passenger, onVoid }: { passenger: Passenger; onVo
             label={t('carrier.manifest.duplicate', { times: format.list(duplicateScans.map(format.time)) })}
           />
         )}
-        {onVoid && <Button small variant="dangerLink" label={t('carrier.counter.void')} onPress={onVoid} />}
+        {onVoid && (
+          <Inline>
+            <Button small variant="dangerLink" label={t('carrier.counter.void')} onPress={onVoid} />
+          </Inline>
+        )}
       </Stack>
-      {boardedAt ? (
-        <Pill tone="success" icon={Check} label={t('carrier.manifest.boardedAt', { time: format.time(boardedAt) })} />
-      ) : (
-        <Pill label={t('carrier.manifest.expected')} />
-      )}
     </Inline>
   );
 }

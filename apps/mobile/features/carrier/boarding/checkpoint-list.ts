@@ -3,7 +3,7 @@ import type { Language } from '@intercity/core/contract/fields';
 import type { Trip } from '@intercity/core/contract/trips';
 import { FORMATS } from '@/locales/formats';
 import { translator } from '@/locales/translator';
-import { tripLine } from '../WithManifest';
+import { tripLine } from '../trip-line';
 
 interface List {
   heading: string[];

@@ -14,7 +14,7 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useApiMutation, useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { tripLine } from '../WithManifest';
+import { tripLine } from '../trip-line';
 
 function RefundSheet({ sale, onClose }: { sale: CounterSale; onClose: () => void }): ReactNode {
   const t = useT();

@@ -24,7 +24,8 @@ import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { toggled } from '../toggled';
 import { TRIP_VIEWS } from '../trip-views';
-import { tripLine, WithManifest } from '../WithManifest';
+import { tripLine } from '../trip-line';
+import { WithManifest } from '../WithManifest';
 import { SoldTicket } from './SoldTicket';
 
 const POLL_MS = 5000;

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { shareText } from '@/lib/share';
-import { tripLine } from '../WithManifest';
+import { tripLine } from '../trip-line';
 import { VoidSaleSheet } from './VoidSaleSheet';
 
 export function SoldTicket({ sale, onNext }: { sale: CounterSale; onNext: () => void }): ReactNode {

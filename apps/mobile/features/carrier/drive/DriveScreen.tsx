@@ -14,7 +14,8 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
-import { tripLine, WithManifest } from '../WithManifest';
+import { tripLine } from '../trip-line';
+import { WithManifest } from '../WithManifest';
 import { startDriving, stopDriving, type DriveObstacle } from './drive-mode';
 import { useDrive } from './position-buffer';
 

@@ -1,7 +1,8 @@
 import { readNumber } from '@intercity/core/rules/numbers';
+import { usualZone } from '@intercity/core/rules/pickup-zone';
 import { roadBetween } from '@intercity/core/rules/roads';
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { DayField } from '@/components/DayField';
 import { FormField } from '@/components/FormField';
@@ -13,21 +14,7 @@ import type { CheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import type { TripDraft } from './trip-draft';
-import { usualZone } from './ZoneEditor';
-
-export interface Binding<Value> {
-  value: Value;
-  error?: string;
-  onChange: (value: Value) => void;
-}
-
-export function useBinding<Name extends keyof TripDraft>(
-  control: Control<TripDraft>,
-  name: Name,
-): Binding<TripDraft[Name]> {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, error: fieldState.error?.message, onChange: field.onChange };
-}
+import { useBinding } from './use-binding';
 
 /** Where and when the trip runs, and its fare. */
 export function JourneyFields({ form: { control, getValues, setValue } }: { form: CheckedForm<TripDraft> }): ReactNode {
@@ -39,7 +26,8 @@ export function JourneyFields({ form: { control, getValues, setValue } }: { form
   const duration = readNumber(useWatch({ control, name: 'durationMin' }));
 
   const suggestDuration = (from: string | null, to: string | null): void => {
-    if (from && to && from !== to) setValue('durationMin', String(roadBetween(from, to).minutes));
+    if (from && to && from !== to)
+      setValue('durationMin', String(roadBetween(from, to).minutes), { shouldValidate: true });
   };
   const chooseOrigin = (townId: string): void => {
     if (townId === origin.value) return;

@@ -14,10 +14,11 @@ import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { toggled } from '../toggled';
-import { JourneyFields, useBinding } from './JourneyFields';
+import { JourneyFields } from './JourneyFields';
 import { LayoutEditor } from './LayoutEditor';
 import { inputOf, type TripDraft } from './trip-draft';
 import { UnusualFareSheet } from './UnusualFareSheet';
+import { useBinding } from './use-binding';
 import { ZoneEditor } from './ZoneEditor';
 
 interface Props {
@@ -48,7 +49,8 @@ export function TripForm({ title, saveLabel, original, soldSeats, onSave }: Prop
   const layout = useBinding(control, 'layout');
   const zone = useBinding(control, 'pickupZone');
 
-  const keepFare = ({ fareMRU }: TripFields): void => {
+  const settleFare = (fareMRU: string): void => {
+    form.setValue('fareMRU', fareMRU);
     confirmedFare.current = fareMRU;
     setDoubted(null);
     submit();
@@ -94,9 +96,7 @@ export function TripForm({ title, saveLabel, original, soldSeats, onSave }: Prop
           />
         </ZoneEditor>
       )}
-      {doubted && (
-        <UnusualFareSheet fields={doubted} onKeep={() => keepFare(doubted)} onCorrect={() => setDoubted(null)} />
-      )}
+      {doubted && <UnusualFareSheet fields={doubted} onChoose={settleFare} onClose={() => setDoubted(null)} />}
       <LeaveGuard when={formState.isDirty && !busy} />
     </Screen>
   );

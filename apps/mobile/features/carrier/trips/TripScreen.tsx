@@ -23,7 +23,8 @@ import { useOnline } from '@/lib/online';
 import { ScanSyncNotices } from '../boarding/ScanSyncNotices';
 import { usePassengers } from '../boarding/use-passengers';
 import { WithManifest } from '../WithManifest';
-import { CancelSheet, RepeatSheet, StepSheet, type TripStep } from './TripSheets';
+import { RepeatSheet } from './RepeatSheet';
+import { CancelSheet, StepSheet, type TripStep } from './TripSheets';
 import { TripStatusPill } from './TripStatusPill';
 
 const NEXT_STEPS: Partial<Record<Trip['status'], TripStep>> = {

@@ -1,23 +1,15 @@
-import { cancelTrip, repeatTrip, setTripStatus } from '@intercity/core/contract/timetable';
+import { cancelTrip, setTripStatus } from '@intercity/core/contract/timetable';
 import type { Trip } from '@intercity/core/contract/trips';
-import { dayOf, plusDays } from '@intercity/core/rules/time';
-import { MAX_REPEAT_DAYS, weekdayOf } from '@intercity/core/rules/timetable';
+import { trackingOpensAt } from '@intercity/core/rules/tracking';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
+import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { DayField } from '@/components/DayField';
-import { FieldNote } from '@/components/FieldNote';
-import { Inline } from '@/components/Layout';
-import { toast } from '@/components/Toast';
 import { useApiMutation } from '@/lib/api/hooks';
-import { useToday } from '@/lib/clock';
-import { useCheckedForm } from '@/lib/form';
+import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { toggled } from '../toggled';
 import { TRIP_VIEWS } from '../trip-views';
-import { tripLine } from '../WithManifest';
+import { tripLine } from '../trip-line';
 
 interface Props {
   trip: Trip;
@@ -26,10 +18,11 @@ interface Props {
 
 export type TripStep = 'boarding' | 'en_route' | 'arrived';
 
-/** A step cannot be undone, so the sheet names the trip. */
+/** A step cannot be undone, and each day's trips look alike, so the sheet names the trip and doubts an early one. */
 export function StepSheet({ trip, step, onClose }: Props & { step: TripStep }): ReactNode {
   const t = useT();
   const format = useFormat();
+  const isEarly = useNow() < trackingOpensAt(trip);
   const stepping = useApiMutation(setTripStatus, { invalidates: TRIP_VIEWS, onSuccess: onClose });
   return (
     <ConfirmSheet
@@ -41,7 +34,9 @@ export function StepSheet({ trip, step, onClose }: Props & { step: TripStep }): 
       error={stepping.error}
       onConfirm={() => stepping.mutate({ params: { id: trip.id }, body: { status: step } })}
       onClose={onClose}
-    />
+    >
+      {isEarly && <Banner tone="warning" message={t('carrier.steps.early', { when: format.dayTime(trip.departAt) })} />}
+    </ConfirmSheet>
   );
 }
 
@@ -61,63 +56,5 @@ export function CancelSheet({ trip, onClose }: Props): ReactNode {
       onConfirm={() => cancelling.mutate({ params: { id: trip.id } })}
       onClose={onClose}
     />
-  );
-}
-
-const USUAL_REPEAT_DAYS = 28;
-
-export function RepeatSheet({ trip, onClose }: Props): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const today = useToday();
-  const tripDay = dayOf(trip.departAt);
-  const from = tripDay > today ? tripDay : today;
-  const monday = plusDays(today, 1 - weekdayOf(today));
-  const repeating = useApiMutation(repeatTrip, {
-    invalidates: TRIP_VIEWS,
-    onSuccess: ({ created }) => {
-      toast(created > 0 ? t('carrier.repeat.created', { count: created }) : t('carrier.repeat.nothingNew'));
-      onClose();
-    },
-  });
-  const { control, submit, busy, error } = useCheckedForm({
-    schema: repeatTrip.body,
-    defaultValues: { weekdays: [weekdayOf(tripDay)], until: plusDays(from, USUAL_REPEAT_DAYS) },
-    onSubmit: (body) => repeating.mutateAsync({ params: { id: trip.id }, body }),
-  });
-  const weekdays = useController({ control, name: 'weekdays' });
-  const until = useController({ control, name: 'until' });
-  const chosen = weekdays.field.value;
-  return (
-    <ConfirmSheet
-      visible
-      title={t('carrier.repeat.title')}
-      message={t('carrier.repeat.message', { time: format.time(trip.departAt) })}
-      confirmLabel={t('carrier.repeat.confirm')}
-      busy={busy}
-      error={error}
-      onConfirm={submit}
-      onClose={onClose}
-    >
-      <Inline wrap>
-        {[1, 2, 3, 4, 5, 6, 7].map((weekday) => (
-          <Chip
-            key={weekday}
-            label={format.weekday(plusDays(monday, weekday - 1))}
-            selected={chosen.includes(weekday)}
-            onPress={() => weekdays.field.onChange(toggled(chosen, weekday))}
-          />
-        ))}
-      </Inline>
-      <FieldNote error={weekdays.fieldState.error?.message} />
-      <DayField
-        label={t('carrier.repeat.until')}
-        min={from}
-        max={plusDays(today, MAX_REPEAT_DAYS)}
-        value={until.field.value}
-        error={until.fieldState.error?.message}
-        onChange={until.field.onChange}
-      />
-    </ConfirmSheet>
   );
 }

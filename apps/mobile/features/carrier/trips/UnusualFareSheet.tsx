@@ -1,34 +1,38 @@
 import type { TripFields } from '@intercity/core/contract/trips';
+import type { Amount } from '@intercity/core/rules/money';
 import { roadBetween } from '@intercity/core/rules/roads';
+import { inNewOuguiya } from '@intercity/core/rules/timetable';
 import type { ReactNode } from 'react';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 
-const OLD_OUGUIYA_PER_NEW = 10;
-
 interface Props {
   fields: TripFields;
-  onKeep: () => void;
-  onCorrect: () => void;
+  onChoose: (fareMRU: Amount) => void;
+  onClose: () => void;
 }
 
-export function UnusualFareSheet({ fields, onKeep, onCorrect }: Props): ReactNode {
+export function UnusualFareSheet({ fields: { fareMRU, originCity, destCity }, onChoose, onClose }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const fare = format.money(fields.fareMRU);
-  const tenth = format.money(Number(fields.fareMRU) / OLD_OUGUIYA_PER_NEW);
-  const km = format.number(roadBetween(fields.originCity, fields.destCity).km);
+  const converted = inNewOuguiya(fareMRU);
+  const words = {
+    fare: format.money(fareMRU),
+    tenth: format.money(converted),
+    km: format.number(roadBetween(originCity, destCity).km),
+  };
+  const footer = (
+    <>
+      <Button label={t('carrier.form.correctFare', words)} onPress={() => onChoose(converted)} />
+      <Button variant="secondary" label={t('carrier.form.keepFare', words)} onPress={() => onChoose(fareMRU)} />
+    </>
+  );
   return (
-    <ConfirmSheet
-      visible
-      danger
-      title={t('carrier.form.unusualFare')}
-      message={t('carrier.form.unusualFareMessage', { fare, tenth, km })}
-      confirmLabel={t('carrier.form.keepFare', { fare })}
-      cancelLabel={t('carrier.form.correctFare')}
-      onConfirm={onKeep}
-      onClose={onCorrect}
-    />
+    <Sheet visible title={t('carrier.form.unusualFare')} footer={footer} onClose={onClose}>
+      <Text color="mutedOnTint">{t('carrier.form.unusualFareMessage', words)}</Text>
+    </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { Point } from '@intercity/core/rules/geo';
-import { NOUAKCHOTT_PICKUP_ZONE, townById } from '@intercity/core/rules/towns';
+import { usualZone, withCorner } from '@intercity/core/rules/pickup-zone';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,20 +8,6 @@ import { Inline } from '@/components/Layout';
 import { MapView } from '@/components/map/MapView';
 import { Toggle } from '@/components/Toggle';
 import { useT } from '@/lib/i18n/language';
-
-const TOWN_RADIUS_DEGREES = 0.04;
-
-/** Nouakchott's built-up area, or a square around another town's centre. */
-export function usualZone(townId: string): Point[] {
-  if (townId === 'nouakchott') return [...NOUAKCHOTT_PICKUP_ZONE];
-  const { lat, lng } = townById(townId);
-  return [
-    { north: 1, east: -1 },
-    { north: 1, east: 1 },
-    { north: -1, east: 1 },
-    { north: -1, east: -1 },
-  ].map(({ north, east }) => ({ lat: lat + north * TOWN_RADIUS_DEGREES, lng: lng + east * TOWN_RADIUS_DEGREES }));
-}
 
 interface Props {
   townId: string;
@@ -36,6 +22,15 @@ export function ZoneEditor({ townId, value, hasError, onChange, children }: Prop
   const t = useT();
   // The view stays still while corners are added and removed.
   const [fit] = useState(() => [...usualZone(townId), ...(value ?? [])]);
+  const [earlier, setEarlier] = useState<Point[][]>([]);
+  const redraw = (zone: Point[]): void => {
+    setEarlier([value ?? [], ...earlier]);
+    onChange(zone);
+  };
+  const undo = (): void => {
+    setEarlier(earlier.slice(1));
+    onChange(earlier[0] ?? []);
+  };
   return (
     <Card>
       <Toggle
@@ -51,11 +46,23 @@ export function ZoneEditor({ townId, value, hasError, onChange, children }: Prop
             fit={fit}
             zone={value.length >= 3 ? value : undefined}
             markers={value.map((point) => ({ point, kind: 'dot' }))}
-            onPress={(point) => onChange([...value, point])}
+            onPress={(point) => redraw(withCorner(value, point))}
           />
           <Inline justify="space-between" wrap>
-            <Button small variant="link" label={t('carrier.zone.undo')} onPress={() => onChange(value.slice(0, -1))} />
-            <Button small variant="link" label={t('carrier.zone.clear')} onPress={() => onChange([])} />
+            <Button
+              small
+              variant="link"
+              label={t('carrier.zone.undo')}
+              disabled={earlier.length === 0}
+              onPress={undo}
+            />
+            <Button
+              small
+              variant="link"
+              label={t('carrier.zone.clear')}
+              disabled={value.length === 0}
+              onPress={() => redraw([])}
+            />
           </Inline>
           {children}
         </>
