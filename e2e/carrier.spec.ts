@@ -1,10 +1,12 @@
 import { getManifest } from '@intercity/core/contract/boarding';
-import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
+import { getBooking, getSeatMap, priceBooking } from '@intercity/core/contract/bookings';
+import { sellAtCounter } from '@intercity/core/contract/counter';
 import { setTripStatus } from '@intercity/core/contract/timetable';
+import { usualZone } from '@intercity/core/rules/pickup-zone';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';
-import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
+import { bookSeats, buyTicket, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import { ticketQr } from './support/buying';
 import { showToCamera } from './support/fake-camera';
 import { expect, test, type Account } from './support/fixtures';
@@ -55,10 +57,12 @@ test('acceptance 2: a trip that staff create is found with its fare and every se
     await page.getByRole('img', { name: t('carrier.zone.map') }).click({ position });
 
   const fare = page.getByRole('textbox', { name: t('carrier.form.fare') });
-  await fare.fill('8300');
+  await fare.fill('٨٣٠٠');
   await button(page, t('carrier.form.publish')).click();
-  await button(page, t('carrier.form.correctFare')).click();
-  await fare.fill('٨٣٠');
+  // The answer is lost, so Publish is tapped again. The search below finds one trip.
+  await page.route('**/trips', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, t('carrier.form.correctFare', { tenth: format.money(830) })).click();
+  await expect(text(page, t('errors.network'))).toBeVisible();
   await button(page, t('carrier.form.publish')).click();
   await expect(text(page, t('carrier.trips.sold', { sold: 0, total: 14 }))).toBeVisible();
   const params = { id: String(page.url().split('/').at(-1)) };
@@ -86,7 +90,7 @@ test('acceptance 2: a trip that staff create is found with its fare and every se
   await button(page, t('carrier.counter.title')).click();
   await page.getByRole('checkbox', { name: /3A/ }).click();
   await button(page, t('common.continue')).click();
-  await page.getByRole('textbox', { name: t('carrier.counter.name') }).fill('Client fictif');
+  await page.getByRole('textbox', { name: t('carrier.counter.name') }).fill('Cliente remboursée');
   await button(page, t('carrier.counter.record', { amount: format.money(830) })).click();
   await expect(text(page, /^\w{4}-\w{4}$/)).toBeVisible();
   expect((await api.call(getSeatMap, { params })).seats.filter(({ state }) => state === 'taken')).toHaveLength(1);
@@ -97,9 +101,10 @@ test('acceptance 2: a trip that staff create is found with its fare and every se
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, t('common.back')).click();
   await button(page, t('carrier.refunds.title')).click();
-  await button(page, t('carrier.refunds.pay')).click();
+  await expect(text(page, 'Cliente remboursée')).toBeVisible();
+  await button(page, t('carrier.refunds.pay')).last().click();
   await button(page, t('carrier.refunds.paid')).click();
-  await expect(text(page, t('carrier.refunds.none'))).toBeVisible();
+  await expect(text(page, 'Cliente remboursée')).toHaveCount(0);
 });
 
 test('acceptance 6: a ticket’s QR, seen by the camera, boards once and then reads "already boarded"', async ({
@@ -124,6 +129,56 @@ test('acceptance 6: a ticket’s QR, seen by the camera, boards once and then re
   await button(page, t('carrier.scan.next')).click();
   await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.already_boarded'));
   await expect(page.getByRole('alert')).toContainText(format.time(String(await boarded())));
+});
+
+test('the manifest is searched, shared and printed, shows pick-ups and voids a sale, and each refused ticket says why', async ({
+  demo,
+  open,
+}) => {
+  const [staff, traveller] = [await demo.account(STAFF), await demo.account()];
+  const trip = await publishTrip(staff.api, { destCity: 'chami', pickupZone: usualZone('nouakchott') });
+  const sell = (id: string, name: string) =>
+    staff.api.call(sellAtCounter, { params: { id }, body: { seats: ['2A'], name } });
+  const voided = await sell(trip.id, 'Aïcha Fictive');
+  const elsewhere = await sell((await publishTrip(staff.api, { destCity: 'chami' })).id, 'Client fictif');
+  const { id: bookingId } = await bookSeats(traveller.api, trip.id, ['3A']);
+  const pickupPoint = { lat: 18.099, lng: -15.957, note: 'Portail bleu' };
+  await payOrder(traveller.api, await traveller.api.call(priceBooking, { body: { bookingId, pickupPoint } }));
+  await demo.advance(0.2);
+
+  const path = `/carrier/trips/${trip.id}/manifest`;
+  const { page, t } = await open({
+    as: staff,
+    language: 'en',
+    path,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.getByRole('tab', { name: t('carrier.manifest.pickups', { total: 1 }) }).click();
+  for (const shown of ['Ksar · 3A', 'Portail bleu', t('ticket.call', { name: traveller.user.name })])
+    await expect(text(page, shown)).toBeVisible();
+  await button(page, t('carrier.list.share')).click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('2A · Aïcha Fictive');
+  await button(page, t('carrier.list.print')).click();
+  await expect(page.frameLocator('iframe').locator('tbody tr')).toContainText(['Aïcha Fictive', traveller.user.name]);
+
+  await page.getByRole('tab', { name: t('carrier.manifest.bySeat') }).click();
+  await page.getByRole('textbox').fill(' AICHA');
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  await button(page, t('carrier.counter.void')).click();
+  await button(page, t('carrier.counter.voidConfirm')).click();
+  await expect(text(page, t('carrier.manifest.tally', { boarded: 0, total: 1 }))).toBeVisible();
+
+  await button(page, t('carrier.scan.title')).click();
+  for (const [code, result] of [
+    [voided.code, 'cancelled'],
+    [elsewhere.code, 'wrong_trip'],
+    ['AAAA-AAAA', 'invalid'],
+  ] as const) {
+    await page.getByRole('textbox', { name: t('carrier.scan.code') }).fill(code);
+    await button(page, t('carrier.scan.check')).click();
+    await expect(page.getByRole('alert')).toContainText(t(`carrier.scan.results.${result}`));
+    await button(page, t('carrier.scan.next')).click();
+  }
 });
 
 test('case 12: a manifest that downloaded by itself boards a typed ticket after an offline restart, and syncs later', async ({

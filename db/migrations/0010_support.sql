@@ -57,3 +57,10 @@ CREATE TABLE order_closures (
   order_id uuid PRIMARY KEY REFERENCES orders ON DELETE CASCADE,
   reason text NOT NULL
 );
+
+-- The agent who is sending an owed refund by hand, so that no other sends it too.
+CREATE TABLE refund_claims (
+  refund_id uuid PRIMARY KEY REFERENCES refunds,
+  agent_id uuid NOT NULL REFERENCES users,
+  expires_at timestamptz NOT NULL
+);

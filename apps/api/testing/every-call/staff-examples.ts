@@ -98,6 +98,7 @@ const SUPPORT_EXAMPLES = [
   ...onRecord('thread', ['agent'], [getQueuedThread, answerThread, closeThread], { text: 'It is on its way.' }),
   ...onRecord('ticket', ['agent'], [support.getOrderFile, support.closeOrder], { reason: 'Asked by phone' }),
   ...onRecord('payment', ['agent'], [support.grantRefund], { reason: 'Delay' }),
+  ...onRecord('owedRefund', ['agent'], [support.claimRefund]),
   ...onRecord('owedRefund', ['agent'], [support.payOutRefund], { reference: 'OUT-1' }),
   ...onRecord('unsettledPayment', ['agent'], [support.rejectPayment]),
   example(support.confirmPayment, ['agent'], async (scene) => ({

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -36,7 +37,7 @@ function NotificationCard({ notification, onRead }: { notification: Notification
   return (
     <Card onPress={link || isUnread ? open : undefined}>
       <Inline gap="md" align="flex-start">
-        <IconTile of={ICONS[kind]} tone={isUnread ? 'success' : undefined} />
+        <IconTile of={link?.screen === 'payment' ? Wallet : ICONS[kind]} tone={isUnread ? 'success' : undefined} />
         <Stack gap="xs" grow>
           <Text variant="strong">{title}</Text>
           <Text color="mutedOnTint" userText={notification.link?.screen === 'thread'}>

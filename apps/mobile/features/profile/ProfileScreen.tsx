@@ -16,9 +16,10 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { chooseLanguage } from '@/features/onboarding/choose-language';
 import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
-import { setLanguage, useLanguage, useT } from '@/lib/i18n/language';
+import { useLanguage, useT } from '@/lib/i18n/language';
 import { signOut } from '@/lib/session/lifecycle';
 import { useUser } from '@/lib/session/user';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
@@ -51,7 +52,7 @@ export function ProfileScreen(): ReactNode {
           label={t('profile.language')}
           options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
           value={language}
-          onChange={setLanguage}
+          onChange={(chosen) => void chooseLanguage(chosen)}
         />
       </Section>
       <Section title={t('home.notifications')}>

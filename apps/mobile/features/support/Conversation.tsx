@@ -36,19 +36,20 @@ interface Props {
   forAgent?: boolean;
   /** Above the messages. */
   about: (thread: Thread) => ReactNode;
-  /** Below them: the form to write in. */
+  /** Below them. */
   children: (thread: Thread) => ReactNode;
+  form: ReactNode;
 }
 
 /** The screen of a thread, for either side. It follows the latest message. */
-export function Conversation({ query, forAgent = false, about, children }: Props): ReactNode {
+export function Conversation({ query, forAgent = false, about, form, children }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const scrollRef = useRef<ScrollView>(null);
   const loaded = query.data;
-  const authorOf = ({ fromSupport }: Message, { customer }: Thread): string => {
+  const authorOf = ({ fromSupport }: Message): string => {
     if (fromSupport) return t('common.roles.support');
-    return forAgent ? customer.name : t('support.thread.you');
+    return t(forAgent ? 'common.roles.traveller' : 'support.thread.you');
   };
   return (
     <Screen
@@ -56,6 +57,7 @@ export function Conversation({ query, forAgent = false, about, children }: Props
       action={loaded && <ThreadStatusPill status={loaded.status} />}
       scrollRef={scrollRef}
       onRefresh={reloadScreen}
+      footer={loaded && form}
     >
       <QueryView query={query}>
         {(thread) => (
@@ -66,7 +68,7 @@ export function Conversation({ query, forAgent = false, about, children }: Props
                 <Bubble
                   key={message.id}
                   message={message}
-                  author={authorOf(message, thread)}
+                  author={authorOf(message)}
                   isOwn={message.fromSupport === forAgent}
                 />
               ))}

@@ -1,9 +1,11 @@
 import { uploadThreadPhoto, writeToSupport } from '@intercity/core/contract/threads';
+import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
-import { Stack } from '@/components/Layout';
+import { Inline } from '@/components/Layout';
 import { PhotoPicker } from '@/features/photos/PhotoPicker';
 import { useDraft } from '@/lib/drafts';
 import { useCheckedForm } from '@/lib/form';
@@ -16,10 +18,12 @@ interface Props {
   onSend: (message: { text: string; photoId?: string }) => Promise<unknown>;
 }
 
+/** Goes in a screen's footer, so that it stays above the keyboard. */
 export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
   const t = useT();
   const draft = useDraft(draftName);
   const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const [isAttaching, setAttaching] = useState(false);
   const [isUploading, setUploading] = useState(false);
   const { control, submit, busy, error, setValue } = useCheckedForm({
     schema: writeToSupport.body,
@@ -30,19 +34,23 @@ export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
       draft.keep('');
       setValue('text', '');
       setPhotoIds([]);
+      setAttaching(false);
     },
   });
   return (
-    <Stack>
+    <>
+      <ErrorBanner error={error} />
       <FormField
         control={control}
         name="text"
         label={t(forAgent ? 'support.queue.reply' : 'support.thread.message')}
-        hint={forAgent ? undefined : t('support.thread.noSecrets')}
         multiline
+        // What was typed during a slow send would be cleared with the message.
+        readOnly={busy}
+        style={styles.text}
         onChangeText={draft.keep}
       />
-      {!forAgent && (
+      {isAttaching && (
         <PhotoPicker
           upload={uploadThreadPhoto}
           hint={t('support.thread.photoHint')}
@@ -51,8 +59,20 @@ export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
           onBusyChange={setUploading}
         />
       )}
-      <ErrorBanner error={error} />
-      <Button label={t('support.thread.send')} busy={busy} disabled={isUploading} onPress={submit} />
-    </Stack>
+      <Inline align="stretch">
+        {!forAgent && !isAttaching && (
+          <Button
+            small
+            variant="secondary"
+            icon={Camera}
+            label={t('support.thread.photo')}
+            onPress={() => setAttaching(true)}
+          />
+        )}
+        <Button small grow label={t('support.thread.send')} busy={busy} disabled={isUploading} onPress={submit} />
+      </Inline>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ text: { minHeight: 68, maxHeight: 132 } });

@@ -2,8 +2,10 @@ import { getOrder } from '@intercity/core/contract/orders';
 import { getPayment } from '@intercity/core/contract/payments';
 import { getThread, listThreads, openThread } from '@intercity/core/contract/threads';
 import { router, useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
+import { Empty } from '@/components/Empty';
 import { Screen } from '@/components/Screen';
 import { OrderHeading } from '@/features/orders/OrderHeading';
 import { cacheAnswer } from '@/lib/api/cache';
@@ -25,19 +27,22 @@ export function NewThreadScreen(): ReactNode {
       router.replace({ pathname: '/traveller/threads/[id]', params });
     },
   });
+  const form = (
+    <MessageForm
+      draftName={`new thread ${orderId} ${paymentId}`}
+      onSend={(message) =>
+        start.mutateAsync({ body: { ...message, orderId: orderId || undefined, paymentId: paymentId || undefined } })
+      }
+    />
+  );
   return (
-    <Screen title={t('support.ask')} subtitle={t('support.hours')}>
+    <Screen title={t('support.ask')} subtitle={t('support.hours')} footer={form}>
       {about && (
         <Card>
           <OrderHeading order={about} />
         </Card>
       )}
-      <MessageForm
-        draftName={`new thread ${orderId} ${paymentId}`}
-        onSend={(message) =>
-          start.mutateAsync({ body: { ...message, orderId: orderId || undefined, paymentId: paymentId || undefined } })
-        }
-      />
+      <Empty icon={MessageCircle} title={t('support.thread.tellUs')} message={t('support.thread.noSecrets')} />
     </Screen>
   );
 }

@@ -29,7 +29,12 @@ export function ThreadCard({ thread, forAgent }: { thread: ThreadSummary; forAge
   const pathname = forAgent ? '/support/threads/[id]' : '/traveller/threads/[id]';
   return (
     <Card gap="xs" onPress={() => router.push({ pathname, params: { id: thread.id } })}>
-      <Text variant="strong">{forAgent ? `${thread.customer.name} · ${topic}` : topic}</Text>
+      <Text variant="strong">{topic}</Text>
+      {forAgent && (
+        <Text weight="semibold" userText>
+          {thread.customer.name}
+        </Text>
+      )}
       <Text color="mutedOnTint" userText numberOfLines={2}>
         {thread.preview || t('support.thread.photo')}
       </Text>

@@ -32,15 +32,15 @@ export function ThreadScreen(): ReactNode {
     invalidates: [listThreads],
     onSuccess: (thread) => cacheAnswer(getThread, { params }, thread, { keep: true }),
   });
+  const form = <MessageForm draftName={`thread ${params.id}`} onSend={(body) => write.mutateAsync({ params, body })} />;
   return (
-    <Conversation query={query} about={(thread) => <AboutOrder thread={thread} />}>
+    <Conversation query={query} form={form} about={(thread) => <AboutOrder thread={thread} />}>
       {({ status }) => (
         <>
           {status === 'open' && (
             <Banner tone="progress" message={`${t('support.thread.waiting')} ${t('support.hours')}`} />
           )}
           {status === 'closed' && <Banner tone="neutral" message={t('support.thread.reopens')} />}
-          <MessageForm draftName={`thread ${params.id}`} onSend={(body) => write.mutateAsync({ params, body })} />
         </>
       )}
     </Conversation>

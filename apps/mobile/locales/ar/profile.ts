@@ -20,7 +20,7 @@ export const profile: Arabic<typeof english> = {
   inbox: {
     bell: 'الإشعارات، غير المقروءة: {{unread}}',
     unread: 'جديد',
-    readAll: 'تعليم الكل كمقروء',
+    readAll: 'تحديد الكل كمقروء',
     none: 'لا توجد إشعارات بعد',
     noneHint: 'ستجد هنا أخبار رحلاتك وإيجاراتك والمبالغ المستردة.',
     reminder: 'تنطلق رحلتك الساعة {{time}}',

@@ -4,7 +4,7 @@ export const profile = {
   loyalty: 'Loyalty history',
   signOut: {
     action: 'Sign out',
-    message: 'Your tickets will leave this phone. You get them back by signing in, which takes a network.',
+    message: 'Your tickets will be removed from this phone. To get them back, sign in again with a network.',
   },
   alerts: {
     trip: 'Trips',
@@ -18,7 +18,7 @@ export const profile = {
     bell: 'Notifications, unread: {{unread}}',
     unread: 'New',
     readAll: 'Mark all as read',
-    none: 'No notification yet',
+    none: 'No notifications yet',
     noneHint: 'News of your trips, rentals and refunds will be here.',
     reminder: 'Your trip leaves at {{time}}',
   },

@@ -7,7 +7,8 @@ export const profile: French<typeof english> = {
   loyalty: 'Historique de fidélité',
   signOut: {
     action: 'Se déconnecter',
-    message: 'Vos billets quitteront ce téléphone. Pour les retrouver, il faudra vous reconnecter, avec du réseau.',
+    message:
+      'Vos billets seront retirés de ce téléphone. Pour les retrouver, il faudra vous reconnecter, avec du réseau.',
   },
   alerts: {
     trip: 'Trajets',
@@ -49,7 +50,7 @@ export const profile: French<typeof english> = {
     action: 'Supprimer mon compte',
     what: 'Sous 30 jours, nous effaçons votre nom, vos numéros, pièces d’identité, repères, messages et photos. Vos points sont perdus. Les paiements et les étoiles restent, sans votre nom.',
     orders:
-      'Les réservations en cours sont réglées d’abord. Celles qui n’ont pas commencé au 30e jour sont annulées et remboursées.',
+      'Les réservations en cours sont d’abord menées à leur terme. Celles qui n’ont pas commencé au 30e jour sont annulées et remboursées.',
     confirm: 'Demander la suppression',
     pending: 'Votre compte sera supprimé au plus tard le {{date}}.',
     withdraw: 'Garder mon compte',

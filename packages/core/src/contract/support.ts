@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { compact } from '../rules/text';
 import { defineCall } from './call';
-import { amount, amountInput, byId, instant, lineInput, pageOf, pageQuery } from './fields';
+import { amount, amountInput, byId, done, instant, lineInput, pageOf, pageQuery } from './fields';
 import { order } from './orders';
 import { payment, refund } from './payments';
 import { customer, threadSummary } from './threads';
@@ -94,6 +94,15 @@ export const listOwedRefunds = defineCall({
   access: ['support'],
   query: z.object(pageQuery),
   response: pageOf(owedRefund),
+});
+
+export const claimRefund = defineCall({
+  summary: 'Reserve an owed refund for half an hour before sending it, so that no other agent sends it too',
+  method: 'POST',
+  path: '/support/refunds/:id/claim',
+  access: ['support'],
+  params: byId,
+  response: done,
 });
 
 export const payOutRefund = defineCall({

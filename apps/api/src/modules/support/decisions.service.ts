@@ -1,4 +1,5 @@
 import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rules/money';
+import { plusMinutes } from '@intercity/core/rules/time';
 import type { Tx } from '../../context';
 import { found, Refusal } from '../../middleware/refusal';
 import { oncePerKey } from '../accounts/idempotency.service';
@@ -16,6 +17,8 @@ import { CLOSABLE } from './order-files.service';
 import { orderClosed, paymentRejected } from './support.notices';
 
 // What an agent decides about an order's money. Each function audits its decision and returns the order's id.
+
+const CLAIM_MINUTES = 30;
 
 interface Decision {
   amountMRU?: Amount;
@@ -47,11 +50,30 @@ export async function refundByAgent(
   return order.id;
 }
 
-export async function payOut(tx: Tx, agentId: string, refundId: string, reference: string): Promise<string> {
+async function lockRefund(tx: Tx, refundId: string): Promise<StoredOrder> {
   const { paymentId } = found(
     await tx.db.maybe<{ paymentId: string }>(`SELECT payment_id FROM refunds WHERE id = $1`, [refundId]),
   );
-  const { order } = await lockPayment(tx, paymentId);
+  return (await lockPayment(tx, paymentId)).order;
+}
+
+export async function claimPayout(tx: Tx, agentId: string, refundId: string): Promise<string> {
+  const order = await lockRefund(tx, refundId);
+  const owed = await tx.db.maybe(`SELECT id FROM refunds WHERE id = $1 AND status = 'owed'`, [refundId]);
+  if (!owed) throw new Refusal('wrong_status');
+  const claimed = await tx.db.run(
+    `INSERT INTO refund_claims AS c VALUES ($1, $2, $3)
+     ON CONFLICT (refund_id) DO UPDATE SET agent_id = $2, expires_at = $3 WHERE c.agent_id = $2 OR c.expires_at <= $4`,
+    [refundId, agentId, plusMinutes(tx.now(), CLAIM_MINUTES), tx.now()],
+  );
+  if (claimed === 0) throw new Refusal('refund_claimed');
+  await audit(tx, agentId, 'refund.claim', refundId);
+  return order.id;
+}
+
+/** Needs no claim: it records money that has already gone. */
+export async function payOut(tx: Tx, agentId: string, refundId: string, reference: string): Promise<string> {
+  const order = await lockRefund(tx, refundId);
   await markRefundPaid(tx, refundId, reference);
   await audit(tx, agentId, 'refund.pay', refundId);
   return order.id;

@@ -1,9 +1,10 @@
-import { getBooking, getSeatMap } from '@intercity/core/contract/bookings';
+import { cancelBooking, getBooking, getSeatMap } from '@intercity/core/contract/bookings';
 import { listCashRefunds, sellAtCounter } from '@intercity/core/contract/counter';
 import { listNotifications } from '@intercity/core/contract/notifications';
 import { getPayment } from '@intercity/core/contract/payments';
 import { pickUpRental } from '@intercity/core/contract/rentals';
 import {
+  claimRefund,
   closeOrder,
   confirmPayment,
   getOrderFile,
@@ -159,4 +160,22 @@ it('closes even a rental that is under way, and frees its dates', async () => {
   const file = await agent.call(closeOrder, { params, body: { reason } });
   expect(file).toMatchObject({ status: 'cancelled', refundedMRU: '6000' });
   expect((await askForVehicle(traveller, vehicle.id, { inHours: 3 })).status).toBe('requested');
+});
+
+it('shows when a traveller cancelled, and lets one agent at a time send the refund', async () => {
+  const [traveller, colleague] = [await api.traveller(), await api.agent()];
+  const { id } = await buyTicket(traveller, trip.id, ['8A']);
+  await api.advance(1);
+  await traveller.call(cancelBooking, { params: { id }, body: {} });
+  const { history, payments } = await agent.call(getOrderFile, { params: { id } });
+  expect(history.slice(-2)).toMatchObject([{ action: 'ended_traveller' }, { action: 'refund_owed' }]);
+
+  const params = { id: String(payments[0]?.refunds[0]?.id) };
+  await agent.call(claimRefund, { params });
+  await agent.call(claimRefund, { params });
+  expect((await colleague.attempt(claimRefund, { params })).code).toBe('refund_claimed');
+  await api.advance(31);
+  await colleague.call(claimRefund, { params });
+  await colleague.call(payOutRefund, { params, body: { reference: 'OUT-8A' } });
+  expect((await agent.attempt(claimRefund, { params })).code).toBe('wrong_status');
 });

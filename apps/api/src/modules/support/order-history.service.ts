@@ -9,11 +9,13 @@ export const ORDER_VIEWED = 'order.view';
 
 // `step` orders the events of one transaction, which share their time.
 const RECORDED_EVENTS = `
-  WITH p AS (SELECT * FROM payments WHERE order_id = $1), r AS (SELECT * FROM refunds WHERE payment_id IN (SELECT id FROM p))
+  WITH o AS (SELECT * FROM orders WHERE id = $1), p AS (SELECT * FROM payments WHERE order_id = $1),
+       r AS (SELECT * FROM refunds WHERE payment_id IN (SELECT id FROM p))
   SELECT at, action, actor_name, amount_mru, note FROM (
-    SELECT created_at AS at, 0 AS step, 'ordered' AS action, NULL AS actor_name, total_mru AS amount_mru, NULL AS note FROM orders WHERE id = $1
+    SELECT created_at AS at, 0 AS step, 'ordered' AS action, NULL AS actor_name, total_mru AS amount_mru, NULL AS note FROM o
     UNION ALL SELECT created_at, 1, CASE status WHEN 'failed' THEN 'payment_failed' ELSE 'payment_started' END, NULL, amount_mru, NULL FROM p
     UNION ALL SELECT succeeded_at, 3, 'payment_succeeded', NULL, amount_mru, provider_ref FROM p WHERE succeeded_at IS NOT NULL
+    UNION ALL SELECT ended_at, 2, 'ended_' || ended_by, NULL, NULL, NULL FROM o WHERE ended_by IN ('traveller', 'deadline')
     UNION ALL SELECT created_at, 4, 'refund_owed', NULL, amount_mru, note FROM r
     UNION ALL SELECT paid_at, 5, 'refund_paid', NULL, amount_mru, reference FROM r WHERE paid_at IS NOT NULL
     UNION ALL
@@ -21,6 +23,7 @@ const RECORDED_EVENTS = `
     FROM audit_log a LEFT JOIN users u ON u.id = a.actor_id
     LEFT JOIN order_closures c ON c.order_id = a.target_id AND a.action = 'order.close'
     WHERE a.action <> '${ORDER_VIEWED}' AND a.target_id IN (SELECT $1::uuid UNION ALL SELECT id FROM p UNION ALL SELECT id FROM r)
+    UNION ALL SELECT a.created_at, 2, a.action, NULL, NULL, NULL FROM audit_log a JOIN o ON o.inventory_id = a.target_id WHERE a.action = 'trip.cancel'
   ) events ORDER BY at, step`;
 
 /** What happened to an order, what staff did to it, and what its traveller was told, oldest first. */

@@ -1,4 +1,5 @@
 import {
+  claimRefund,
   closeOrder,
   confirmPayment,
   getOrderFile,
@@ -26,7 +27,7 @@ import {
 import { transact, type Context, type Tx } from '../../context';
 import { route, type Caller } from '../../middleware/route';
 import type { Area } from '../area';
-import { closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
+import { claimPayout, closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
 import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';
 import { countQueues, owedRefunds, unsettledPayments } from './queues.service';
 import { orderClosed, paymentRejected, supportReplied } from './support.notices';
@@ -81,6 +82,10 @@ export const supportArea: Area = {
       decide(context, caller, (tx) => refundByAgent(tx, caller.id, params.id, body, idempotencyKey)),
     ),
     route(listOwedRefunds, (context, { query }) => owedRefunds(context, query)),
+    route(claimRefund, async (context, { caller, params }) => {
+      await transact(context, (tx) => claimPayout(tx, caller.id, params.id));
+      return { ok: true as const };
+    }),
     route(payOutRefund, (context, { caller, params, body }) =>
       decide(context, caller, (tx) => payOut(tx, caller.id, params.id, body.reference)),
     ),

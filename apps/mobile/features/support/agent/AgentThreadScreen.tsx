@@ -39,15 +39,17 @@ export function AgentThreadScreen(): ReactNode {
       )}
     </Card>
   );
+  const form = (
+    <MessageForm
+      forAgent
+      draftName={`reply ${params.id}`}
+      onSend={({ text }) => answer.mutateAsync({ params, body: { text } })}
+    />
+  );
   return (
-    <Conversation query={query} forAgent about={about}>
+    <Conversation query={query} form={form} forAgent about={about}>
       {({ status }) => (
         <>
-          <MessageForm
-            forAgent
-            draftName={`reply ${params.id}`}
-            onSend={({ text }) => answer.mutateAsync({ params, body: { text } })}
-          />
           <ErrorBanner error={close.error} />
           {status !== 'closed' && (
             <Button

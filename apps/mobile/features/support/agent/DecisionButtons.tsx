@@ -1,7 +1,15 @@
 import { completeDeletion } from '@intercity/core/contract/deletion';
-import { closeOrder, confirmPayment, grantRefund, payOutRefund, rejectPayment } from '@intercity/core/contract/support';
+import {
+  claimRefund,
+  closeOrder,
+  confirmPayment,
+  grantRefund,
+  payOutRefund,
+  rejectPayment,
+} from '@intercity/core/contract/support';
 import type { Amount } from '@intercity/core/rules/money';
 import { useState, type ReactNode } from 'react';
+import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
@@ -84,6 +92,33 @@ function ReferenceSheet({ label, message, call, id, onClose }: ReferenceProps & 
 /** For a decision that takes the wallet's reference. */
 export function ReferenceButton(props: ReferenceProps): ReactNode {
   return <SheetButton label={props.label}>{(close) => <ReferenceSheet {...props} onClose={close} />}</SheetButton>;
+}
+
+/** Reserves the refund for this agent before telling them to send it. */
+export function PayoutButton({ id, message }: { id: string; message: string }): ReactNode {
+  const t = useT();
+  const claim = useApiMutation(claimRefund, AFTER_DECISION);
+  return (
+    <>
+      <ErrorBanner error={claim.error} />
+      <Button
+        small
+        variant="secondary"
+        label={t('support.money.payOut')}
+        busy={claim.isPending}
+        onPress={() => claim.mutate({ params: { id } })}
+      />
+      {claim.isSuccess && (
+        <ReferenceSheet
+          call={payOutRefund}
+          id={id}
+          label={t('support.money.markPaid')}
+          message={message}
+          onClose={claim.reset}
+        />
+      )}
+    </>
+  );
 }
 
 interface RefundProps extends Decision {

@@ -10,7 +10,7 @@ import { useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { FinalButton } from './DecisionButtons';
-import { openOrderFile } from './queues';
+import { openOrderFile, QUEUE_POLL_MS } from './queues';
 import { QueueList } from './QueueList';
 
 function DeletionCard({ request: { id, customer, dueAt, unsettledOrderIds } }: { request: QueuedDeletion }): ReactNode {
@@ -48,7 +48,7 @@ function DeletionCard({ request: { id, customer, dueAt, unsettledOrderIds } }: {
 }
 
 export function DeletionQueueScreen(): ReactNode {
-  const requests = useApiPages(listDeletionRequests, { query: {} });
+  const requests = useApiPages(listDeletionRequests, { query: {} }, { poll: QUEUE_POLL_MS });
   return (
     <QueueList queue="deletions" query={requests}>
       {(request) => <DeletionCard request={request} />}

@@ -1,5 +1,5 @@
 import type { Payment } from '@intercity/core/contract/payments';
-import { confirmPayment, grantRefund, payOutRefund, rejectPayment } from '@intercity/core/contract/support';
+import { confirmPayment, grantRefund, rejectPayment } from '@intercity/core/contract/support';
 import type { Amount } from '@intercity/core/rules/money';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { subjectTitle } from '@/features/orders/subject';
 import { PaymentStatusPill } from '@/features/payments/PaymentStatusPill';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { FinalButton, ReferenceButton, RefundButton } from './DecisionButtons';
+import { FinalButton, PayoutButton, ReferenceButton, RefundButton } from './DecisionButtons';
 import { openOrderFile } from './queues';
 
 type Refund = Payment['refunds'][number];
@@ -26,10 +26,8 @@ function RefundLine({ payment, refund }: { payment: Payment; refund: Refund }): 
   return (
     <>
       <KeyValue strong tone="warning" label={t('support.money.owed')} value={amount} />
-      <ReferenceButton
-        call={payOutRefund}
+      <PayoutButton
         id={refund.id}
-        label={t('support.money.markPaid')}
         message={t('support.money.markPaidHint', { amount, phone, wallet: t(`checkout.wallet.${payment.wallet}`) })}
       />
     </>
@@ -80,7 +78,7 @@ export function PaymentFile({ payment, refunds = payment.refunds, refundableMRU 
             call={confirmPayment}
             id={id}
             label={t('support.money.confirm')}
-            message={t('support.money.confirmHint')}
+            message={t('support.money.confirmHint', { amount: format.money(payment.amountMRU) })}
           />
           <FinalButton
             call={rejectPayment}

@@ -1,8 +1,8 @@
-import { sendPromotion } from '@intercity/core/contract/notifications';
-import type { ReactNode } from 'react';
-import { ErrorBanner } from '@/components/Banner';
+import { sendPromotion, type PromotionTexts } from '@intercity/core/contract/notifications';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
@@ -15,25 +15,22 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 
 export function PromotionScreen(): ReactNode {
   const t = useT();
-  const promote = useApiMutation(sendPromotion);
-  const { control, submit, busy, error, formState } = useCheckedForm({
-    schema: sendPromotion.body,
-    defaultValues: { ar: { title: '', body: '' }, fr: { title: '', body: '' }, en: { title: '', body: '' } },
-    onSubmit: async (body) => {
-      const { recipients } = await promote.mutateAsync({ body });
+  const [checked, setChecked] = useState<PromotionTexts | null>(null);
+  const promote = useApiMutation(sendPromotion, {
+    onSuccess: ({ recipients }) => {
       toast(t('support.promotion.sent', { recipients }));
       goBack();
     },
   });
-  const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <Button label={t('support.thread.send')} busy={busy} onPress={submit} />
-    </>
-  );
+  const { control, submit, formState } = useCheckedForm({
+    schema: sendPromotion.body,
+    defaultValues: { ar: { title: '', body: '' }, fr: { title: '', body: '' }, en: { title: '', body: '' } },
+    onSubmit: (texts) => setChecked(texts),
+  });
+  const footer = <Button label={t('common.continue')} onPress={submit} />;
   return (
     <Screen title={t('support.promotion.title')} subtitle={t('support.promotion.hint')} footer={footer}>
-      <LeaveGuard when={formState.isDirty && !busy} />
+      <LeaveGuard when={formState.isDirty && !promote.isPending} />
       {LANGUAGES.map((code) => {
         const names = { language: LANGUAGE_NAMES[code] };
         return (
@@ -54,6 +51,18 @@ export function PromotionScreen(): ReactNode {
           </Card>
         );
       })}
+      {checked && (
+        <ConfirmSheet
+          visible
+          title={t('support.promotion.title')}
+          message={t('support.promotion.final')}
+          confirmLabel={t('support.thread.send')}
+          busy={promote.isPending}
+          error={promote.error}
+          onConfirm={() => promote.mutate({ body: checked })}
+          onClose={() => setChecked(null)}
+        />
+      )}
     </Screen>
   );
 }
