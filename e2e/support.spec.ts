@@ -1,9 +1,12 @@
 import { getBooking } from '@intercity/core/contract/bookings';
 import { getPayment } from '@intercity/core/contract/payments';
+import { declineRental } from '@intercity/core/contract/rentals';
 import { getTrip } from '@intercity/core/contract/trips';
 import type { Page } from '@playwright/test';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
+import { askForVehicle } from '../apps/api/testing/rentals';
 import { board, samplePhoto } from '../apps/api/testing/support';
+import { publishVehicle } from '../apps/api/testing/vehicles';
 import { expect, test } from './support/fixtures';
 
 const AGENT = '40000001';
@@ -160,6 +163,21 @@ test('a traveller edits the profile, gets a promotion and asks for deletion, whi
 
   await page.reload();
   await expect(page.getByText('What is your number?')).toBeVisible();
+});
+
+test('a rental’s notifications open it, for its agency and for its renter', async ({ demo, open }) => {
+  const [agency, renter] = [await demo.account('30000002'), await demo.account()];
+  const vehicle = await publishVehicle(agency.api, { city: 'guerou', model: 'Notifiée' });
+  const { id } = await askForVehicle(renter.api, vehicle.id);
+  await agency.api.call(declineRental, { params: { id } });
+  for (const [as, area] of [
+    [agency, 'agency'],
+    [renter, 'traveller'],
+  ] as const) {
+    const { page } = await open({ as, path: '/notifications' });
+    await press(page, 'Notifiée');
+    await expect(page).toHaveURL(`/app/${area}/rentals/${id}`);
+  }
 });
 
 test('a screen that crashes gives way to the error screen, which leads back to work', async ({ open }) => {

@@ -1,7 +1,7 @@
 import { listNotifications, markNotificationsRead } from '@intercity/core/contract/notifications';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { reloadScreen } from '@/lib/api/cache';
+import { reloadScreenFor } from '@/lib/api/cache';
 import { useApiMutation } from '@/lib/api/hooks';
 import { useUser } from '@/lib/session/user';
 import { DepartureReminders } from './DepartureReminders';
@@ -15,7 +15,7 @@ export function NotificationRunner(): ReactNode {
 
   useEffect(() => {
     // News means that a booking, a payment or a thread has changed.
-    pushGateway.onMessage(() => void reloadScreen());
+    pushGateway.onMessage(({ sentAt }) => void reloadScreenFor(sentAt));
     void pushGateway.register(userId);
     return () => void pushGateway.unregister();
   }, [userId]);

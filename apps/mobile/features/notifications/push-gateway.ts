@@ -1,3 +1,4 @@
+import { escapeHtml } from '@intercity/core/rules/html';
 import { REMINDER_KEY } from '@intercity/core/rules/reminders';
 import notifee, {
   AlarmType,
@@ -25,7 +26,7 @@ interface Alert extends Tap {
 
 /** Android reads a notification's text as HTML. */
 function plain(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`) : text;
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
 }
 
 async function describe({ id, title, body, ...tap }: Alert): Promise<SystemNotification> {

@@ -26,14 +26,26 @@ import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { useOwnReview } from './own-review';
 
-function ReviewForm({ orderId }: { orderId: string }): ReactNode {
+function ReviewPage({ order, footer, children }: { order: Order; footer?: ReactNode; children: ReactNode }): ReactNode {
+  const t = useT();
+  return (
+    <Screen title={t('support.review.title')} footer={footer}>
+      <Card>
+        <OrderHeading order={order} />
+      </Card>
+      {children}
+    </Screen>
+  );
+}
+
+function ReviewForm({ order }: { order: Order }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const draft = useDraft(`review ${orderId}`);
+  const draft = useDraft(`review ${order.id}`);
   const publish = useApiMutation(createReview, { invalidates: [listOwnReviews] });
   const { control, submit, busy, error } = useCheckedForm({
     schema: createReview.body,
-    defaultValues: { orderId, stars: 0, text: draft.text },
+    defaultValues: { orderId: order.id, stars: 0, text: draft.text },
     onSubmit: async (body) => {
       await publish.mutateAsync({ body });
       toast(t('support.review.thanks'));
@@ -41,8 +53,14 @@ function ReviewForm({ orderId }: { orderId: string }): ReactNode {
     },
   });
   const [length, setLength] = useState(draft.text.length);
-  return (
+  const footer = (
     <>
+      <ErrorBanner error={error} />
+      <Button label={t('support.review.publish')} busy={busy} onPress={submit} />
+    </>
+  );
+  return (
+    <ReviewPage order={order} footer={footer}>
       <Controller
         control={control}
         name="stars"
@@ -64,25 +82,27 @@ function ReviewForm({ orderId }: { orderId: string }): ReactNode {
           setLength(text.length);
         }}
       />
-      <ErrorBanner error={error} />
-      <Button label={t('support.review.publish')} busy={busy} onPress={submit} />
-    </>
+    </ReviewPage>
   );
 }
 
 function OrderReview({ order }: { order: Order }): ReactNode {
   const t = useT();
   const review = useOwnReview(order);
-  if (!isReviewable(order))
-    return <Empty icon={Star} title={t('support.review.yours')} message={t('errors.not_reviewable')} />;
-  if (!review) return <ReviewForm orderId={order.id} />;
+  if (!review && isReviewable(order)) return <ReviewForm order={order} />;
   return (
-    <Section title={t('support.review.yours')}>
-      <Card gap="sm">
-        <Stars value={review.stars} />
-        {review.text !== '' && <Text userText>{review.text}</Text>}
-      </Card>
-    </Section>
+    <ReviewPage order={order}>
+      {review ? (
+        <Section title={t('support.review.yours')}>
+          <Card gap="sm">
+            <Stars value={review.stars} />
+            {review.text !== '' && <Text userText>{review.text}</Text>}
+          </Card>
+        </Section>
+      ) : (
+        <Empty icon={Star} title={t('support.review.yours')} message={t('errors.not_reviewable')} />
+      )}
+    </ReviewPage>
   );
 }
 
@@ -90,18 +110,10 @@ export function ReviewScreen(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(getOrder, { params: { id } });
+  if (query.data) return <OrderReview order={query.data} />;
   return (
     <Screen title={t('support.review.title')}>
-      <QueryView query={query}>
-        {(order) => (
-          <>
-            <Card>
-              <OrderHeading order={order} />
-            </Card>
-            <OrderReview order={order} />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

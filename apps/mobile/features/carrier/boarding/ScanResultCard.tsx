@@ -69,7 +69,7 @@ export function ScanResultCard({ check, manifest }: { check: TicketCheck; manife
         )}
       </Stack>
       {canUntick && (
-        <Card gap="none">
+        <Card gap="sm">
           <Text color="muted">{t('carrier.scan.untick')}</Text>
           {seats.map((seat) => {
             const others = scan.seats.filter((each) => each !== seat);

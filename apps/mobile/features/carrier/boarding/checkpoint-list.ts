@@ -1,6 +1,7 @@
 import type { Passenger } from '@intercity/core/contract/boarding';
 import type { Language } from '@intercity/core/contract/fields';
 import type { Trip } from '@intercity/core/contract/trips';
+import { escapeHtml } from '@intercity/core/rules/html';
 import { FORMATS } from '@/locales/formats';
 import { translator } from '@/locales/translator';
 import { tripLine } from '../trip-line';
@@ -33,7 +34,7 @@ export function checkpointText(trip: Trip, passengers: Passenger[], language: La
 const element =
   (tag: string) =>
   (text: string): string =>
-    `<${tag}>${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
+    `<${tag}>${escapeHtml(text)}</${tag}>`;
 
 /** Empty cells leave room to write a name or a number by hand. */
 export function checkpointHtml(trip: Trip, passengers: Passenger[], language: Language): string {
