@@ -1,6 +1,7 @@
 import { getRental, type Rental } from '@intercity/core/contract/rentals';
-import { vehicleTitle } from '@intercity/core/rules/rental';
-import { useLocalSearchParams } from 'expo-router';
+import { titleWithYear, vehicleTitle } from '@intercity/core/rules/rental';
+import { router, useLocalSearchParams } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
@@ -55,6 +56,11 @@ function Details({ rental }: { rental: Rental }): ReactNode {
         <KeyValue label={t('fleet.field.city')} value={format.town(rental.city)} />
         <KeyValue label={t('fleet.field.depositMRU')} value={format.money(rental.depositMRU)} />
       </Card>
+      <Row
+        icon={CarFront}
+        title={format.code(titleWithYear(rental.vehicle))}
+        onPress={() => router.push(`/agency/vehicles/${rental.vehicleId}`)}
+      />
       {renter.phone !== null && <CallRow name={renter.name || t('fleet.rental.unnamed')} phone={renter.phone} />}
       {rental.withDriver && <Driver rental={rental} />}
       <Card gap="sm">

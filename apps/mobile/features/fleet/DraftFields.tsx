@@ -28,7 +28,7 @@ export function ChoiceField<Choice extends string>({ choices, labelOf, ...bound 
       <Text variant="label" weight="semibold" color="mutedOnTint">
         {label}
       </Text>
-      <Inline wrap>
+      <Inline wrap style={{ rowGap: 0 }}>
         {choices.map((choice) => (
           <Chip
             key={choice}

@@ -1,5 +1,5 @@
 import { listAgencyRentals, type Rental } from '@intercity/core/contract/rentals';
-import { vehicleTitle } from '@intercity/core/rules/rental';
+import { titleWithYear } from '@intercity/core/rules/rental';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
@@ -31,7 +31,7 @@ function InboxCard({ rental }: { rental: Rental }): ReactNode {
     <Card gap="sm" onPress={() => router.push(`/agency/rentals/${rental.id}`)}>
       <Inline align="flex-start">
         <Text variant="strong" grow>
-          {vehicleTitle(rental.vehicle)}
+          {format.code(titleWithYear(rental.vehicle))}
         </Text>
         <Text variant="strong">{format.money(rental.totalMRU)}</Text>
       </Inline>

@@ -5,6 +5,7 @@ import {
   MAX_VEHICLE_PHOTOS,
   TRANSMISSIONS,
   VEHICLE_TYPES,
+  vehicleFormFields,
   type Vehicle,
   type VehicleFields,
 } from '@intercity/core/contract/vehicles';
@@ -26,7 +27,7 @@ import { PhotoPicker } from '@/features/photos/PhotoPicker';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
 import { AmountField, ChoiceField, NameField } from './DraftFields';
-import { changedFields, inputOf, vehicleFormFields, type VehicleDraft } from './vehicle-draft';
+import { changedFields, inputOf, type VehicleDraft } from './vehicle-draft';
 
 interface Props {
   title: string;

@@ -1,5 +1,4 @@
-import { MAX_VEHICLE_PHOTOS, vehicleFields, type Vehicle, type VehicleFields } from '@intercity/core/contract/vehicles';
-import { z } from 'zod';
+import { vehicleFields, type Vehicle, type VehicleFields } from '@intercity/core/contract/vehicles';
 
 export interface VehicleDraft extends Pick<
   Vehicle,
@@ -42,11 +41,6 @@ export const BLANK_VEHICLE: VehicleDraft = {
 export function draftOf(vehicle: Vehicle): VehicleDraft {
   return { ...vehicleFields.parse(vehicle), year: String(vehicle.year), seats: String(vehicle.seats) };
 }
-
-/** The API takes a vehicle with no photo, but travellers would pass it over, so the form insists. */
-export const vehicleFormFields = vehicleFields.extend({
-  photos: z.array(z.string()).min(1, 'required').max(MAX_VEHICLE_PHOTOS),
-});
 
 export function inputOf(draft: VehicleDraft): unknown {
   return {

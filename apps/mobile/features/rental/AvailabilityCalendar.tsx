@@ -64,7 +64,7 @@ function Legend(): ReactNode {
   const t = useT();
   const marks = { chosen: [styles.swatch, styles.edge], taken: [styles.swatch, styles.takenMark], partly: styles.dot };
   return (
-    <Inline aria-hidden wrap gap="md" justify="center" style={styles.legend}>
+    <Inline aria-hidden wrap gap="md" justify="center" style={{ paddingTop: space.sm, rowGap: 0 }}>
       {(['chosen', 'taken', 'partly'] as const).map((name) => (
         <Inline key={name} gap="xs">
           <View style={marks[name]} />
@@ -82,7 +82,10 @@ export function AvailabilityCalendar({ period, unavailable, onChange }: Props): 
   const t = useT();
   const format = useFormat();
   const soonest = firstUsableStart(useNow());
-  const [month, setMonth] = useState(firstOfMonth(dayOf(period.start)));
+  // The calendar goes back to the pick-up's month whenever the pick-up changes.
+  const [browsed, setBrowsed] = useState<{ month: Day; start: string }>();
+  const month = browsed?.start === period.start ? browsed.month : firstOfMonth(dayOf(period.start));
+  const setMonth = (next: Day): void => setBrowsed({ month: next, start: period.start });
   const [awaitsReturn, setAwaitsReturn] = useState(false);
   const weeks = weeksOfMonth(month);
 
@@ -172,7 +175,6 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.star },
   under: { position: 'absolute', bottom: space.xs },
-  legend: { paddingTop: space.sm, rowGap: 0 },
   swatch: { width: 12, height: 12, borderRadius: space.xs },
   takenMark: { backgroundColor: tones.danger.background, borderWidth: 1, borderColor: tones.danger.text },
 });

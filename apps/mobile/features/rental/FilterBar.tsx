@@ -1,8 +1,10 @@
-import { FILTER_NAMES, VEHICLE_SORTS, type VehicleResults } from '@intercity/core/contract/vehicle-search';
+import { VEHICLE_SORTS, type VehicleResults } from '@intercity/core/contract/vehicle-search';
 import { VEHICLE_TYPES } from '@intercity/core/contract/vehicles';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Checkbox } from '@/components/Checkbox';
@@ -14,69 +16,59 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { FilterSheet } from './FilterSheet';
 import { activeLabel } from './option-label';
-import { clearFilters, toggleFilter, type RouteSearch } from './route-search';
+import { activeFilters, clearFilters, toggleFilter, type RouteSearch } from './route-search';
 import { TYPE_ICONS } from './vehicle-icons';
 
 interface Props {
   search: RouteSearch;
-  results: VehicleResults | undefined;
-  isCounting: boolean;
+  query: UseInfiniteQueryResult<VehicleResults>;
 }
 
-/** The active filters, each removable, and then the types that are still a tap away. */
-function FilterChips({ search: { chosen }, results }: Omit<Props, 'isCounting'>): ReactNode {
+const SHORTCUTS = [
+  ...VEHICLE_TYPES.map((type) => ({ name: 'type' as const, value: type, icon: TYPE_ICONS[type] })),
+  { name: 'withDriver' as const, value: 'true', icon: UserRound },
+];
+
+/** The active filters, each removable, and then the usual ones that are still a tap away. */
+function FilterChips({ search: { chosen }, query }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const active = FILTER_NAMES.flatMap((name) => chosen[name].map((value) => ({ name, value })));
-  return (
-    <>
-      {active.map(({ name, value }) => (
-        <Chip
-          removable
-          key={name + value}
-          label={activeLabel(name, results?.facets[name].find((each) => each.value === value) ?? { value }, t, format)}
-          onPress={() => toggleFilter(chosen, name, value, results?.facets.model ?? [])}
-        />
-      ))}
-      {active.length > 0 && <Button small variant="link" label={t('rental.filters.clear')} onPress={clearFilters} />}
-      {VEHICLE_TYPES.filter((type) => !chosen.type.includes(type)).map((type) => {
-        const count = results?.facets.type.find(({ value }) => value === type)?.count;
-        return (
-          count !== 0 && (
-            <Chip
-              key={type}
-              icon={TYPE_ICONS[type]}
-              label={t(`rental.type.${type}`)}
-              count={count}
-              onPress={() => toggleFilter(chosen, 'type', type, [])}
-            />
-          )
-        );
-      })}
-    </>
-  );
+  const facets = query.data?.facets;
+  const shortcuts = SHORTCUTS.filter(({ name, value }) => !chosen[name].includes(value))
+    .map((each) => ({ ...each, count: facets?.[each.name].find(({ value }) => value === each.value)?.count }))
+    .filter(({ count }) => count !== 0);
+  const active = activeFilters(chosen).map((each) => ({ ...each, removable: true }));
+  return [...active, ...shortcuts].map(({ name, value, ...look }) => (
+    <Chip
+      {...look}
+      key={name + value}
+      label={activeLabel({ name, value }, facets, t, format)}
+      onPress={() => toggleFilter(chosen, name, value, facets?.model ?? [])}
+    />
+  ));
 }
 
-export function FilterBar({ search, results, isCounting }: Props): ReactNode {
+export function FilterBar({ search, query }: Props): ReactNode {
   const t = useT();
   const [sheet, setSheet] = useState<'filters' | 'sort' | null>(null);
   const close = (): void => setSheet(null);
+  const activeCount = activeFilters(search.chosen).length;
   return (
     <Stack gap="none">
       <Strip>
         <Chip
           icon={SlidersHorizontal}
           label={t('rental.filters.title')}
-          count={Object.values(search.chosen).flat().length || undefined}
-          disabled={!results}
+          count={activeCount || undefined}
           onPress={() => setSheet('filters')}
         />
-        <FilterChips search={search} results={results} />
+        <FilterChips search={search} query={query} />
       </Strip>
-      <Inline>
-        <Text aria-live="polite" variant="strong" color={isCounting ? 'muted' : 'ink'} grow>
-          {results && t('rental.vehicles', { count: results.total })}
+      <Inline wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text aria-live="polite" variant="strong" color={query.isPlaceholderData ? 'muted' : 'ink'}>
+          {query.data && t('rental.vehicles', { count: query.data.total })}
         </Text>
+        {activeCount > 0 && <Button small variant="link" label={t('rental.filters.clear')} onPress={clearFilters} />}
         <Button
           small
           variant="link"
@@ -85,9 +77,7 @@ export function FilterBar({ search, results, isCounting }: Props): ReactNode {
           onPress={() => setSheet('sort')}
         />
       </Inline>
-      {sheet === 'filters' && results && (
-        <FilterSheet chosen={search.chosen} results={results} isCounting={isCounting} onClose={close} />
-      )}
+      {sheet === 'filters' && <FilterSheet chosen={search.chosen} query={query} onClose={close} />}
       <Sheet visible={sheet === 'sort'} title={t('rental.sort.title')} onClose={close}>
         <Stack gap="xs" role="radiogroup" aria-label={t('rental.sort.title')}>
           {VEHICLE_SORTS.map((sort) => (

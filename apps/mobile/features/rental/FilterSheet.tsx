@@ -1,101 +1,66 @@
-import type { FilterName, VehicleResults } from '@intercity/core/contract/vehicle-search';
+import type { VehicleResults } from '@intercity/core/contract/vehicle-search';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Inline, Stack } from '@/components/Layout';
+import { Divider, Inline } from '@/components/Layout';
+import { QueryView } from '@/components/QueryView';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { optionLabel } from './option-label';
-import { clearFilters, toggleFilter, type Chosen } from './route-search';
-
-const ORDER: readonly FilterName[] = [
-  'type',
-  'withDriver',
-  'make',
-  'model',
-  'transmission',
-  'fuel',
-  'minSeats',
-  'maxPrice',
-  'minPrice',
-  'minYear',
-  'minRating',
-  'instantBooking',
-  'agency',
-];
+import { FilterGroup, type Filtering } from './FilterGroup';
+import { NameFilters } from './NameFilters';
+import { PriceRange } from './PriceRange';
+import { activeFilters, clearFilters, type Chosen } from './route-search';
+import { TYPE_ICONS } from './vehicle-icons';
 
 interface Props {
   chosen: Chosen;
-  results: VehicleResults;
-  /** The counts are still those of the filters before the last tap. */
-  isCounting: boolean;
+  query: UseInfiniteQueryResult<VehicleResults>;
   onClose: () => void;
 }
 
-function FilterGroup({ name, chosen, results }: Pick<Props, 'chosen' | 'results'> & { name: FilterName }): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const offered = results.facets[name];
-  // A link may name a value that this town lacks; it must still show, to be removable.
-  const missing = chosen[name].filter((value) => !offered.some((option) => option.value === value));
-  const options = [...offered, ...missing.map((value) => ({ value, count: 0 }))];
-  const needsMake = name === 'model' && chosen.make.length + chosen.model.length === 0;
-  const title = t(`rental.filters.name.${name}`);
-  if (options.length === 0) return null;
+function Filters(filtering: Filtering): ReactNode {
   return (
-    <Stack gap="xs" role="group" aria-label={title}>
-      <Text role="heading" aria-level={2} variant="strong">
-        {title}
-      </Text>
-      {needsMake ? (
-        <Text color="muted">{t('rental.filters.chooseMake')}</Text>
-      ) : (
-        <Inline wrap style={{ rowGap: 0 }}>
-          {options.map((option) => {
-            const isChosen = chosen[name].includes(option.value);
-            return (
-              <Chip
-                key={option.value}
-                label={optionLabel(name, option, t, format)}
-                count={option.count}
-                selected={isChosen}
-                disabled={option.count === 0 && !isChosen}
-                onPress={() => toggleFilter(chosen, name, option.value, results.facets.model)}
-              />
-            );
-          })}
-        </Inline>
-      )}
-    </Stack>
+    <>
+      <FilterGroup {...filtering} name="type" columns={4} icons={TYPE_ICONS} />
+      <FilterGroup {...filtering} name="withDriver" columns={2} />
+      <Divider />
+      <NameFilters {...filtering} />
+      <Divider />
+      <FilterGroup {...filtering} name="maxPrice" columns={3} />
+      <PriceRange chosen={filtering.chosen} />
+      <Divider />
+      <FilterGroup {...filtering} name="transmission" columns={2} />
+      <FilterGroup {...filtering} name="fuel" columns={2} />
+      <FilterGroup {...filtering} name="minSeats" columns={6} />
+      <FilterGroup {...filtering} name="minYear" columns={4} />
+      <Divider />
+      <FilterGroup {...filtering} name="minRating" columns={3} />
+      <FilterGroup {...filtering} name="instantBooking" icons={{ true: Zap }} />
+      <FilterGroup {...filtering} name="agency" />
+    </>
   );
 }
 
-/** Each tap filters the list behind at once, so the button only has to close the sheet. */
-export function FilterSheet({ chosen, results, isCounting, onClose }: Props): ReactNode {
+/** Each tap filters the list behind at once, so the button only has to close the sheet, and never waits for the count. */
+export function FilterSheet({ chosen, query, onClose }: Props): ReactNode {
   const t = useT();
+  const count = query.isPlaceholderData ? undefined : query.data?.total;
+  const counted = count ? t('rental.filters.show', { count }) : t('rental.filters.none');
   const footer = (
     <Inline gap="lg">
       <Button
         variant="link"
         label={t('rental.filters.clear')}
-        disabled={Object.values(chosen).flat().length === 0}
+        disabled={activeFilters(chosen).length === 0}
         onPress={clearFilters}
       />
-      <Button
-        grow
-        label={results.total === 0 ? t('rental.filters.none') : t('rental.filters.show', { count: results.total })}
-        busy={isCounting}
-        onPress={onClose}
-      />
+      <Button grow label={count === undefined ? t('rental.search.submit') : counted} onPress={onClose} />
     </Inline>
   );
   return (
     <Sheet tall visible title={t('rental.filters.title')} footer={footer} onClose={onClose}>
-      {ORDER.map((name) => (
-        <FilterGroup key={name} name={name} chosen={chosen} results={results} />
-      ))}
+      <QueryView query={query}>{({ facets }) => <Filters chosen={chosen} facets={facets} />}</QueryView>
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { Relaxation } from '@intercity/core/contract/vehicle-search';
+import type { VehicleResults } from '@intercity/core/contract/vehicle-search';
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,31 +6,35 @@ import type { ReactNode } from 'react';
 import { Empty } from '@/components/Empty';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { clearFilters, setFilters, type Chosen } from './route-search';
+import { activeLabel } from './option-label';
+import { activeFilters, clearFilters, setFilters, type Chosen } from './route-search';
 
 interface Props {
-  relaxation: Relaxation | null;
+  results: VehicleResults;
   chosen: Chosen;
   onChangeSearch: () => void;
 }
 
 /** Names the one change that brings the most back, and makes it in one tap. */
-export function NoVehicles({ relaxation, chosen, onChangeSearch }: Props): ReactNode {
+export function NoVehicles({ results: { relaxation, facets }, chosen, onChangeSearch }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const look = { icon: SearchX, title: t('rental.empty.title') };
   const vehicles = t('rental.vehicles', { count: relaxation?.count ?? 0 });
-  if (relaxation?.kind === 'filter')
+  if (relaxation?.kind === 'filter') {
+    const name = relaxation.filter;
+    const filter = format.list(chosen[name].map((value) => activeLabel({ name, value }, facets, t, format)));
     return (
       <Empty
         {...look}
-        message={t('rental.empty.drop', { filter: t(`rental.filters.name.${relaxation.filter}`), vehicles })}
+        message={t('rental.empty.drop', { filter, vehicles })}
         action={{
           label: t('rental.empty.dropAction', { vehicles }),
-          onPress: () => setFilters({ [relaxation.filter]: [] }),
+          onPress: () => setFilters({ [name]: [] }),
         }}
       />
     );
+  }
   if (relaxation?.kind === 'dates') {
     const { start, end } = relaxation;
     return (
@@ -42,7 +46,7 @@ export function NoVehicles({ relaxation, chosen, onChangeSearch }: Props): React
       />
     );
   }
-  return Object.values(chosen).flat().length > 0 ? (
+  return activeFilters(chosen).length > 0 ? (
     <Empty
       {...look}
       message={t('rental.empty.filtered')}

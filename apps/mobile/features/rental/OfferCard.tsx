@@ -1,6 +1,6 @@
 import type { VehicleOffer } from '@intercity/core/contract/vehicle-search';
 import { sumAmounts } from '@intercity/core/rules/money';
-import { vehicleTitle } from '@intercity/core/rules/rental';
+import { titleWithYear } from '@intercity/core/rules/rental';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -38,21 +38,21 @@ export function OfferCard({
       <Stack gap="sm" style={styles.body}>
         <Inline>
           <Text variant="heading" grow>
-            {format.code(`${vehicleTitle(offer)} ${offer.year}`)}
+            {format.code(titleWithYear(offer))}
           </Text>
           <Rating average={offer.ratingAvg} count={offer.ratingCount} />
         </Inline>
         <SpecLine vehicle={offer} />
-        <Inline align="flex-end">
-          <Stack gap="none" grow>
-            <Text variant="label" color="muted" numberOfLines={1}>
+        <Inline wrap align="flex-end">
+          <Stack gap="none" style={styles.half}>
+            <Text variant="label" color="muted">
               {offer.agency.name}
             </Text>
             <Text variant="label" color="mutedOnTint" weight="semibold">
               {t('rental.perDay', { amount: format.money(perDay) })}
             </Text>
           </Stack>
-          <Stack gap="none">
+          <Stack gap="none" style={styles.half}>
             <Text variant="title" align="end">
               {format.money(offer.totalMRU)}
             </Text>
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden', marginBottom: space.md },
   photo: { aspectRatio: 2 },
   badges: { position: 'absolute', top: space.md, start: space.md, end: space.md },
+  half: { flexGrow: 1, maxWidth: '100%' },
   body: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,4 +1,4 @@
-import { cancelRental, getRental, type Rental } from '@intercity/core/contract/rentals';
+import { getRental, type Rental } from '@intercity/core/contract/rentals';
 import { router, useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -8,11 +8,10 @@ import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { DeadlineLine } from '@/features/checkout/DeadlineLine';
 import { JourneyNotice, OrderJourneyRow } from '@/features/journey/JourneyNotice';
 import { OrderOffers } from '@/features/journey/OrderOffers';
 import { CancelOrder } from '@/features/orders/CancelOrder';
-import { checkoutHref } from '@/features/orders/subject';
+import { PayOrder } from '@/features/orders/PayOrder';
 import { ReviewAction } from '@/features/reviews/ReviewAction';
 import { HelpAction } from '@/features/support/HelpAction';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -62,37 +61,20 @@ function Reservation({ rental }: { rental: Rental }): ReactNode {
       </Card>
       <OrderJourneyRow orderId={rental.id} />
       <OrderOffers order={rental} />
-      <CancelOrder order={rental} call={cancelRental} />
+      <CancelOrder order={rental} />
     </>
   );
 }
 
-function NextStep({
-  rental: { id, city, start, end, withDriver, expiresAt, totalMRU },
-}: {
-  rental: Rental;
-}): ReactNode {
+function FindAnother({ rental: { id, city, start, end, withDriver } }: { rental: Rental }): ReactNode {
   const t = useT();
-  const format = useFormat();
   const isOnline = useOnline();
-  if (expiresAt)
-    return (
-      <>
-        <DeadlineLine until={expiresAt} />
-        <Button
-          label={t('checkout.pay', { amount: format.money(totalMRU) })}
-          disabled={!isOnline}
-          onPress={() => router.push(checkoutHref(id))}
-        />
-      </>
-    );
+  const params = { city, start, end, withDriver: String(withDriver), from: id };
   return (
     <Button
       label={t('rental.reservation.findAnother')}
       disabled={!isOnline}
-      onPress={() =>
-        router.push({ pathname: '/traveller/vehicles', params: { city, start, end, withDriver: String(withDriver) } })
-      }
+      onPress={() => router.push({ pathname: '/traveller/vehicles', params })}
     />
   );
 }
@@ -106,13 +88,14 @@ export function RentalScreen(): ReactNode {
     { keep: true, poll: (answer) => (answer?.expiresAt ? WAITING_POLL_MS : POLL_MS) },
   );
   const rental = query.data;
-  const hasNextStep = rental && (rental.status === 'pending_payment' || rental.endedBy !== null);
+  const nextStep =
+    rental?.status === 'pending_payment' ? (
+      <PayOrder order={rental} />
+    ) : (
+      rental?.endedBy && <FindAnother rental={rental} />
+    );
   return (
-    <Screen
-      title={t('rental.reservation.title')}
-      footer={hasNextStep && <NextStep rental={rental} />}
-      onRefresh={query.refetch}
-    >
+    <Screen title={t('rental.reservation.title')} footer={nextStep} onRefresh={query.refetch}>
       <QueryView query={query}>{(loaded) => <Reservation rental={loaded} />}</QueryView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { Rental } from '@intercity/core/contract/rentals';
-import { vehicleTitle, type Period } from '@intercity/core/rules/rental';
+import { titleWithYear, type Period } from '@intercity/core/rules/rental';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
@@ -23,7 +23,7 @@ export function RentalSummary({ vehicle, city, withDriver, period }: Props): Rea
         <Photo id={vehicle.photos[0]} style={styles.photo} />
         <Stack gap="none" grow>
           <Text variant="control" weight="bold">
-            {format.code(`${vehicleTitle(vehicle)} ${vehicle.year}`)}
+            {format.code(titleWithYear(vehicle))}
           </Text>
           <Text variant="label" color="mutedOnTint">
             {format.town(city)} · {t(withDriver ? 'rental.withDriver' : 'rental.withoutDriver')}

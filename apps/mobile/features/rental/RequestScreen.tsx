@@ -1,8 +1,6 @@
 import { getRental, requestRental, type Rental } from '@intercity/core/contract/rentals';
-import { searchVehicles } from '@intercity/core/contract/vehicle-search';
+import { getVehicle, searchVehicles } from '@intercity/core/contract/vehicle-search';
 import { freeCancellationEnds } from '@intercity/core/rules/cancellation';
-import { priceOrder } from '@intercity/core/rules/pricing';
-import { rentalCharges } from '@intercity/core/rules/rental';
 import { router } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Zap from 'lucide-react-native/icons/zap';
@@ -22,7 +20,7 @@ import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
 import { useUser } from '@/lib/session/user';
-import { useChoice, type Choice } from './choice';
+import { priceOf, useChoice, type Choice } from './choice';
 import { RentalPrice } from './RentalPrice';
 import { RentalSummary } from './RentalSummary';
 
@@ -68,10 +66,10 @@ function Request({ choice }: { choice: Choice }): ReactNode {
   const { fromOrderId } = useJourneyLink();
   const [usePoints, setUsePoints] = useState(true);
   const { vehicle, period, withDriver } = choice;
-  const price = priceOrder(rentalCharges(vehicle, period, withDriver), usePoints ? loyaltyPoints : 0);
+  const price = priceOf(choice, usePoints ? loyaltyPoints : 0);
   const request = useApiMutation(requestRental, {
     onSuccess: openRequested,
-    onError: (error) => (hasCode(error, 'price_changed') ? reloadScreen() : invalidate(searchVehicles)),
+    onError: (error) => (hasCode(error, 'price_changed') ? reloadScreen() : invalidate(searchVehicles, getVehicle)),
   });
   const send = (): void =>
     request.mutate({

@@ -29,7 +29,7 @@ function useSpecs({ vehicle }: Props): { icon: Glyph; label: string }[] {
 export function SpecLine(props: Props): ReactNode {
   const [, ...specs] = useSpecs(props);
   return (
-    <Inline wrap gap="md" style={styles.line}>
+    <Inline wrap gap="md" style={{ rowGap: 0 }}>
       {specs.map(({ icon, label }) => (
         <Inline key={label} gap="xs">
           <Icon of={icon} size={15} color="muted" />
@@ -56,7 +56,6 @@ export function SpecGrid(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexBasis: '45%', flexGrow: 1 },
+  cell: { minWidth: '45%' },
 });

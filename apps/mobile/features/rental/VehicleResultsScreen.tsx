@@ -32,12 +32,10 @@ function Results({ search, onChangeSearch }: { search: RouteSearch; onChangeSear
   );
   return (
     <Stack gap="none" grow>
-      <FilterBar search={search} results={query.data} isCounting={query.isPlaceholderData} />
+      <FilterBar search={search} query={query} />
       <QueryView
         query={query}
-        empty={
-          <NoVehicles relaxation={query.data?.relaxation ?? null} chosen={chosen} onChangeSearch={onChangeSearch} />
-        }
+        empty={query.data && <NoVehicles results={query.data} chosen={chosen} onChangeSearch={onChangeSearch} />}
       >
         {(results) => <OfferList query={query} results={results} search={search} />}
       </QueryView>

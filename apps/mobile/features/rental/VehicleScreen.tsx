@@ -1,10 +1,8 @@
-import { priceOrder, type Price } from '@intercity/core/rules/pricing';
-import { overlaps, periodProblem, rentalCharges, rentalDays, vehicleTitle } from '@intercity/core/rules/rental';
+import { titleWithYear } from '@intercity/core/rules/rental';
 import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Inline, Stack } from '@/components/Layout';
@@ -17,23 +15,18 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { reloadScreen } from '@/lib/api/cache';
-import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
 import { AgencyCard } from './AgencyCard';
 import { AvailabilityCalendar } from './AvailabilityCalendar';
-import { useChoice, type Choice } from './choice';
+import { priceOf, useChoice, type Choice } from './choice';
 import { Gallery } from './Gallery';
 import { PeriodEnds } from './PeriodEnds';
 import { PeriodSheet } from './PeriodSheet';
 import { RentalPrice } from './RentalPrice';
+import { ReserveBar } from './ReserveBar';
 import { SpecGrid } from './Specs';
 import { VehicleReviews } from './VehicleReviews';
-
-function priceOf({ vehicle, period, withDriver }: Choice): Price {
-  return priceOrder(rentalCharges(vehicle, period, withDriver), 0);
-}
 
 function DriverChoice({ vehicle, withDriver }: Choice): ReactNode {
   const t = useT();
@@ -72,7 +65,7 @@ function Details({ choice }: { choice: Choice }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { vehicle, period } = choice;
-  const title = format.code(`${vehicleTitle(vehicle)} ${vehicle.year}`);
+  const title = format.code(titleWithYear(vehicle));
   return (
     <>
       <Gallery title={title} photos={vehicle.photos} />
@@ -108,37 +101,6 @@ function Details({ choice }: { choice: Choice }): ReactNode {
       <Section title={t('rental.vehicle.reviews')}>
         <VehicleReviews vehicleId={vehicle.id} />
       </Section>
-    </>
-  );
-}
-
-function ReserveBar({ choice }: { choice: Choice }): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const isOnline = useOnline();
-  const { vehicle, period, withDriver, from } = choice;
-  const problem = periodProblem(period, useNow());
-  const obstacle =
-    (vehicle.retired && t('rental.vehicle.retired')) ||
-    (problem && t(`errors.${problem}`)) ||
-    (vehicle.unavailable.some((taken) => overlaps(taken, period)) && t('rental.vehicle.taken'));
-  const reserve = (): void =>
-    router.push({
-      pathname: '/traveller/vehicles/[id]/request',
-      params: { id: vehicle.id, ...period, withDriver: String(withDriver), ...(from && { from }) },
-    });
-  return (
-    <>
-      {obstacle && <Banner tone="danger" message={obstacle} />}
-      <Inline gap="lg">
-        <Stack gap="none" grow>
-          <Text variant="title">{format.money(priceOf(choice).totalMRU)}</Text>
-          <Text variant="label" color="muted">
-            {t('rental.totalFor', { days: t('common.days', { count: rentalDays(period) }) })}
-          </Text>
-        </Stack>
-        <Button grow label={t('rental.vehicle.reserve')} disabled={Boolean(obstacle) || !isOnline} onPress={reserve} />
-      </Inline>
     </>
   );
 }

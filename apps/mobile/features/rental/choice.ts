@@ -1,5 +1,6 @@
 import { getVehicle, type VehicleDetail } from '@intercity/core/contract/vehicle-search';
-import { takesDriver, type Period } from '@intercity/core/rules/rental';
+import { priceOrder, type Price } from '@intercity/core/rules/pricing';
+import { rentalCharges, takesDriver, type Period } from '@intercity/core/rules/rental';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -12,6 +13,10 @@ export interface Choice {
   withDriver: boolean;
   /** The order that this rental continues. */
   from?: string;
+}
+
+export function priceOf({ vehicle, period, withDriver }: Choice, points = 0): Price {
+  return priceOrder(rentalCharges(vehicle, period, withDriver), points);
 }
 
 type Params = { id: string; start?: string; end?: string; withDriver?: string; from?: string };

@@ -1,9 +1,9 @@
-import type { FacetOption, FilterName } from '@intercity/core/contract/vehicle-search';
+import type { FacetOption, FilterName, VehicleResults } from '@intercity/core/contract/vehicle-search';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
 import type { TextKey } from '@/locales/translator';
 
-export type Option = Omit<FacetOption, 'count'>;
+type Option = Omit<FacetOption, 'count'>;
 
 /** An option in the filter sheet, under its filter's name. */
 export function optionLabel(name: FilterName, { value, label }: Option, t: Translate, format: Format): string {
@@ -22,19 +22,32 @@ export function optionLabel(name: FilterName, { value, label }: Option, t: Trans
     case 'instantBooking':
       return t(value === 'true' ? 'rental.instant' : 'rental.filters.onRequest');
     case 'minSeats':
-      return t('rental.filters.minSeats', { seats: t('common.seats', { count: Number(value) }) });
     case 'minYear':
-      return t('rental.filters.minYear', { year: value });
+      return format.code(`${value}+`);
     case 'minRating':
-      return t('rental.filters.minRating', { score: format.number(Number(value), 1) });
+      return format.code(`★ ${format.number(Number(value), 1)}+`);
     case 'minPrice':
     case 'maxPrice':
-      return t(`rental.filters.${name}`, { amount: format.money(value) });
+      return format.money(value);
   }
 }
 
-/** The same option as an active filter, where it stands alone. */
-export function activeLabel(name: FilterName, option: Option, t: Translate, format: Format): string {
-  const label = optionLabel(name, option, t, format);
-  return name === 'minPrice' || name === 'maxPrice' ? t('rental.perDay', { amount: label }) : label;
+/** An active filter, where it stands alone. */
+export function activeLabel(
+  { name, value }: { name: FilterName; value: string },
+  facets: VehicleResults['facets'] | undefined,
+  t: Translate,
+  format: Format,
+): string {
+  switch (name) {
+    case 'minSeats':
+      return t('rental.filters.minSeats', { seats: t('common.seats', { count: Number(value) }) });
+    case 'minYear':
+      return t('rental.filters.minYear', { year: value });
+    case 'minPrice':
+    case 'maxPrice':
+      return t('rental.perDay', { amount: t(`rental.filters.${name}`, { amount: format.money(value) }) });
+    default:
+      return optionLabel(name, facets?.[name].find((option) => option.value === value) ?? { value }, t, format);
+  }
 }

@@ -30,7 +30,7 @@ export interface RouteSearch {
 const TAKE_SEVERAL: readonly FilterName[] = ['type', 'make', 'model', 'transmission', 'fuel', 'agency'];
 
 /** A link's values as the server's options spell them. Those that cannot be read are left out. */
-function readValues(name: FilterName, param: string | string[] = ''): string[] {
+export function readValues(name: FilterName, param: string | string[] = ''): string[] {
   const typed = TAKE_SEVERAL.includes(name) ? String(param).split(/[,\u060c]/) : [String(param)];
   const values = typed.flatMap((value) => {
     const read = String(vehicleFilters.shape[name].safeParse(value).data ?? '');
@@ -50,6 +50,10 @@ export function useRouteSearch(): RouteSearch {
     chosen: Object.fromEntries(FILTER_NAMES.map((name) => [name, readValues(name, params[name])])) as Chosen,
     from: params.from,
   };
+}
+
+export function activeFilters(chosen: Chosen): { name: FilterName; value: string }[] {
+  return FILTER_NAMES.flatMap((name) => chosen[name].map((value) => ({ name, value })));
 }
 
 export function filterParams(chosen: Partial<Chosen>): Params {

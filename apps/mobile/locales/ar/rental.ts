@@ -45,7 +45,13 @@ export const rental: Arabic<typeof english> = {
     show_many: 'عرض {{count}} مركبة',
     show_other: 'عرض {{count}} مركبة',
     none: 'لا توجد مركبة مطابقة',
-    chooseMake: 'اختر علامة لعرض طرازاتها.',
+    find: 'ابحث عن علامة أو طراز',
+    notInTown: 'لا شيء بهذا الاسم في هذه المدينة.',
+    notInMakes: 'لا يوجد هذا الطراز هنا ضمن العلامات المختارة.',
+    bound: { minPrice: 'من', maxPrice: 'حتى' },
+    notAPrice: 'اكتب مبلغًا.',
+    reversed: 'السعر الأول أعلى من الثاني.',
+    priceHint: 'لليوم، ويشمل السائق إن اخترته.',
     name: {
       type: 'النوع',
       withDriver: 'السائق',
@@ -66,7 +72,6 @@ export const rental: Arabic<typeof english> = {
     maxPrice: 'حتى {{amount}}',
     minPrice: 'من {{amount}}',
     minYear: '{{year}} فأحدث',
-    minRating: '★ {{score}} فأكثر',
   },
   empty: {
     title: 'لا توجد مركبة مطابقة',
@@ -91,7 +96,8 @@ export const rental: Arabic<typeof english> = {
     noComments: 'لم يكتب أحد عن هذه المركبة بعد.',
     driverHint: '{{amount}} إضافية لليوم',
     retired: 'لم تعد هذه المركبة معروضة للإيجار.',
-    taken: 'هذه المركبة محجوزة في جزء من هذه التواريخ.',
+    taken: 'هذه المركبة غير متاحة في جزء من هذه التواريخ.',
+    nearest: 'متاحة: {{period}}',
     reserve: 'احجز',
   },
   calendar: {

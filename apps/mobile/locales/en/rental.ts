@@ -34,7 +34,13 @@ export const rental = {
     show_one: 'Show {{count}} vehicle',
     show_other: 'Show {{count}} vehicles',
     none: 'No vehicle matches',
-    chooseMake: 'Choose a make to see its models.',
+    find: 'Find a make or a model',
+    notInTown: 'This town has none of that name.',
+    notInMakes: 'The chosen makes have no such model here.',
+    bound: { minPrice: 'From', maxPrice: 'Up to' },
+    notAPrice: 'Type an amount.',
+    reversed: 'The first price is above the second.',
+    priceHint: 'Per day, with the driver if you take one.',
     name: {
       type: 'Type',
       withDriver: 'Driver',
@@ -55,7 +61,6 @@ export const rental = {
     maxPrice: 'Up to {{amount}}',
     minPrice: 'From {{amount}}',
     minYear: '{{year}} or newer',
-    minRating: '★ {{score}} or more',
   },
   empty: {
     title: 'No vehicle matches',
@@ -80,7 +85,8 @@ export const rental = {
     noComments: 'No one has written about this vehicle yet.',
     driverHint: '{{amount}} more a day',
     retired: 'This vehicle is no longer for rent.',
-    taken: 'This vehicle is taken for part of these dates.',
+    taken: 'This vehicle is unavailable for part of these dates.',
+    nearest: 'Free instead: {{period}}',
     reserve: 'Reserve',
   },
   calendar: {

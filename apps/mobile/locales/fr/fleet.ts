@@ -10,7 +10,7 @@ export const fleet: French<typeof english> = {
   no: 'Non',
   period: 'Du {{from}} au {{to}}',
   listed: {
-    tab: 'En location',
+    tab: 'À louer',
     none: 'Aucun véhicule pour l’instant',
     noneHint: 'Ajoutez-en un : les voyageurs le trouveront aussitôt.',
   },
@@ -86,7 +86,7 @@ export const fleet: French<typeof english> = {
   },
   rental: {
     unnamed: 'Voyageur',
-    answerWithin: 'Répondez d’ici {{time}}',
+    answerWithin: 'Il reste {{time}} pour répondre',
     paysWithin: 'Il reste {{time}} au client pour payer',
     needsDriver: 'Chauffeur à désigner',
     late: 'Retour en retard',

@@ -89,6 +89,11 @@ export const vehicleFields = givenFields.extend({
 });
 export type VehicleFields = z.output<typeof vehicleFields>;
 
+/** The API takes a vehicle with no photo, but travellers would pass it over, so the form insists. */
+export const vehicleFormFields = vehicleFields.extend({
+  photos: z.array(z.string()).min(1, 'required').max(MAX_VEHICLE_PHOTOS),
+});
+
 const vehicleChanges = givenFields.extend({ retired: flagInput }).partial();
 export type VehicleChanges = z.output<typeof vehicleChanges>;
 

@@ -69,3 +69,8 @@ export function rentalCharges(
 export function vehicleTitle({ make, model }: Pick<Vehicle, 'make' | 'model'>): string {
   return `${make} ${model}`;
 }
+
+/** "Toyota Hilux 2022" */
+export function titleWithYear(vehicle: Pick<Vehicle, 'make' | 'model' | 'year'>): string {
+  return `${vehicleTitle(vehicle)} ${vehicle.year}`;
+}
