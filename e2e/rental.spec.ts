@@ -44,10 +44,10 @@ test('vehicle filters count live, follow Back and links, and name the way out of
     await expect(button(sheet, t('rental.filters.show', { count: 3 }))).toBeVisible();
     await expect(option(t('rental.type.car'), 1)).toBeEnabled();
     await expect(option(t('rental.fuel.electric'), 0)).toBeDisabled();
-    await sheet.getByLabel(t('rental.filters.find')).fill('تويو');
+    await sheet.getByLabel(t('rental.filters.chooseMake')).fill('تويو');
     await expect(option('Nissan', 1)).toBeHidden();
     await option('Toyota', 2).click();
-    await sheet.getByLabel(t('rental.filters.find')).clear();
+    await sheet.getByLabel(t('rental.filters.chooseMake')).clear();
     await expect(option('Nissan', 1)).toBeVisible();
     await expect(models).toHaveText(['Corolla0', 'Hilux1', 'Land Cruiser1']);
     await option(t('rental.withDriver'), 2).click();

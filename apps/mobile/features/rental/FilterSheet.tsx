@@ -27,8 +27,8 @@ function Filters(filtering: Filtering): ReactNode {
       <Divider />
       <NameFilters {...filtering} />
       <Divider />
-      <FilterGroup {...filtering} name="maxPrice" columns={3} />
       <PriceRange chosen={filtering.chosen} />
+      <FilterGroup {...filtering} name="maxPrice" columns={3} />
       <Divider />
       <FilterGroup {...filtering} name="transmission" columns={2} />
       <FilterGroup {...filtering} name="fuel" columns={2} />

@@ -23,7 +23,7 @@ export function NameFilters(filtering: Filtering): ReactNode {
     <>
       <Field
         icon={Search}
-        label={t('rental.filters.find')}
+        label={t('rental.filters.chooseMake')}
         hint={
           findsNothing
             ? t(chosen.make.length > 0 ? 'rental.filters.notInMakes' : 'rental.filters.notInTown')

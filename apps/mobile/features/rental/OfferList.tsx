@@ -1,4 +1,4 @@
-import type { VehicleOffer, VehicleResults } from '@intercity/core/contract/vehicle-search';
+import { getVehicle, type VehicleOffer, type VehicleResults } from '@intercity/core/contract/vehicle-search';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
 import { opacity, space } from '@/components/tokens';
+import { prefetch } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
 import { OfferCard } from './OfferCard';
 import type { RouteSearch } from './route-search';
@@ -24,11 +25,13 @@ export function OfferList({ query, results, search }: Props): ReactNode {
   const searchKey = JSON.stringify(search);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  const open = ({ id, withDriver }: VehicleOffer): void =>
+  const open = ({ id, withDriver }: VehicleOffer): void => {
+    prefetch(getVehicle, { params: { id } });
     router.push({
       pathname: '/traveller/vehicles/[id]',
       params: { id, ...search.period, withDriver: String(withDriver), ...(search.from && { from: search.from }) },
     });
+  };
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   const footer = query.hasNextPage && (
     <Stack>

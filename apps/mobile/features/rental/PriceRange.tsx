@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Field } from '@/components/Field';
 import { FieldNote } from '@/components/FieldNote';
 import { Inline, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { useT } from '@/lib/i18n/language';
 import { readValues, setFilters, type Chosen } from './route-search';
 
@@ -33,6 +34,9 @@ export function PriceRange({ chosen }: { chosen: Chosen }): ReactNode {
   const isReversed = Number(chosen.minPrice[0]) > Number(chosen.maxPrice[0]);
   return (
     <Stack gap="xs">
+      <Text role="heading" aria-level={2} variant="strong">
+        {t('rental.filters.price')}
+      </Text>
       <Inline align="flex-start">
         <Bound name="minPrice" chosen={chosen} />
         <Bound name="maxPrice" chosen={chosen} />
