@@ -35,7 +35,7 @@ export function ThreadCard({ thread, forAgent }: { thread: ThreadSummary; forAge
           {thread.customer.name}
         </Text>
       )}
-      <Text color="mutedOnTint" userText numberOfLines={2}>
+      <Text color="mutedOnTint" userText>
         {thread.preview || t('support.thread.photo')}
       </Text>
       <Inline justify="space-between">

@@ -13,7 +13,8 @@ export const CUSTOMER_JSON = `json_build_object('id', u.id, 'name', u.name, 'pho
 
 const SELECT_THREADS = `
   SELECT t.id, ${CUSTOMER_JSON} AS customer, t.status, t.status_since, t.order_id, t.payment_id, o.subject, t.created_at,
-         (SELECT left(text, ${PREVIEW_LENGTH}) FROM support_messages WHERE thread_id = t.id ORDER BY position LIMIT 1) AS preview
+         (SELECT left(text, ${PREVIEW_LENGTH}) || CASE WHEN length(text) > ${PREVIEW_LENGTH} THEN '…' ELSE '' END
+          FROM support_messages WHERE thread_id = t.id ORDER BY position LIMIT 1) AS preview
   FROM support_threads t JOIN users u ON u.id = t.user_id LEFT JOIN orders o ON o.id = t.order_id`;
 
 /** With an author, anyone else's thread is missing. */
