@@ -170,11 +170,19 @@ test('acceptance 9: 50 hours of a 4x4 with a driver show 12,000 MRU, which is pa
     await shown(text);
 });
 
-test('a vehicle found from Home has photos to swipe and zoom', async ({ open }) => {
+test('a vehicle found from Home has photos to swipe and zoom, and Back returns to its place in the list', async ({
+  open,
+}) => {
   const { page, t } = await open();
   await page.getByRole('tab', { name: t('home.rent') }).click();
   await button(page, t('rental.search.submit')).click();
-  await button(page, 'Kia Picanto').click();
+  const farDown = button(page, 'Toyota Camry');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(farDown).toBeAttached({ timeout: 150 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await farDown.click();
   const caption = (number: number) => t('rental.vehicle.photo', { number, total: 3 });
   await button(page, caption(1)).click();
   const photo = (number: number) =>
@@ -189,4 +197,7 @@ test('a vehicle found from Home has photos to swipe and zoom', async ({ open }) 
   await page.mouse.up();
   await button(page, t('rental.vehicle.zoomIn')).click();
   await expect.poll(async () => (await photo(2).boundingBox())?.width).toBe(2 * 390);
+  await button(page, t('common.close')).click();
+  await page.goBack();
+  await expect(farDown).toBeInViewport();
 });

@@ -1,9 +1,9 @@
 import { getVehicle, type VehicleOffer, type VehicleResults } from '@intercity/core/contract/vehicle-search';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
@@ -22,10 +22,13 @@ interface Props {
 export function OfferList({ query, results, search }: Props): ReactNode {
   const t = useT();
   const list = useRef<FlashListRef<VehicleOffer>>(null);
+  const isFocused = useIsFocused();
+  const [openedId, setOpenedId] = useState<string>();
   const searchKey = JSON.stringify(search);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   const open = ({ id, withDriver }: VehicleOffer): void => {
+    setOpenedId(id);
     prefetch(getVehicle, { params: { id } });
     router.push({
       pathname: '/traveller/vehicles/[id]',
@@ -40,11 +43,15 @@ export function OfferList({ query, results, search }: Props): ReactNode {
     </Stack>
   );
 
+  // In a browser the rows of a covered screen have no height, so the list would mount them all and lose its place.
+  if (!isFocused && Platform.OS === 'web') return null;
+  const openedAt = results.items.findIndex(({ id }) => id === openedId);
   return (
     <View style={[styles.frame, query.isPlaceholderData && styles.outdated]}>
       <FlashList
         ref={list}
         data={results.items}
+        initialScrollIndex={openedAt > 0 ? openedAt : undefined}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OfferCard offer={item} days={results.days} onPress={() => open(item)} />}
         // A new order starts at the top, instead of following the card that was in view.
