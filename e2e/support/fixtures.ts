@@ -65,9 +65,11 @@ function demoAt(url: string): Demo {
   };
 }
 
-export const test = base.extend<Fixtures, { demo: Demo }>({
+export const test = base.extend<Fixtures, { demoName: string; demo: Demo }>({
+  // A file that needs the demo untouched sets a name of its own, and so gets another worker.
+  demoName: ['shared', { scope: 'worker', option: true }],
   demo: [
-    async ({ browserName: _ }, provide) => {
+    async ({ demoName: _ }, provide) => {
       const server = await startDemoServer();
       await provide(demoAt(server.url));
       await server.stop();
