@@ -26,6 +26,19 @@ export default defineConfig(
     },
   },
   {
+    // A named import would put the whole of zod into the web app's first download.
+    files: ['packages/**/*.ts', 'apps/mobile/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="zod"][importKind="value"] > ImportSpecifier',
+          message: "Keep schemas in core, and write `import * as z from 'zod'` there.",
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,mjs,cjs}', ...TESTS],
     extends: [typescript.configs.disableTypeChecked],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-require-imports': 'off' },

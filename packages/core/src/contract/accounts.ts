@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall, ROLES } from './call';
 import { digitsInput, done, id, instant, language, languageInput, lineInput, phoneInput } from './fields';
 

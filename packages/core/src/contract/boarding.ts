@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../rules/seats';
 import { defineCall } from './call';
 import { amount, byId, id, idInput, instant, instantInput, lineInput, point } from './fields';

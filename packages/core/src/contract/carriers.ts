@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall } from './call';
 import { amount, byId, commaListInput, id, idInput, instant, pageOf, pageQuery } from './fields';
 import { organization } from './organizations';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { seatsInput } from './bookings';
 import { defineCall } from './call';
 import { amount, amountInput, byId, id, instant, lineInput, pageOf, pageQuery, phoneInput } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall } from './call';
 import { byId, done, id, instant, pageOf, pageQuery } from './fields';
 import { customer } from './threads';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { bookingErrors } from './errors/booking';
 import { carrierErrors } from './errors/carrier';
 import { commonErrors } from './errors/common';

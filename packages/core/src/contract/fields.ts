@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readNumber } from '../rules/numbers';
 import { isMauritanian, readPhone } from '../rules/phone';
 import { compact, tidyLine } from '../rules/text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idInput } from './fields';
 
 /** A link never stands in the way of a purchase: one that does not fit, such as another traveller's, is left out. */

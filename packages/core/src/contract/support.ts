@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { compact } from '../rules/text';
 import { defineCall } from './call';
 import { amount, amountInput, byId, done, instant, lineInput, pageOf, pageQuery } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall, ROLES } from './call';
 import { done, instant, pageOf } from './fields';
 

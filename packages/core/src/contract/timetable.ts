@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { TRIP_STEPS } from '../rules/timetable';
 import { defineCall } from './call';
 import { byId, choiceInput, dayInput, pageOf, pageQuery, wholeNumberInput } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall } from './call';
 import { byId, idInput, instant, instantInput, point } from './fields';
 import { trip } from './trips';

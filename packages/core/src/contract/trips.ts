@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { COLUMN_LETTERS, seatCodes, seatPosition } from '../rules/seats';
 import { compact } from '../rules/text';
 import { defineCall } from './call';

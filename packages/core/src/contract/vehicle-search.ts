@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { readMake, readModel } from '../rules/vehicle-names';
 import { defineCall } from './call';
 import {

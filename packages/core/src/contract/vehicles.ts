@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { foldSpelling } from '../rules/text';
 import { defineCall } from './call';
 import {
