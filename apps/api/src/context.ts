@@ -1,11 +1,11 @@
 import type { OrderKind } from '@intercity/core/contract/orders';
-import type { PhotoSize } from '@intercity/core/contract/photos';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Logger } from 'pino';
 import type { Keys } from './config/keys';
 import type { Mode } from './db/installation';
 import type { JobQueue } from './db/job-queue';
 import type { Database, Sql } from './db/sql';
+import type { FileStore } from './gateways/files/file-store';
 import type { SmsGateway } from './gateways/sms/sms-gateway';
 import type { WalletGateway } from './gateways/wallets/wallet-gateway';
 import type { SignInCodes } from './modules/accounts/sign-in-attempts.service';
@@ -22,10 +22,7 @@ export interface Environment {
   wallets: readonly WalletGateway[];
   sms: SmsGateway;
   signInCodes: SignInCodes;
-  /** The folder for photos. */
-  dataDir: string;
-  /** The demo's drawn photos. Production has none. */
-  samplePhoto?: (photoId: string, size: PhotoSize) => Promise<Buffer | undefined>;
+  photoFiles: FileStore;
   rateLimits: boolean;
   log: Logger;
 }

@@ -28,6 +28,7 @@ export interface TestUser extends Client {
 
 export interface TestApi {
   url: string;
+  dataDir: string;
   context: Context;
   anonymous: Client;
   sentSms: { to: string; text: string }[];
@@ -89,6 +90,7 @@ export async function startTestApi(
   }
   return {
     url,
+    dataDir,
     get context() {
       return server.context;
     },

@@ -6,6 +6,7 @@ import { commonSettings, databaseUrl, readSettings, StartupError } from '../conf
 import { rememberOnce } from '../db/installation';
 import { openPostgres } from '../db/postgres';
 import type { Sql } from '../db/sql';
+import { photoFolder } from '../gateways/files/folder';
 import { kannelGateway, kannelSettings } from '../gateways/sms/kannel';
 import { configuredWallets, walletSettings } from '../gateways/wallets/configured-wallets';
 import { smsCodes } from '../modules/accounts/sign-in-codes.service';
@@ -60,7 +61,7 @@ export async function startProduction(variables: NodeJS.ProcessEnv): Promise<Run
       wallets: configuredWallets(settings),
       sms: kannelGateway(settings),
       signInCodes: smsCodes,
-      dataDir: await openDataFolder(settings.DATA_DIR),
+      photoFiles: photoFolder(await openDataFolder(settings.DATA_DIR)),
       rateLimits: true,
       log,
     },

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import type { FileStore } from './file-store';
 
 /** A folder that several processes may share. */
-export function folderStore(folder: string): FileStore {
+export function photoFolder(dataDir: string): FileStore {
+  const folder = join(dataDir, 'photos');
   return {
     async write(name, bytes) {
       await mkdir(folder, { recursive: true });

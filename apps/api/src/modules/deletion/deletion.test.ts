@@ -40,11 +40,11 @@ function unsealed(word: string): string {
 
 /** Which of these values are anywhere in the database, in clear or sealed, or among the names of the stored files. */
 async function stillStored(values: string[]): Promise<string[]> {
-  const { db, dataDir } = api.context;
+  const { db } = api.context;
   const tables = await db.many<{ name: string }>(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
   );
-  const texts = await readdir(dataDir, { recursive: true });
+  const texts = await readdir(api.dataDir, { recursive: true });
   for (const { name } of tables)
     for (const { text } of await db.many<{ text: string }>(`SELECT to_jsonb(whole)::text AS text FROM ${name} whole`))
       texts.push(text, ...(text.match(/[A-Za-z0-9+/]{38,}={0,2}/g) ?? []).map(unsealed));

@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { PHOTO_SIZES, type PhotoSize } from '@intercity/core/contract/photos';
 import type { Context, Scope, Tx } from '../../context';
-import type { FileStore } from '../../gateways/files/file-store';
-import { folderStore } from '../../gateways/files/folder';
 import { found, Refusal } from '../../middleware/refusal';
 import { encodeUpload } from './encoding';
 
 /** An agency's photo is public; a user's is private. */
 export type PhotoOwner = { agencyId: string; userId?: never } | { userId: string; agencyId?: never };
 
-function filesOf({ dataDir }: Scope): FileStore {
-  return folderStore(join(dataDir, 'photos'));
-}
-
-function fileName(photoId: string, size: PhotoSize): string {
+export function fileName(photoId: string, size: PhotoSize): string {
   return `${photoId}-${size}.webp`;
 }
 
@@ -29,18 +22,16 @@ export async function storePhoto(context: Context, owner: PhotoOwner, file: Buff
     owner.userId ?? null,
     context.now(),
   ]);
-  await Promise.all(PHOTO_SIZES.map((size) => filesOf(context).write(fileName(photoId, size), encoded[size])));
+  await Promise.all(PHOTO_SIZES.map((size) => context.photoFiles.write(fileName(photoId, size), encoded[size])));
   return photoId;
 }
 
 /** Any photo, even a private one: the caller decides who may see it. */
 export async function readPhoto(scope: Scope, photoId: string, size: PhotoSize): Promise<Buffer> {
-  return found(await filesOf(scope).read(fileName(photoId, size)));
+  return found(await scope.photoFiles.read(fileName(photoId, size)));
 }
 
 export async function readPublicPhoto(scope: Scope, photoId: string, size: PhotoSize): Promise<Buffer> {
-  const sample = await scope.samplePhoto?.(photoId, size);
-  if (sample) return sample;
   found(await scope.db.maybe(`SELECT id FROM photos WHERE id = $1 AND agency_id IS NOT NULL`, [photoId]));
   return readPhoto(scope, photoId, size);
 }
@@ -59,5 +50,5 @@ export async function assertOwnPhotos({ db }: Scope, owner: PhotoOwner, photoIds
 /** The files go before the commit, so that a failure leaves the rows for the next attempt to find. */
 export async function eraseUserPhotos(tx: Tx, userId: string): Promise<void> {
   const photos = await tx.db.many<{ id: string }>(`DELETE FROM photos WHERE user_id = $1 RETURNING id`, [userId]);
-  await Promise.all(photos.flatMap(({ id }) => PHOTO_SIZES.map((size) => filesOf(tx).remove(fileName(id, size)))));
+  await Promise.all(photos.flatMap(({ id }) => PHOTO_SIZES.map((size) => tx.photoFiles.remove(fileName(id, size)))));
 }

@@ -19,7 +19,7 @@ const upload = (file: Buffer) => agency.attempt(uploadVehiclePhoto, { file: new 
 const fetchPhoto = (id: string, size?: PhotoSize) =>
   api.anonymous.attempt(getVehiclePhoto, { params: { id }, query: { size } });
 const bytesOf = async (id: string, size: PhotoSize) => (await fetchPhoto(id, size)).body as unknown as Buffer;
-const storedFiles = () => readdir(join(api.context.dataDir, 'photos'));
+const storedFiles = () => readdir(join(api.dataDir, 'photos'));
 const jpeg = await plain(300, 200).jpeg().toBuffer();
 
 it('case 22: a sideways JPEG with GPS tags comes back upright and without them', async () => {
