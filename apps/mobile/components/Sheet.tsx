@@ -58,7 +58,7 @@ export function Sheet({ visible, title, onClose, header, footer, tall, children 
               {children}
             </ScrollView>
             {Boolean(footer) && (
-              <Stack gap="sm" style={styles.gutter}>
+              <Stack gap="sm" style={[styles.gutter, styles.footer]}>
                 {footer}
               </Stack>
             )}
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   gutter: { paddingHorizontal: space.xl },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
   content: { gap: space.lg, paddingVertical: space.md },
 });

@@ -1,5 +1,3 @@
-import type { cancelBooking } from '@intercity/core/contract/bookings';
-import type { Call } from '@intercity/core/contract/call';
 import type { Order } from '@intercity/core/contract/orders';
 import { refundAt } from '@intercity/core/rules/cancellation';
 import { useState, type ReactNode } from 'react';
@@ -17,17 +15,12 @@ import { useOnline } from '@/lib/online';
 import { CANCEL_CALLS } from './cancel-calls';
 import { OrderHeading } from './OrderHeading';
 
-type CancelCall = Omit<typeof cancelBooking, 'summary' | 'path' | 'access' | 'response'> &
-  Pick<Call, 'summary' | 'path' | 'access' | 'response'>;
-
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
 export function CancelOrder({
   order,
-  call = CANCEL_CALLS[order.kind],
   small,
 }: {
   order: Order;
-  call?: CancelCall;
   small?: boolean;
 }): ReactNode {
   const t = useT();
@@ -35,7 +28,7 @@ export function CancelOrder({
   const now = useNow();
   const isOnline = useOnline();
   const [isOpen, setOpen] = useState(false);
-  const cancel = useApiMutation(call, {
+  const cancel = useApiMutation(CANCEL_CALLS[order.kind], {
     async onSuccess() {
       await reloadScreen();
       setOpen(false);

@@ -6,7 +6,7 @@ import { lastServerTime } from '../clock';
 import { useConnection } from '../online';
 import { ApiError } from './api-error';
 
-const FRESH_MS = 2000;
+export const FRESH_MS = 2000;
 const UNUSED_MS = 10 * 60_000;
 /** An answer that is never collected is also written to the phone's storage. */
 export const KEPT = { gcTime: Infinity };

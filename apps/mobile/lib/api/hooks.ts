@@ -14,9 +14,11 @@ import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { uuid } from '../uuid';
 import { ApiError } from './api-error';
-import { invalidate, KEPT, keyOf, queryClient } from './cache';
+import { FRESH_MS, invalidate, KEPT, keyOf, queryClient } from './cache';
 import { api } from './client';
 import type { Parts } from './transport';
+
+const FRESH_MS_PER_FURTHER_PAGE = 60_000;
 
 interface ReadOptions {
   enabled?: boolean;
@@ -75,6 +77,8 @@ export function useApiPages<C extends Call>(
   { poll, ...options }: ReadOptions & { poll?: number } = {},
 ): UseInfiniteQueryResult<ResponseOf<C>> {
   return useInfiniteQuery({
+    // Going stale reloads every page, one after the other.
+    staleTime: ({ state }) => FRESH_MS + ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_FURTHER_PAGE,
     ...useReadOptions(options),
     queryKey: [...keyOf(call, request), 'pages'],
     initialPageParam: undefined as string | undefined,
