@@ -37,8 +37,8 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
     app[method](route.call.path, ...dispatch(context, route, limits));
   }
 
-  // After the API's calls, whose every byte a weak network pays for.
-  app.use(pageHeaders);
+  // Not on the API's answers or the app's scripts, where they do nothing and a weak network pays for every byte.
+  app.use(/^(?!\/app\/_expo\/)/, pageHeaders);
   for (const area of context.areas) if (area.pages) app.use(area.pages(context));
   app.use(webApp());
   app.use(() => {

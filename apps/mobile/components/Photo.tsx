@@ -1,11 +1,12 @@
 import { getVehiclePhoto, type PhotoSize } from '@intercity/core/contract/photos';
-import { Image, type ImageContentFit } from 'expo-image';
+import type { ImageContentFit } from 'expo-image';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { absoluteUrl } from '@/lib/api/client';
 import { pathOf } from '@/lib/api/transport';
 import { Icon } from './Icon';
+import { Image } from './Image';
 import { colors } from './tokens';
 
 interface Props {

@@ -1,5 +1,4 @@
 import type { VehicleChoices as Choices } from '@intercity/core/contract/offers';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { Photo } from '@/components/Photo';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { space } from '@/components/tokens';
+import { openVehicles } from '@/features/rental/open-vehicles';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 
@@ -16,8 +16,7 @@ import { useT } from '@/lib/i18n/language';
 export function VehicleChoices({ choices: { types, ...search }, from }: { choices: Choices; from: string }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const open = (filter = {}): void =>
-    router.push({ pathname: '/traveller/vehicles', params: { ...search, ...filter, from } });
+  const open = (filter = {}): void => openVehicles({ ...search, ...filter, from });
   return (
     <Section
       title={t('journey.offers.vehicles', { town: format.town(search.city) })}

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Star from 'lucide-react-native/icons/star';
@@ -9,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldNote } from '@/components/FieldNote';
 import { IconButton } from '@/components/IconButton';
+import { Image } from '@/components/Image';
 import { Inline, Stack } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';

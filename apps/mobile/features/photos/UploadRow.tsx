@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldNote } from '@/components/FieldNote';
 import { IconButton } from '@/components/IconButton';
+import { Image } from '@/components/Image';
 import { Inline, Stack } from '@/components/Layout';
 import { colors, radius, sizes } from '@/components/tokens';
 import { hasCode } from '@/lib/api/api-error';

@@ -20,15 +20,12 @@ import { shortPeriod } from './period';
 import { PeriodSheet } from './PeriodSheet';
 import { filterParams, useRouteSearch, type RouteSearch } from './route-search';
 
-/** Coming back from a vehicle soon after does not reload every page. */
-const FRESH_MS = 30_000;
-
 function Results({ search, onChangeSearch }: { search: RouteSearch; onChangeSearch: () => void }): ReactNode {
   const { city, period, sort, chosen } = search;
   const query = useApiPages(
     searchVehicles,
     { query: { ...filterParams(chosen), ...period, city, sort } },
-    { keepPrevious: true, staleTime: FRESH_MS },
+    { keepPrevious: true },
   );
   return (
     <Stack gap="none" grow>

@@ -1,7 +1,6 @@
 import { periodProblem, type Period } from '@intercity/core/rules/rental';
 import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/seats';
 import { dayOf, timeOf } from '@intercity/core/rules/time';
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { changePlan, usePlan } from '@/features/home/plan';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { openVehicles } from './open-vehicles';
 import { usePlannedPeriod } from './period';
 import { PeriodFields } from './PeriodFields';
 import { usePlannedTown } from './town';
@@ -33,11 +33,7 @@ export function VehicleSearchForm(): ReactNode {
     });
     changePlan({ day: dayOf(start), returnDay: dayOf(end) });
   };
-  const search = (): void =>
-    router.push({
-      pathname: '/traveller/vehicles',
-      params: { city, ...period, ...(partySize > 1 && { minSeats: partySize }) },
-    });
+  const search = (): void => openVehicles({ city, ...period, ...(partySize > 1 && { minSeats: partySize }) });
 
   return (
     <Hero lead={t('rental.search.lead')} title={t('rental.search.title')}>

@@ -9,7 +9,7 @@ import {
 import { sortTrips, tripBadges } from '@intercity/core/rules/trip-ranking';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { Empty } from '@/components/Empty';
 import { Inline, Stack, Strip } from '@/components/Layout';
@@ -20,6 +20,8 @@ import { openSeats, type Party } from './links';
 import { useOnTimePercents } from './Punctuality';
 import { TripCard } from './TripCard';
 import { TripFilterSheet, useFilterOptions } from './TripFilterSheet';
+
+const CARDS_IN_VIEW = 4;
 
 export interface ListView {
   sort: TripSort;
@@ -45,6 +47,8 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
   const setFilters = (changed: TripFilters): void => onViewChange({ ...view, filters: changed });
   const active = useFilterOptions(trips, filters).filter((option) => isChosen(filters, option));
   const shown = sortTrips(filterTrips(trips, filters), view.sort, party.pax);
+  // The cards below the fold are drawn just after those in view.
+  const drawnCount = useDeferredValue(Infinity, CARDS_IN_VIEW);
   const badges = tripBadges(shown, party.pax);
   const onTimePercents = useOnTimePercents(trips);
 
@@ -88,7 +92,7 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
         />
       )}
       <Stack>
-        {shown.map((trip) => (
+        {shown.slice(0, drawnCount).map((trip) => (
           <TripCard
             key={trip.id}
             trip={trip}

@@ -1,10 +1,10 @@
 import type { PhotoSize } from '@intercity/core/contract/photos';
 import { getThreadPhoto } from '@intercity/core/contract/threads';
 import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
+import { Image } from '@/components/Image';
 import { Sheet } from '@/components/Sheet';
 import { colors, radius } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';

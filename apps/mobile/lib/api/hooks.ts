@@ -6,6 +6,8 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryFunction,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -70,6 +72,27 @@ function joinPages<Answer>({ pages }: InfiniteData<Answer>): Answer {
   return { ...pages[0], items: pages.flatMap((page) => (page as Page<unknown>).items) } as Answer;
 }
 
+interface Pages<Answer> {
+  queryKey: QueryKey;
+  initialPageParam: string | undefined;
+  queryFn: QueryFunction<Answer, QueryKey, string | undefined>;
+  getNextPageParam: (page: Answer) => string | null;
+}
+
+function pagesOf<C extends Call>(call: C, request: RequestOf<C>): Pages<ResponseOf<C>> {
+  return {
+    queryKey: [...keyOf(call, request), 'pages'],
+    initialPageParam: undefined,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api(call, { ...request, query: { ...(request as Parts).query, cursor } }, { signal }),
+    getNextPageParam: (page: ResponseOf<C>) => (page as Page<unknown>).nextCursor,
+  };
+}
+
+export function prefetchPages<C extends Call>(call: C, request: RequestOf<C>): void {
+  void queryClient.prefetchInfiniteQuery({ ...pagesOf(call, request), pages: 1 });
+}
+
 /** A list with cursors. Its data is the first page's answer, with the items of all the pages loaded so far. */
 export function useApiPages<C extends Call>(
   call: C,
@@ -80,11 +103,7 @@ export function useApiPages<C extends Call>(
     // Going stale reloads every page, one after the other.
     staleTime: ({ state }) => FRESH_MS + ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_FURTHER_PAGE,
     ...useReadOptions(options),
-    queryKey: [...keyOf(call, request), 'pages'],
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api(call, { ...request, query: { ...(request as Parts).query, cursor } }, { signal }),
-    getNextPageParam: (page: ResponseOf<C>) => (page as Page<unknown>).nextCursor,
+    ...pagesOf(call, request),
     select: joinPages<ResponseOf<C>>,
     refetchInterval: poll,
   });
