@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Each file has a database and a server of its own, so they can share the loaded modules.
+    isolate: false,
     projects: [
       {
         extends: true,

@@ -5,16 +5,14 @@ import { expect, test } from './support/fixtures';
 import { accessFlaws, enlargeText, textFlaws } from './support/inspection';
 
 const { ALL_SCREENS } = process.env;
-const HARDEST = [
-  { language: 'fr', width: 360, textScale: 1.5, withAxe: true },
-  { language: 'ar', width: 360, textScale: 1.5, withAxe: false },
-] as const;
+/** French has the longest words. */
+const HARDEST = [{ language: 'fr', width: 360, textScale: 1.5 }] as const;
 const ALL = LANGUAGES.flatMap((language) =>
   [
     { width: 390, textScale: 1 },
     { width: 360, textScale: 1 },
     { width: 360, textScale: 1.5 },
-  ].map((phone) => ({ language, ...phone, withAxe: true })),
+  ].map((phone) => ({ language, ...phone })),
 );
 /** These exist only in the middle of signing in, and onboarding.spec.ts inspects them. */
 const PASSING_ROUTES = ['', '/code', '/name'];
@@ -24,7 +22,9 @@ const routes = readdirSync('apps/mobile/app', { recursive: true, encoding: 'utf8
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx/g, ''));
 const routeOf = (path: string) => path.replace(/\?.*/, '').replace(/[\da-f-]{36}/, '[id]');
 
-for (const { language, width, textScale, withAxe } of ALL_SCREENS ? ALL : HARDEST) {
+test.describe.configure({ mode: 'parallel' });
+
+for (const { language, width, textScale } of ALL_SCREENS ? ALL : HARDEST) {
   test(`no screen has cut, untranslated or inaccessible parts in ${language}, ${width} wide, with text at ${textScale}`, async ({
     demo,
     open,
@@ -46,7 +46,7 @@ for (const { language, width, textScale, withAxe } of ALL_SCREENS ? ALL : HARDES
           (loading) => document.querySelector('[role=heading]') && !document.querySelector(`[aria-label="${loading}"]`),
           t('common.loading'),
         );
-        const found = [...(await textFlaws(page)), ...(withAxe ? await accessFlaws(page) : [])];
+        const found = [...(await textFlaws(page)), ...(await accessFlaws(page))];
         if (!page.url().includes(path.replace(/\?.*/, ''))) found.push(`led to ${page.url()}`);
         if (await page.getByText(t('common.loadFailed')).count()) found.push('did not load');
         flaws.push(...found.map((flaw) => `${routeOf(path)}: ${flaw}`));

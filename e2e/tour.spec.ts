@@ -77,6 +77,8 @@ test('the README’s tour works from a fresh demo', async ({ demo, openSignedOut
   await test.step('6. follow a coach', async () => {
     await switchTo('Traveller with a history');
     await page.getByRole('tab', { name: 'Bookings' }).click();
+    await expect(page).toHaveURL(/\/bookings$/);
+    await expect(page.getByRole('tab', { name: 'Rent', exact: true })).toBeHidden();
     await button('Nouakchott → Kiffa').first().click();
     await button('Live tracking').click();
     await expect(text('Estimated arrival')).toBeVisible();

@@ -1,7 +1,7 @@
 import { useSegments } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
@@ -10,6 +10,9 @@ import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 import { colors, sizes, space } from './tokens';
 import { Touchable } from './Touchable';
+
+/** A browser's keyboard scrolls only what can take the focus, and some screens hold no control. */
+const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0 } as const });
 
 interface Props {
   title?: string;
@@ -86,6 +89,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          {...KEYBOARD_SCROLLING}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         >

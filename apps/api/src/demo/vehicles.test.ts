@@ -5,10 +5,11 @@ import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
 import { transact } from '../context';
 import { SELECT_VEHICLES } from '../modules/fleet/fleet.service';
+import { demoPhotos } from './pictures/sample-photos';
 import { demoVehicles } from './vehicles';
 
 const api = await startTestApi();
-await transact(api.context, async (tx) => demoVehicles.seed?.(tx));
+for (const part of [demoVehicles, demoPhotos]) await transact(api.context, async (tx) => part.seed?.(tx));
 const vehicles = await api.context.db.many<Vehicle>(SELECT_VEHICLES);
 
 it('offers 80 or more vehicles, most of them instantly, and every type with a driver in the main towns', () => {

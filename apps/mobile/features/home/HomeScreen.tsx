@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
           <Text variant="label" color="muted">
             {t(isEvening ? 'home.eveningGreeting' : 'home.greeting')}
           </Text>
-          <Text role="heading" variant="title" userText numberOfLines={2}>
+          <Text role="heading" variant="title" userText>
             {name}
           </Text>
         </Stack>

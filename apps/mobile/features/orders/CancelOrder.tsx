@@ -16,13 +16,7 @@ import { CANCEL_CALLS } from './cancel-calls';
 import { OrderHeading } from './OrderHeading';
 
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
-export function CancelOrder({
-  order,
-  small,
-}: {
-  order: Order;
-  small?: boolean;
-}): ReactNode {
+export function CancelOrder({ order, small }: { order: Order; small?: boolean }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();

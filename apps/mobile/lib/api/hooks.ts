@@ -2,6 +2,7 @@ import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call'
 import type { Page } from '@intercity/core/contract/fields';
 import {
   keepPreviousData,
+  noop,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -62,10 +63,12 @@ export function useApiQuery<C extends Call>(
 
 /** Starts a request at the tap that opens its screen, so that the network and the navigation take their time together. */
 export function prefetch<C extends Call>(call: C, request: RequestOf<C>): void {
-  void queryClient.prefetchQuery({
-    queryKey: keyOf(call, request),
-    queryFn: () => api(call, request, { conditional: true }),
-  });
+  queryClient
+    .query({
+      queryKey: keyOf(call, request),
+      queryFn: () => api(call, request, { conditional: true }),
+    })
+    .catch(noop);
 }
 
 function joinPages<Answer>({ pages }: InfiniteData<Answer>): Answer {
@@ -90,7 +93,7 @@ function pagesOf<C extends Call>(call: C, request: RequestOf<C>): Pages<Response
 }
 
 export function prefetchPages<C extends Call>(call: C, request: RequestOf<C>): void {
-  void queryClient.prefetchInfiniteQuery({ ...pagesOf(call, request), pages: 1 });
+  queryClient.infiniteQuery({ ...pagesOf(call, request), pages: 1 }).catch(noop);
 }
 
 /** A list with cursors. Its data is the first page's answer, with the items of all the pages loaded so far. */
