@@ -208,6 +208,7 @@ test('case 12: a manifest that downloaded by itself boards a typed ticket after 
   await present(ticket.code);
   await expect(page.getByRole('alert')).toContainText(t('carrier.scan.results.boarded'));
   await page.getByRole('checkbox', { name: /3D/ }).click();
+  await expect(page.getByRole('checkbox', { name: /3D/ })).not.toBeChecked();
 
   await page.goto(`/app/carrier/trips/${trip.id}/manifest`);
   await expect(text(page, t('carrier.scan.toSync', { count: 1 }))).toBeVisible();

@@ -298,8 +298,11 @@ test('My bookings opens from a link after signing in, filters by kind, cancels, 
   const { page, t, format } = await openSignedOut({ path: '/traveller/bookings' });
   const { button, tab, text } = findersOn(page);
   const orders = page.getByRole('group').filter({ hasText: /→|Hilux/ });
-  const showKind = (kind: 'booking' | 'rental') =>
-    page.getByRole('checkbox', { name: t(`journey.list.kind.${kind}`) }).click();
+  const showKind = async (kind: 'booking' | 'rental') => {
+    const chip = page.getByRole('checkbox', { name: t(`journey.list.kind.${kind}`) });
+    await chip.click();
+    await expect(chip).toBeChecked();
+  };
   await button('Français').click();
   await page.getByRole('textbox', { name: t('onboarding.phone.label') }).fill(user.phone);
   await button(t('onboarding.phone.submit')).click();
