@@ -34,6 +34,7 @@ const Seat = memo(function Seat({
 }): ReactNode {
   const t = useT();
   const isChosen = look === 'chosen';
+  const isUnavailable = !isChosen && look !== 'free';
   return (
     <Touchable
       role="checkbox"
@@ -43,9 +44,9 @@ const Seat = memo(function Seat({
         state: t(`booking.seat.${look}`),
       })}
       aria-checked={isChosen}
-      disabled={!isChosen && look !== 'free'}
+      disabled={isUnavailable}
       onPress={() => onPress(code)}
-      style={[styles.cell, styles.opaque]}
+      style={[styles.cell, isUnavailable && styles.opaque]}
     >
       <Swell scale={isChosen ? 1.08 : 1}>
         <SeatShape look={look} code={code} />
