@@ -18,6 +18,7 @@ export interface Camera {
 /** A degree of longitude against one of latitude, at the country's middle. */
 const SQUEEZE = Math.cos((19.5 * Math.PI) / 180);
 const MARGIN = 1.25;
+const ROOM_FOR_ZOOM_BUTTONS = 64;
 const MIN_SPAN_DEGREES = 0.12;
 
 export function boundsOf(points: readonly Point[]): { centre: Point; latSpan: number; lngSpan: number } {
@@ -32,7 +33,10 @@ export function boundsOf(points: readonly Point[]): { centre: Point; latSpan: nu
 
 export function cameraFitting(points: readonly Point[], { width, height }: Size): Camera {
   const { centre, latSpan, lngSpan } = boundsOf(points);
-  return { centre, pixelsPerDegree: Math.min(height / latSpan, width / (lngSpan * SQUEEZE)) };
+  return {
+    centre,
+    pixelsPerDegree: Math.min(height / latSpan, Math.max(width - ROOM_FOR_ZOOM_BUTTONS, 1) / (lngSpan * SQUEEZE)),
+  };
 }
 
 export function toPixel({ lat, lng }: Point, { centre, pixelsPerDegree }: Camera, { width, height }: Size): Pixel {

@@ -23,7 +23,7 @@ function Stop({ town, at, align }: { town: string; at: string; align: 'start' | 
       <Text variant="hero" color="surface" align={align}>
         {format.time(at)}
       </Text>
-      <Text variant="strong" color="surface" align={align}>
+      <Text variant="strong" color="surface" align={align} maxFontSizeMultiplier={1.1}>
         {format.town(town)}
       </Text>
       <Text variant="label" color="mutedOnInk" align={align}>
