@@ -96,7 +96,10 @@ test('the README’s tour works from a fresh demo', async ({ demo, openSignedOut
   await test.step('8. answer a traveller', async () => {
     await switchTo('Support');
     await button('Conversations').click();
-    await button(t('support.status.open')).filter({ hasText: /\d\d:\d\d/ }).first().click();
+    await button(t('support.status.open'))
+      .filter({ hasText: /\d\d:\d\d/ })
+      .first()
+      .click();
     await page.getByLabel('Your reply').fill('We are looking into it.');
     await button('Send').click();
     await expect(page.getByRole('log')).toContainText('We are looking into it.');
