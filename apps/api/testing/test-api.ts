@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { verifyCode } from '@intercity/core/contract/accounts';
 import { pino } from 'pino';
 import { afterAll, inject } from 'vitest';
@@ -121,6 +122,8 @@ export async function startTestApi(
     },
     async restart() {
       await server.stop();
+      // The embedded database never yields to I/O, so fetch would not yet know that its connections are closed.
+      await delay(50);
       server = await start(Number(new URL(url).port));
     },
   };
