@@ -20,13 +20,13 @@ function Stop({ town, at, align }: { town: string; at: string; align: 'start' | 
   const format = useFormat();
   return (
     <Stack gap="none" grow>
-      <Text variant="hero" color="surface" align={align}>
+      <Text variant="hero" color="surface" align={align} maxFontSizeMultiplier={1.1}>
         {format.time(at)}
       </Text>
       <Text variant="strong" color="surface" align={align} maxFontSizeMultiplier={1.1}>
         {format.town(town)}
       </Text>
-      <Text variant="label" color="mutedOnInk" align={align}>
+      <Text variant="label" color="mutedOnInk" align={align} maxFontSizeMultiplier={1.1}>
         {format.day(at)}
       </Text>
     </Stack>
@@ -70,7 +70,7 @@ export function BoardingPass({ booking }: { booking: Booking }): ReactNode {
           <Stop town={trip.originCity} at={trip.departAt} align="start" />
           <Stack gap="none" align="center">
             <Icon of={ArrowRight} color="accent" mirror />
-            <Text variant="caption" color="mutedOnInk">
+            <Text variant="caption" color="mutedOnInk" maxFontSizeMultiplier={1.1}>
               {format.duration(trip.durationMin)}
             </Text>
           </Stack>
