@@ -1,6 +1,6 @@
-import type { OrderStatus } from '@intercity/core/contract/orders';
-import { getRental } from '@intercity/core/contract/rentals';
-import { editVehicle, getFleetVehicle } from '@intercity/core/contract/vehicles';
+import type { OrderStatus } from '@intercity/core/contract/sales/orders';
+import { getRental } from '@intercity/core/contract/rental/rentals';
+import { editVehicle, getFleetVehicle } from '@intercity/core/contract/rental/vehicles';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';

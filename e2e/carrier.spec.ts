@@ -1,8 +1,8 @@
-import { getManifest } from '@intercity/core/contract/boarding';
-import { getBooking, getSeatMap, priceBooking } from '@intercity/core/contract/bookings';
-import { sellAtCounter } from '@intercity/core/contract/counter';
-import { setTripStatus } from '@intercity/core/contract/timetable';
-import { usualZone } from '@intercity/core/rules/pickup-zone';
+import { getManifest } from '@intercity/core/contract/transport/boarding';
+import { getBooking, getSeatMap, priceBooking } from '@intercity/core/contract/transport/bookings';
+import { sellAtCounter } from '@intercity/core/contract/transport/counter';
+import { setTripStatus } from '@intercity/core/contract/transport/timetable';
+import { usualZone } from '@intercity/core/rules/transport/pickup-zone';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';

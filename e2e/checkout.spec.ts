@@ -1,6 +1,6 @@
-import { getMe } from '@intercity/core/contract/accounts';
-import { getBooking, listBookings } from '@intercity/core/contract/bookings';
-import { listPayments } from '@intercity/core/contract/payments';
+import { getMe } from '@intercity/core/contract/identity/accounts';
+import { getBooking, listBookings } from '@intercity/core/contract/transport/bookings';
+import { listPayments } from '@intercity/core/contract/sales/payments';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
 import type { Route } from '@playwright/test';

@@ -1,5 +1,5 @@
-import { getBooking } from '@intercity/core/contract/bookings';
-import { groupTicketCode } from '@intercity/core/rules/ticket-code';
+import { getBooking } from '@intercity/core/contract/transport/bookings';
+import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import { ticketQr } from './support/buying';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { getMe } from '@intercity/core/contract/accounts';
+import { getMe } from '@intercity/core/contract/identity/accounts';
 import { DEMO_CODE, expect, test, type Visit } from './support/fixtures';
 import { accessFlaws, textFlaws } from './support/inspection';
 

@@ -1,5 +1,5 @@
-import { getBooking, namePassengers } from '@intercity/core/contract/bookings';
-import { groupTicketCode } from '@intercity/core/rules/ticket-code';
+import { getBooking, namePassengers } from '@intercity/core/contract/transport/bookings';
+import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { bookSeats, buyTicket, publishTrip } from '../apps/api/testing/purchases';
 import { payButton, payForTicket } from './support/buying';
 import { expect, test } from './support/fixtures';

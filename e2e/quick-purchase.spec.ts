@@ -1,4 +1,4 @@
-import { listPayments } from '@intercity/core/contract/payments';
+import { listPayments } from '@intercity/core/contract/sales/payments';
 import { dayOf, instantAt, plusDays, plusMinutes } from '@intercity/core/rules/time';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import { continueToCheckout, payButton, payForTicket, seat, ticketQr } from './support/buying';

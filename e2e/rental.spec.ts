@@ -1,5 +1,5 @@
-import { acceptRental, assignDriver, listRentals } from '@intercity/core/contract/rentals';
-import { blockVehicle } from '@intercity/core/contract/vehicles';
+import { acceptRental, assignDriver, listRentals } from '@intercity/core/contract/rental/rentals';
+import { blockVehicle } from '@intercity/core/contract/rental/vehicles';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import type { Locator, Page } from '@playwright/test';
 import { periodIn } from '../apps/api/testing/rentals';

@@ -1,5 +1,5 @@
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
-import { LAYOUT_TEMPLATES } from '@intercity/core/rules/layout-templates';
+import { LAYOUT_TEMPLATES } from '@intercity/core/rules/transport/layout-templates';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';
 import { publishTrip } from '../apps/api/testing/purchases';

@@ -1,4 +1,4 @@
-import { getBooking, getSeatMap, holdSeats, listBookings } from '@intercity/core/contract/bookings';
+import { getBooking, getSeatMap, holdSeats, listBookings } from '@intercity/core/contract/transport/bookings';
 import { publishTrip } from '../apps/api/testing/purchases';
 import { continueToCheckout, payButton, seat, seatsPath } from './support/buying';
 import { expect, test } from './support/fixtures';

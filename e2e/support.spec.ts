@@ -1,7 +1,7 @@
-import { getBooking } from '@intercity/core/contract/bookings';
-import { getPayment } from '@intercity/core/contract/payments';
-import { declineRental } from '@intercity/core/contract/rentals';
-import { getTrip } from '@intercity/core/contract/trips';
+import { getBooking } from '@intercity/core/contract/transport/bookings';
+import { getPayment } from '@intercity/core/contract/sales/payments';
+import { declineRental } from '@intercity/core/contract/rental/rentals';
+import { getTrip } from '@intercity/core/contract/transport/trips';
 import type { Page } from '@playwright/test';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import { askForVehicle } from '../apps/api/testing/rentals';

@@ -1,6 +1,6 @@
 // The README's tour, in the English words that it quotes.
-import { listBookings } from '@intercity/core/contract/bookings';
-import { listCarrierTrips } from '@intercity/core/contract/timetable';
+import { listBookings } from '@intercity/core/contract/transport/bookings';
+import { listCarrierTrips } from '@intercity/core/contract/transport/timetable';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
 import { ticketQr } from './support/buying';
 import { expect, test } from './support/fixtures';

@@ -1,2 +1,2 @@
-import './features/carrier/drive/location-task';
+import './features/transport/drive/location-task';
 import 'expo-router/entry';

@@ -1,4 +1,4 @@
-import type { Trip } from '@intercity/core/contract/trips';
+import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Locator } from '@playwright/test';
 import { expect, type Visit } from './fixtures';
 

@@ -1,9 +1,9 @@
-import { updateMe } from '@intercity/core/contract/accounts';
-import { getBooking } from '@intercity/core/contract/bookings';
-import { openThread } from '@intercity/core/contract/threads';
-import { reportPositions } from '@intercity/core/contract/tracking';
-import { searchTrips } from '@intercity/core/contract/trip-search';
-import { searchVehicles } from '@intercity/core/contract/vehicle-search';
+import { updateMe } from '@intercity/core/contract/identity/accounts';
+import { getBooking } from '@intercity/core/contract/transport/bookings';
+import { openThread } from '@intercity/core/contract/support/threads';
+import { reportPositions } from '@intercity/core/contract/transport/tracking';
+import { searchTrips } from '@intercity/core/contract/transport/search';
+import { searchVehicles } from '@intercity/core/contract/rental/search';
 import { dayOf } from '@intercity/core/rules/time';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
 import { bookSeats, buyTicket, publishTrip } from '../../apps/api/testing/purchases';

@@ -1,4 +1,4 @@
-import { updateMe, verifyCode, type Tokens, type User } from '@intercity/core/contract/accounts';
+import { updateMe, verifyCode, type Tokens, type User } from '@intercity/core/contract/identity/accounts';
 import type { Language } from '@intercity/core/contract/fields';
 import { advanceDemoClock, getHealth } from '@intercity/core/contract/system';
 import type { Instant } from '@intercity/core/rules/time';

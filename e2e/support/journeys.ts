@@ -1,8 +1,8 @@
-import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/bookings';
-import type { JourneyLink } from '@intercity/core/contract/journey-link';
-import type { Order } from '@intercity/core/contract/orders';
+import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
+import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
+import type { Order } from '@intercity/core/contract/sales/orders';
 import { advanceDemoClock } from '@intercity/core/contract/system';
-import type { Trip } from '@intercity/core/contract/trips';
+import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Client } from '../../apps/api/testing/client';
 import { payOrder } from '../../apps/api/testing/purchases';
 import { continueToCheckout, seat } from './buying';

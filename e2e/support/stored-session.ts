@@ -1,4 +1,4 @@
-import type { Tokens, User } from '@intercity/core/contract/accounts';
+import type { Tokens, User } from '@intercity/core/contract/identity/accounts';
 import type { Language } from '@intercity/core/contract/fields';
 import type { BrowserContextOptions } from '@playwright/test';
 

@@ -7,17 +7,17 @@ import { dispatch } from './middleware/dispatch';
 import { errorEnvelope } from './middleware/error-envelope';
 import { httpsOnly } from './middleware/https-only';
 import { rateLimits } from './middleware/rate-limits';
-import { Refusal } from './middleware/refusal';
+import { Refusal } from './refusal';
 import { webApp } from './middleware/web-app';
 
-export interface Neighbours {
+export interface TrustedSources {
   /** The proxies whose X-Forwarded headers are believed. */
   trustedProxies?: string[];
   /** Other sites whose pages may call the API. */
   allowedOrigins?: string[];
 }
 
-export function createApp(context: Context, { trustedProxies = [], allowedOrigins = [] }: Neighbours): Express {
+export function createApp(context: Context, { trustedProxies = [], allowedOrigins = [] }: TrustedSources): Express {
   const app = express().disable('x-powered-by').disable('etag').set('trust proxy', trustedProxies);
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, context.now());
@@ -29,8 +29,8 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
 
   const limits = context.rateLimits ? rateLimits(context) : undefined;
   // `/trips/days` must be tried before `/trips/:id`.
-  const routes = context.areas
-    .flatMap((area) => area.routes)
+  const routes = context.modules
+    .flatMap((module) => module.routes)
     .sort((first, second) => parameterCount(first.call) - parameterCount(second.call));
   for (const route of routes) {
     const method = route.call.method.toLowerCase() as Lowercase<Call['method']>;
@@ -39,7 +39,7 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
 
   // Not on the API's answers or the app's scripts, where they do nothing and a weak network pays for every byte.
   app.use(/^(?!\/app\/_expo\/)/, pageHeaders);
-  for (const area of context.areas) if (area.pages) app.use(area.pages(context));
+  for (const module of context.modules) if (module.pages) app.use(module.pages(context));
   app.use(webApp());
   app.use(() => {
     throw new Refusal('not_found');

@@ -1,4 +1,4 @@
-import type { OrderKind } from '@intercity/core/contract/orders';
+import type { OrderKind } from '@intercity/core/contract/sales/orders';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Logger } from 'pino';
 import type { Keys } from './config/keys';
@@ -8,9 +8,9 @@ import type { Database, Sql } from './db/sql';
 import type { FileStore } from './gateways/files/file-store';
 import type { SmsGateway } from './gateways/sms/sms-gateway';
 import type { WalletGateway } from './gateways/wallets/wallet-gateway';
-import type { SignInCodes } from './modules/accounts/sign-in-attempts.service';
-import type { Area } from './modules/area';
-import type { Inventory } from './modules/orders/inventory';
+import type { SignInCodes } from './modules/identity';
+import type { Module } from './modules/module';
+import type { Inventory } from './modules/sales';
 
 /** What differs between the demo, production and tests. */
 export interface Environment {
@@ -28,7 +28,7 @@ export interface Environment {
 }
 
 export interface Context extends Environment {
-  areas: readonly Area[];
+  modules: readonly Module[];
   inventories: Partial<Record<OrderKind, Inventory>>;
   jobs: JobQueue;
   /** Lets work outlive its request. It never rejects: a failure is logged. A graceful stop waits for it. */

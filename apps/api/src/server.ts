@@ -1,18 +1,21 @@
 import type { z } from 'zod';
-import { createApp, type Neighbours } from './app';
+import { createApp, type TrustedSources } from './app';
 import type { commonSettings } from './config/settings';
 import type { Context, Environment } from './context';
 import { startJobQueue } from './db/job-queue';
 import { DatabaseUnavailable } from './db/sql';
 import { startDueWorkTimer } from './due-work';
 import { listen } from './listener';
-import type { Area } from './modules/area';
-import { AREAS } from './modules/areas';
+import type { Module } from './modules/module';
+import { AREA_MODULES } from './modules/all';
+import { systemModule } from './system/system.routes';
 
-export interface ServerOptions extends Neighbours {
+export const MODULES: readonly Module[] = [systemModule, ...AREA_MODULES];
+
+export interface ServerOptions extends TrustedSources {
   host: string;
   port: number;
-  extraAreas?: readonly Area[];
+  extraModules?: readonly Module[];
   /** Runs before the first request is taken. */
   prepare?(context: Context): Promise<void>;
   /** Tests turn the timer off, to show that no answer depends on it. */
@@ -36,12 +39,14 @@ export function serverOptions(settings: z.output<typeof commonSettings>): Server
 }
 
 export async function startServer(environment: Environment, options: ServerOptions): Promise<RunningServer> {
-  const areas = [...AREAS, ...(options.extraAreas ?? [])];
+  const modules = [...MODULES, ...(options.extraModules ?? [])];
   const background = new Set<Promise<void>>();
   const context: Context = {
     ...environment,
-    areas,
-    inventories: Object.fromEntries(areas.flatMap(({ inventory }) => (inventory ? [[inventory.kind, inventory]] : []))),
+    modules,
+    inventories: Object.fromEntries(
+      modules.flatMap(({ inventory }) => (inventory ? [[inventory.kind, inventory]] : [])),
+    ),
     jobs: await startJobQueue(environment.db, environment.log),
     inBackground(work) {
       const tracked: Promise<void> = work
@@ -54,7 +59,7 @@ export async function startServer(environment: Environment, options: ServerOptio
       return tracked;
     },
   };
-  for (const [name, handler] of areas.flatMap((area) => Object.entries(area.jobs ?? {}))) {
+  for (const [name, handler] of modules.flatMap((module) => Object.entries(module.jobs ?? {}))) {
     await context.jobs.work(name, (recordId) => handler(context, recordId));
   }
   await options.prepare?.(context);

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { requestCode, verifyCode } from '@intercity/core/contract/accounts';
+import { requestCode, verifyCode } from '@intercity/core/contract/identity/accounts';
 import { vi } from 'vitest';
 import { clientOf, type Client } from './client';
 import type { Kannel } from './kannel';

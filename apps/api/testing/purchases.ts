@@ -1,10 +1,10 @@
-import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/bookings';
+import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import type { RequestOf } from '@intercity/core/contract/call';
-import type { Order } from '@intercity/core/contract/orders';
-import { startPayment, type Payment } from '@intercity/core/contract/payments';
+import type { Order } from '@intercity/core/contract/sales/orders';
+import { startPayment, type Payment } from '@intercity/core/contract/sales/payments';
 import { getHealth } from '@intercity/core/contract/system';
-import { createTrip, type Trip } from '@intercity/core/contract/trips';
-import { LAYOUT_TEMPLATES } from '@intercity/core/rules/layout-templates';
+import { createTrip, type Trip } from '@intercity/core/contract/transport/trips';
+import { LAYOUT_TEMPLATES } from '@intercity/core/rules/transport/layout-templates';
 import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import type { Client } from './client';
 

@@ -1,7 +1,7 @@
-import { getBooking, getSeatMap, type Booking } from '@intercity/core/contract/bookings';
-import { listNotifications } from '@intercity/core/contract/notifications';
-import type { Order } from '@intercity/core/contract/orders';
-import { getPayment, startPayment, type Payment, type WalletId } from '@intercity/core/contract/payments';
+import { getBooking, getSeatMap, type Booking } from '@intercity/core/contract/transport/bookings';
+import { listNotifications } from '@intercity/core/contract/identity/notifications';
+import type { Order } from '@intercity/core/contract/sales/orders';
+import { getPayment, startPayment, type Payment, type WalletId } from '@intercity/core/contract/sales/payments';
 import { afterAll, beforeEach } from 'vitest';
 import { readSettings } from '../src/config/settings';
 import type { Environment } from '../src/context';

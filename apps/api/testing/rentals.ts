@@ -1,8 +1,8 @@
 import type { RequestOf } from '@intercity/core/contract/call';
-import { acceptRental, getRental, requestRental, type Rental } from '@intercity/core/contract/rentals';
+import { acceptRental, getRental, requestRental, type Rental } from '@intercity/core/contract/rental/rentals';
 import { getHealth } from '@intercity/core/contract/system';
-import { getVehicle } from '@intercity/core/contract/vehicle-search';
-import type { Period } from '@intercity/core/rules/rental';
+import { getVehicle } from '@intercity/core/contract/rental/search';
+import type { Period } from '@intercity/core/rules/rental/rental';
 import { MINUTES_PER_HOUR, plusMinutes } from '@intercity/core/rules/time';
 import type { Client } from './client';
 import { payOrder } from './purchases';

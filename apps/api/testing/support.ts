@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { syncScans } from '@intercity/core/contract/boarding';
-import type { Booking } from '@intercity/core/contract/bookings';
+import { syncScans } from '@intercity/core/contract/transport/boarding';
+import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { getHealth } from '@intercity/core/contract/system';
 import sharp from 'sharp';
 import type { Environment } from '../src/context';

@@ -1,5 +1,5 @@
 import type { RequestOf } from '@intercity/core/contract/call';
-import { createVehicle, type Vehicle } from '@intercity/core/contract/vehicles';
+import { createVehicle, type Vehicle } from '@intercity/core/contract/rental/vehicles';
 import type { Client } from './client';
 
 type VehicleBody = RequestOf<typeof createVehicle>['body'];

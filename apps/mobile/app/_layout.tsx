@@ -1,2 +1,2 @@
-export { ErrorScreen as ErrorBoundary } from '@/features/profile/ErrorScreen';
-export { RootLayout as default } from '@/features/shell/RootLayout';
+export { ErrorScreen as ErrorBoundary } from '@/features/identity/profile/ErrorScreen';
+export { RootLayout as default } from '@/shell/RootLayout';

@@ -1,4 +1,4 @@
-import { getVehiclePhoto, type PhotoSize } from '@intercity/core/contract/photos';
+import { getVehiclePhoto, type PhotoSize } from '@intercity/core/contract/identity/photos';
 import type { ImageContentFit } from 'expo-image';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import Bugsnag from '@bugsnag/expo';
-import type { User } from '@intercity/core/contract/accounts';
+import type { User } from '@intercity/core/contract/identity/accounts';
 import { waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { reportCrash, startCrashReports } from './crash-reports';

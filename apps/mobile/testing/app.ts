@@ -1,4 +1,4 @@
-import { verifyCode, type Tokens, type User } from '@intercity/core/contract/accounts';
+import { verifyCode, type Tokens, type User } from '@intercity/core/contract/identity/accounts';
 import { configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';

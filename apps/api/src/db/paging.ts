@@ -1,6 +1,6 @@
 import { id, instant, type Page } from '@intercity/core/contract/fields';
 import { z } from 'zod';
-import { invalidField } from '../middleware/refusal';
+import { invalidField } from '../refusal';
 
 export interface PageRequest {
   limit: number;

@@ -1,4 +1,4 @@
-import { getMe, verifyCode } from '@intercity/core/contract/accounts';
+import { getMe, verifyCode } from '@intercity/core/contract/identity/accounts';
 import { advanceDemoClock, getHealth } from '@intercity/core/contract/system';
 import { minutesBetween } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';

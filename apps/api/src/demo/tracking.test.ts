@@ -1,8 +1,8 @@
-import { verifyCode } from '@intercity/core/contract/accounts';
-import { getManifest } from '@intercity/core/contract/boarding';
-import { listBookings } from '@intercity/core/contract/bookings';
-import { listCarrierTrips } from '@intercity/core/contract/timetable';
-import { getTracking } from '@intercity/core/contract/tracking';
+import { verifyCode } from '@intercity/core/contract/identity/accounts';
+import { getManifest } from '@intercity/core/contract/transport/boarding';
+import { listBookings } from '@intercity/core/contract/transport/bookings';
+import { listCarrierTrips } from '@intercity/core/contract/transport/timetable';
+import { getTracking } from '@intercity/core/contract/transport/tracking';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { clientOf } from '../../testing/client';

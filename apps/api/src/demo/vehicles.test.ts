@@ -1,10 +1,10 @@
-import { getVehiclePhoto } from '@intercity/core/contract/photos';
-import type { Vehicle } from '@intercity/core/contract/vehicles';
+import { getVehiclePhoto } from '@intercity/core/contract/identity/photos';
+import type { Vehicle } from '@intercity/core/contract/rental/vehicles';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
 import { transact } from '../context';
-import { SELECT_VEHICLES } from '../modules/fleet/fleet.service';
+import { SELECT_VEHICLES } from '../modules/rental/fleet/fleet.service';
 import { demoPhotos } from './pictures/sample-photos';
 import { demoVehicles } from './vehicles';
 

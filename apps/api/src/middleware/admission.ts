@@ -1,9 +1,8 @@
 import type { Access } from '@intercity/core/contract/call';
 import type { Context } from '../context';
-import { callerOfSession } from '../modules/accounts/sessions.service';
-import { readAccessToken } from '../modules/accounts/tokens';
-import { Refusal } from './refusal';
-import type { Caller } from './route';
+import { callerOfSession, readAccessToken } from '../modules/identity';
+import { Refusal } from '../refusal';
+import type { Caller } from '../modules/route';
 
 /** Decides who is calling, and refuses those whom the call does not admit. */
 export async function admit(

@@ -5,8 +5,8 @@ import type { Context } from '../context';
 import { admit } from './admission';
 import { answer } from './answer';
 import type { RateLimits } from './rate-limits';
-import { Refusal } from './refusal';
-import type { Route } from './route';
+import { Refusal } from '../refusal';
+import type { Route } from '../modules/route';
 import { readUpload } from './upload';
 
 const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });

@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { DatabaseUnavailable } from '../db/sql';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 // Express and its body parser give a status to what they cannot read.
 const unreadableRequest = z.object({ status: z.number().min(400).max(499) });

@@ -1,4 +1,4 @@
-import { getMe, signOut, updateMe } from '@intercity/core/contract/accounts';
+import { getMe, signOut, updateMe } from '@intercity/core/contract/identity/accounts';
 import { expect, it, onTestFinished } from 'vitest';
 import { clientOf } from '../../testing/client';
 import { startTestApi } from '../../testing/test-api';

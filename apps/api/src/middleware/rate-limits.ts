@@ -1,4 +1,4 @@
-import { requestCode } from '@intercity/core/contract/accounts';
+import { requestCode } from '@intercity/core/contract/identity/accounts';
 import type { Call } from '@intercity/core/contract/call';
 import type { Request } from 'express';
 import {
@@ -8,7 +8,7 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 import type { Context } from '../context';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 /** A whole town can share one address of its mobile network, so a caller with a token is counted alone. */
 export const RATE_LIMITS = {

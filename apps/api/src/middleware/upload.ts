@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { invalidField, Refusal } from './refusal';
+import { invalidField, Refusal } from '../refusal';
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const uploads = multer({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 10_000 } });

@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { getMe, verifyCode } from '@intercity/core/contract/accounts';
-import { cancelBooking, getBooking, holdSeats } from '@intercity/core/contract/bookings';
-import { sellAtCounter } from '@intercity/core/contract/counter';
-import { listPayments, startPayment } from '@intercity/core/contract/payments';
+import { getMe, verifyCode } from '@intercity/core/contract/identity/accounts';
+import { cancelBooking, getBooking, holdSeats } from '@intercity/core/contract/transport/bookings';
+import { sellAtCounter } from '@intercity/core/contract/transport/counter';
+import { listPayments, startPayment } from '@intercity/core/contract/sales/payments';
 import { getHealth, getLiveness, listDemoAccounts } from '@intercity/core/contract/system';
-import { getThreadPhoto, uploadThreadPhoto } from '@intercity/core/contract/threads';
+import { getThreadPhoto, uploadThreadPhoto } from '@intercity/core/contract/support/threads';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';

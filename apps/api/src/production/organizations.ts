@@ -3,13 +3,13 @@ import { readOfficePhone } from '@intercity/core/rules/phone';
 import { foldSpelling } from '@intercity/core/rules/text';
 import { z } from 'zod';
 import { StartupError } from '../config/settings';
-import { audit } from '../modules/audit/audit.service';
 import {
   createOrganization,
   listOrganizations,
+  recordStaffAction,
   updateOrganization,
   type StoredOrganization,
-} from '../modules/organizations/organizations.service';
+} from '../modules/identity';
 import type { OperatorTx } from './database';
 import { readOptions } from './options';
 
@@ -51,7 +51,7 @@ export async function addOrganization(tx: OperatorTx, options: unknown): Promise
   const { office = [], ...given } = readOptions(details.extend({ kind: choiceInput(['carrier', 'agency']) }), options);
   await refuseTakenName(tx, given.name);
   const id = await createOrganization(tx, { ...given, offices: office });
-  await audit(tx, null, 'organization.add', id);
+  await recordStaffAction(tx, null, 'organization.add', id);
   return id;
 }
 
@@ -62,7 +62,7 @@ export async function editOrganization(tx: OperatorTx, idOrName: string, options
   const edited = { ...stored, ...changes, offices: changes.office ?? stored.offices };
   await refuseTakenName(tx, edited.name, stored.id);
   await updateOrganization(tx, edited);
-  await audit(tx, null, 'organization.edit', stored.id, { changed: Object.keys(changes) });
+  await recordStaffAction(tx, null, 'organization.edit', stored.id, { changed: Object.keys(changes) });
   return describe(edited);
 }
 

@@ -1,9 +1,8 @@
-import { nameInput } from '@intercity/core/contract/accounts';
+import { nameInput } from '@intercity/core/contract/identity/accounts';
 import { phoneInput } from '@intercity/core/contract/fields';
 import { z } from 'zod';
 import { StartupError } from '../config/settings';
-import { ensureUser, readUser, setStaffRole, updateUser } from '../modules/accounts/users.service';
-import { audit } from '../modules/audit/audit.service';
+import { ensureUser, readUser, recordStaffAction, setStaffRole, updateUser } from '../modules/identity';
 import type { OperatorTx } from './database';
 import { readOptions } from './options';
 import { findOrganization } from './organizations';
@@ -32,7 +31,7 @@ export async function addStaff(tx: OperatorTx, options: unknown): Promise<string
     );
   await setStaffRole(tx, user.id, role, organization?.id ?? null);
   await updateUser(tx, user.id, { name });
-  await audit(tx, null, 'staff.add', user.id, { role, organizationId: organization?.id });
+  await recordStaffAction(tx, null, 'staff.add', user.id, { role, organizationId: organization?.id });
   return `${phone} now works for ${organization?.name ?? 'support'}.`;
 }
 
@@ -41,7 +40,7 @@ export async function removeStaff(tx: OperatorTx, options: unknown): Promise<str
   const user = await tx.db.maybe<Member>(`${SELECT_STAFF} AND u.phone = $1`, [phone]);
   if (!user) throw new StartupError(`${phone} is not a member of staff. See \`intercity staff list\`.`);
   await setStaffRole(tx, user.id, null, null);
-  await audit(tx, null, 'staff.remove', user.id);
+  await recordStaffAction(tx, null, 'staff.remove', user.id);
   return `${phone} no longer works for ${user.employer}.`;
 }
 

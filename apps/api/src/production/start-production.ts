@@ -9,7 +9,7 @@ import type { Sql } from '../db/sql';
 import { photoFolder } from '../gateways/files/folder';
 import { kannelGateway, kannelSettings } from '../gateways/sms/kannel';
 import { configuredWallets, walletSettings } from '../gateways/wallets/configured-wallets';
-import { smsCodes } from '../modules/accounts/sign-in-codes.service';
+import { smsCodes } from '../modules/identity';
 import { serverOptions, startServer, type RunningServer } from '../server';
 import { requireProductionDatabase } from './database';
 

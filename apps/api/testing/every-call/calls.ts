@@ -1,14 +1,14 @@
 import type { Call, Role } from '@intercity/core/contract/call';
 import { errorEnvelope } from '@intercity/core/contract/errors';
 import * as undici from 'undici';
-import { AREAS } from '../../src/modules/areas';
+import { MODULES } from '../../src/server';
 import type { Example, LooseRequest } from './example';
 import type { Persona } from './scene';
 import { STAFF_EXAMPLES } from './staff-examples';
 import { TRAVELLER_EXAMPLES } from './traveller-examples';
 
 const WRITTEN_EXAMPLES = [...TRAVELLER_EXAMPLES, ...STAFF_EXAMPLES];
-const CALLS = AREAS.flatMap(({ routes }) => routes.map(({ call }) => call));
+const CALLS = MODULES.flatMap(({ routes }) => routes.map(({ call }) => call));
 const nameOf = ({ method, path }: Call): string => `${method} ${path}`;
 
 /** One or more for each call that the server serves. A call with none written is tried with no input. */

@@ -1,1 +1,1 @@
-export { CodeScreen as default } from '@/features/onboarding/CodeScreen';
+export { CodeScreen as default } from '@/features/identity/onboarding/CodeScreen';

@@ -1,1 +1,1 @@
-export { LanguageScreen as default } from '@/features/onboarding/LanguageScreen';
+export { LanguageScreen as default } from '@/features/identity/onboarding/LanguageScreen';

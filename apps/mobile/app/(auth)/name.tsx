@@ -1,1 +1,1 @@
-export { NameScreen as default } from '@/features/onboarding/NameScreen';
+export { NameScreen as default } from '@/features/identity/onboarding/NameScreen';

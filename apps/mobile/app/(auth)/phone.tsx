@@ -1,1 +1,1 @@
-export { PhoneScreen as default } from '@/features/onboarding/PhoneScreen';
+export { PhoneScreen as default } from '@/features/identity/onboarding/PhoneScreen';

@@ -1,4 +1,4 @@
-import { getMe, signOut as signOutCall, type Tokens, type User } from '@intercity/core/contract/accounts';
+import { getMe, signOut as signOutCall, type Tokens, type User } from '@intercity/core/contract/identity/accounts';
 import { cacheAnswer } from '../api/cache';
 import { api } from '../api/client';
 import { closeOfflineCache, eraseOfflineCache, openOfflineCache } from '../api/offline-cache';

@@ -1,4 +1,4 @@
-import { refreshSession, type Tokens } from '@intercity/core/contract/accounts';
+import { refreshSession, type Tokens } from '@intercity/core/contract/identity/accounts';
 import { ApiError, hasCode } from '../api/api-error';
 import { send } from '../api/transport';
 import { endSession, saveTokens, storedSession, useSession } from './store';

@@ -1,6 +1,6 @@
-import { getMe } from '@intercity/core/contract/accounts';
-import { listBookings } from '@intercity/core/contract/bookings';
-import { listPayments } from '@intercity/core/contract/payments';
+import { getMe } from '@intercity/core/contract/identity/accounts';
+import { listBookings } from '@intercity/core/contract/transport/bookings';
+import { listPayments } from '@intercity/core/contract/sales/payments';
 import { phoneNumber, signInOverHttp } from '@/testing/app';
 import { ApiError } from '../api/api-error';
 import { cacheAnswer, cachedAnswer, keyOf, queryClient } from '../api/cache';

@@ -1,4 +1,4 @@
-import type { Tokens, User } from '@intercity/core/contract/accounts';
+import type { Tokens, User } from '@intercity/core/contract/identity/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { vault } from './vault';

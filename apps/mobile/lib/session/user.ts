@@ -1,4 +1,4 @@
-import type { User } from '@intercity/core/contract/accounts';
+import type { User } from '@intercity/core/contract/identity/accounts';
 import { createContext, use } from 'react';
 
 export const UserContext = createContext<User | null>(null);

@@ -13,10 +13,10 @@ import { search } from './search';
 import { support } from './support';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
-import { bookingErrorTexts } from './errors/booking';
-import { carrierErrorTexts } from './errors/carrier';
+import { salesErrorTexts } from './errors/sales';
+import { transportErrorTexts } from './errors/transport';
 import { commonErrorTexts } from './errors/common';
-import { fleetErrorTexts } from './errors/fleet';
+import { identityErrorTexts } from './errors/identity';
 import { rentalErrorTexts } from './errors/rental';
 import { supportErrorTexts } from './errors/support';
 
@@ -38,10 +38,10 @@ export const fr = {
   problems,
   errors: {
     ...commonErrorTexts,
-    ...bookingErrorTexts,
+    ...salesErrorTexts,
     ...rentalErrorTexts,
-    ...fleetErrorTexts,
-    ...carrierErrorTexts,
+    ...identityErrorTexts,
+    ...transportErrorTexts,
     ...supportErrorTexts,
   },
 };

@@ -1,18 +1,18 @@
 import * as z from 'zod';
-import { bookingErrors } from './errors/booking';
-import { carrierErrors } from './errors/carrier';
-import { commonErrors } from './errors/common';
-import { fleetErrors } from './errors/fleet';
-import { rentalErrors } from './errors/rental';
-import { supportErrors } from './errors/support';
+import { salesErrors } from './sales';
+import { transportErrors } from './transport';
+import { commonErrors } from './common-errors';
+import { identityErrors } from './identity';
+import { rentalErrors } from './rental';
+import { supportErrors } from './support';
 
 /** Each stable code, with its HTTP status and its message for developers. The app shows its own translation. */
 export const ERRORS = {
   ...commonErrors,
-  ...bookingErrors,
+  ...salesErrors,
   ...rentalErrors,
-  ...fleetErrors,
-  ...carrierErrors,
+  ...identityErrors,
+  ...transportErrors,
   ...supportErrors,
 } satisfies Record<string, readonly [number, string]>;
 

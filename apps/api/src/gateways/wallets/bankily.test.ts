@@ -1,5 +1,5 @@
-import { updateMe } from '@intercity/core/contract/accounts';
-import { listWallets, startPayment } from '@intercity/core/contract/payments';
+import { updateMe } from '@intercity/core/contract/identity/accounts';
+import { listWallets, startPayment } from '@intercity/core/contract/sales/payments';
 import { pino } from 'pino';
 import { expect, it } from 'vitest';
 import { WRONG_PASSCODE } from '../../../testing/bankily-simulator';

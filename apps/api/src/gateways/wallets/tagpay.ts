@@ -1,10 +1,10 @@
 import { createHmac, hash, timingSafeEqual } from 'node:crypto';
 import { BlockList, isIPv6 } from 'node:net';
-import type { WalletId } from '@intercity/core/contract/payments';
+import type { WalletId } from '@intercity/core/contract/sales/payments';
 import type { Amount } from '@intercity/core/rules/money';
 import { localPhone } from '@intercity/core/rules/phone';
 import { compact } from '@intercity/core/rules/text';
-import { HOLD_MINUTES } from '@intercity/core/rules/seats';
+import { HOLD_MINUTES } from '@intercity/core/rules/transport/seats';
 import { minutesBetween } from '@intercity/core/rules/time';
 import Big from 'big.js';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import type { Language } from '@intercity/core/contract/fields';
-import type { FailureReason, WalletOffer } from '@intercity/core/contract/payments';
+import type { FailureReason, WalletOffer } from '@intercity/core/contract/sales/payments';
 import type { Amount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';
 

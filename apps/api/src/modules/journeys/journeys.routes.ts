@@ -1,13 +1,15 @@
-import { getAgenda, getJourney, listOrders } from '@intercity/core/contract/journeys';
-import { getOffers, getPartyVehicle, listReplacements } from '@intercity/core/contract/offers';
-import { route } from '../../middleware/route';
-import type { Area } from '../area';
-import { readJourney } from './journeys.service';
-import { findOffers, findPartyVehicle } from './offers.service';
-import { listOwnOrders, readAgenda } from './order-lists.service';
-import { findReplacements } from './trip-choices.service';
+import { getAgenda, getJourney, listOrders } from '@intercity/core/contract/journeys/journeys';
+import { getOffers, getPartyVehicle, listReplacements } from '@intercity/core/contract/journeys/offers';
+import { route } from '../route';
+import type { Module } from '../module';
+import { readJourney } from './plans/journeys.service';
+import { joinJourney } from './plans/links.service';
+import { findOffers, findPartyVehicle } from './offers/offers.service';
+import { listOwnOrders, readAgenda } from './agenda/order-lists.service';
+import { findReplacements } from './offers/trip-choices.service';
 
-export const journeysArea: Area = {
+export const journeysModule: Module = {
+  joinJourney,
   routes: [
     route(listOrders, (context, { caller, query }) => listOwnOrders(context, caller.id, query)),
     route(getAgenda, (context, { caller }) => readAgenda(context, caller.id)),

@@ -1,13 +1,19 @@
-import { cancelBooking, getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/bookings';
-import type { JourneyLink } from '@intercity/core/contract/journey-link';
-import { getAgenda, getJourney, listOrders, type Journey } from '@intercity/core/contract/journeys';
-import { getOffers, getPartyVehicle, listReplacements } from '@intercity/core/contract/offers';
-import { pickUpRental, returnRental, type Rental } from '@intercity/core/contract/rentals';
-import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/timetable';
-import type { Trip } from '@intercity/core/contract/trips';
-import { journeyTotals, journeyTowns } from '@intercity/core/rules/journey';
-import { journeyAdvice } from '@intercity/core/rules/journey-advice';
-import { adviceKey, mostPressing } from '@intercity/core/rules/pressing';
+import {
+  cancelBooking,
+  getBooking,
+  holdSeats,
+  priceBooking,
+  type Booking,
+} from '@intercity/core/contract/transport/bookings';
+import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
+import { getAgenda, getJourney, listOrders, type Journey } from '@intercity/core/contract/journeys/journeys';
+import { getOffers, getPartyVehicle, listReplacements } from '@intercity/core/contract/journeys/offers';
+import { pickUpRental, returnRental, type Rental } from '@intercity/core/contract/rental/rentals';
+import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
+import type { Trip } from '@intercity/core/contract/transport/trips';
+import { journeyTotals, journeyTowns } from '@intercity/core/rules/journeys/journey';
+import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
+import { adviceKey, mostPressing } from '@intercity/core/rules/journeys/urgent-needs';
 import { dayOf, instantAt, minutesBetween, plusDays, plusMinutes } from '@intercity/core/rules/time';
 import { describe, expect, it } from 'vitest';
 import { bookSeats, payOrder, publishTrip } from '../../../testing/purchases';

@@ -1,8 +1,8 @@
-import type { OrderSubject } from '@intercity/core/contract/orders';
+import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { Amount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Notice } from '../notifications/notice';
-import { sayAmount, saySubject, sayWhen } from '../notifications/wording';
+import { sayAmount, sayWhen, type Notice } from '../identity';
+import { saySubject } from '../sales';
 
 export const supportReplied: Notice<{ preview: string }> = {
   key: 'support_replied',
@@ -11,26 +11,6 @@ export const supportReplied: Notice<{ preview: string }> = {
     fr: ({ preview }) => ({ title: 'L’assistance vous a répondu', body: preview }),
     ar: ({ preview }) => ({ title: 'ردّ عليك فريق الدعم', body: preview }),
     en: ({ preview }) => ({ title: 'Support has replied', body: preview }),
-  },
-};
-
-export const orderClosed: Notice<{ subject: OrderSubject; startsAt: Instant }> = {
-  key: 'order_closed',
-  kind: 'support',
-  bySms: true,
-  text: {
-    fr: ({ subject, startsAt }) => ({
-      title: 'Réservation annulée',
-      body: `L’assistance a annulé votre réservation ${saySubject(subject, 'fr')} du ${sayWhen(startsAt, 'fr')}.`,
-    }),
-    ar: ({ subject, startsAt }) => ({
-      title: 'أُلغي الحجز',
-      body: `ألغى فريق الدعم حجزك ${saySubject(subject, 'ar')} ليوم ${sayWhen(startsAt, 'ar')}.`,
-    }),
-    en: ({ subject, startsAt }) => ({
-      title: 'Booking cancelled',
-      body: `Support cancelled your booking for ${saySubject(subject, 'en')} on ${sayWhen(startsAt, 'en')}.`,
-    }),
   },
 };
 

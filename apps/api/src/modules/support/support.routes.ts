@@ -11,7 +11,7 @@ import {
   payOutRefund,
   rejectPayment,
   type OrderFile,
-} from '@intercity/core/contract/support';
+} from '@intercity/core/contract/support/desk';
 import {
   answerThread,
   closeThread,
@@ -23,24 +23,38 @@ import {
   listThreads,
   openThread,
   writeToSupport,
-} from '@intercity/core/contract/threads';
+} from '@intercity/core/contract/support/threads';
 import { transact, type Context, type Tx } from '../../context';
-import { route, type Caller } from '../../middleware/route';
-import type { Area } from '../area';
-import { claimPayout, closeByAgent, confirmByAgent, payOut, refundByAgent, rejectByAgent } from './decisions.service';
-import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';
-import { countQueues, owedRefunds, unsettledPayments } from './queues.service';
-import { orderClosed, paymentRejected, supportReplied } from './support.notices';
-import { queuedThreads, readThread, readThreadPhoto, threadsOf } from './thread-views.service';
-import { endThread, eraseSupportRecords, followUp, reply, startThread, storeThreadPhoto } from './threads.service';
+import { route, type Caller } from '../route';
+import type { Module } from '../module';
+import {
+  claimPayout,
+  closeByAgent,
+  confirmByAgent,
+  payOut,
+  refundByAgent,
+  rejectByAgent,
+} from './desk/decisions.service';
+import { findOrders, readOrderFile, viewOrderFile } from './desk/order-files.service';
+import { countQueues, owedRefunds, unsettledPayments } from './desk/queues.service';
+import { paymentRejected, supportReplied } from './support.notices';
+import { queuedThreads, readThread, readThreadPhoto, threadsOf } from './threads/thread-views.service';
+import {
+  endThread,
+  eraseSupportRecords,
+  followUp,
+  reply,
+  startThread,
+  storeThreadPhoto,
+} from './threads/threads.service';
 
 /** Makes a decision, and answers with the file of the order that it changed. */
 async function decide(context: Context, agent: Caller, decision: (tx: Tx) => Promise<string>): Promise<OrderFile> {
   return readOrderFile(context, agent, await transact(context, decision));
 }
 
-export const supportArea: Area = {
-  notices: [supportReplied, orderClosed, paymentRejected],
+export const supportModule: Module = {
+  notices: [supportReplied, paymentRejected],
   eraseUser: eraseSupportRecords,
   routes: [
     route(openThread, async (context, { caller, body, idempotencyKey }) =>

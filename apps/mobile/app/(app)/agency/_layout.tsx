@@ -1,1 +1,1 @@
-export { AgencyLayout as default } from '@/features/shell/StaffLayouts';
+export { AgencyLayout as default } from '@/shell/StaffLayouts';

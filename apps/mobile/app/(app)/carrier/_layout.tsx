@@ -1,1 +1,1 @@
-export { CarrierLayout as default } from '@/features/shell/StaffLayouts';
+export { CarrierLayout as default } from '@/shell/StaffLayouts';

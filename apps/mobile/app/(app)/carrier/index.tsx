@@ -1,1 +1,1 @@
-export { CarrierHomeScreen as default } from '@/features/carrier/lazy-screens';
+export { CarrierHomeScreen as default } from '@/features/transport/staff-app/lazy-screens';

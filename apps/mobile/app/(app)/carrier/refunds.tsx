@@ -1,1 +1,1 @@
-export { CashRefundsScreen as default } from '@/features/carrier/lazy-screens';
+export { CashRefundsScreen as default } from '@/features/transport/staff-app/lazy-screens';

@@ -1,1 +1,1 @@
-export { SupportLayout as default } from '@/features/shell/StaffLayouts';
+export { SupportLayout as default } from '@/shell/StaffLayouts';

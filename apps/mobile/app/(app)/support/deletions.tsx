@@ -1,1 +1,1 @@
-export { DeletionQueueScreen as default } from '@/features/support/agent/DeletionQueueScreen';
+export { DeletionQueueScreen as default } from '@/features/support/desk/DeletionQueueScreen';

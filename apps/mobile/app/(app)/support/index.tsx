@@ -1,1 +1,1 @@
-export { QueueScreen as default } from '@/features/support/QueueScreen';
+export { QueueScreen as default } from '@/features/support/desk/QueueScreen';

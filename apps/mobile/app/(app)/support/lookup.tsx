@@ -1,1 +1,1 @@
-export { LookupScreen as default } from '@/features/support/agent/LookupScreen';
+export { LookupScreen as default } from '@/features/support/desk/LookupScreen';

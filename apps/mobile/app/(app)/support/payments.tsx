@@ -1,1 +1,1 @@
-export { PaymentQueueScreen as default } from '@/features/support/agent/PaymentQueueScreen';
+export { PaymentQueueScreen as default } from '@/features/support/desk/PaymentQueueScreen';

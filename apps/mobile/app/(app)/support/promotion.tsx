@@ -1,1 +1,1 @@
-export { PromotionScreen as default } from '@/features/support/agent/PromotionScreen';
+export { PromotionScreen as default } from '@/features/support/desk/PromotionScreen';

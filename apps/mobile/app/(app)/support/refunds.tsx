@@ -1,1 +1,1 @@
-export { RefundQueueScreen as default } from '@/features/support/agent/RefundQueueScreen';
+export { RefundQueueScreen as default } from '@/features/support/desk/RefundQueueScreen';

@@ -1,1 +1,1 @@
-export { PlainStack as default } from '@/features/shell/PlainStack';
+export { PlainStack as default } from '@/shell/PlainStack';

@@ -1,1 +1,1 @@
-export { LoyaltyScreen as default } from '@/features/loyalty/LoyaltyScreen';
+export { LoyaltyScreen as default } from '@/features/sales/loyalty/LoyaltyScreen';

@@ -1,4 +1,4 @@
-import type { rentalErrors } from '@intercity/core/contract/errors/rental';
+import type { rentalErrors } from '@intercity/core/contract/rental/errors';
 
 export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   too_many_open_rentals: 'لديك 3 طلبات تأجير معلّقة. ادفع أحدها أو ألغِه من «حجوزاتي»، ثم أعد المحاولة.',
@@ -8,4 +8,6 @@ export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   driver_not_offered: 'هذه المركبة لا تؤجَّر مع سائق.',
   driver_required: 'هذه المركبة لا تؤجَّر إلا مع سائق.',
   rental_without_driver: 'هذا الحجز من دون سائق.',
+  vehicle_unavailable: 'هذه المركبة غير متاحة في جزء من هذه الفترة. اختر تواريخ أخرى.',
+  vehicle_has_rentals: 'لهذه المركبة حجوزات قادمة، فلا يمكن تغيير مدينتها الآن.',
 };

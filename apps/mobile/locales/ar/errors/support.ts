@@ -1,4 +1,4 @@
-import type { supportErrors } from '@intercity/core/contract/errors/support';
+import type { supportErrors } from '@intercity/core/contract/support/errors';
 
 export const supportErrorTexts: Record<keyof typeof supportErrors, string> = {
   not_reviewable: 'يمكنك التقييم بعد إتمام الرحلة أو إعادة المركبة.',

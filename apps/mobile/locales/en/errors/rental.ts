@@ -1,4 +1,4 @@
-import type { rentalErrors } from '@intercity/core/contract/errors/rental';
+import type { rentalErrors } from '@intercity/core/contract/rental/errors';
 
 export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   too_many_open_rentals:
@@ -9,4 +9,6 @@ export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   driver_not_offered: 'This vehicle is not rented with a driver.',
   driver_required: 'This vehicle is only rented with a driver.',
   rental_without_driver: 'This rental was taken without a driver.',
+  vehicle_unavailable: 'This vehicle is unavailable for part of that period. Choose other dates.',
+  vehicle_has_rentals: 'This vehicle has rentals to come, so its town cannot change yet.',
 };

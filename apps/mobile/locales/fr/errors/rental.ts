@@ -1,4 +1,4 @@
-import type { rentalErrors } from '@intercity/core/contract/errors/rental';
+import type { rentalErrors } from '@intercity/core/contract/rental/errors';
 
 export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   too_many_open_rentals:
@@ -9,4 +9,6 @@ export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   driver_not_offered: 'Ce véhicule ne se loue pas avec chauffeur.',
   driver_required: 'Ce véhicule ne se loue qu’avec chauffeur.',
   rental_without_driver: 'Cette location a été prise sans chauffeur.',
+  vehicle_unavailable: 'Ce véhicule est indisponible sur une partie de cette période. Choisissez d’autres dates.',
+  vehicle_has_rentals: 'Ce véhicule a des locations à venir : sa ville ne peut pas encore changer.',
 };

@@ -1,4 +1,4 @@
-import type { supportErrors } from '@intercity/core/contract/errors/support';
+import type { supportErrors } from '@intercity/core/contract/support/errors';
 
 export const supportErrorTexts: Record<keyof typeof supportErrors, string> = {
   not_reviewable: 'Vous pourrez donner votre avis une fois le trajet fait ou le véhicule rendu.',

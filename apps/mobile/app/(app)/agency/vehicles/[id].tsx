@@ -1,1 +1,1 @@
-export { FleetVehicleScreen as default } from '@/features/fleet/FleetVehicleScreen';
+export { FleetVehicleScreen as default } from '@/features/rental/fleet/FleetVehicleScreen';

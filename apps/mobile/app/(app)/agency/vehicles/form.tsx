@@ -1,1 +1,1 @@
-export { VehicleFormScreen as default } from '@/features/fleet/VehicleFormScreen';
+export { VehicleFormScreen as default } from '@/features/rental/fleet/VehicleFormScreen';

@@ -1,1 +1,1 @@
-export { FleetScreen as default } from '@/features/fleet/FleetScreen';
+export { FleetScreen as default } from '@/features/rental/fleet/FleetScreen';

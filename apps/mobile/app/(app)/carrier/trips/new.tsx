@@ -1,1 +1,1 @@
-export { NewTripScreen as default } from '@/features/carrier/lazy-screens';
+export { NewTripScreen as default } from '@/features/transport/staff-app/lazy-screens';

@@ -1,1 +1,1 @@
-export { OrderFileScreen as default } from '@/features/support/agent/OrderFileScreen';
+export { OrderFileScreen as default } from '@/features/support/desk/OrderFileScreen';

@@ -1,1 +1,1 @@
-export { AgentThreadScreen as default } from '@/features/support/agent/AgentThreadScreen';
+export { AgentThreadScreen as default } from '@/features/support/desk/AgentThreadScreen';

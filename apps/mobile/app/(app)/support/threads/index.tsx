@@ -1,1 +1,1 @@
-export { ThreadQueueScreen as default } from '@/features/support/agent/ThreadQueueScreen';
+export { ThreadQueueScreen as default } from '@/features/support/desk/ThreadQueueScreen';

@@ -1,1 +1,1 @@
-export { TravellerTabs as default } from '@/features/shell/TravellerTabs';
+export { TravellerTabs as default } from '@/shell/TravellerTabs';

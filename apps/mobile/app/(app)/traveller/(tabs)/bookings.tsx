@@ -1,1 +1,1 @@
-export { MyBookingsScreen as default } from '@/features/orders/MyBookingsScreen';
+export { MyBookingsScreen as default } from '@/features/journeys/agenda/MyBookingsScreen';

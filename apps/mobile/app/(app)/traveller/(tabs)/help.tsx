@@ -1,1 +1,1 @@
-export { ThreadsScreen as default } from '@/features/support/ThreadsScreen';
+export { ThreadsScreen as default } from '@/features/support/threads/ThreadsScreen';

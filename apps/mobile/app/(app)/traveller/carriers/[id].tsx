@@ -1,1 +1,1 @@
-export { CarrierScreen as default } from '@/features/search/CarrierScreen';
+export { CarrierScreen as default } from '@/features/transport/search/CarrierScreen';

@@ -1,1 +1,1 @@
-export { CheckoutScreen as default } from '@/features/checkout/CheckoutScreen';
+export { CheckoutScreen as default } from '@/features/sales/checkout/CheckoutScreen';

@@ -1,1 +1,1 @@
-export { JourneyScreen as default } from '@/features/journey/JourneyScreen';
+export { JourneyScreen as default } from '@/features/journeys/plans/JourneyScreen';

@@ -1,1 +1,1 @@
-export { PickupScreen as default } from '@/features/booking/PickupScreen';
+export { PickupScreen as default } from '@/features/transport/booking/PickupScreen';

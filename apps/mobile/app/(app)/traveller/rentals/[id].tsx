@@ -1,1 +1,1 @@
-export { RentalScreen as default } from '@/features/rental/RentalScreen';
+export { RentalScreen as default } from '@/features/rental/rentals/RentalScreen';

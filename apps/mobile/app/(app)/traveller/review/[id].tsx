@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '@/features/reviews/ReviewScreen';
+export { ReviewScreen as default } from '@/features/sales/reviews/ReviewScreen';

@@ -1,1 +1,1 @@
-export { ThreadScreen as default } from '@/features/support/ThreadScreen';
+export { ThreadScreen as default } from '@/features/support/threads/ThreadScreen';

@@ -1,1 +1,1 @@
-export { NewThreadScreen as default } from '@/features/support/NewThreadScreen';
+export { NewThreadScreen as default } from '@/features/support/threads/NewThreadScreen';

@@ -1,1 +1,1 @@
-export { TicketScreen as default } from '@/features/ticket/TicketScreen';
+export { TicketScreen as default } from '@/features/transport/ticket/TicketScreen';

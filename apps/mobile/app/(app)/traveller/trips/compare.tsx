@@ -1,1 +1,1 @@
-export { CompareScreen as default } from '@/features/search/CompareScreen';
+export { CompareScreen as default } from '@/features/transport/search/CompareScreen';

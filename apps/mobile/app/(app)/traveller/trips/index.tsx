@@ -1,1 +1,1 @@
-export { TripResultsScreen as default } from '@/features/search/TripResultsScreen';
+export { TripResultsScreen as default } from '@/features/transport/search/TripResultsScreen';

@@ -1,1 +1,1 @@
-export { VehicleResultsScreen as default } from '@/features/rental/VehicleResultsScreen';
+export { VehicleResultsScreen as default } from '@/features/rental/search/VehicleResultsScreen';

@@ -1,1 +1,1 @@
-export { DriveScreen as default } from '@/features/carrier/lazy-screens';
+export { DriveScreen as default } from '@/features/transport/staff-app/lazy-screens';

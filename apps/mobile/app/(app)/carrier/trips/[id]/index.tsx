@@ -1,1 +1,1 @@
-export { TripScreen as default } from '@/features/carrier/lazy-screens';
+export { TripScreen as default } from '@/features/transport/staff-app/lazy-screens';

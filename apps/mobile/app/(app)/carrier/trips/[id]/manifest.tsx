@@ -1,1 +1,1 @@
-export { ManifestScreen as default } from '@/features/carrier/lazy-screens';
+export { ManifestScreen as default } from '@/features/transport/staff-app/lazy-screens';

@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '@/features/carrier/lazy-screens';
+export { ScanScreen as default } from '@/features/transport/staff-app/lazy-screens';

@@ -1,1 +1,1 @@
-export { CounterSaleScreen as default } from '@/features/carrier/lazy-screens';
+export { CounterSaleScreen as default } from '@/features/transport/staff-app/lazy-screens';

@@ -1,1 +1,1 @@
-export { SeatMapScreen as default } from '@/features/booking/SeatMapScreen';
+export { SeatMapScreen as default } from '@/features/transport/booking/SeatMapScreen';

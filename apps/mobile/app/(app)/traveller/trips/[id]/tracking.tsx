@@ -1,1 +1,1 @@
-export { TrackingScreen as default } from '@/features/tracking/TrackingScreen';
+export { TrackingScreen as default } from '@/features/transport/tracking/TrackingScreen';

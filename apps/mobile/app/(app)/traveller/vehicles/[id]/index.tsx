@@ -1,1 +1,1 @@
-export { VehicleScreen as default } from '@/features/rental/VehicleScreen';
+export { VehicleScreen as default } from '@/features/rental/search/VehicleScreen';

@@ -1,1 +1,1 @@
-export { RequestScreen as default } from '@/features/rental/RequestScreen';
+export { RequestScreen as default } from '@/features/rental/rentals/RequestScreen';

@@ -1,0 +1,40 @@
+import {
+  getMe,
+  refreshSession,
+  requestCode,
+  signOut,
+  updateMe,
+  verifyCode,
+} from '@intercity/core/contract/identity/accounts';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { closeSession, openSession, rotateSession } from './sessions.service';
+import { forgetOldAttempts, redeemSignInCode } from './sign-in-attempts.service';
+import { RESEND_SECONDS } from './sign-in-codes.service';
+import { ensureUser, eraseAccount, readUser, updateUser } from './users.service';
+
+export const accountsModule: Module = {
+  dueWork: [forgetOldAttempts],
+  eraseUser: eraseAccount,
+  routes: [
+    route(requestCode, async (context, { body }) => {
+      await context.signInCodes.send(context, body.phone, body.language ?? 'fr');
+      return { resendAfterSeconds: RESEND_SECONDS };
+    }),
+    route(verifyCode, async (context, { body }) => {
+      await redeemSignInCode(context, body.phone, body.code);
+      const userId = await ensureUser(context, body.phone, body.language);
+      return { ...(await openSession(context, userId)), user: await readUser(context, userId) };
+    }),
+    route(refreshSession, (context, { body }) => rotateSession(context, body.refreshToken)),
+    route(signOut, async (context, { body }) => {
+      await closeSession(context, body.refreshToken);
+      return { ok: true as const };
+    }),
+    route(getMe, (context, { caller }) => readUser(context, caller.id)),
+    route(updateMe, async (context, { caller, body }) => {
+      await updateUser(context, caller.id, body);
+      return readUser(context, caller.id);
+    }),
+  ],
+};

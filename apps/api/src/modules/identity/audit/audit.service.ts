@@ -1,0 +1,15 @@
+import type { Tx } from '../../../context';
+
+/** Records a staff action; an operator's command has no actor. The log is never erased, so keep personal data out of `details`. */
+export async function recordStaffAction(
+  tx: Pick<Tx, 'db' | 'now' | 'inTransaction'>,
+  actorId: string | null,
+  action: string,
+  targetId: string,
+  details: object = {},
+): Promise<void> {
+  await tx.db.run(
+    `INSERT INTO audit_log (actor_id, action, target_id, details, created_at) VALUES ($1, $2, $3, $4, $5)`,
+    [actorId, action, targetId, JSON.stringify(details), tx.now()],
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  listNotifications,
+  markNotificationsRead,
+  sendPromotion,
+} from '@intercity/core/contract/identity/notifications';
+import { transact } from '../../../context';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { eraseNotifications, markRead, readInbox } from './inbox.service';
+import { promotion } from './notifications.notices';
+import { sendNotificationSms, SMS_JOB } from './notify.service';
+import { broadcastPromotion } from './promotions.service';
+
+export const notificationsModule: Module = {
+  notices: [promotion],
+  jobs: { [SMS_JOB]: sendNotificationSms },
+  eraseUser: eraseNotifications,
+  routes: [
+    route(listNotifications, (context, { caller, query }) => readInbox(context, caller, query)),
+    route(markNotificationsRead, async (context, { caller, body }) => ({
+      unreadCount: await markRead(context, caller.id, body.ids),
+    })),
+    route(sendPromotion, (context, { caller, body, idempotencyKey }) =>
+      transact(context, (tx) => broadcastPromotion(tx, caller.id, body, idempotencyKey)),
+    ),
+  ],
+};

@@ -1,0 +1,14 @@
+import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/identity/photos';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { eraseUserPhotos, readPublicPhoto, storePhoto } from './photos.service';
+
+export const photosModule: Module = {
+  routes: [
+    route(uploadVehiclePhoto, async (context, { caller, file }) => ({
+      id: await storePhoto(context, { agencyId: caller.orgId }, file),
+    })),
+    route(getVehiclePhoto, (context, { params, query }) => readPublicPhoto(context, params.id, query.size)),
+  ],
+  eraseUser: eraseUserPhotos,
+};

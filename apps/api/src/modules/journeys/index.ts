@@ -1,0 +1,1 @@
+export { journeysModules } from './modules';

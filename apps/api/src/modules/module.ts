@@ -1,0 +1,20 @@
+import type { Router } from 'express';
+import type { Context, Tx } from '../context';
+import type { Route } from './route';
+import type { Notice } from './identity';
+import type { Inventory, JourneyLinker } from './sales';
+
+/** All that one part of the product adds to the server. */
+export interface Module {
+  routes: readonly Route[];
+  /** HTTP that is not part of the JSON contract, such as a wallet's pages. */
+  pages?: (context: Context) => Router;
+  inventory?: Inventory;
+  joinJourney?: JourneyLinker;
+  notices?: readonly Notice<never>[];
+  /** Each is called every few seconds, so it must cost one indexed query when nothing is due. */
+  dueWork?: readonly ((context: Context) => Promise<void>)[];
+  jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;
+  /** Erases what this module's tables and files hold about a user whose account is being deleted. `phone` is the one that it had. */
+  eraseUser?: (tx: Tx, userId: string, phone: string) => Promise<void>;
+}

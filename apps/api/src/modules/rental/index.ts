@@ -1,0 +1,3 @@
+export { rentalModules } from './modules';
+export { presentRentals, SELECT_RENTALS, type StoredRental } from './rentals/rental-views.service';
+export { freeOffers } from './search/search.service';

@@ -1,0 +1,15 @@
+import type { Module } from '../module';
+import { paymentsModule } from './payments/payments.routes';
+import { walletPagesModule } from './wallet-pages/wallet-pages.routes';
+import { ordersModule } from './orders/orders.routes';
+import { loyaltyModule } from './loyalty/loyalty.routes';
+import { reviewsModule } from './reviews/reviews.routes';
+
+// Due work runs in this order: wallets are heard before orders expire.
+export const salesModules: readonly Module[] = [
+  paymentsModule,
+  walletPagesModule,
+  ordersModule,
+  loyaltyModule,
+  reviewsModule,
+];

@@ -1,0 +1,20 @@
+import type { OrderKind } from '@intercity/core/contract/sales/orders';
+import type { Scope, Tx } from '../../../context';
+import type { StoredOrder } from './stored-order';
+
+/** What one kind of order does with what it sells: seats or dates. Each is called under the inventory's lock. */
+export interface Inventory {
+  kind: OrderKind;
+  /** The order has just ended, as its `status` and `endedBy` say: free what it held. */
+  release(tx: Tx, order: StoredOrder): Promise<void>;
+  /** Money came after the deadline: take it all back, if it is free and still on sale, or else change nothing. */
+  retake(tx: Tx, order: StoredOrder): Promise<boolean>;
+  /** The order has just been paid. */
+  confirm(tx: Tx, order: StoredOrder): Promise<void>;
+}
+
+export function inventoryOf({ inventories }: Scope, { kind }: StoredOrder): Inventory {
+  const inventory = inventories[kind];
+  if (!inventory) throw new Error(`No module sells a ${kind}`);
+  return inventory;
+}

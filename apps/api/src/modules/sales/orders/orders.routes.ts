@@ -1,0 +1,23 @@
+import { getOrder, setOrderPoints } from '@intercity/core/contract/sales/orders';
+import { transact } from '../../../context';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { endOverdueOrders, lockOwnOrder } from './lifecycle.service';
+import { orderClosed } from './orders.notices';
+import { readOwnOrder, reviseOrder } from './orders.service';
+import { presentOrder } from './stored-order';
+
+export const ordersModule: Module = {
+  notices: [orderClosed],
+  dueWork: [endOverdueOrders],
+  routes: [
+    route(getOrder, async (context, { caller, params }) =>
+      presentOrder(await readOwnOrder(context, caller.id, params.id), context.now()),
+    ),
+    route(setOrderPoints, (context, { caller, params, body }) =>
+      transact(context, async (tx) =>
+        presentOrder(await reviseOrder(tx, await lockOwnOrder(tx, caller.id, params.id), body), tx.now()),
+      ),
+    ),
+  ],
+};

@@ -1,0 +1,30 @@
+import {
+  abandonPayment,
+  getPayment,
+  listPayments,
+  listWallets,
+  startPayment,
+} from '@intercity/core/contract/sales/payments';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { eraseWalletNumbers, lastWalletUsed, paymentHistory } from './history.service';
+import { refundOwed, refundPaid } from './payments.notices';
+import { abandonHostedPage, pay, pollPayment } from './payments.service';
+import { checkDuePayments } from './wallet-answers.service';
+
+export const paymentsModule: Module = {
+  notices: [refundOwed, refundPaid],
+  dueWork: [checkDuePayments],
+  eraseUser: eraseWalletNumbers,
+  routes: [
+    route(listWallets, async (context, { caller }) => ({
+      items: context.wallets.map(({ offer }) => offer),
+      nextCursor: null,
+      lastUsed: caller ? await lastWalletUsed(context, caller.id) : null,
+    })),
+    route(startPayment, (context, { caller, body, idempotencyKey }) => pay(context, caller, body, idempotencyKey)),
+    route(listPayments, (context, { caller, query }) => paymentHistory(context, caller.id, query)),
+    route(getPayment, (context, { caller, params }) => pollPayment(context, caller.id, params.id)),
+    route(abandonPayment, (context, { caller, params }) => abandonHostedPage(context, caller.id, params.id)),
+  ],
+};

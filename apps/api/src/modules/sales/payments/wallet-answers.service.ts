@@ -1,0 +1,96 @@
+import type { Language } from '@intercity/core/contract/fields';
+import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { transact, type Context } from '../../../context';
+import {
+  NothingWasCharged,
+  type Charge,
+  type WalletAnswer,
+  type WalletGateway,
+} from '../../../gateways/wallets/wallet-gateway';
+import { leavePage, settleAsFailed, settleAsPaid } from './settlement.service';
+import { gatewayOf, walletPhoneOf, type StoredPayment } from './stored-payment';
+
+const GIVE_UP_MINUTES = MINUTES_PER_DAY;
+const CHECKS_AT_ONCE = 16;
+
+/** Often while the payer is waiting, then at a tenth of the payment's age. */
+export function nextCheckAt(createdAt: Instant, now: Instant): Instant {
+  const wait = Math.min(Math.max(minutesBetween(createdAt, now) / 10, 3 / 60), 15);
+  const [next, lastCheck] = [plusMinutes(now, wait), plusMinutes(createdAt, GIVE_UP_MINUTES)];
+  return now < lastCheck && lastCheck < next ? lastCheck : next;
+}
+
+export function chargeOf(context: Context, payment: StoredPayment): Charge {
+  return {
+    paymentId: payment.id,
+    amountMRU: payment.amountMRU,
+    walletPhone: walletPhoneOf(context, payment),
+    createdAt: payment.createdAt,
+  };
+}
+
+/** Applies what a wallet said of a payment when asked. */
+async function applyWalletAnswer(context: Context, payment: StoredPayment, answer: WalletAnswer): Promise<void> {
+  if (answer.state === 'paid') return transact(context, (tx) => settleAsPaid(tx, payment, answer.reference));
+  if (answer.state === 'failed') return transact(context, (tx) => settleAsFailed(tx, payment, answer.reason));
+  if (answer.state === 'doubtful') {
+    if (!payment.needsReview) await transact(context, (tx) => leavePage(tx, payment, { forReview: true }));
+  } else if (answer.actionUrl ?? answer.checkAt) {
+    await context.db.run(
+      `UPDATE payments SET action_url = coalesce($2, action_url), next_check_at = coalesce($3, next_check_at) WHERE id = $1 AND status = 'initiated'`,
+      [payment.id, answer.actionUrl ?? null, answer.checkAt ?? null],
+    );
+  }
+}
+
+/** A wallet's silence is not a failure. */
+function stillPending(context: Context, payment: StoredPayment, error: unknown): WalletAnswer {
+  context.log.warn({ err: error, paymentId: payment.id, wallet: payment.wallet }, 'a wallet did not answer');
+  return { state: 'pending' };
+}
+
+/** Tells the wallet to take the money of a payment that has just been recorded. */
+export async function chargePayment(
+  context: Context,
+  gateway: WalletGateway,
+  payment: StoredPayment,
+  payer: { walletPhone: string; passcode?: string; language: Language },
+): Promise<void> {
+  const answer = await gateway
+    .charge({ ...chargeOf(context, payment), ...payer })
+    .catch((error: unknown): WalletAnswer => {
+      const pending = stillPending(context, payment, error);
+      return error instanceof NothingWasCharged ? { state: 'failed', reason: 'wallet_unreachable' } : pending;
+    });
+  await applyWalletAnswer(context, payment, answer);
+}
+
+/** Asks the wallet about a payment whose check is due. Moving the next check first keeps other processes from asking too. */
+export async function checkPayment(context: Context, payment: StoredPayment): Promise<void> {
+  const now = context.now();
+  const claimed = await context.db.run(`UPDATE payments SET next_check_at = $3 WHERE id = $1 AND next_check_at <= $2`, [
+    payment.id,
+    now,
+    nextCheckAt(payment.createdAt, now),
+  ]);
+  if (claimed === 0) return;
+  const answer = (await gatewayOf(context, payment.wallet)
+    ?.check(chargeOf(context, payment), now)
+    .catch((error: unknown) => stillPending(context, payment, error))) ?? { state: 'pending' };
+  const isSettled = answer.state === 'paid' || answer.state === 'failed';
+  const givesUp = !isSettled && minutesBetween(payment.createdAt, now) >= GIVE_UP_MINUTES;
+  await applyWalletAnswer(context, payment, givesUp ? { state: 'failed', reason: 'no_answer' } : answer);
+}
+
+export async function checkDuePayments(context: Context): Promise<void> {
+  const due = await context.db.many<StoredPayment>(
+    `SELECT * FROM payments WHERE next_check_at <= $1 ORDER BY created_at DESC`,
+    [context.now()],
+  );
+  const waiting = due.values();
+  await Promise.all(
+    Array.from({ length: CHECKS_AT_ONCE }, async () => {
+      for (const payment of waiting) await context.inBackground(checkPayment(context, payment));
+    }),
+  );
+}

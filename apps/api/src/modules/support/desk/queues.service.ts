@@ -1,0 +1,54 @@
+import type { ResponseOf } from '@intercity/core/contract/call';
+import type { Page } from '@intercity/core/contract/fields';
+import type { Payment } from '@intercity/core/contract/sales/payments';
+import type { getQueueCounts, OwedRefund } from '@intercity/core/contract/support/desk';
+import type { Scope } from '../../../context';
+import { pageByTime, type PageRequest } from '../../../db/paging';
+import { found } from '../../../refusal';
+import { AWAITS_DELETION } from '../deletion/requests.service';
+import { presentPayments, type StoredPayment } from '../../sales';
+
+export function countQueues({ db }: Scope): Promise<ResponseOf<typeof getQueueCounts>> {
+  return db.one(
+    `SELECT (SELECT count(*) FROM support_threads WHERE status = 'open') AS threads,
+            (SELECT count(*) FROM refunds WHERE status = 'owed') AS refunds,
+            (SELECT count(*) FROM payments WHERE needs_review) AS payments,
+            (SELECT count(*) FROM users WHERE ${AWAITS_DELETION}) AS deletions`,
+  );
+}
+
+export async function owedRefunds(scope: Scope, request: PageRequest): Promise<Page<OwedRefund>> {
+  const page = await pageByTime(
+    request,
+    (from) =>
+      scope.db.many<{ id: string; paymentId: string; createdAt: string }>(
+        `SELECT id, payment_id, created_at FROM refunds WHERE status = 'owed' AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
+        from,
+      ),
+    'oldest',
+  );
+  const payments = await presentPayments(
+    scope,
+    await scope.db.many<StoredPayment>(`SELECT * FROM payments WHERE id = ANY($1)`, [
+      page.items.map(({ paymentId }) => paymentId),
+    ]),
+  );
+  const items = page.items.map(({ id, paymentId }) => {
+    const payment = found(payments.find((candidate) => candidate.id === paymentId));
+    return { ...found(payment.refunds.find((refund) => refund.id === id)), payment };
+  });
+  return { ...page, items };
+}
+
+export async function unsettledPayments(scope: Scope, request: PageRequest): Promise<Page<Payment>> {
+  const page = await pageByTime(
+    request,
+    (from) =>
+      scope.db.many<StoredPayment>(
+        `SELECT * FROM payments WHERE needs_review AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
+        from,
+      ),
+    'oldest',
+  );
+  return { ...page, items: await presentPayments(scope, page.items) };
+}

@@ -1,0 +1,5 @@
+import type { Module } from '../module';
+import { supportModule } from './support.routes';
+import { deletionModule } from './deletion/deletion.routes';
+
+export const supportModules: readonly Module[] = [supportModule, deletionModule];

@@ -1,0 +1,16 @@
+import { getCarrier, listCarrierReviews, listTrackRecords } from '@intercity/core/contract/transport/carriers';
+import { route } from '../../route';
+import type { Module } from '../../module';
+import { readCarrierPage, readCarrierReviews } from './carriers.service';
+import { readTrackRecords } from './track-record.service';
+
+export const carriersModule: Module = {
+  routes: [
+    route(getCarrier, (context, { params }) => readCarrierPage(context, params.id)),
+    route(listCarrierReviews, (context, { params, query }) => readCarrierReviews(context, params.id, query)),
+    route(listTrackRecords, async (context, { query }) => ({
+      items: await readTrackRecords(context, query.carriers),
+      nextCursor: null,
+    })),
+  ],
+};

@@ -1,0 +1,45 @@
+import type { ResponseOf } from '@intercity/core/contract/call';
+import type { CarrierPage, listCarrierReviews } from '@intercity/core/contract/transport/carriers';
+import type { Organization } from '@intercity/core/contract/identity/organizations';
+import type { Scope } from '../../../context';
+import type { PageRequest } from '../../../db/paging';
+import { found } from '../../../refusal';
+import { organizationJson } from '../../identity';
+import { commentsOn } from '../../sales';
+import { readTrackRecord } from './track-record.service';
+
+type CarrierReviews = ResponseOf<typeof listCarrierReviews>;
+
+async function readCarrier({ db }: Scope, carrierId: string): Promise<Organization> {
+  return found(
+    await db.maybe<{ carrier: Organization }>(
+      `SELECT ${organizationJson('c')} AS carrier FROM organizations c WHERE id = $1 AND kind = 'carrier'`,
+      [carrierId],
+    ),
+  ).carrier;
+}
+
+export async function readCarrierPage(scope: Scope, carrierId: string): Promise<CarrierPage> {
+  const [carrier, record, stars, routes] = await Promise.all([
+    readCarrier(scope, carrierId),
+    readTrackRecord(scope, carrierId),
+    scope.db.many<{ stars: number; count: number }>(
+      `SELECT stars, count(*) FROM reviews WHERE target_id = $1 GROUP BY stars`,
+      [carrierId],
+    ),
+    scope.db.many<CarrierPage['routes'][number]>(
+      `SELECT origin_city, dest_city, min(depart_at) AS next_depart_at,
+              (array_agg(fare_mru ORDER BY (depart_at AT TIME ZONE 'UTC')::date, fare_mru))[1] AS lowest_fare_mru
+       FROM trips WHERE carrier_id = $1 AND depart_at > $2 AND status IN ('scheduled', 'boarding')
+       GROUP BY 1, 2 ORDER BY count(*) DESC, least(origin_city, dest_city), greatest(origin_city, dest_city), origin_city`,
+      [carrierId, scope.now()],
+    ),
+  ]);
+  const starCounts = [1, 2, 3, 4, 5].map((given) => stars.find((row) => row.stars === given)?.count ?? 0);
+  return { ...carrier, starCounts, record, routes };
+}
+
+export async function readCarrierReviews(scope: Scope, carrierId: string, page: PageRequest): Promise<CarrierReviews> {
+  await readCarrier(scope, carrierId);
+  return commentsOn(scope, carrierId, page);
+}

@@ -1,0 +1,18 @@
+import type { Module } from '../module';
+import { tripsModule } from './trips/trips.routes';
+import { tripSearchModule } from './search/trip-search.routes';
+import { carriersModule } from './carriers/carriers.routes';
+import { bookingsModule } from './bookings/bookings.routes';
+import { timetableModule } from './timetable/timetable.routes';
+import { boardingModule } from './boarding/boarding.routes';
+import { trackingModule } from './tracking/tracking.routes';
+
+export const transportModules: readonly Module[] = [
+  tripsModule,
+  tripSearchModule,
+  carriersModule,
+  bookingsModule,
+  timetableModule,
+  boardingModule,
+  trackingModule,
+];

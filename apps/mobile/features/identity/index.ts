@@ -1,0 +1,7 @@
+export { DemoBanner } from './demo/DemoBanner';
+export { NotificationBell } from './notifications/NotificationBell';
+export { NotificationRunner } from './notifications/NotificationRunner';
+export { scheduleAlerts } from './notifications/push-gateway';
+export { PhotoPicker } from './photos/PhotoPicker';
+export { RoleSwitch } from './roles/RoleSwitch';
+export { homeOf } from './roles/role-homes';

@@ -1,0 +1,36 @@
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import { listOrders } from '@intercity/core/contract/journeys/journeys';
+import { getPayment, listPayments } from '@intercity/core/contract/sales/payments';
+import { useQuery } from '@tanstack/react-query';
+import { keepOrders, useAgenda } from '../plans/agenda';
+import { PAST_ORDERS, RECENT_PAYMENTS } from '@/features/sales';
+import { keepFirstPage } from '@/lib/api/cache';
+import { api } from '@/lib/api/client';
+import { keepEach } from '@/features/transport';
+
+/** History changes only with a payment or a notification, and both reload it at once. */
+const HISTORY_POLL_MS = 5 * 60_000;
+
+async function fetchFirstPage<C extends Call>(call: C, request: RequestOf<C>): Promise<ResponseOf<C>> {
+  const page = await api(call, request, { conditional: true });
+  keepFirstPage(call, request, page);
+  return page;
+}
+
+async function keepHistory(): Promise<null> {
+  const askedAt = Date.now();
+  const [orders, payments] = await Promise.all([
+    fetchFirstPage(listOrders, PAST_ORDERS),
+    fetchFirstPage(listPayments, RECENT_PAYMENTS),
+  ]);
+  keepOrders(orders.items, askedAt);
+  keepEach(getPayment, payments.items, askedAt);
+  return null;
+}
+
+/** Stores orders, journeys, receipts and the lists that lead to them as soon as they exist, even if never opened here. */
+export function OfflineOrdersRunner(): null {
+  useAgenda({ polls: true });
+  useQuery({ queryKey: ['kept history'], queryFn: keepHistory, refetchInterval: HISTORY_POLL_MS });
+  return null;
+}

@@ -1,0 +1,17 @@
+import { mostPressing } from '@intercity/core/rules/journeys/urgent-needs';
+import type { ReactNode } from 'react';
+import { useAgenda } from '../plans/agenda';
+import { useReadAdvice } from '../plans/read-advice';
+import { useNow } from '@/lib/clock';
+import { PressingCard } from '../plans/NeedCard';
+
+/** Often enough that a lapsed hold does not linger at 00:00. */
+const TICK_MS = 2000;
+
+export function NeededNow(): ReactNode {
+  const agenda = useAgenda().data;
+  const now = useNow(TICK_MS);
+  const { keys } = useReadAdvice();
+  const pressing = agenda && mostPressing(agenda, now, keys);
+  return pressing ? <PressingCard pressing={pressing} /> : null;
+}

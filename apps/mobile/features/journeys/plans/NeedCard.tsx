@@ -1,0 +1,50 @@
+import type { Pressing } from '@intercity/core/rules/journeys/urgent-needs';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Countdown } from '@/components/Countdown';
+import { Icon } from '@/components/Icon';
+import { Inline, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { tones } from '@/components/tokens';
+import { useNow } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { pressingContent } from './need-content';
+
+/** Something that needs the traveller now, with the way to deal with it. */
+export function PressingCard({ pressing }: { pressing: Pressing }): ReactNode {
+  const { tone, icon, lead, title, detail, actions } = pressingContent(pressing, useNow(), useT(), useFormat());
+  return (
+    <Card style={{ backgroundColor: tones[tone].background }}>
+      <Stack gap="xs">
+        <Inline>
+          <Icon of={icon} tone={tone} size={16} />
+          <Text role="heading" aria-level={2} variant="label" weight="bold" tone={tone} grow>
+            {lead}
+          </Text>
+          {pressing.need === 'pay' && <Countdown variant="strong" tone={tone} until={pressing.until} />}
+        </Inline>
+        <Stack gap="none">
+          <Text variant="heading">{title}</Text>
+          <Text variant="label" color="mutedOnTint">
+            {detail}
+          </Text>
+        </Stack>
+      </Stack>
+      <Inline align="stretch">
+        {actions.map(({ label, href }, index) => (
+          <Button
+            key={label}
+            small
+            grow
+            variant={index === 0 ? 'primary' : 'secondary'}
+            label={label}
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { AnyOrder } from '@intercity/core/contract/journeys/journeys';
+import { getOffers } from '@intercity/core/contract/journeys/offers';
+import { isLive } from '@intercity/core/rules/journeys/journey';
+import type { ReactNode } from 'react';
+import { Section } from '@/components/Section';
+import { usePlan } from '@/features/sales';
+import { useApiQuery } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useOnline } from '@/lib/online';
+import { TripChoices } from './TripChoices';
+import { VehicleChoices } from './VehicleChoices';
+
+/** What would complete an order's journey. They are extras: offline, or after a failure, the screen goes without. */
+export function OrderOffers({ order }: { order: AnyOrder }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { origin, partySize } = usePlan();
+  const isWanted = useOnline() && isLive(order) && (order.kind === 'rental' || order.code !== null);
+  const query = order.kind === 'rental' ? { home: origin ?? undefined, pax: partySize } : {};
+  const offers = useApiQuery(getOffers, { params: { id: order.id }, query }, { enabled: isWanted }).data;
+  if (!isWanted || !offers) return null;
+  const { vehicles, there, back } = offers;
+  return (
+    <>
+      {vehicles && <VehicleChoices choices={vehicles} from={order.id} />}
+      {there && (
+        <Section title={t('journey.offers.getThere', { route: format.route(there.origin, there.dest) })}>
+          <TripChoices choices={there} from={order.id} />
+        </Section>
+      )}
+      {back && (
+        <Section title={t('journey.offers.comeBack', { route: format.route(back.origin, back.dest) })}>
+          <TripChoices choices={back} from={order.id} />
+        </Section>
+      )}
+    </>
+  );
+}

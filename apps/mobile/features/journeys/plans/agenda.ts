@@ -1,0 +1,50 @@
+import { getBooking } from '@intercity/core/contract/transport/bookings';
+import {
+  getAgenda,
+  getJourney,
+  type Agenda,
+  type AnyOrder,
+  type Journey,
+} from '@intercity/core/contract/journeys/journeys';
+import { getRental } from '@intercity/core/contract/rental/rentals';
+import { isBooking } from '@intercity/core/rules/journeys/journey';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { keepEach } from '@/features/transport';
+import { KEPT, keyOf } from '@/lib/api/cache';
+import { api } from '@/lib/api/client';
+
+const POLL_MS = 60_000;
+
+export function keepOrders(orders: AnyOrder[], askedAt: number): void {
+  keepEach(getBooking, orders.filter(isBooking), askedAt);
+  keepEach(
+    getRental,
+    orders.filter((order) => order.kind === 'rental'),
+    askedAt,
+  );
+}
+
+/** One answer stores every ticket, reservation and journey that lies ahead. */
+async function fetchAgenda(): Promise<Agenda> {
+  const askedAt = Date.now();
+  const agenda = await api(getAgenda, {}, { conditional: true });
+  keepOrders([...agenda.upcoming, ...agenda.journeys.flatMap(({ orders }) => orders)], askedAt);
+  keepEach(getJourney, agenda.journeys, askedAt);
+  return agenda;
+}
+
+/** Reloads when its screen comes into view. The one caller that `polls` keeps it fresh for all the others. */
+export function useAgenda({ polls = false } = {}): UseQueryResult<Agenda> {
+  return useQuery({
+    ...KEPT,
+    queryKey: keyOf(getAgenda, {}),
+    queryFn: fetchAgenda,
+    enabled: useIsFocused(),
+    refetchInterval: polls && POLL_MS,
+  });
+}
+
+export function useJourneyOf(orderId: string): Journey | undefined {
+  return useAgenda().data?.journeys.find(({ orders }) => orders.some(({ id }) => id === orderId));
+}

@@ -1,0 +1,101 @@
+import { whyUntracked } from '@intercity/core/rules/transport/tracking';
+import type { Pressing } from '@intercity/core/rules/journeys/urgent-needs';
+import { minutesBetween, type Instant } from '@intercity/core/rules/time';
+import type { Href } from 'expo-router';
+import Bus from 'lucide-react-native/icons/bus';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Radio from 'lucide-react-native/icons/radio';
+import Route from 'lucide-react-native/icons/route';
+import Timer from 'lucide-react-native/icons/timer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { Glyph } from '@/components/Icon';
+import type { Tone } from '@/components/tokens';
+import { journeyHref, nextLegHref } from './hrefs';
+import { adviceTitle } from './wording';
+import { checkoutHref, orderHref, orderPeriod, subjectTitle, trackingHref } from '@/features/sales';
+import type { Format } from '@/lib/format';
+import type { Translate } from '@/lib/i18n/language';
+
+interface Content {
+  tone: Tone;
+  icon: Glyph;
+  lead: string;
+  title: string;
+  detail: string;
+  /** The main one first. */
+  actions: { label: string; href: Href }[];
+}
+
+function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Translate, format: Format): Content {
+  if (pressing.need === 'next_leg') {
+    const { leg } = pressing;
+    return {
+      tone: 'warning',
+      icon: Route,
+      lead: t('home.now.next_leg'),
+      title: format.route(leg.originCity, leg.destCity),
+      detail: `${format.dayTime(leg.departAt)} · ${leg.carrierName}`,
+      actions: [{ label: t('journey.nextLeg.action'), href: nextLegHref(leg) }],
+    };
+  }
+  const { advice, journey } = pressing;
+  const count = advice.effects.length;
+  return {
+    tone: advice.cause === 'cancelled' ? 'danger' : 'warning',
+    icon: TriangleAlert,
+    lead: t('home.now.rearrange'),
+    title: adviceTitle(advice, t, format),
+    detail: count > 0 ? t('journey.advice.affects', { count }) : orderPeriod(advice.booking, format),
+    actions: [{ label: t('journey.advice.open'), href: journeyHref(journey.id) }],
+  };
+}
+
+export function pressingContent(pressing: Pressing, now: Instant, t: Translate, format: Format): Content {
+  if ('journey' in pressing) return journeyContent(pressing, t, format);
+  const title = subjectTitle(pressing.order.subject, format);
+  if (pressing.need === 'pay') {
+    const { order } = pressing;
+    const label = order.paymentUnderWay
+      ? t('home.now.followPayment')
+      : t('checkout.pay', { amount: format.money(order.totalMRU) });
+    const lead = t(order.paymentUnderWay ? 'home.now.paying' : `home.now.pay.${order.kind}`);
+    const actions = [{ label, href: checkoutHref(order.id) }];
+    return { tone: 'warning', icon: Timer, lead, title, detail: orderPeriod(order, format), actions };
+  }
+  const { order, need } = pressing;
+  if (order.kind === 'rental') {
+    const due = need === 'collect' ? order.startsAt : order.endsAt;
+    const { name, offices } = order.vehicle.agency;
+    const address = offices.find(({ city }) => city === order.city)?.address ?? format.town(order.city);
+    const actions = [{ label: t('home.now.reservation'), href: orderHref(order) }];
+    const lead = t(need === 'collect' ? 'home.now.collect' : 'home.now.return', { when: format.dayTime(due) });
+    return {
+      tone: due < now ? 'warning' : 'info',
+      icon: KeyRound,
+      lead,
+      title,
+      detail: `${name} · ${address}`,
+      actions,
+    };
+  }
+  const { trip, pickupPoint } = order;
+  const ticket = { label: t('home.now.ticket'), href: orderHref(order) };
+  const tracking = whyUntracked(trip, now) ? [] : [{ label: t('journey.track'), href: trackingHref(trip.id) }];
+  if (need === 'track') {
+    const detail = t('home.now.arrives', { time: format.time(trip.arriveAt) });
+    const lead = t(trip.status === 'en_route' ? 'home.now.track' : 'home.now.aboard');
+    return { tone: 'progress', icon: Radio, lead, title, detail, actions: [...tracking, ticket] };
+  }
+  const minutes = Math.ceil(minutesBetween(now, trip.departAt));
+  const meeting = pickupPoint
+    ? t('ticket.beReady', { time: format.time(pickupPoint.readyAt) })
+    : `${format.time(trip.departAt)} · ${trip.departurePoint || trip.carrier.name}`;
+  return {
+    tone: 'success',
+    icon: Bus,
+    lead: minutes > 0 ? t('home.now.board', { duration: format.duration(minutes) }) : t('home.now.boardNow'),
+    title,
+    detail: `${meeting} · ${format.seats(order.seats)}`,
+    actions: [ticket, ...tracking],
+  };
+}

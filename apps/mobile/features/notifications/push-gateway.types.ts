@@ -1,9 +1,0 @@
-import type { Notification } from '@intercity/core/contract/notifications';
-
-/** Brings the server's notifications to the phone. A push vendor would be another implementation. */
-export interface PushGateway {
-  register(userId: string): Promise<void>;
-  /** Called for each notification that arrives. A new listener replaces the last. */
-  onMessage(listener: (notification: Notification) => void): void;
-  unregister(): Promise<void>;
-}

@@ -1,0 +1,2 @@
+export { VehicleSearchForm } from './search/VehicleSearchForm';
+export { openVehicles } from './search/open-vehicles';

@@ -1,0 +1,73 @@
+import { getVehicle, type VehicleOffer, type VehicleResults } from '@intercity/core/contract/rental/search';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Stack } from '@/components/Layout';
+import { opacity, space } from '@/components/tokens';
+import { prefetch } from '@/lib/api/hooks';
+import { useT } from '@/lib/i18n/language';
+import { OfferCard } from './OfferCard';
+import type { RouteSearch } from './route-search';
+
+interface Props {
+  query: UseInfiniteQueryResult<VehicleResults>;
+  results: VehicleResults;
+  search: RouteSearch;
+}
+
+export function OfferList({ query, results, search }: Props): ReactNode {
+  const t = useT();
+  const list = useRef<FlashListRef<VehicleOffer>>(null);
+  const isFocused = useIsFocused();
+  const [openedId, setOpenedId] = useState<string>();
+  const searchKey = JSON.stringify(search);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+  const open = ({ id, withDriver }: VehicleOffer): void => {
+    setOpenedId(id);
+    prefetch(getVehicle, { params: { id } });
+    router.push({
+      pathname: '/traveller/vehicles/[id]',
+      params: { id, ...search.period, withDriver: String(withDriver), ...(search.from && { from: search.from }) },
+    });
+  };
+  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const footer = query.hasNextPage && (
+    <Stack>
+      {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
+      <Button variant="secondary" label={t('common.loadMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+    </Stack>
+  );
+
+  // In a browser the rows of a covered screen have no height, so the list would mount them all and lose its place.
+  if (!isFocused && Platform.OS === 'web') return null;
+  const openedAt = results.items.findIndex(({ id }) => id === openedId);
+  return (
+    <View style={[styles.frame, query.isPlaceholderData && styles.outdated]}>
+      <FlashList
+        ref={list}
+        data={results.items}
+        initialScrollIndex={openedAt > 0 ? openedAt : undefined}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <OfferCard offer={item} days={results.days} onPress={() => open(item)} />}
+        // A new order starts at the top, instead of following the card that was in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={query.hasNextPage && !query.isError ? loadMore : undefined}
+        onEndReachedThreshold={2}
+        ListFooterComponent={footer || null}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  outdated: { opacity: opacity.disabled },
+  content: { paddingBottom: space.xxl },
+});

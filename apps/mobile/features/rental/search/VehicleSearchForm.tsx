@@ -1,0 +1,62 @@
+import { periodProblem, type Period } from '@intercity/core/rules/rental/rental';
+import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
+import { dayOf, timeOf } from '@intercity/core/rules/time';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Hero } from '@/components/Hero';
+import { Stepper } from '@/components/Stepper';
+import { TownField } from '@/components/TownField';
+import { changePlan, usePlan } from '@/features/sales';
+import { useNow } from '@/lib/clock';
+import { useT } from '@/lib/i18n/language';
+import { useOnline } from '@/lib/online';
+import { openVehicles } from './open-vehicles';
+import { usePlannedPeriod } from './period';
+import { PeriodFields } from './PeriodFields';
+import { usePlannedTown } from './town';
+
+export function VehicleSearchForm(): ReactNode {
+  const t = useT();
+  const now = useNow();
+  const isOnline = useOnline();
+  const { origin, partySize } = usePlan();
+  const city = usePlannedTown();
+  const [times, setTimes] = useState<Partial<Period>>({});
+  const period = usePlannedPeriod(times);
+
+  const changePeriod = ({ start, end }: Period): void => {
+    // A time that was never touched keeps following the day.
+    setTimes({
+      start: timeOf(start) === timeOf(period.start) ? times.start : timeOf(start),
+      end: timeOf(end) === timeOf(period.end) ? times.end : timeOf(end),
+    });
+    changePlan({ day: dayOf(start), returnDay: dayOf(end) });
+  };
+  const search = (): void => openVehicles({ city, ...period, ...(partySize > 1 && { minSeats: partySize }) });
+
+  return (
+    <Hero lead={t('rental.search.lead')} title={t('rental.search.title')}>
+      <TownField
+        label={t('rental.search.town')}
+        value={city}
+        onChange={(town) => changePlan({ destination: town === origin ? null : town })}
+      />
+      <PeriodFields value={period} onChange={changePeriod} />
+      <Stepper
+        label={t('rental.search.party')}
+        value={partySize}
+        min={1}
+        max={MAX_SEATS_PER_BOOKING}
+        onChange={(size) => changePlan({ partySize: size })}
+      />
+      <Button
+        variant="onInk"
+        icon={Search}
+        label={t('rental.search.submit')}
+        disabled={!isOnline || periodProblem(period, now) !== null}
+        onPress={search}
+      />
+    </Hero>
+  );
+}

@@ -1,0 +1,33 @@
+import type { WalletOffer } from '@intercity/core/contract/sales/payments';
+import type { Amount } from '@intercity/core/rules/money';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+
+const PASSCODE_STEPS = ['open', 'merchant', 'amount', 'copy'] as const;
+
+/** What the chosen wallet needs the payer to know or do. */
+export function WalletInstructions({ offer, totalMRU }: { offer: WalletOffer; totalMRU: Amount }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const values = {
+    wallet: t(`checkout.wallet.${offer.id}`),
+    code: format.code(offer.merchantCode ?? ''),
+    amount: format.money(totalMRU),
+  };
+  return (
+    <>
+      {offer.asksFor === 'passcode' && (
+        <Banner title={t('checkout.passcode.title')}>
+          {PASSCODE_STEPS.map((step, index) => (
+            <Text key={step} tone="info" selectable>{`${index + 1}. ${t(`checkout.passcode.${step}`, values)}`}</Text>
+          ))}
+        </Banner>
+      )}
+      {offer.asksFor === 'page' && <Banner message={t('checkout.page.before', values)} />}
+      {!offer.confirmsItself && <Banner tone="warning" message={t('checkout.byHand', values)} />}
+    </>
+  );
+}

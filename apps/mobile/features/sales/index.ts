@@ -1,0 +1,18 @@
+export { PointsToggle } from './checkout/PointsToggle';
+export { useResumedPayment } from './checkout/pending-payment';
+export { CallRow } from './orders/CallRow';
+export { CancelOrder } from './orders/CancelOrder';
+export { DeadlineLine } from './orders/DeadlineLine';
+export { HelpAction } from './orders/HelpAction';
+export { OrderHeading } from './orders/OrderHeading';
+export { OrderStatusPill } from './orders/OrderStatusPill';
+export { PayButton, PayOrder } from './orders/PayOrder';
+export { PriceLines } from './orders/PriceLines';
+export { CANCEL_CALLS } from './orders/cancel-calls';
+export { PAST_ORDERS, RECENT_PAYMENTS } from './orders/history';
+export { useJourneyLink } from './orders/journey-link';
+export { checkoutHref, ORDER_ICONS, orderHref, orderPeriod, subjectTitle, trackingHref } from './orders/subject';
+export { PaymentStatusPill } from './payments/PaymentStatusPill';
+export { changePlan, usePlan, type Plan } from './plan/plan';
+export { CommentCard } from './reviews/CommentCard';
+export { ReviewAction } from './reviews/ReviewAction';

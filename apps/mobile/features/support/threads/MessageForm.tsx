@@ -1,0 +1,78 @@
+import { uploadThreadPhoto, writeToSupport } from '@intercity/core/contract/support/threads';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { Inline } from '@/components/Layout';
+import { PhotoPicker } from '@/features/identity';
+import { useDraft } from '@/lib/drafts';
+import { useCheckedForm } from '@/lib/form';
+import { useT } from '@/lib/i18n/language';
+
+interface Props {
+  /** Tells this form's unsent text from that of the others. */
+  draftName: string;
+  forAgent?: boolean;
+  onSend: (message: { text: string; photoId?: string }) => Promise<unknown>;
+}
+
+/** Goes in a screen's footer, so that it stays above the keyboard. */
+export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
+  const t = useT();
+  const draft = useDraft(draftName);
+  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const [isAttaching, setAttaching] = useState(false);
+  const [isUploading, setUploading] = useState(false);
+  const { control, submit, busy, error, setValue } = useCheckedForm({
+    schema: writeToSupport.body,
+    defaultValues: { text: draft.text },
+    toInput: ({ text }) => ({ text, photoId: photoIds[0] }),
+    onSubmit: async (message): Promise<void> => {
+      await onSend(message);
+      draft.keep('');
+      setValue('text', '');
+      setPhotoIds([]);
+      setAttaching(false);
+    },
+  });
+  return (
+    <>
+      <ErrorBanner error={error} />
+      <FormField
+        control={control}
+        name="text"
+        label={t(forAgent ? 'support.queue.reply' : 'support.thread.message')}
+        multiline
+        // What was typed during a slow send would be cleared with the message.
+        readOnly={busy}
+        style={styles.text}
+        onChangeText={draft.keep}
+      />
+      {isAttaching && (
+        <PhotoPicker
+          upload={uploadThreadPhoto}
+          hint={t('support.thread.photoHint')}
+          value={photoIds}
+          onChange={setPhotoIds}
+          onBusyChange={setUploading}
+        />
+      )}
+      <Inline align="stretch">
+        {!forAgent && !isAttaching && (
+          <Button
+            small
+            variant="secondary"
+            icon={Camera}
+            label={t('support.thread.photo')}
+            onPress={() => setAttaching(true)}
+          />
+        )}
+        <Button small grow label={t('support.thread.send')} busy={busy} disabled={isUploading} onPress={submit} />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 68, maxHeight: 132 } });

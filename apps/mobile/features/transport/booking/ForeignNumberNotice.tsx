@@ -1,0 +1,29 @@
+import type { Trip } from '@intercity/core/contract/transport/trips';
+import { isMauritanian } from '@intercity/core/rules/phone';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Stack } from '@/components/Layout';
+import { CallRow } from '@/features/sales';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useUser } from '@/lib/session/user';
+
+/** A visitor may have no Mauritanian wallet, and should learn it before the countdown starts. */
+export function ForeignNumberNotice({ trip: { carrier, originCity } }: { trip: Trip }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  if (isMauritanian(useUser().phone)) return null;
+  const office = carrier.offices.find(({ city }) => city === originCity) ?? carrier.offices[0];
+  const where = office ? format.list([office.address, format.town(office.city)]) : format.town(carrier.city);
+  return (
+    <Stack gap="sm">
+      <Banner
+        icon={Wallet}
+        title={t('booking.foreign.title')}
+        message={t('booking.foreign.message', { office: where })}
+      />
+      <CallRow name={carrier.name} phone={carrier.phone} />
+    </Stack>
+  );
+}

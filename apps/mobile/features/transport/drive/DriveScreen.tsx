@@ -1,0 +1,102 @@
+import type { Trip } from '@intercity/core/contract/transport/trips';
+import { positionState, trackingOpensAt, whyUntracked } from '@intercity/core/rules/transport/tracking';
+import { useKeepAwake } from 'expo-keep-awake';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState, type ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Empty } from '@/components/Empty';
+import { KeyValue } from '@/components/KeyValue';
+import { Screen } from '@/components/Screen';
+import { useNow } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useUser } from '@/lib/session/user';
+import { tripLine } from '../staff/trip-line';
+import { WithManifest } from '../staff/WithManifest';
+import { startDriving, stopDriving, type DriveObstacle } from './drive-mode';
+import { useDrive } from './position-buffer';
+
+const isWeb = Platform.OS === 'web';
+
+function KeepPageOpen(): ReactNode {
+  const t = useT();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <Banner message={t('carrier.drive.keepOpen')} />;
+}
+
+function Sharing(): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const { lastFixAt, unsent } = useDrive();
+  const hasFix = lastFixAt !== null && positionState(lastFixAt, now) === 'live';
+  return (
+    <>
+      <Card>
+        <Empty
+          icon={Navigation}
+          tone={hasFix ? 'success' : 'warning'}
+          title={t(hasFix ? 'carrier.drive.sharing' : 'carrier.drive.searching')}
+          message={t('carrier.drive.buffers')}
+        />
+        <KeyValue label={t('carrier.drive.lastFix')} value={lastFixAt ? format.time(lastFixAt) : '—'} />
+        <KeyValue label={t('carrier.drive.unsent')} value={format.number(unsent.length)} />
+      </Card>
+      {isWeb ? <KeepPageOpen /> : <Banner message={t('carrier.drive.canLock')} />}
+    </>
+  );
+}
+
+function Drive({ trip }: { trip: Trip }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const user = useUser();
+  const drive = useDrive();
+  const reason = whyUntracked(trip, useNow());
+  const [obstacle, setObstacle] = useState<DriveObstacle | null>(null);
+  const isSharing = drive.isSharing && drive.tripId === trip.id;
+  const start = (): void => void startDriving(trip.id, user.id).then(setObstacle);
+  const footer = isSharing ? (
+    <Button variant="secondary" label={t('carrier.drive.stop')} onPress={() => void stopDriving()} />
+  ) : (
+    <Button icon={Navigation} label={t('carrier.drive.start')} disabled={reason !== null} onPress={start} />
+  );
+  return (
+    <Screen title={t('carrier.drive.title')} subtitle={tripLine(trip, format)} footer={footer}>
+      {obstacle && (
+        <Banner tone="danger" title={t('carrier.drive.blocked')} message={t(`carrier.drive.${obstacle}`)}>
+          {obstacle === 'denied' && !isWeb && (
+            <Button
+              small
+              variant="secondary"
+              label={t('carrier.openSettings')}
+              onPress={() => void Linking.openSettings()}
+            />
+          )}
+        </Banner>
+      )}
+      {reason && (
+        <Banner
+          message={t(reason === 'too_early' ? 'carrier.drive.tooEarly' : 'carrier.drive.over', {
+            when: format.dayTime(trackingOpensAt(trip)),
+          })}
+        />
+      )}
+      {drive.isSharing && !isSharing && !reason && <Banner tone="warning" message={t('carrier.drive.otherTrip')} />}
+      {isSharing ? (
+        <Sharing />
+      ) : (
+        <Card>
+          <Empty icon={Navigation} title={t('carrier.drive.off')} message={t('carrier.drive.purpose')} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export function DriveScreen(): ReactNode {
+  return <WithManifest>{({ trip }) => <Drive trip={trip} />}</WithManifest>;
+}

@@ -1,0 +1,6 @@
+export { PassengersRow } from './booking/PassengersRow';
+export { cacheBooking } from './booking/cache-booking';
+export { TripSearchForm } from './search/TripSearchForm';
+export { openResults, openSeats } from './search/links';
+export { CarrierRunner } from './staff-app/lazy-screens';
+export { keepEach } from './ticket/keep-each';

@@ -1,0 +1,93 @@
+import { getAlternatives, type TripQuery } from '@intercity/core/contract/transport/search';
+import { connectionBadges } from '@intercity/core/rules/transport/connections';
+import type { Day } from '@intercity/core/rules/time';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Empty } from '@/components/Empty';
+import { QueryView } from '@/components/QueryView';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useApiQuery } from '@/lib/api/hooks';
+import { useToday } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { ConnectionCard } from './ConnectionCard';
+import { useDayName } from './day-name';
+import type { Party } from './links';
+
+interface Props {
+  query: TripQuery;
+  party: Party;
+  /** The day has trips, but none with room for the party. */
+  isFull: boolean;
+  onChooseDay: (day: Day) => void;
+  onEdit: () => void;
+}
+
+/** What to do when a day has nothing that the party can book. */
+export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Props): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const dayName = useDayName();
+  const alternatives = useApiQuery(getAlternatives, { query });
+  const full = t('search.none.full', { passengers: t('common.passengers', { count: query.pax }) });
+  const emptyDay = t(query.date === useToday() ? 'search.none.today' : 'search.none.day');
+  const empty = (
+    <Empty
+      icon={Route}
+      title={isFull ? full : t('search.none.route')}
+      message={t('search.none.routeHint')}
+      action={{ label: t('search.edit'), onPress: onEdit }}
+    />
+  );
+  return (
+    <QueryView
+      query={alternatives}
+      empty={empty}
+      isEmpty={({ days, connections }) => days.length + connections.length === 0}
+    >
+      {({ days, connections }) => (
+        <>
+          <Banner
+            tone="neutral"
+            icon={days.length > 0 ? CalendarX : Route}
+            title={isFull ? full : days.length > 0 ? emptyDay : t('search.none.direct')}
+          />
+          {days.length > 0 && (
+            <Section title={t('search.none.nearestDays')}>
+              {days.map(({ date, lowestFareMRU }) => (
+                <Row
+                  key={date}
+                  icon={CalendarDays}
+                  tone="success"
+                  title={dayName(date)}
+                  subtitle={lowestFareMRU ? t('search.fromFare', { fare: format.money(lowestFareMRU) }) : undefined}
+                  onPress={() => onChooseDay(date)}
+                />
+              ))}
+            </Section>
+          )}
+          {connections.length > 0 && (
+            <Section title={t('search.change.title')}>
+              <Text variant="label" color="muted">
+                {t('search.change.terms')}
+              </Text>
+              {connections.map((connection) => (
+                <ConnectionCard
+                  key={connection.first.id + connection.second.id}
+                  connection={connection}
+                  party={party}
+                  badges={connectionBadges(connection, connections)}
+                />
+              ))}
+            </Section>
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

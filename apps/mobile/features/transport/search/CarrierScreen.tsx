@@ -1,0 +1,112 @@
+import { getCarrier, listCarrierReviews, type CarrierPage } from '@intercity/core/contract/transport/carriers';
+import { dayOf } from '@intercity/core/rules/time';
+import { useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Hero } from '@/components/Hero';
+import { Inline, Stack } from '@/components/Layout';
+import { PagedList } from '@/components/PagedList';
+import { QueryView } from '@/components/QueryView';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { CallRow, CommentCard, usePlan } from '@/features/sales';
+import { reloadScreen } from '@/lib/api/cache';
+import { useApiPages, useApiQuery } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { RatingBreakdown, RecordFigures } from './CarrierFigures';
+import { CarrierMark } from './CarrierMark';
+import { useDayName } from './day-name';
+import { openResults } from './links';
+
+const REVIEWS_PER_PAGE = 4;
+const ROUTES_AT_FIRST = 4;
+
+function Reviews({ carrierId }: { carrierId: string }): ReactNode {
+  const t = useT();
+  const reviews = useApiPages(listCarrierReviews, { params: { id: carrierId }, query: { limit: REVIEWS_PER_PAGE } });
+  return (
+    <PagedList query={reviews} empty={<Text color="muted">{t('search.carrier.noComments')}</Text>}>
+      {(comment) => <CommentCard comment={comment} />}
+    </PagedList>
+  );
+}
+
+function Routes({ routes }: Pick<CarrierPage, 'routes'>): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const dayName = useDayName();
+  const { partySize } = usePlan();
+  const [isWhole, setWhole] = useState(routes.length <= ROUTES_AT_FIRST);
+  if (routes.length === 0) return <Text color="muted">{t('search.carrier.noRoutes')}</Text>;
+  return (
+    <Card gap="sm">
+      {routes
+        .slice(0, isWhole ? undefined : ROUTES_AT_FIRST)
+        .map(({ originCity, destCity, nextDepartAt, lowestFareMRU }) => (
+          <Row
+            flat
+            key={originCity + destCity}
+            title={format.route(originCity, destCity)}
+            subtitle={`${dayName(dayOf(nextDepartAt))} ${format.time(nextDepartAt)} · ${t('search.fromFare', { fare: format.money(lowestFareMRU) })}`}
+            onPress={() =>
+              openResults({ origin: originCity, dest: destCity, date: dayOf(nextDepartAt), pax: partySize })
+            }
+          />
+        ))}
+      {!isWhole && <Button variant="link" small label={t('search.carrier.allRoutes')} onPress={() => setWhole(true)} />}
+    </Card>
+  );
+}
+
+function Carrier({ carrier }: { carrier: CarrierPage }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <>
+      <Hero>
+        <Inline gap="md">
+          <CarrierMark large name={carrier.name} />
+          <Stack gap="none" grow>
+            <Text role="heading" variant="title" color="surface">
+              {carrier.name}
+            </Text>
+            <Text variant="label" color="mutedOnInk">
+              {t('search.carrier.basedIn', { town: format.town(carrier.city) })}
+            </Text>
+          </Stack>
+        </Inline>
+        <RecordFigures record={carrier.record} />
+      </Hero>
+      <Section title={t('search.carrier.reviews')}>
+        {carrier.ratingCount > 0 && <RatingBreakdown carrier={carrier} />}
+        <Reviews carrierId={carrier.id} />
+      </Section>
+      <Section title={t('search.carrier.routes')}>
+        <Routes routes={carrier.routes} />
+      </Section>
+      <Section title={t('search.carrier.offices')}>
+        <Card gap="sm">
+          <CallRow flat name={carrier.name} phone={carrier.phone} />
+          {carrier.offices.map(({ city, address }) => (
+            <Row flat key={city + address} icon={MapPin} title={format.town(city)} subtitle={address} />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export function CarrierScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(getCarrier, { params: { id } });
+  return (
+    <Screen onRefresh={reloadScreen}>
+      <QueryView query={query}>{(carrier) => <Carrier carrier={carrier} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { suggestRoutes, type SuggestedRoute } from '@intercity/core/contract/transport/search';
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { Strip } from '@/components/Layout';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { SkeletonCards } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/components/tokens';
+import { Touchable } from '@/components/Touchable';
+import { changePlan, usePlan } from '@/features/sales';
+import { useApiQuery } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useOnline } from '@/lib/online';
+import { useDayName } from './day-name';
+import { openResults } from './links';
+import { useSearchedRoutes } from './searched-routes';
+
+const USUAL_ORIGIN = 'nouakchott';
+
+/** Shortcuts, each to the first day that has room. When they fail to load, the form above does the same job. */
+export function SuggestedRoutes(): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const dayName = useDayName();
+  const isOnline = useOnline();
+  const { origin, day, partySize: pax } = usePlan();
+  const searched = useSearchedRoutes().join(',');
+  const { data, isLoading } = useApiQuery(
+    suggestRoutes,
+    { query: { origin: origin ?? USUAL_ORIGIN, date: day, pax, searched } },
+    { keepPrevious: true },
+  );
+  if (!data) return isLoading && <SkeletonCards count={1} />;
+
+  const open = ({ originCity, destCity, date }: SuggestedRoute): void => {
+    changePlan({ origin: originCity, destination: destCity });
+    openResults({ origin: originCity, dest: destCity, date: date && date > day ? date : day, pax });
+  };
+  const fareOf = ({ lowestFareMRU }: SuggestedRoute): string =>
+    lowestFareMRU ? t('search.fromFare', { fare: format.money(lowestFareMRU) }) : '';
+  const [firstPopular] = data.popular;
+
+  return (
+    <>
+      {data.recent.length > 0 && (
+        <Section title={t('search.recent')}>
+          <Card gap="xs" style={styles.recent}>
+            {data.recent.map((route) => (
+              <Row
+                flat
+                key={route.originCity + route.destCity}
+                icon={History}
+                title={format.route(route.originCity, route.destCity)}
+                subtitle={route.date ? `${dayName(route.date)} · ${fareOf(route)}` : t('search.seeOptions')}
+                disabled={!isOnline}
+                onPress={() => open(route)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {firstPopular && (
+        <Section title={t('search.popular', { town: format.town(firstPopular.originCity) })}>
+          <Strip>
+            {data.popular.map((route) => (
+              <Touchable key={route.destCity} disabled={!isOnline} onPress={() => open(route)} style={styles.tile}>
+                <Text variant="strong">{format.town(route.destCity)}</Text>
+                <Text variant="label" color="muted">
+                  {dayName(route.date ?? day)}
+                </Text>
+                <Text variant="label" weight="semibold" color="action">
+                  {fareOf(route)}
+                </Text>
+              </Touchable>
+            ))}
+          </Strip>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recent: { paddingVertical: space.sm },
+  tile: {
+    minWidth: 128,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,101 @@
+import type { TripQuery } from '@intercity/core/contract/transport/search';
+import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DayField } from '@/components/DayField';
+import { useOnInk } from '@/components/Hero';
+import { IconButton } from '@/components/IconButton';
+import { Stack } from '@/components/Layout';
+import { Stepper } from '@/components/Stepper';
+import { colors, radius, space } from '@/components/tokens';
+import { TownField } from '@/components/TownField';
+import type { Plan } from '@/features/sales';
+import { useToday } from '@/lib/clock';
+import { useT } from '@/lib/i18n/language';
+import { useOnline } from '@/lib/online';
+import { NearestTownRow } from './NearestTownRow';
+
+export type TripDraft = Pick<Plan, 'origin' | 'destination' | 'day' | 'partySize'>;
+
+interface Props {
+  draft: TripDraft;
+  onChange: (change: Partial<TripDraft>) => void;
+  onSearch: (query: TripQuery) => void;
+}
+
+export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode {
+  const t = useT();
+  const today = useToday();
+  const isOnline = useOnline();
+  const isOnInk = useOnInk();
+  const [wasTried, setTried] = useState(false);
+  const { origin, destination, day, partySize } = draft;
+  const missing = (town: string | null): string | undefined =>
+    wasTried && !town ? t('search.form.townNeeded') : undefined;
+  const isSameTown = origin !== null && origin === destination;
+
+  const search = (): void => {
+    setTried(true);
+    if (origin && destination && !isSameTown) onSearch({ origin, dest: destination, date: day, pax: partySize });
+  };
+
+  return (
+    <Stack gap="sm">
+      <TownField
+        icon={CircleDot}
+        label={t('search.form.from')}
+        value={origin}
+        error={missing(origin)}
+        onChange={(town) => onChange({ origin: town })}
+        extraRows={(choose) => <NearestTownRow onFound={choose} />}
+      />
+      <View>
+        <TownField
+          label={t('search.form.to')}
+          value={destination}
+          error={isSameTown ? t('problems.same_town') : missing(destination)}
+          onChange={(town) => onChange({ destination: town })}
+        />
+        <View style={[styles.swap, isOnInk && styles.swapOnInk]}>
+          <IconButton
+            icon={ArrowUpDown}
+            variant={isOnInk ? 'surface' : 'tint'}
+            label={t('search.form.swap')}
+            onPress={() => onChange({ origin: destination, destination: origin })}
+          />
+        </View>
+      </View>
+      <DayField label={t('search.form.day')} value={day} min={today} onChange={(chosen) => onChange({ day: chosen })} />
+      <Stepper
+        label={t('search.form.passengers')}
+        value={partySize}
+        min={1}
+        max={MAX_SEATS_PER_BOOKING}
+        onChange={(size) => onChange({ partySize: size })}
+      />
+      <Button
+        variant={isOnInk ? 'onInk' : 'primary'}
+        icon={Search}
+        label={t('search.form.submit')}
+        disabled={!isOnline}
+        onPress={search}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  swap: {
+    position: 'absolute',
+    top: -30,
+    end: space.md,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  swapOnInk: { backgroundColor: colors.ink },
+});

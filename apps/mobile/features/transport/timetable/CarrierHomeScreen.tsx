@@ -1,0 +1,104 @@
+import { listCashRefunds } from '@intercity/core/contract/transport/counter';
+import { listCarrierTrips, type ListedTrip } from '@intercity/core/contract/transport/timetable';
+import { dayOf } from '@intercity/core/rules/time';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Bus from 'lucide-react-native/icons/bus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Empty } from '@/components/Empty';
+import { Inline } from '@/components/Layout';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useDayName } from '../search/day-name';
+import { RoleSwitch } from '@/features/identity';
+import { reloadScreen } from '@/lib/api/cache';
+import { useApiPages } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { useUser } from '@/lib/session/user';
+import { ScanSyncNotices } from '../boarding/ScanSyncNotices';
+import { useDrive } from '../drive/position-buffer';
+import { TripStatusPill } from './TripStatusPill';
+
+function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Card gap="xs" onPress={() => router.push(`/carrier/trips/${trip.id}`)}>
+      <Inline justify="space-between">
+        <Text variant="heading">{format.timeRange(trip.departAt, trip.arriveAt)}</Text>
+        <TripStatusPill status={trip.status} />
+      </Inline>
+      <Text variant="strong">{format.route(trip.originCity, trip.destCity)}</Text>
+      <Text color="muted">
+        {t('carrier.trips.sold', { sold: trip.soldCount, total: trip.seatCount })} · {format.money(trip.fareMRU)}
+      </Text>
+    </Card>
+  );
+}
+
+function TripList({ view }: { view: 'open' | 'closed' }): ReactNode {
+  const t = useT();
+  const nameOf = useDayName();
+  const trips = useApiPages(listCarrierTrips, { query: { view } }, { keep: view === 'open' });
+  const empty = <Empty icon={Bus} title={t('carrier.trips.none')} message={t(`carrier.trips.noneHint.${view}`)} />;
+  return (
+    <PagedList query={trips} empty={empty}>
+      {(trip) => {
+        const day = dayOf(trip.departAt);
+        const isFirstOfDay = trips.data?.items.find(({ departAt }) => dayOf(departAt) === day) === trip;
+        const card = <TripCard trip={trip} />;
+        return isFirstOfDay ? <Section title={nameOf(day)}>{card}</Section> : card;
+      }}
+    </PagedList>
+  );
+}
+
+export function CarrierHomeScreen(): ReactNode {
+  const t = useT();
+  const { orgName } = useUser();
+  const drive = useDrive();
+  const refunds = useApiPages(listCashRefunds, { query: {} });
+  const [view, setView] = useState<'open' | 'closed'>('open');
+  return (
+    <Screen
+      title={orgName ?? t('common.roles.carrier_staff')}
+      back={false}
+      onRefresh={reloadScreen}
+      footer={<Button icon={Plus} label={t('carrier.form.new')} onPress={() => router.push('/carrier/trips/new')} />}
+    >
+      <RoleSwitch />
+      <ScanSyncNotices />
+      {drive.isSharing && (
+        <Banner
+          tone="success"
+          icon={Navigation}
+          title={t('carrier.drive.sharing')}
+          onPress={() => router.push(`/carrier/trips/${String(drive.tripId)}/drive`)}
+        />
+      )}
+      {Boolean(refunds.data?.items.length) && (
+        <Banner
+          tone="warning"
+          icon={Banknote}
+          title={t('carrier.refunds.title')}
+          onPress={() => router.push('/carrier/refunds')}
+        />
+      )}
+      <Inline role="group" aria-label={t('carrier.trips.title')}>
+        {(['open', 'closed'] as const).map((each) => (
+          <Chip key={each} label={t(`carrier.trips.${each}`)} selected={view === each} onPress={() => setView(each)} />
+        ))}
+      </Inline>
+      <TripList view={view} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { readNumber } from '@intercity/core/rules/numbers';
+import { usualZone } from '@intercity/core/rules/transport/pickup-zone';
+import { roadBetween } from '@intercity/core/rules/roads';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Card } from '@/components/Card';
+import { DayField } from '@/components/DayField';
+import { FormField } from '@/components/FormField';
+import { Inline } from '@/components/Layout';
+import { TimeField } from '@/components/TimeField';
+import { TownField } from '@/components/TownField';
+import { useToday } from '@/lib/clock';
+import type { CheckedForm } from '@/lib/form';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import type { TripDraft } from './trip-draft';
+import { useBinding } from './use-binding';
+
+/** Where and when the trip runs, and its fare. */
+export function JourneyFields({ form: { control, getValues, setValue } }: { form: CheckedForm<TripDraft> }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const today = useToday();
+  const [origin, dest] = [useBinding(control, 'originCity'), useBinding(control, 'destCity')];
+  const [day, time] = [useBinding(control, 'departAt'), useBinding(control, 'time')];
+  const duration = readNumber(useWatch({ control, name: 'durationMin' }));
+
+  const suggestDuration = (from: string | null, to: string | null): void => {
+    if (from && to && from !== to)
+      setValue('durationMin', String(roadBetween(from, to).minutes), { shouldValidate: true });
+  };
+  const chooseOrigin = (townId: string): void => {
+    if (townId === origin.value) return;
+    origin.onChange(townId);
+    suggestDuration(townId, dest.value);
+    // Both lay in the old town.
+    if (origin.value) setValue('departurePoint', '');
+    if (getValues('pickupZone')) setValue('pickupZone', usualZone(townId));
+  };
+  const chooseDest = (townId: string): void => {
+    if (townId === dest.value) return;
+    dest.onChange(townId);
+    suggestDuration(origin.value, townId);
+  };
+
+  return (
+    <Card>
+      <TownField label={t('carrier.form.from')} {...origin} onChange={chooseOrigin} />
+      <TownField label={t('carrier.form.to')} {...dest} onChange={chooseDest} />
+      <Inline align="flex-start">
+        <DayField grow label={t('carrier.form.day')} min={today} {...day} />
+        <TimeField grow label={t('carrier.form.time')} {...time} />
+      </Inline>
+      <FormField
+        control={control}
+        name="durationMin"
+        label={t('carrier.form.duration')}
+        inputMode="numeric"
+        suffix={'decimal' in duration ? format.duration(Number(duration.decimal)) : undefined}
+      />
+      <FormField
+        control={control}
+        name="fareMRU"
+        label={t('carrier.form.fare')}
+        inputMode="decimal"
+        suffix={t('common.currency')}
+      />
+      <FormField
+        control={control}
+        name="departurePoint"
+        label={t('carrier.form.departurePoint')}
+        hint={t('carrier.form.departurePointHint')}
+      />
+    </Card>
+  );
+}

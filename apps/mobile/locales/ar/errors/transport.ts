@@ -1,0 +1,11 @@
+import type { transportErrors } from '@intercity/core/contract/transport/errors';
+
+export const transportErrorTexts: Record<keyof typeof transportErrors, string> = {
+  towns_locked: 'لا يمكن تغيير المدينتين بعد بيع المقاعد. ألغِ هذه الرحلة وأنشئ أخرى.',
+  seat_in_use: 'يجب أن يُبقي المخطط على المقاعد المبيعة أو المحجوزة: {{seats}}.',
+  seat_taken: 'حُجز هذا المقعد للتو. اختر مقعدًا آخر.',
+  sales_closed: 'انتهى بيع تذاكر هذه الرحلة. اختر رحلة أخرى.',
+  too_many_unpaid: 'لديك حجوزات كثيرة غير مدفوعة. ادفع أحدها أو ألغِه أولًا.',
+  unknown_seat: 'لا يوجد هذا المقعد في المركبة.',
+  outside_pickup_area: 'خارج منطقة الاصطحاب. انقل الدبوس إلى داخل المنطقة المحددة.',
+};

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { defineCall } from '../call';
+import { id, idInput, instant, lineInput, pageOf, pageQuery } from '../fields';
+
+const NOTIFICATION_KINDS = ['trip', 'promo', 'rental', 'support'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+/** The screen that a notification opens. */
+const notificationLink = z.object({
+  screen: z.enum(['booking', 'rental', 'payment', 'thread', 'agency_rental']),
+  id,
+});
+export type NotificationLink = z.output<typeof notificationLink>;
+
+const notification = z.object({
+  id,
+  kind: z.enum(NOTIFICATION_KINDS),
+  /** What happened, such as `booking_confirmed`. */
+  key: z.string(),
+  /** In the reader's present language. */
+  title: z.string(),
+  body: z.string(),
+  link: notificationLink.nullable(),
+  sentAt: instant,
+  /** A notification of a kind that the reader turned off is born read. */
+  readAt: instant.nullable(),
+});
+export type Notification = z.output<typeof notification>;
+
+export const listNotifications = defineCall({
+  summary: 'The caller’s notifications, newest first, and how many are unread',
+  method: 'GET',
+  path: '/notifications',
+  access: 'signed_in',
+  query: z.object(pageQuery),
+  response: pageOf(notification).extend({ unreadCount: z.int() }),
+});
+
+export const markNotificationsRead = defineCall({
+  summary: 'Mark these notifications read, or all of them',
+  method: 'POST',
+  path: '/notifications/read',
+  access: 'signed_in',
+  body: z.object({ ids: z.array(idInput).max(100).optional() }),
+  response: z.object({ unreadCount: z.int() }),
+});
+
+const promotionText = z.object({ title: lineInput(60), body: lineInput(240) });
+export const promotionInput = z.object({ fr: promotionText, ar: promotionText, en: promotionText });
+export type PromotionTexts = z.output<typeof promotionInput>;
+
+export const sendPromotion = defineCall({
+  summary: 'Send a promotion to those who chose to get them',
+  method: 'POST',
+  path: '/support/promotions',
+  access: ['support'],
+  idempotent: true,
+  body: promotionInput,
+  response: z.object({ id, recipients: z.int() }),
+  status: 201,
+});

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { id } from '../fields';
+
+export const organizationRating = z.object({
+  id,
+  name: z.string(),
+  /** 0 while there is no review. */
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+});
+
+export const organization = organizationRating.extend({
+  city: z.string(),
+  phone: z.string(),
+  offices: z.array(z.object({ city: z.string(), address: z.string() })),
+});
+export type Organization = z.output<typeof organization>;

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { booking, trip } from '../transport';
+import { defineCall } from '../call';
+import { byId, choiceInput, id, pageOf, pageQuery } from '../fields';
+import { ORDER_KINDS } from '../sales';
+import { rental } from '../rental';
+
+const anyOrder = z.discriminatedUnion('kind', [booking, rental]);
+export type AnyOrder = z.output<typeof anyOrder>;
+
+/** Null for an order that stands alone. */
+const inJourney = { journeyId: id.nullable() };
+const listedOrder = z.discriminatedUnion('kind', [booking.extend(inJourney), rental.extend(inJourney)]);
+export type ListedOrder = z.output<typeof listedOrder>;
+
+const journey = z.object({
+  id,
+  /** Earliest first, without those that ended unpaid. */
+  orders: z.array(anyOrder),
+  /** The second leg of a trip with a change, until it is booked. */
+  nextLeg: trip
+    .pick({ id: true, originCity: true, destCity: true, departAt: true, arriveAt: true, fareMRU: true })
+    .extend({ carrierName: z.string(), isOnSale: z.boolean(), afterOrderId: id, pax: z.int() })
+    .nullable(),
+});
+export type Journey = z.output<typeof journey>;
+
+export const listOrders = defineCall({
+  summary: 'The traveller’s bookings and rentals together: upcoming ones earliest first, or past ones latest first',
+  method: 'GET',
+  path: '/orders',
+  access: 'signed_in',
+  query: z.object({
+    ...pageQuery,
+    when: choiceInput(['upcoming', 'past']).default('upcoming'),
+    kind: choiceInput(ORDER_KINDS).optional(),
+  }),
+  response: pageOf(listedOrder),
+});
+
+const agenda = z.object({
+  upcoming: z.array(listedOrder),
+  /** Those with something ahead, and any single booking that its carrier moved or cancelled. */
+  journeys: z.array(journey),
+});
+export type Agenda = z.output<typeof agenda>;
+
+export const getAgenda = defineCall({
+  summary: 'All that lies ahead of the traveller; answers 304 to a matching If-None-Match',
+  method: 'GET',
+  path: '/me/agenda',
+  access: 'signed_in',
+  response: agenda,
+});
+
+export const getJourney = defineCall({
+  summary: 'A journey, by its id or by that of any of its orders',
+  method: 'GET',
+  path: '/journeys/:id',
+  access: 'signed_in',
+  params: byId,
+  response: journey,
+});

@@ -1,0 +1,3 @@
+export { rentalErrors } from './errors';
+export { rental, type Rental } from './rentals';
+export { VEHICLE_TYPES } from './vehicles';

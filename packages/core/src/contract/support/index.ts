@@ -1,0 +1,1 @@
+export { supportErrors } from './errors';

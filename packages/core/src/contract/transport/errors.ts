@@ -1,0 +1,9 @@
+export const transportErrors = {
+  towns_locked: [409, 'The towns cannot change once seats are sold.'],
+  seat_in_use: [409, 'The layout must keep every sold or held seat.'],
+  seat_taken: [409, 'A seat was just taken.'],
+  sales_closed: [409, 'This trip is no longer on sale.'],
+  too_many_unpaid: [409, 'Pay for or drop one of your unpaid bookings first.'],
+  unknown_seat: [422, 'The vehicle has no such seat.'],
+  outside_pickup_area: [422, 'The pin is outside the pick-up area.'],
+} as const;

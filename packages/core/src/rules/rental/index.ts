@@ -1,0 +1,1 @@
+export { earliestRentalStart, MAX_RENTAL_DAYS, rentalDays, type Period } from './rental';

@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { withCorner } from './pickup-zone';
+import { pointWithKmLeft, roadKmLeft } from './road-progress';
+import { roadBetween } from '../roads';
+import { judgeScan } from './scans';
+import { plusMinutes } from '../time';
+import { inNewOuguiya, isUnusualFare } from './timetable';
+import { TOWNS } from '../towns';
+import { positionState } from './tracking';
+
+const SEEDED = { seed: 7 };
+const NOON = '2027-03-10T12:00:00.000Z';
+const townPairs = fc.shuffledSubarray(
+  TOWNS.map(({ id }) => id),
+  { minLength: 2, maxLength: 2 },
+);
+
+it('whatever the scans of one ticket, each scanned seat is boarded by exactly one, the earliest', () => {
+  const seats = ['1A', '1B', '2A', '2B'];
+  const scan = fc.record({ seats: fc.subarray(seats, { minLength: 1 }), minute: fc.nat(60) });
+  fc.assert(
+    fc.property(fc.uniqueArray(scan, { selector: ({ minute }) => minute }), (drawn) => {
+      const scans = drawn.map((each) => ({ ...each, tripId: 'trip', scannedAt: plusMinutes(NOON, each.minute) }));
+      const ticket = { bookingId: 'booking', tripId: 'trip', seats, isCancelled: false };
+      for (const seat of seats) {
+        const boarding = scans.filter((each) => {
+          const verdict = judgeScan({ ...ticket, scans: scans.filter((other) => other !== each) }, each);
+          return verdict.result === 'boarded' && verdict.seats?.includes(seat);
+        });
+        const byTime = scans.filter((each) => each.seats.includes(seat)).sort((a, b) => a.minute - b.minute);
+        expect(boarding).toEqual(byTime.slice(0, 1));
+      }
+    }),
+    SEEDED,
+  );
+});
+
+it('a point on any road is found again at its own distance from the end', () => {
+  fc.assert(
+    fc.property(townPairs, fc.nat(100), ([from = '', to = ''], percent) => {
+      const kmLeft = (roadBetween(from, to).km * percent) / 100;
+      expect(roadKmLeft(from, to, pointWithKmLeft(from, to, kmLeft))).toBeCloseTo(kmLeft, 3);
+    }),
+    SEEDED,
+  );
+});
+
+it('on any road, a usual fare passes and the same fare in old ouguiya is doubted', () => {
+  fc.assert(
+    fc.property(townPairs, fc.integer({ min: 10, max: 30 }), ([from = '', to = ''], tenthsPerKm) => {
+      const fare = 50 + Math.round((roadBetween(from, to).km * tenthsPerKm) / 10);
+      expect([isUnusualFare(String(fare), from, to), isUnusualFare(String(fare * 10), from, to)]).toEqual([
+        false,
+        true,
+      ]);
+      expect(inNewOuguiya(String(fare * 10))).toBe(String(fare));
+    }),
+    SEEDED,
+  );
+});
+
+it('the corners of a round zone, tapped in any order, end up each beside its neighbours', () => {
+  const corners = Array.from({ length: 8 }, (_, step) => ({
+    lat: 18 + Math.sin((step * Math.PI) / 4) / 20,
+    lng: -16 + Math.cos((step * Math.PI) / 4) / 20,
+  }));
+  fc.assert(
+    fc.property(fc.shuffledSubarray(corners, { minLength: 8 }), (taps) => {
+      const steps = taps.reduce<typeof corners>(withCorner, []).map((corner) => corners.indexOf(corner));
+      for (const [index, step] of steps.entries())
+        expect([1, 7]).toContain(Math.abs(step - Number(steps.at(index - 1))));
+    }),
+    SEEDED,
+  );
+});
+
+it.each([
+  [2, 'live'],
+  [2.01, 'delayed'],
+  [15, 'delayed'],
+  [15.01, 'hidden'],
+])('a position %d minutes old is %s', (minutes, state) => {
+  expect(positionState(NOON, plusMinutes(NOON, minutes))).toBe(state);
+});
