@@ -4,10 +4,8 @@ import * as undici from 'undici';
 import { MODULES } from '../../src/server';
 import type { Example, LooseRequest } from './example';
 import type { Persona } from './scene';
-import { STAFF_EXAMPLES } from './staff-examples';
-import { TRAVELLER_EXAMPLES } from './traveller-examples';
+import { WRITTEN_EXAMPLES } from './examples/all';
 
-const WRITTEN_EXAMPLES = [...TRAVELLER_EXAMPLES, ...STAFF_EXAMPLES];
 const CALLS = MODULES.flatMap(({ routes }) => routes.map(({ call }) => call));
 const nameOf = ({ method, path }: Call): string => `${method} ${path}`;
 

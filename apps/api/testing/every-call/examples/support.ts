@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { completeDeletion, requestDeletion } from '@intercity/core/contract/support/deletion';
+import * as desk from '@intercity/core/contract/support/desk';
+import * as threads from '@intercity/core/contract/support/threads';
+import { example, onRecord, type Example } from '../example';
+import { PHOTO } from '../scene';
+
+const TRAVELLER_EXAMPLES = [
+  example(threads.openThread, ['traveller'], async (scene) => ({
+    body: { text: 'Hello', orderId: (await scene.ticket()).id },
+  })),
+  example(threads.openThread, ['traveller'], async (scene) => ({
+    body: { text: 'Hello', paymentId: (await scene.payment()).id },
+  })),
+  example(threads.openThread, ['traveller'], async (scene) => ({ body: { photoId: (await scene.threadPhoto()).id } }), {
+    refusal: 'unknown_photo',
+  }),
+  ...onRecord('thread', ['traveller'], [threads.getThread]),
+  example(threads.writeToSupport, ['traveller'], async (scene) => ({
+    params: { id: (await scene.thread()).id },
+    body: { text: 'Hello', photoId: (await scene.threadPhoto()).id },
+  })),
+  example(threads.uploadThreadPhoto, 'anyone', () => ({ file: PHOTO })),
+  ...onRecord('threadPhoto', ['traveller', 'agent'], [threads.getThreadPhoto]),
+];
+
+const AGENT_EXAMPLES = [
+  example(desk.lookUpOrders, 'anyone', ({ traveller }) => ({ body: { q: traveller.phone } })),
+  ...onRecord('thread', ['agent'], [threads.getQueuedThread, threads.answerThread, threads.closeThread], {
+    text: 'It is on its way.',
+  }),
+  ...onRecord('ticket', ['agent'], [desk.getOrderFile, desk.closeOrder], { reason: 'Asked by phone' }),
+  ...onRecord('payment', ['agent'], [desk.grantRefund], { reason: 'Delay' }),
+  ...onRecord('owedRefund', ['agent'], [desk.claimRefund]),
+  example(desk.payOutRefund, ['agent'], async (scene) => ({
+    params: { id: (await scene.owedRefund()).id },
+    body: { reference: randomUUID() },
+  })),
+  ...onRecord('unsettledPayment', ['agent'], [desk.rejectPayment]),
+  example(desk.confirmPayment, ['agent'], async (scene) => ({
+    params: { id: (await scene.unsettledPayment()).id },
+    body: { reference: randomUUID() },
+  })),
+  example(completeDeletion, ['agent'], async ({ traveller }) => ({
+    params: { id: (await traveller.call(requestDeletion)).id },
+  })),
+];
+
+export const SUPPORT_EXAMPLES: Example[] = [...TRAVELLER_EXAMPLES, ...AGENT_EXAMPLES];
