@@ -21,7 +21,7 @@ import { checkpointHtml, checkpointText } from './checkpoint-list';
 import { ManifestAge } from './ManifestAge';
 import { PassengerList } from './PassengerList';
 import { PickupList } from './PickupList';
-import { printHtml } from './print';
+import { printHtml } from '@/lib/print';
 import { ScanSyncNotices } from './ScanSyncNotices';
 import { usePassengers } from './use-passengers';
 

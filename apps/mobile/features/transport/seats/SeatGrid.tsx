@@ -10,7 +10,7 @@ import { colors, mapColors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useT } from '@/lib/i18n/language';
 import { SeatShape, type SeatLook } from './SeatShape';
-import { Swell } from './Swell';
+import { AnimatedScale } from './AnimatedScale';
 
 interface Props {
   layout: Layout;
@@ -48,9 +48,9 @@ const Seat = memo(function Seat({
       onPress={() => onPress(code)}
       style={[styles.cell, isUnavailable && styles.opaque]}
     >
-      <Swell scale={isChosen ? 1.08 : 1}>
+      <AnimatedScale scale={isChosen ? 1.08 : 1}>
         <SeatShape look={look} code={code} />
-      </Swell>
+      </AnimatedScale>
     </Touchable>
   );
 });

@@ -8,6 +8,6 @@ const SPRING: object = {
 };
 
 /** A browser animates this by itself, which spares the web build the animation library. */
-export function Swell({ scale, children }: { scale: number; children: ReactNode }): ReactNode {
+export function AnimatedScale({ scale, children }: { scale: number; children: ReactNode }): ReactNode {
   return <View style={[SPRING, { transform: [{ scale }] }]}>{children}</View>;
 }
