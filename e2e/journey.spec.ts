@@ -5,7 +5,7 @@ import { listPayments } from '@intercity/core/contract/sales/payments';
 import { acceptRental, pickUpRental } from '@intercity/core/contract/rental/rentals';
 import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
 import { dayOf, instantAt, minutesBetween, plusDays } from '@intercity/core/rules/time';
-import { firstTravelDay } from '@intercity/core/rules/transport/travel-day';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import type { Page } from '@playwright/test';
 import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
 import { askForVehicle } from '../apps/api/testing/rentals';

@@ -125,8 +125,10 @@ test('a traveller edits the profile, gets a promotion and asks for deletion, whi
   await expect(page.getByRole('dialog')).toBeHidden();
   const promotions = page.getByRole('switch', { name: t('profile.alerts.promo') });
   await expect(promotions).not.toBeChecked();
-  await promotions.click();
+  await Promise.all([page.waitForResponse((response) => response.request().method() === 'PATCH'), promotions.click()]);
   await press(page, t('profile.privacy.title'));
+  // The profile, which is about to be covered, has the same button.
+  await expect(page.getByRole('heading', { name: t('profile.privacy.title') })).toBeVisible();
   await press(page, t('profile.deletion.action'));
   await press(page, t('profile.deletion.confirm'));
   await expect(page.getByRole('button', { name: t('profile.deletion.withdraw') })).toBeVisible();
@@ -143,7 +145,10 @@ test('a traveller edits the profile, gets a promotion and asks for deletion, whi
     desk.getByText(new RegExp(t('support.promotion.sent', { recipients: '[1-9]' }).replace(/\s/g, '\\s'))),
   ).toBeVisible();
   await page.goto('/app/traveller/profile');
-  await page.getByRole('tab', { name: 'English' }).click();
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'PATCH'),
+    page.getByRole('tab', { name: 'English' }).click(),
+  ]);
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await page.goto('/app/notifications');
   await expect(page.getByText('Atar English')).toBeVisible();

@@ -12,7 +12,7 @@ import { queryClient } from '@/lib/api/cache';
 import { startCrashReports } from '@/lib/crash-reports';
 import { restoreLanguage, useDirection } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
-import { restoreSession } from '@/lib/session/lifecycle';
+import { restoreSession } from '@/lib/account/lifecycle';
 import { Host } from './Host';
 import { OfflineBanner } from './OfflineBanner';
 import { PlainStack } from './PlainStack';

@@ -1,2 +1,3 @@
+export { RentalScreen } from './rentals/RentalScreen';
 export { VehicleSearchForm } from './search/VehicleSearchForm';
 export { openVehicles } from './search/open-vehicles';

@@ -1,7 +1,7 @@
 import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { checkConnection, markOnline } from '../online';
-import { refreshTokens } from '../session/refresh';
+import { refreshTokens } from './refresh';
 import { useSession } from '../session/store';
 import { API_URL } from './address';
 import { hasCode } from './api-error';

@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from '@/features/identity/profile/PrivacyScreen';
+export { PrivacyScreen as default } from '@/features/support/deletion/PrivacyScreen';

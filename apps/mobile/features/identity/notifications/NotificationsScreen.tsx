@@ -5,6 +5,8 @@ import {
 } from '@intercity/core/contract/identity/notifications';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Bus from 'lucide-react-native/icons/bus';
+import CarFront from 'lucide-react-native/icons/car-front';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Tag from 'lucide-react-native/icons/tag';
@@ -20,14 +22,13 @@ import { PagedList } from '@/components/PagedList';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { ORDER_ICONS } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiMutation, useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { linkHref } from './links';
 
-const ICONS = { trip: ORDER_ICONS.booking, rental: ORDER_ICONS.rental, promo: Tag, support: LifeBuoy };
+const ICONS = { trip: Bus, rental: CarFront, promo: Tag, support: LifeBuoy };
 
 function NotificationCard({ notification, onRead }: { notification: Notification; onRead: () => void }): ReactNode {
   const t = useT();

@@ -11,7 +11,7 @@ import { invalidate, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { setLanguage } from '@/lib/i18n/language';
-import { signIn, signOut } from '@/lib/session/lifecycle';
+import { signIn, signOut } from '@/lib/account/lifecycle';
 import { translator } from '@/locales/translator';
 import { launchApp, phoneNumber, signInOverHttp } from '@/testing/app';
 

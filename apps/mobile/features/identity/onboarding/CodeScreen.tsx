@@ -19,7 +19,7 @@ import { useSecondsLeft } from '@/lib/clock';
 import { useCheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
-import { signIn } from '@/lib/session/lifecycle';
+import { signIn } from '@/lib/account/lifecycle';
 import { sendCode, useCodeRequest } from './code-request';
 
 interface Props {

@@ -8,7 +8,7 @@ import { cacheAnswer } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
-import { signOut } from '@/lib/session/lifecycle';
+import { signOut } from '@/lib/account/lifecycle';
 import { saveUser } from '@/lib/session/store';
 
 export function NameScreen(): ReactNode {

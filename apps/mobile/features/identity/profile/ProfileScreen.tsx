@@ -20,14 +20,13 @@ import { chooseLanguage } from '../onboarding/choose-language';
 import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
-import { signOut } from '@/lib/session/lifecycle';
+import { signOut } from '@/lib/account/lifecycle';
 import { useUser } from '@/lib/session/user';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 import { AlertToggles } from './AlertToggles';
-import { DeleteAccount } from './DeleteAccount';
 import { NameSheet } from './NameSheet';
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ deletion }: { deletion: ReactNode }): ReactNode {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -78,7 +77,7 @@ export function ProfileScreen(): ReactNode {
         label={t('profile.signOut.action')}
         onPress={() => setSheet('signOut')}
       />
-      <DeleteAccount />
+      {deletion}
       {sheet === 'name' && <NameSheet onClose={() => setSheet(null)} />}
       <ConfirmSheet
         visible={sheet === 'signOut'}

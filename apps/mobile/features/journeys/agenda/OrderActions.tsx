@@ -16,6 +16,7 @@ import { journeyHref } from '../plans/hrefs';
 import { CancelOrder, PayButton, ReviewAction, trackingHref } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
+import { CANCEL_CALLS } from '../plans/cancel-calls';
 
 /** The same route and party, or the same vehicle for as long, on the first day that can still be booked. */
 function againHref(order: ListedOrder, now: Instant): Href {
@@ -49,7 +50,7 @@ export function OrderActions({ order, isPast }: { order: ListedOrder; isPast: bo
         {isPast && order.journeyId && link(Route, t('journey.short'), journeyHref(order.journeyId))}
         {order.cancellation && (
           <View style={styles.last}>
-            <CancelOrder small order={order} />
+            <CancelOrder small call={CANCEL_CALLS[order.kind]} order={order} />
           </View>
         )}
       </Inline>

@@ -18,6 +18,7 @@ import { useT } from '@/lib/i18n/language';
 import { markAdviceRead } from './read-advice';
 import { TripChoices } from './TripChoices';
 import { adviceTitle } from './wording';
+import { CANCEL_CALLS } from './cancel-calls';
 
 interface Props {
   journey: Journey;
@@ -85,7 +86,11 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
           </Text>
         )}
       </Banner>
-      {hasStandIn ? <CancelOrder order={booking} /> : <Replacements journey={journey} advice={advice} />}
+      {hasStandIn ? (
+        <CancelOrder call={CANCEL_CALLS.booking} order={booking} />
+      ) : (
+        <Replacements journey={journey} advice={advice} />
+      )}
     </>
   );
 }

@@ -11,13 +11,14 @@ import { Divider, Inline, Stack } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/Toast';
-import { CANCEL_CALLS, subjectTitle } from '@/features/sales';
+import { subjectTitle } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { CANCEL_CALLS } from './cancel-calls';
 
 interface Refund {
   order: AnyOrder;

@@ -72,7 +72,7 @@ export function RentalSteps({ rental }: { rental: Rental }): ReactNode {
   return NEXT_STEPS[rental.status]?.map((step) =>
     // Staff who rent from their own agency cancel on a traveller's terms, which may refund nothing.
     step === 'cancel' && rental.userId === user.id ? (
-      <CancelOrder key={step} order={rental} />
+      <CancelOrder key={step} call={cancelRental} order={rental} />
     ) : (
       <StepButton key={step} step={step} rentalId={rental.id} />
     ),

@@ -1,4 +1,4 @@
-import { getRental, type Rental } from '@intercity/core/contract/rental/rentals';
+import { cancelRental, getRental, type Rental } from '@intercity/core/contract/rental/rentals';
 import { router, useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -8,8 +8,7 @@ import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { JourneyNotice, OrderJourneyRow, OrderOffers } from '@/features/journeys';
-import { CancelOrder, HelpAction, PayOrder, ReviewAction } from '@/features/sales';
+import { CancelOrder, HelpAction, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -22,13 +21,13 @@ import { RentalSummary } from './RentalSummary';
 const WAITING_POLL_MS = 5000;
 const POLL_MS = 30_000;
 
-function Reservation({ rental }: { rental: Rental }): ReactNode {
+function Reservation({ rental, Notice, Related }: OrderSlots<Rental> & { rental: Rental }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { vehicle, city, withDriver, driverName, paymentId } = rental;
   return (
     <>
-      <JourneyNotice orderId={rental.id} />
+      <Notice orderId={rental.id} />
       <RentalProgress rental={rental} />
       <ReviewAction order={rental} />
       <RentalSummary vehicle={vehicle} city={city} withDriver={withDriver} period={rental} />
@@ -55,9 +54,8 @@ function Reservation({ rental }: { rental: Rental }): ReactNode {
         )}
         <HelpAction flat orderId={rental.id} />
       </Card>
-      <OrderJourneyRow orderId={rental.id} />
-      <OrderOffers order={rental} />
-      <CancelOrder order={rental} />
+      <Related order={rental} />
+      <CancelOrder call={cancelRental} order={rental} />
     </>
   );
 }
@@ -75,7 +73,7 @@ function FindAnother({ rental: { id, city, start, end, withDriver } }: { rental:
   );
 }
 
-export function RentalScreen(): ReactNode {
+export function RentalScreen(slots: OrderSlots<Rental>): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(
@@ -92,7 +90,7 @@ export function RentalScreen(): ReactNode {
     );
   return (
     <Screen title={t('rental.reservation.title')} footer={nextStep} onRefresh={query.refetch}>
-      <QueryView query={query}>{(loaded) => <Reservation rental={loaded} />}</QueryView>
+      <QueryView query={query}>{(loaded) => <Reservation rental={loaded} {...slots} />}</QueryView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { periodProblem, type Period } from '@intercity/core/rules/rental/rental';
-import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
+import { MAX_PARTY_SIZE } from '@intercity/core/rules/party';
 import { dayOf, timeOf } from '@intercity/core/rules/time';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -47,7 +47,7 @@ export function VehicleSearchForm(): ReactNode {
         label={t('rental.search.party')}
         value={partySize}
         min={1}
-        max={MAX_SEATS_PER_BOOKING}
+        max={MAX_PARTY_SIZE}
         onChange={(size) => changePlan({ partySize: size })}
       />
       <Button

@@ -1,4 +1,6 @@
-import type { Order } from '@intercity/core/contract/sales/orders';
+import type { Call } from '@intercity/core/contract/call';
+import type { byId } from '@intercity/core/contract/fields';
+import type { cancellationBody, Order } from '@intercity/core/contract/sales/orders';
 import { refundAt } from '@intercity/core/rules/sales/cancellation';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
@@ -12,17 +14,23 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { CANCEL_CALLS } from './cancel-calls';
 import { OrderHeading } from './OrderHeading';
 
+interface Props {
+  order: Order;
+  /** The call that cancels this kind of order. */
+  call: Omit<Call, 'query'> & { params: typeof byId; body: typeof cancellationBody };
+  small?: boolean;
+}
+
 /** Cancels either kind of order, after showing the refund. The server refuses if the refund is by then another. */
-export function CancelOrder({ order, small }: { order: Order; small?: boolean }): ReactNode {
+export function CancelOrder({ order, call, small }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
   const isOnline = useOnline();
   const [isOpen, setOpen] = useState(false);
-  const cancel = useApiMutation(CANCEL_CALLS[order.kind], {
+  const cancel = useApiMutation(call, {
     async onSuccess() {
       await reloadScreen();
       setOpen(false);

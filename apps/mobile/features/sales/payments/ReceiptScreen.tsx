@@ -17,7 +17,7 @@ import { HelpAction } from '../orders/HelpAction';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat, type Format } from '@/lib/format';
 import { useT, type Translate } from '@/lib/i18n/language';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/share';
 import { paymentState, PaymentStatusPill } from './PaymentStatusPill';
 import { RefundNotices } from './RefundNotices';
 

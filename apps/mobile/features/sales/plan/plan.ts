@@ -1,5 +1,5 @@
 import { dayOf, type Day } from '@intercity/core/rules/time';
-import { firstTravelDay } from '@intercity/core/rules/transport/travel-day';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import { useNow } from '@/lib/clock';
 import { createOwnStore } from '@/lib/own-store';
 

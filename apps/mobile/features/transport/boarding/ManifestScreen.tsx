@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/share';
 import { tripLine } from '../staff/trip-line';
 import { WithManifest } from '../staff/WithManifest';
 import { checkpointHtml, checkpointText } from './checkpoint-list';

@@ -10,7 +10,7 @@ import { queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { setLanguage } from '@/lib/i18n/language';
-import { signIn } from '@/lib/session/lifecycle';
+import { signIn } from '@/lib/account/lifecycle';
 import { FORMATS } from '@/locales/formats';
 import { translator } from '@/locales/translator';
 import { launchApp, phoneNumber, signInOverHttp } from '@/testing/app';

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/share';
 import { tripLine } from '../staff/trip-line';
 import { VoidSaleSheet } from './VoidSaleSheet';
 

@@ -1,5 +1,5 @@
 import { defineTask } from 'expo-task-manager';
-import { restoreSession } from '@/lib/session/lifecycle';
+import { restoreSession } from '@/lib/account/lifecycle';
 import { LOCATION_TASK, stopLocationUpdates } from './location-updates';
 import { recordFixes, type Fix } from './position-buffer';
 

@@ -1,3 +1,4 @@
+import type { ResponseOf } from '@intercity/core/contract/call';
 import { MOST_COMPARED, searchTrips, tripQuery, type TripQuery } from '@intercity/core/contract/transport/search';
 import { NO_TRIP_FILTERS } from '@intercity/core/rules/transport/trip-filters';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
@@ -5,14 +6,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toast';
-import { PartyVehicle } from '@/features/journeys';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow, useToday } from '@/lib/clock';
@@ -28,11 +28,20 @@ import { TripSearchForm } from './TripSearchForm';
 
 const POLL_MS = 60_000;
 
+interface Slots {
+  /** Another way to make the searched trip, which a higher area offers beside the coaches. */
+  OtherWay: ComponentType<{
+    search: TripQuery;
+    trips: ResponseOf<typeof searchTrips>['items'];
+    from: string | undefined;
+  }>;
+}
+
 function changeSearch(change: Partial<TripQuery>): void {
   router.setParams(change);
 }
 
-function TripResults({ query, from }: { query: TripQuery; from?: string }): ReactNode {
+function TripResults({ query, from, OtherWay }: Slots & { query: TripQuery; from?: string }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
@@ -44,7 +53,7 @@ function TripResults({ query, from }: { query: TripQuery; from?: string }): Reac
   const search = useApiQuery(searchTrips, { query }, { poll: POLL_MS });
   const trips = search.data?.items.filter(({ departAt }) => departAt > now) ?? [];
   const hasSeats = trips.some((trip) => hasRoom(trip, query.pax));
-  const vehicle = <PartyVehicle search={query} trips={trips} from={from} />;
+  const vehicle = <OtherWay search={query} trips={trips} from={from} />;
   const party = { pax: query.pax, from };
   const picked = ticked.filter((id) => trips.some((trip) => trip.id === id));
 
@@ -103,7 +112,7 @@ function TripResults({ query, from }: { query: TripQuery; from?: string }): Reac
 }
 
 /** A link without a date, or with a past one, searches today. One that names no route shows the form. */
-export function TripResultsScreen(): ReactNode {
+export function TripResultsScreen(slots: Slots): ReactNode {
   const today = useToday();
   const { from, ...params } = useLocalSearchParams<{ from?: string }>();
   const { data: query } = tripQuery.safeParse({ date: today, ...params });
@@ -114,5 +123,5 @@ export function TripResultsScreen(): ReactNode {
       </Screen>
     );
   const date = query.date > today ? query.date : today;
-  return <TripResults key={query.origin + query.dest} query={{ ...query, date }} from={from} />;
+  return <TripResults key={query.origin + query.dest} query={{ ...query, date }} from={from} {...slots} />;
 }

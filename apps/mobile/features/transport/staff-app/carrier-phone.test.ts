@@ -14,7 +14,7 @@ import { api } from '@/lib/api/client';
 import * as transport from '@/lib/api/transport';
 import { serverNow } from '@/lib/clock';
 import { markOnline } from '@/lib/online';
-import { signIn, signOut } from '@/lib/session/lifecycle';
+import { signIn, signOut } from '@/lib/account/lifecycle';
 import { useSession } from '@/lib/session/store';
 import { signInOverHttp } from '@/testing/app';
 import { checkpointHtml } from '../boarding/checkpoint-list';

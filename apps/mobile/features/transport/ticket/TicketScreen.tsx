@@ -1,4 +1,4 @@
-import { getBooking, type Booking } from '@intercity/core/contract/transport/bookings';
+import { cancelBooking, getBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { router, useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
@@ -12,14 +12,22 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { PassengersRow } from '../booking/PassengersRow';
-import { JourneyNotice, OrderJourneyRow, OrderOffers } from '@/features/journeys';
-import { CallRow, CancelOrder, HelpAction, orderPeriod, PayOrder, ReviewAction, subjectTitle } from '@/features/sales';
+import {
+  CallRow,
+  CancelOrder,
+  HelpAction,
+  orderPeriod,
+  PayOrder,
+  ReviewAction,
+  subjectTitle,
+  type OrderSlots,
+} from '@/features/sales';
 import { TrackAction } from '../tracking/TrackAction';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
 import { useFormat, type Format } from '@/lib/format';
 import { useT, type Translate } from '@/lib/i18n/language';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/share';
 import { BoardingPass } from './BoardingPass';
 import { TicketNotice } from './TicketNotice';
 
@@ -47,7 +55,7 @@ function ticketText(booking: Booking, code: string, t: Translate, format: Format
   ].join('\n');
 }
 
-function Ticket({ booking }: { booking: Booking }): ReactNode {
+function Ticket({ booking, Notice, Related }: OrderSlots<Booking> & { booking: Booking }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
@@ -55,7 +63,7 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
   return (
     <>
       <TicketNotice booking={booking} />
-      <JourneyNotice orderId={booking.id} />
+      <Notice orderId={booking.id} />
       <BoardingPass booking={booking} />
       <TrackAction booking={booking} />
       <ReviewAction order={booking} />
@@ -75,15 +83,14 @@ function Ticket({ booking }: { booking: Booking }): ReactNode {
           />
         )}
       </Card>
-      <OrderJourneyRow orderId={booking.id} />
-      <OrderOffers order={booking} />
+      <Related order={booking} />
       <HelpAction orderId={booking.id} />
-      <CancelOrder order={booking} />
+      <CancelOrder call={cancelBooking} order={booking} />
     </>
   );
 }
 
-export function TicketScreen(): ReactNode {
+export function TicketScreen(slots: OrderSlots<Booking>): ReactNode {
   const t = useT();
   const format = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -105,7 +112,7 @@ export function TicketScreen(): ReactNode {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(loaded) => <Ticket booking={loaded} />}</QueryView>
+      <QueryView query={query}>{(loaded) => <Ticket booking={loaded} {...slots} />}</QueryView>
     </Screen>
   );
 }

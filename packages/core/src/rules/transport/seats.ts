@@ -1,10 +1,12 @@
+import { MAX_PARTY_SIZE } from '../party';
+
 export interface Layout {
   rows: number;
   cols: number;
   blocked: string[];
 }
 
-export const MAX_SEATS_PER_BOOKING = 9;
+export const MAX_SEATS_PER_BOOKING = MAX_PARTY_SIZE;
 export const HOLD_MINUTES = 10;
 export const COLUMN_LETTERS = 'ABCDEFGH';
 

@@ -4,7 +4,7 @@ import { journeyGaps, rentalStartFrom, type Gaps, type Party } from '@intercity/
 import { shareOf } from '@intercity/core/rules/money';
 import { rentalDays, vehicleTitle } from '@intercity/core/rules/rental/rental';
 import { dayOf, instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
-import { firstTravelDay } from '@intercity/core/rules/transport/travel-day';
+import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import type { Scope } from '../../../context';
 import { freeOffers } from '../../rental';
 import { readJourney } from '../plans/journeys.service';

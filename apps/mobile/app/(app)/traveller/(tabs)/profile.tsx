@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/identity/profile/ProfileScreen';
+export { ProfileWithDeletion as default } from '@/features/support/deletion/ProfileWithDeletion';

@@ -1,1 +1,1 @@
-export { RentalScreen as default } from '@/features/rental/rentals/RentalScreen';
+export { RentalWithJourney as default } from '@/features/journeys/screens/RentalWithJourney';

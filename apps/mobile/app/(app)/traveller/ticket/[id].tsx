@@ -1,1 +1,1 @@
-export { TicketScreen as default } from '@/features/transport/ticket/TicketScreen';
+export { TicketWithJourney as default } from '@/features/journeys/screens/TicketWithJourney';

@@ -1,1 +1,1 @@
-export { TripResultsScreen as default } from '@/features/transport/search/TripResultsScreen';
+export { ResultsWithVehicle as default } from '@/features/journeys/screens/ResultsWithVehicle';

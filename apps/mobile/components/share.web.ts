@@ -1,5 +1,5 @@
-import { toast } from '@/components/Toast';
-import { currentLanguage, translator } from './i18n/language';
+import { toast } from './Toast';
+import { currentLanguage, translator } from '@/lib/i18n/language';
 
 /** Most desktop browsers have no share sheet, so there the text is copied. */
 export async function shareText(text: string): Promise<void> {

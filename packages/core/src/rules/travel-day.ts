@@ -1,4 +1,4 @@
-import { dayOf, plusDays, timeOf, type Day, type Instant } from '../time';
+import { dayOf, plusDays, timeOf, type Day, type Instant } from './time';
 
 /** By then the day's coaches have nearly all left, and the agencies have closed. */
 const TOO_LATE = '20:00';

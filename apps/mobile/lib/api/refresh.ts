@@ -1,7 +1,7 @@
 import { refreshSession, type Tokens } from '@intercity/core/contract/identity/accounts';
-import { ApiError, hasCode } from '../api/api-error';
-import { send } from '../api/transport';
-import { endSession, saveTokens, storedSession, useSession } from './store';
+import { ApiError, hasCode } from './api-error';
+import { send } from './transport';
+import { endSession, saveTokens, storedSession, useSession } from '../session/store';
 
 let underWay: Promise<Tokens> | null = null;
 

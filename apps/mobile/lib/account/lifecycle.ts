@@ -2,7 +2,7 @@ import { getMe, signOut as signOutCall, type Tokens, type User } from '@intercit
 import { cacheAnswer } from '../api/cache';
 import { api } from '../api/client';
 import { closeOfflineCache, eraseOfflineCache, openOfflineCache } from '../api/offline-cache';
-import { endSession, startSession, storedSession, useSession } from './store';
+import { endSession, startSession, storedSession, useSession } from '../session/store';
 
 /** Needs no network. A background task calls it too, since it may start without the app's screens. */
 export async function restoreSession(): Promise<void> {

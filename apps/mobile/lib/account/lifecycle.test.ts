@@ -8,7 +8,7 @@ import { api } from '../api/client';
 import { closeOfflineCache } from '../api/offline-cache';
 import * as transport from '../api/transport';
 import { restoreSession, signIn, signOut } from './lifecycle';
-import { useSession } from './store';
+import { useSession } from '../session/store';
 
 const ALL = { query: {} };
 const KEPT_ANSWER = { items: [], nextCursor: 'kept' };

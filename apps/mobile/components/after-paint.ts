@@ -1,4 +1,0 @@
-/** A phone draws on another thread, so nothing has to wait. */
-export function afterPaint(work: () => void): void {
-  work();
-}
