@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
 import { TEXT_SCALE } from './text-scale';
@@ -27,6 +27,15 @@ function textAlign(align: Align, isRtl: boolean): TextStyle['textAlign'] {
   return (align === 'end') === (isRtl && Platform.OS === 'web') ? 'left' : 'right';
 }
 
+const RIGHT_TO_LEFT = '\u200f';
+const LINE_NOT_LED_BY_ARABIC = /^(?=[^\u0621-\u064a\n])/gm;
+
+/** Android ignores `writingDirection`, and runs each line the way of its first letter. */
+function leadRightToLeft(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return children.replace(LINE_NOT_LED_BY_ARABIC, RIGHT_TO_LEFT);
+  return [RIGHT_TO_LEFT, ...Children.toArray(children)];
+}
+
 // Texts and icons are most of any screen, and rarely change when it renders again.
 export const Text = memo(function Text({
   variant = 'body',
@@ -38,6 +47,7 @@ export const Text = memo(function Text({
   grow,
   maxFontSizeMultiplier,
   style,
+  children,
   ...props
 }: StyledTextProps): ReactNode {
   const direction = useDirection();
@@ -53,5 +63,9 @@ export const Text = memo(function Text({
     writingDirection: userText ? undefined : direction,
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   };
-  return <NativeText maxFontSizeMultiplier={largestScale} {...props} style={[look, style]} />;
+  return (
+    <NativeText maxFontSizeMultiplier={largestScale} {...props} style={[look, style]}>
+      {Platform.OS === 'android' && look.writingDirection === 'rtl' ? leadRightToLeft(children) : children}
+    </NativeText>
+  );
 });

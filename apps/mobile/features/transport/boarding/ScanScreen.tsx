@@ -68,7 +68,8 @@ function Scanner({ manifest }: { manifest: Manifest }): ReactNode {
       }
     >
       <View style={styles.stage}>
-        <View aria-hidden={shown !== null} style={StyleSheet.absoluteFill}>
+        {/* Were this view flattened while it is not hidden, each result would move the camera, which stops it on iOS. */}
+        <View collapsable={false} aria-hidden={shown !== null} style={StyleSheet.absoluteFill}>
           <ScanCamera onQr={(qrToken) => present({ qrToken })} />
         </View>
         {shown && <ScanResultCard check={shown} manifest={manifest} />}

@@ -22,6 +22,11 @@ export function writeTicketToken(claims: TicketClaims, sign: (message: Uint8Arra
   return `${message}.${base64urlnopad.encode(sign(asciiBytes(message)))}`;
 }
 
+/** Builds the table that the first check would otherwise build, which takes a phone about half a second. */
+export function prepareTicketReader(): void {
+  ed25519.Point.BASE.multiplyUnsafe(2n);
+}
+
 /** The claims of a genuine token, or null. The public key is in base64url, as a manifest carries it. */
 export function readTicketToken(token: string, publicKey: string): TicketClaims | null {
   const [, message, bookingId, tripId, seats, signature] = TOKEN.exec(token.trim()) ?? [];
