@@ -185,7 +185,7 @@ test('in Arabic at 360 points, trips compare side by side, and a journey with a 
     path: `/traveller/trips?origin=nouakchott&dest=nouadhibou&date=${date}&pax=1`,
   });
   const group = (name: string) => page.getByRole('group', { name, exact: true });
-  const best = (name: string) => page.getByRole('img', { name: t('search.compare.best', { name }) });
+  const best = (name: string) => page.getByRole('img', { name: t('common.compare.best', { name }) });
 
   await test.step('one five-star review does not beat two hundred at 4.8', async () => {
     await page.getByRole('tab', { name: t('search.sorts.rating') }).click();
@@ -197,7 +197,7 @@ test('in Arabic at 360 points, trips compare side by side, and a journey with a 
   await test.step('the best of each row is marked, and a new carrier’s punctuality is withheld', async () => {
     for (const trip of ['Acacia Lignes 06:00', 'Dune Express 07:00', 'Flamant Bleu 19:00', 'Dune Express 15:00'])
       await group(trip).getByRole('checkbox').click();
-    await expect(page.getByText(t('search.compare.most'))).toBeVisible();
+    await expect(page.getByText(t('common.compare.most'))).toBeVisible();
     await page.getByRole('button', { name: t('search.compare.open', { count: 3 }) }).click();
 
     const total = t('search.change.totalFor', { passengers: t('common.passengers', { count: 1 }) });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 import { colors, sizes, space } from './tokens';
@@ -21,6 +22,8 @@ interface Props {
   back?: boolean | (() => void);
   /** Stands at the end of the title's line. */
   action?: ReactNode;
+  /** Puts the way back, the title and its action on one fixed line, where the content needs the height. */
+  compact?: boolean;
   /** The main action, fixed at the bottom. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -44,11 +47,32 @@ function BackLink({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
+function TitleBar({ title, subtitle, action, onBack }: Props & { onBack: () => void }): ReactNode {
+  const t = useT();
+  return (
+    <Inline gap="none" style={[styles.column, styles.bar]}>
+      <IconButton icon={ChevronLeft} variant="plain" mirror label={t('common.back')} onPress={onBack} />
+      <Stack gap="none" grow>
+        <Text role="heading" variant="control" weight="bold">
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {action}
+    </Inline>
+  );
+}
+
 export function Screen({
   title,
   subtitle,
   back = true,
   action,
+  compact,
   footer,
   onRefresh,
   scroll = true,
@@ -61,6 +85,7 @@ export function Screen({
   // The tab bar already keeps clear of the home bar.
   const paddingBottom = segments.includes('(tabs)') ? 0 : insets.bottom;
 
+  const onBack = typeof back === 'function' ? back : goBack;
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
@@ -68,7 +93,7 @@ export function Screen({
 
   const body = (
     <Stack gap="lg" style={[styles.column, !back && styles.withoutBack, scroll ? styles.scrolled : styles.fill]}>
-      {Boolean(title) && (
+      {Boolean(title) && !compact && (
         <Inline>
           <Stack gap="none" grow>
             <Text role="heading" variant="title">
@@ -85,7 +110,11 @@ export function Screen({
 
   return (
     <View style={[styles.screen, !footer && { paddingBottom }]}>
-      {back && <BackLink onPress={back === true ? goBack : back} />}
+      {compact ? (
+        <TitleBar title={title} subtitle={subtitle} action={action} onBack={onBack} />
+      ) : (
+        back && <BackLink onPress={onBack} />
+      )}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -112,6 +141,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.xl },
+  bar: { paddingHorizontal: space.xs, paddingVertical: space.xs },
   withoutBack: { paddingTop: space.lg },
   scrolled: { paddingBottom: space.xxl },
   fill: { flex: 1 },

@@ -1,109 +1,15 @@
 import type { Language } from '@intercity/core/contract/fields';
-import { wholeOuguiya, type Amount } from '@intercity/core/rules/money';
 import { internationalPhone } from '@intercity/core/rules/phone';
-import { isolate } from '@intercity/core/rules/text';
-import { dayOf, instantAt, MINUTES_PER_HOUR, timeOf, type Instant } from '@intercity/core/rules/time';
-import { townById } from '@intercity/core/rules/towns';
+import { createFormat, type CommonFormat } from '@intercity/core/words/formats';
 import { translator } from './translator';
 
-const NBSP = '\u00a0';
-const MARKS = {
-  fr: { thousands: NBSP, decimal: ',', arrow: '→', list: ', ' },
-  en: { thousands: ',', decimal: '.', arrow: '→', list: ', ' },
-  ar: { thousands: NBSP, decimal: '.', arrow: '←', list: '، ' },
-};
-
-type DayOrInstant = string;
-
-export interface Format {
-  /** "1 200", or "4,8" with one decimal. */
-  number: (value: number, decimals?: number) => string;
-  /** "1 200 MRU", in whole ouguiya. */
-  money: (amount: Amount | number) => string;
-  /** "mer." */
-  weekday: (when: DayOrInstant) => string;
-  /** "10 mars" */
-  dayMonth: (when: DayOrInstant) => string;
-  /** "mars 2027" */
-  month: (when: DayOrInstant) => string;
-  /** "mer. 10 mars" */
-  day: (when: DayOrInstant) => string;
-  /** "10 mars 2027" */
-  date: (when: DayOrInstant) => string;
-  /** "07:00" */
-  time: (instant: Instant) => string;
-  /** "mer. 10 mars, 07:00" */
-  dayTime: (instant: Instant) => string;
-  /** "07:00–13:30" */
-  timeRange: (from: Instant, to: Instant) => string;
-  /** "6 h 30" */
-  duration: (minutes: number) => string;
-  town: (townId: string) => string;
-  /** "Nouakchott → Atar" */
-  route: (originId: string, destId: string) => string;
+export interface Format extends CommonFormat {
   phone: (e164: string) => string;
-  /** A seat, a ticket code or a reference, which keeps its order inside Arabic text. */
-  code: (text: string) => string;
-  /** "3A, 3B" */
-  seats: (codes: readonly string[]) => string;
-  list: (items: readonly string[]) => string;
 }
 
-// Names come from the locale files: phones differ in what their `Intl` knows of Mauritania.
-function createFormat(language: Language): Format {
-  const t = translator(language);
-  const marks = MARKS[language];
-  const code = (text: string): string => (language === 'ar' ? isolate(text) : text);
-  const calendar = (when: string): Date => new Date(instantAt(dayOf(when)));
-  const nameAt = (names: 'months' | 'shortMonths' | 'weekdays', index: number): string =>
-    t(`common.calendar.${names}`).split(',')[index] ?? '';
-
-  const number = (value: number, decimals = 0): string => {
-    const digits = Math.abs(value)
-      .toFixed(decimals)
-      .replace('.', marks.decimal)
-      .replace(/\B(?=(\d{3})+\b)/g, marks.thousands);
-    return value < 0 ? code(`−${digits}`) : digits;
-  };
-  const weekday = (when: string): string => nameAt('weekdays', calendar(when).getUTCDay());
-  const dayMonth = (when: string): string =>
-    `${calendar(when).getUTCDate()}${NBSP}${nameAt('shortMonths', calendar(when).getUTCMonth())}`;
-  const month = (when: string): string =>
-    `${nameAt('months', calendar(when).getUTCMonth())} ${calendar(when).getUTCFullYear()}`;
-  const day = (when: string): string => `${weekday(when)} ${dayMonth(when)}`;
-  const town = (townId: string): string => townById(townId)[language];
-
-  const duration = (total: number): string => {
-    const hours = Math.floor(Math.round(total) / MINUTES_PER_HOUR);
-    const minutes = Math.round(total) % MINUTES_PER_HOUR;
-    if (hours === 0) return t('common.duration.minutes', { minutes });
-    if (minutes === 0) return t('common.duration.hours', { hours });
-    return t('common.duration.both', { hours, minutes: String(minutes).padStart(2, '0') });
-  };
-
-  return {
-    number,
-    money: (amount) => `${number(Number(wholeOuguiya(String(amount))))}${NBSP}${t('common.currency')}`,
-    weekday,
-    dayMonth,
-    month,
-    day,
-    date: (when) => `${calendar(when).getUTCDate()} ${month(when)}`,
-    time: timeOf,
-    dayTime: (instant) => day(instant) + marks.list + timeOf(instant),
-    timeRange: (from, to) => code(`${timeOf(from)}–${timeOf(to)}`),
-    duration,
-    town,
-    route: (originId, destId) => `${town(originId)} ${marks.arrow} ${town(destId)}`,
-    phone: (e164) => code(internationalPhone(e164).replaceAll(' ', NBSP)),
-    code,
-    seats: (codes) => code(codes.join(', ')),
-    list: (items) => items.join(marks.list),
-  };
+function formatOf(language: Language): Format {
+  const format = createFormat(language, translator(language));
+  return { ...format, phone: (e164) => format.code(internationalPhone(e164).replaceAll(' ', '\u00a0')) };
 }
 
-export const FORMATS: Record<Language, Format> = {
-  fr: createFormat('fr'),
-  ar: createFormat('ar'),
-  en: createFormat('en'),
-};
+export const FORMATS: Record<Language, Format> = { fr: formatOf('fr'), ar: formatOf('ar'), en: formatOf('en') };

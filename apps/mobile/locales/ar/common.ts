@@ -1,8 +1,9 @@
+import { commonWords } from '@intercity/core/words/ar/common';
 import type { common as english } from '../en/common';
 import type { Arabic } from '../types';
 
 export const common: Arabic<typeof english> = {
-  appName: 'إنترسيتي',
+  ...commonWords,
   back: 'رجوع',
   close: 'إغلاق',
   cancel: 'إلغاء',
@@ -20,10 +21,7 @@ export const common: Arabic<typeof english> = {
   remove: 'إزالة {{name}}',
   more: '{{name}}: زيادة',
   fewer: '{{name}}: إنقاص',
-  today: 'اليوم',
-  tomorrow: 'غدًا',
   total: 'المجموع',
-  currency: 'أوقية',
   offline: 'لا يوجد اتصال. تذاكرك متاحة، أما البحث والحجز والدفع فمتوقفة.',
   rating: 'التقييم',
   notRated: 'لا تقييمات بعد',
@@ -58,15 +56,13 @@ export const common: Arabic<typeof english> = {
   points_few: '{{count}} نقاط',
   points_many: '{{count}} نقطة',
   points_other: '{{count}} نقطة',
-  duration: {
-    minutes: '{{minutes}} د',
-    hours: '{{hours}} س',
-    both: '{{hours}} س {{minutes}} د',
-  },
-  calendar: {
-    weekdays: 'الأحد,الاثنين,الثلاثاء,الأربعاء,الخميس,الجمعة,السبت',
-    months: 'يناير,فبراير,مارس,إبريل,مايو,يونيو,يوليو,أغشت,شتمبر,أكتوبر,نوفمبر,دجمبر',
-    shortMonths: 'يناير,فبراير,مارس,إبريل,مايو,يونيو,يوليو,أغشت,شتمبر,أكتوبر,نوفمبر,دجمبر',
+  compare: {
+    pick: 'قارن',
+    oneMore: 'اختر عرضًا آخر',
+    clear: 'إلغاء الاختيار',
+    most: 'يمكن مقارنة ثلاثة عروض على الأكثر. ألغِ واحدًا أولًا.',
+    best: 'الأفضل: {{name}}',
+    legend: 'تشير العلامة إلى أفضل قيمة في كل سطر.',
   },
   town: {
     choose: 'اختر مدينة',

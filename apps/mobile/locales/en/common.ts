@@ -1,5 +1,7 @@
+import { commonWords } from '@intercity/core/words/en/common';
+
 export const common = {
-  appName: 'Intercity',
+  ...commonWords,
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
@@ -17,10 +19,7 @@ export const common = {
   remove: 'Remove {{name}}',
   more: '{{name}}: one more',
   fewer: '{{name}}: one fewer',
-  today: 'Today',
-  tomorrow: 'Tomorrow',
   total: 'Total',
-  currency: 'MRU',
   offline: 'Offline. Your tickets still open; search, booking and payment must wait.',
   rating: 'Rating',
   notRated: 'No reviews yet',
@@ -35,15 +34,13 @@ export const common = {
   days_other: '{{count}} days',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
-  duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    both: '{{hours}} h {{minutes}}',
-  },
-  calendar: {
-    weekdays: 'Sun,Mon,Tue,Wed,Thu,Fri,Sat',
-    months: 'January,February,March,April,May,June,July,August,September,October,November,December',
-    shortMonths: 'Jan,Feb,Mar,Apr,May,Jun,Jul,Aug,Sep,Oct,Nov,Dec',
+  compare: {
+    pick: 'Compare',
+    oneMore: 'Tick one more',
+    clear: 'Untick all',
+    most: 'Up to three can be compared. Untick one first.',
+    best: 'Best: {{name}}',
+    legend: 'A tick marks the best value of a row.',
   },
   town: {
     choose: 'Choose a town',

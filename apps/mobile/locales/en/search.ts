@@ -1,4 +1,7 @@
+import { tripWords } from '@intercity/core/words/en/trips';
+
 export const search = {
+  ...tripWords,
   form: {
     lead: 'All carriers, one search',
     title: 'Where to?',
@@ -16,10 +19,7 @@ export const search = {
   recent: 'Recent routes',
   popular: 'Popular from {{town}}',
   seeOptions: 'See the options',
-  fromFare: 'from {{fare}}',
   edit: 'Change the search',
-  trips_one: '{{count}} trip',
-  trips_other: '{{count}} trips',
   outOf: 'of {{total}}',
   sortBy: 'Sort by',
   sorts: {
@@ -27,35 +27,6 @@ export const search = {
     price: 'Price',
     duration: 'Duration',
     rating: 'Rating',
-  },
-  badges: {
-    cheapest: 'Cheapest',
-    fastest: 'Fastest',
-    bestRated: 'Best rated',
-  },
-  vehicles: {
-    coach: 'Coach',
-    minibus: 'Minibus',
-  },
-  features: {
-    air_conditioning: 'Air conditioning',
-    usb: 'USB ports',
-    luggage: 'Luggage included',
-    pickup: 'Home pick-up',
-  },
-  trip: {
-    daysLater_one: 'the next day',
-    daysLater_other: '{{count}} days later',
-    seatsLeft_one: '{{count}} seat left',
-    seatsLeft_other: '{{count}} seats left',
-    fewSeats_one: 'Last seat',
-    fewSeats_other: 'Only {{count}} seats left',
-    noRoom_one: 'No room for {{pax}}: {{count}} seat left',
-    noRoom_other: 'No room for {{pax}}: {{count}} seats left',
-    full: 'Full',
-    free: 'Free',
-    perSeat: 'per seat',
-    totalFor: '{{total}} for {{pax}}',
   },
   days: {
     caption: 'fares from (MRU)',
@@ -79,15 +50,6 @@ export const search = {
       carrier: 'Carrier',
     },
   },
-  none: {
-    day: 'No direct trip on sale that day',
-    full: 'No room that day for {{passengers}}',
-    today: 'No more direct trips today',
-    direct: 'No direct trip between these towns',
-    route: 'No trip on sale between these towns',
-    routeHint: 'Try a larger town nearby, or rent a vehicle.',
-    nearestDays: 'Nearest days with seats',
-  },
   change: {
     title: 'With one change',
     terms: 'You buy two separate tickets, one after the other. The second vehicle does not wait if the first is late.',
@@ -99,17 +61,11 @@ export const search = {
   },
   compare: {
     title: 'Side by side',
-    pick: 'Compare',
-    oneMore: 'Tick one more trip',
     open_one: 'Compare {{count}} trip',
     open_other: 'Compare {{count}} trips',
-    clear: 'Untick all',
-    most: 'Up to three trips can be compared. Untick one first.',
     book: 'Book',
     yes: 'Yes',
     no: 'No',
-    best: 'Best: {{name}}',
-    legend: 'A tick marks the best value of a row.',
     ratingRule: 'A rating counts for more with more reviews.',
     someGone: 'A trip that you picked is no longer on sale.',
     allGone: 'These trips are no longer on sale',

@@ -1,8 +1,9 @@
+import { commonWords } from '@intercity/core/words/fr/common';
 import type { common as english } from '../en/common';
 import type { French } from '../types';
 
 export const common: French<typeof english> = {
-  appName: 'Intercity',
+  ...commonWords,
   back: 'Retour',
   close: 'Fermer',
   cancel: 'Annuler',
@@ -20,10 +21,7 @@ export const common: French<typeof english> = {
   remove: 'Retirer {{name}}',
   more: '{{name}} : un de plus',
   fewer: '{{name}} : un de moins',
-  today: 'Aujourd’hui',
-  tomorrow: 'Demain',
   total: 'Total',
-  currency: 'MRU',
   offline: 'Hors ligne. Vos billets restent lisibles ; recherche, réservation et paiement attendront.',
   rating: 'Note',
   notRated: 'Pas encore d’avis',
@@ -38,15 +36,13 @@ export const common: French<typeof english> = {
   days_other: '{{count}} jours',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
-  duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    both: '{{hours}} h {{minutes}}',
-  },
-  calendar: {
-    weekdays: 'dim.,lun.,mar.,mer.,jeu.,ven.,sam.',
-    months: 'janvier,février,mars,avril,mai,juin,juillet,août,septembre,octobre,novembre,décembre',
-    shortMonths: 'janv.,févr.,mars,avr.,mai,juin,juil.,août,sept.,oct.,nov.,déc.',
+  compare: {
+    pick: 'Comparer',
+    oneMore: 'Cochez-en un autre',
+    clear: 'Tout décocher',
+    most: 'On en compare trois au plus. Décochez-en un d’abord.',
+    best: 'Meilleur\u00a0: {{name}}',
+    legend: 'Une coche signale la meilleure valeur de la ligne.',
   },
   town: {
     choose: 'Choisir une ville',

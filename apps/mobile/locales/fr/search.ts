@@ -1,7 +1,9 @@
+import { tripWords } from '@intercity/core/words/fr/trips';
 import type { search as english } from '../en/search';
 import type { French } from '../types';
 
 export const search: French<typeof english> = {
+  ...tripWords,
   form: {
     lead: 'Toutes les compagnies, une recherche',
     title: 'Où allez-vous\u00a0?',
@@ -19,10 +21,7 @@ export const search: French<typeof english> = {
   recent: 'Trajets récents',
   popular: 'Populaires depuis {{town}}',
   seeOptions: 'Voir les possibilités',
-  fromFare: 'dès {{fare}}',
   edit: 'Modifier la recherche',
-  trips_one: '{{count}} trajet',
-  trips_other: '{{count}} trajets',
   outOf: 'sur {{total}}',
   sortBy: 'Trier par',
   sorts: {
@@ -30,35 +29,6 @@ export const search: French<typeof english> = {
     price: 'Prix',
     duration: 'Durée',
     rating: 'Note',
-  },
-  badges: {
-    cheapest: 'Le moins cher',
-    fastest: 'Le plus rapide',
-    bestRated: 'Le mieux noté',
-  },
-  vehicles: {
-    coach: 'Autocar',
-    minibus: 'Minibus',
-  },
-  features: {
-    air_conditioning: 'Climatisation',
-    usb: 'Prises USB',
-    luggage: 'Bagages inclus',
-    pickup: 'Ramassage à domicile',
-  },
-  trip: {
-    daysLater_one: 'le lendemain',
-    daysLater_other: '{{count}} jours plus tard',
-    seatsLeft_one: '{{count}} place libre',
-    seatsLeft_other: '{{count}} places libres',
-    fewSeats_one: 'Dernière place',
-    fewSeats_other: 'Plus que {{count}} places',
-    noRoom_one: 'Pas de place pour {{pax}}\u00a0: il en reste {{count}}',
-    noRoom_other: 'Pas de place pour {{pax}}\u00a0: il en reste {{count}}',
-    full: 'Complet',
-    free: 'Gratuit',
-    perSeat: 'par place',
-    totalFor: '{{total}} pour {{pax}}',
   },
   days: {
     caption: 'prix dès (MRU)',
@@ -82,15 +52,6 @@ export const search: French<typeof english> = {
       carrier: 'Compagnie',
     },
   },
-  none: {
-    day: 'Aucun trajet direct en vente ce jour-là',
-    full: 'Plus de place ce jour-là pour {{passengers}}',
-    today: 'Plus de départ direct aujourd’hui',
-    direct: 'Aucun trajet direct entre ces deux villes',
-    route: 'Aucun trajet en vente entre ces deux villes',
-    routeHint: 'Essayez une grande ville voisine, ou louez un véhicule.',
-    nearestDays: 'Jours les plus proches avec des places',
-  },
   change: {
     title: 'Avec une correspondance',
     terms:
@@ -103,17 +64,11 @@ export const search: French<typeof english> = {
   },
   compare: {
     title: 'Comparatif',
-    pick: 'Comparer',
-    oneMore: 'Cochez un autre trajet',
     open_one: 'Comparer {{count}} trajet',
     open_other: 'Comparer {{count}} trajets',
-    clear: 'Tout décocher',
-    most: 'On compare trois trajets au plus. Décochez-en un d’abord.',
     book: 'Choisir',
     yes: 'Oui',
     no: 'Non',
-    best: 'Meilleur\u00a0: {{name}}',
-    legend: 'Une coche signale la meilleure valeur de la ligne.',
     ratingRule: 'Une note pèse selon son nombre d’avis.',
     someGone: 'Un trajet choisi n’est plus en vente.',
     allGone: 'Ces trajets ne sont plus en vente',

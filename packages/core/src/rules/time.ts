@@ -31,3 +31,8 @@ export function instantAt(day: Day, time = '00:00'): Instant {
 export function plusDays(day: Day, days: number): Day {
   return dayOf(plusMinutes(instantAt(day), days * MINUTES_PER_DAY));
 }
+
+/** How many midnights lie between two days or times. Negative when the second is the earlier. */
+export function daysApart(from: string, to: string): number {
+  return minutesBetween(instantAt(dayOf(from)), instantAt(dayOf(to))) / MINUTES_PER_DAY;
+}

@@ -74,7 +74,7 @@ function Table({ trips, party }: Props): ReactNode {
                       <View
                         accessible
                         role="img"
-                        aria-label={t('search.compare.best', { name: trip.carrier.name })}
+                        aria-label={t('common.compare.best', { name: trip.carrier.name })}
                         style={styles.tick}
                       >
                         <Icon of={CircleCheck} tone="success" size={16} />
@@ -87,7 +87,7 @@ function Table({ trips, party }: Props): ReactNode {
           );
         })}
         <Text variant="caption" color="muted" style={styles.label}>
-          {t('search.compare.legend')} {t('search.compare.ratingRule')} {t('search.record.method')}
+          {t('common.compare.legend')} {t('search.compare.ratingRule')} {t('search.record.method')}
         </Text>
       </ScrollView>
     </View>

@@ -131,7 +131,7 @@ export function TripCard({ trip, pax, onPress, badges, onTimePercent, comparison
         {comparison && (
           <Touchable role="checkbox" aria-checked={comparison.isPicked} onPress={comparison.toggle} style={styles.pick}>
             <Text variant="label" weight="semibold" color={comparison.isPicked ? 'ink' : 'mutedOnTint'}>
-              {t('search.compare.pick')}
+              {t('common.compare.pick')}
             </Text>
             <Icon of={comparison.isPicked ? SquareCheck : Square} color={comparison.isPicked ? 'action' : 'muted'} />
           </Touchable>

@@ -60,17 +60,17 @@ function TripResults({ query, from, OtherWay }: Slots & { query: TripQuery; from
   const pick = (id: string): void => {
     if (picked.includes(id)) setTicked(picked.filter((other) => other !== id));
     else if (picked.length < MOST_COMPARED) setTicked([...picked, id]);
-    else toast(t('search.compare.most'), 'warning');
+    else toast(t('common.compare.most'), 'warning');
   };
   const chooseDay = (date: string): void => changeSearch({ date });
 
   const footer = picked.length > 0 && (
     <Inline>
-      <IconButton icon={X} variant="tint" label={t('search.compare.clear')} onPress={() => setTicked([])} />
+      <IconButton icon={X} variant="tint" label={t('common.compare.clear')} onPress={() => setTicked([])} />
       <Button
         grow
         icon={Columns3}
-        label={picked.length > 1 ? t('search.compare.open', { count: picked.length }) : t('search.compare.oneMore')}
+        label={picked.length > 1 ? t('search.compare.open', { count: picked.length }) : t('common.compare.oneMore')}
         disabled={picked.length < 2}
         onPress={() => openComparison(picked, party)}
       />
