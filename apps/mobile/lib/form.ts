@@ -21,7 +21,8 @@ interface Options<Schema extends z.ZodType, Values extends FieldValues> {
   toInput?: (values: Values) => unknown;
   /** Refusals that belong beside a field. */
   errorFields?: Partial<Record<FailureCode, FieldPath<NoInfer<Values>>>>;
-  onSubmit: (checked: z.output<Schema>, values: Values) => unknown;
+  /** An edit sends `changed()`, so that it cannot undo what was changed elsewhere since the form opened. */
+  onSubmit: (checked: z.output<Schema>, values: Values, changed: () => Partial<z.output<Schema>>) => unknown;
 }
 
 export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -31,11 +32,17 @@ export interface CheckedForm<Values extends FieldValues> extends UseFormReturn<V
   error: unknown;
 }
 
+/** The fields of `checked` whose input is no longer what the form opened with. */
+function changedFields<Checked>(checked: Checked, before: unknown, after: unknown): Partial<Checked> {
+  const differs = (name: string): boolean => JSON.stringify(get(before, name)) !== JSON.stringify(get(after, name));
+  return Object.fromEntries(Object.entries(checked ?? {}).filter(([name]) => differs(name))) as Partial<Checked>;
+}
+
 /** react-hook-form, with the schema's and the server's complaints translated and put beside their fields. */
 export function useCheckedForm<Schema extends z.ZodType, Values extends FieldValues>({
   schema,
   defaultValues,
-  toInput,
+  toInput = (values) => values,
   errorFields,
   onSubmit,
 }: Options<Schema, Values>): CheckedForm<Values> {
@@ -62,10 +69,13 @@ export function useCheckedForm<Schema extends z.ZodType, Values extends FieldVal
   };
 
   const checkAndSend = async (values: Values): Promise<void> => {
-    const result = check(schema, toInput ? toInput(values) : values);
+    const input = toInput(values);
+    const result = check(schema, input);
     if ('issues' in result) return showIssues(result.issues);
+    const changed = (): Partial<z.output<Schema>> =>
+      changedFields(result.value, toInput(form.formState.defaultValues as Values), input);
     try {
-      await onSubmit(result.value, values);
+      await onSubmit(result.value, values, changed);
     } catch (failure) {
       showFailure(failure);
     }

@@ -17,7 +17,7 @@ import { StartScreen } from './StartScreen';
 function useAccountSync(user: User): void {
   const language = useLanguage();
   const isOnline = useOnline();
-  const { data: me } = useApiQuery(getMe, {});
+  const { data: me } = useApiQuery(getMe, {}, { follows: ['points', 'payments'] });
   const { mutate: update } = useApiMutation(updateMe, { invalidates: [getMe] });
   useEffect(() => {
     if (me) void saveUser(me);

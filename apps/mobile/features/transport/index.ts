@@ -5,4 +5,3 @@ export { TripSearchForm } from './search/TripSearchForm';
 export { openResults, openSeats } from './search/links';
 export { CarrierRunner } from './staff-app/lazy-screens';
 export { TicketScreen } from './ticket/TicketScreen';
-export { keepEach } from './ticket/keep-each';

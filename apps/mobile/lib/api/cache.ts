@@ -40,7 +40,7 @@ export async function invalidate(...calls: Call[]): Promise<void> {
 
 let reloadedAt: Instant = '';
 
-/** Reloads whatever is on screen: for pull to refresh. */
+/** Reloads whatever is on screen: for pull to refresh, and never after a write. */
 export function reloadScreen(): Promise<void> {
   reloadedAt = lastServerTime();
   return queryClient.invalidateQueries();
@@ -62,14 +62,24 @@ function store(queryKey: QueryKey, data: unknown, keep: boolean): void {
   query.setData(data, { manual: true });
 }
 
-/** Stores an answer that came another way, such as from a write or a list. */
+/** Stores an answer that came from a write. A poll that left before it would undo it, and is dropped. */
 export function cacheAnswer<C extends Call>(
   call: C,
   request: RequestOf<C>,
   answer: ResponseOf<C>,
   { keep = false } = {},
 ): void {
-  store(keyOf(call, request), answer, keep);
+  const queryKey = keyOf(call, request);
+  void queryClient.cancelQueries({ queryKey, exact: true });
+  store(queryKey, answer, keep);
+}
+
+/** Stores a list's items as the answers of their own call. One that came while the list was on its way is newer, and stays. */
+export function keepEach<C extends Call>(call: C, items: (ResponseOf<C> & { id: string })[], askedAt: number): void {
+  for (const item of items) {
+    const queryKey = keyOf(call, { params: { id: item.id } });
+    if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) < askedAt) store(queryKey, item, true);
+  }
 }
 
 /** Stores the start of a list for `useApiPages`, unless the list is on screen and so looks after itself. */

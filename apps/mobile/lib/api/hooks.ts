@@ -14,12 +14,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useRef } from 'react';
-import { uuid } from '../uuid';
-import { ApiError } from './api-error';
-import { FRESH_MS, invalidate, KEPT, keyOf, queryClient } from './cache';
+import { FRESH_MS, KEPT, keyOf, queryClient } from './cache';
+import type { Topic } from './changes';
 import { api } from './client';
 import type { Parts } from './transport';
+import { write, type WriteEffects } from './write';
+
+export type Read<C extends Call> = UseQueryResult<ResponseOf<C>>;
+export type Paged<C extends Call> = UseInfiniteQueryResult<ResponseOf<C>>;
+export type Write<C extends Call> = UseMutationResult<ResponseOf<C>, Error, RequestOf<C>>;
 
 const FRESH_MS_PER_FURTHER_PAGE = 60_000;
 
@@ -30,6 +33,8 @@ interface ReadOptions {
   /** Shows the last answer while that of a changed request loads. */
   keepPrevious?: boolean;
   staleTime?: number;
+  /** The changes, made in any area, that make this answer stale. */
+  follows?: Topic[];
 }
 
 interface QueryOptions<Answer> extends ReadOptions {
@@ -37,12 +42,13 @@ interface QueryOptions<Answer> extends ReadOptions {
   poll?: number | false | ((answer: Answer | undefined) => number | false);
 }
 
-function useReadOptions({ enabled = true, keep, keepPrevious, staleTime }: ReadOptions): object {
+function useReadOptions({ enabled = true, keep, keepPrevious, staleTime, follows }: ReadOptions): object {
   // A screen under another stops polling, and reloads what is stale when it is back in view.
   const isFocused = useIsFocused();
   return {
     enabled: enabled && isFocused,
     ...(keep && KEPT),
+    ...(follows && { meta: { follows } }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(staleTime !== undefined && { staleTime }),
   };
@@ -52,7 +58,7 @@ export function useApiQuery<C extends Call>(
   call: C,
   request: RequestOf<C>,
   { poll, ...options }: QueryOptions<ResponseOf<C>> = {},
-): UseQueryResult<ResponseOf<C>> {
+): Read<C> {
   return useQuery<ResponseOf<C>>({
     ...useReadOptions(options),
     queryKey: keyOf(call, request),
@@ -101,7 +107,7 @@ export function useApiPages<C extends Call>(
   call: C,
   request: RequestOf<C>,
   { poll, ...options }: ReadOptions & { poll?: number } = {},
-): UseInfiniteQueryResult<ResponseOf<C>> {
+): Paged<C> {
   return useInfiniteQuery({
     // Going stale reloads every page, one after the other.
     staleTime: ({ state }) => FRESH_MS + ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_FURTHER_PAGE,
@@ -112,32 +118,15 @@ export function useApiPages<C extends Call>(
   });
 }
 
-interface WriteOptions<C extends Call> {
-  /** The calls whose answers this one changes. They reload after a refusal too, which often means that they were stale. */
-  invalidates?: Call[];
+interface WriteOptions<C extends Call> extends WriteEffects<C> {
   onSuccess?: (answer: ResponseOf<C>, request: RequestOf<C>) => unknown;
   onError?: (error: Error) => unknown;
 }
 
-/** An idempotent call keeps its key while the same request is repeated without a clear answer. */
+/** `write`, with its progress and its failure for a screen to show. */
 export function useApiMutation<C extends Call>(
   call: C,
-  { invalidates = [], onSuccess, onError }: WriteOptions<C> = {},
-): UseMutationResult<ResponseOf<C>, Error, RequestOf<C>> {
-  const unanswered = useRef<{ request: string; key: string } | null>(null);
-  const keyFor = (request: string): string => {
-    if (unanswered.current?.request !== request) unanswered.current = { request, key: uuid() };
-    return unanswered.current.key;
-  };
-  return useMutation({
-    mutationFn: (request: RequestOf<C>) =>
-      api(call, request, { idempotencyKey: call.idempotent && keyFor(JSON.stringify(request)) }),
-    onSuccess,
-    onError,
-    onSettled: (_, error) => {
-      const isUnclear = error instanceof ApiError && (error.status === 0 || error.status >= 500);
-      if (!isUnclear) unanswered.current = null;
-      void invalidate(...invalidates);
-    },
-  });
+  { onSuccess, onError, ...effects }: WriteOptions<C> = {},
+): Write<C> {
+  return useMutation({ mutationFn: (request: RequestOf<C>) => write(call, request, effects), onSuccess, onError });
 }

@@ -13,7 +13,7 @@ export function DepartureReminders(): null {
   const t = useT();
   const format = useFormat();
   const isWanted = useUser().notifPrefs.trip;
-  const { data } = useAgenda();
+  const { data } = useAgenda({ passive: true });
   useEffect(() => {
     if (!isWanted) return void scheduleAlerts([]);
     if (!data) return;

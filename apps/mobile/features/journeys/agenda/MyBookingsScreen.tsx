@@ -82,12 +82,12 @@ function Upcoming({ kind }: { kind: Kind }): ReactNode {
 /** The stored list is filtered on the phone, and the server is asked only where it may have more of that kind. */
 function Past({ kind }: { kind: Kind }): ReactNode {
   const { over } = useAgendaOrders();
-  const all = useApiPages(listOrders, PAST_ORDERS, { keep: true });
+  const all = useApiPages(listOrders, PAST_ORDERS, { keep: true, follows: ['orders'] });
   const needsMore = kind !== undefined && all.hasNextPage;
   const narrowed = useApiPages(
     listOrders,
     { query: { ...PAST_ORDERS.query, kind } },
-    { enabled: needsMore, keep: true },
+    { enabled: needsMore, keep: true, follows: ['orders'] },
   );
   const pages = needsMore && narrowed.data ? narrowed : all;
   const listed = pages.data?.items ?? [];

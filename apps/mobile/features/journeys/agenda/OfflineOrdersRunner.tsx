@@ -2,12 +2,12 @@ import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call'
 import { listOrders } from '@intercity/core/contract/journeys/journeys';
 import { getPayment, listPayments } from '@intercity/core/contract/sales/payments';
 import { useQuery } from '@tanstack/react-query';
-import { keepOrders, useAgenda } from '../plans/agenda';
+import { keepOrders, refreshAgenda } from '../plans/agenda';
 import { PAST_ORDERS, RECENT_PAYMENTS } from '@/features/sales';
-import { keepFirstPage } from '@/lib/api/cache';
+import { keepEach, keepFirstPage } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
-import { keepEach } from '@/features/transport';
 
+const AGENDA_POLL_MS = 60_000;
 /** History changes only with a payment or a notification, and both reload it at once. */
 const HISTORY_POLL_MS = 5 * 60_000;
 
@@ -30,7 +30,17 @@ async function keepHistory(): Promise<null> {
 
 /** Stores orders, journeys, receipts and the lists that lead to them as soon as they exist, even if never opened here. */
 export function OfflineOrdersRunner(): null {
-  useAgenda({ polls: true });
-  useQuery({ queryKey: ['kept history'], queryFn: keepHistory, refetchInterval: HISTORY_POLL_MS });
+  useQuery({
+    queryKey: ['kept agenda'],
+    queryFn: refreshAgenda,
+    refetchInterval: AGENDA_POLL_MS,
+    meta: { follows: ['payments'] },
+  });
+  useQuery({
+    queryKey: ['kept history'],
+    queryFn: keepHistory,
+    refetchInterval: HISTORY_POLL_MS,
+    meta: { follows: ['payments'] },
+  });
   return null;
 }

@@ -77,7 +77,7 @@ function Steps({ journey }: { journey: Journey }): ReactNode {
 export function JourneyScreen(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getJourney, { params: { id } }, { keep: true, poll: POLL_MS });
+  const query = useApiQuery(getJourney, { params: { id } }, { keep: true, poll: POLL_MS, follows: ['orders'] });
   const unpaid = query.data?.orders.find(({ status }) => status === 'pending_payment');
   const empty = (
     <Empty

@@ -8,13 +8,10 @@ import {
 } from '@intercity/core/contract/journeys/journeys';
 import { getRental } from '@intercity/core/contract/rental/rentals';
 import { isBooking } from '@intercity/core/rules/journeys/journey';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { keepEach } from '@/features/transport';
-import { KEPT, keyOf } from '@/lib/api/cache';
+import { keepEach, KEPT, keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
-
-const POLL_MS = 60_000;
 
 export function keepOrders(orders: AnyOrder[], askedAt: number): void {
   keepEach(getBooking, orders.filter(isBooking), askedAt);
@@ -34,15 +31,20 @@ async function fetchAgenda(): Promise<Agenda> {
   return agenda;
 }
 
-/** Reloads when its screen comes into view. The one caller that `polls` keeps it fresh for all the others. */
-export function useAgenda({ polls = false } = {}): UseQueryResult<Agenda> {
-  return useQuery({
-    ...KEPT,
-    queryKey: keyOf(getAgenda, {}),
-    queryFn: fetchAgenda,
-    enabled: useIsFocused(),
-    refetchInterval: polls && POLL_MS,
-  });
+const AGENDA = queryOptions({
+  ...KEPT,
+  queryKey: keyOf(getAgenda, {}),
+  queryFn: fetchAgenda,
+  meta: { follows: ['orders', 'payments'] },
+});
+
+export function refreshAgenda(): Promise<Agenda> {
+  return queryClient.query(AGENDA);
+}
+
+/** Reloads when its screen comes into view. A `passive` reader only follows what others load. */
+export function useAgenda({ passive = false } = {}): UseQueryResult<Agenda> {
+  return useQuery({ ...AGENDA, enabled: useIsFocused() && !passive });
 }
 
 export function useJourneyOf(orderId: string): Journey | undefined {

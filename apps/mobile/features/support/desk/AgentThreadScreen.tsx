@@ -16,10 +16,11 @@ import { Row } from '@/components/Row';
 import { cacheAnswer } from '@/lib/api/cache';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
-import { Conversation, THREAD_POLL_MS } from '../threads/Conversation';
+import { Conversation } from '../threads/Conversation';
 import { MessageForm } from '../threads/MessageForm';
 import { CustomerRow } from './CustomerRow';
 import { openOrderFile } from './queues';
+import { THREAD_POLL_MS } from '../threads/queries';
 
 export function AgentThreadScreen(): ReactNode {
   const t = useT();

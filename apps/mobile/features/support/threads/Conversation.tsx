@@ -12,8 +12,6 @@ import { useT } from '@/lib/i18n/language';
 import { PrivatePhoto } from './PrivatePhoto';
 import { ThreadStatusPill, threadTopic } from './ThreadCard';
 
-export const THREAD_POLL_MS = 5000;
-
 function Bubble({ message, author, isOwn }: { message: Message; author: string; isOwn: boolean }): ReactNode {
   const format = useFormat();
   return (

@@ -1,14 +1,13 @@
-import { getThread, listThreads, writeToSupport, type Thread } from '@intercity/core/contract/support/threads';
+import type { Thread } from '@intercity/core/contract/support/threads';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Row';
 import { ORDER_ICONS, orderHref } from '@/features/sales';
-import { cacheAnswer } from '@/lib/api/cache';
-import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
-import { Conversation, THREAD_POLL_MS } from './Conversation';
+import { Conversation } from './Conversation';
 import { MessageForm } from './MessageForm';
+import { useThread, useWriteToSupport } from './queries';
 
 function AboutOrder({ thread: { subject, orderId } }: { thread: Thread }): ReactNode {
   const t = useT();
@@ -27,11 +26,8 @@ function AboutOrder({ thread: { subject, orderId } }: { thread: Thread }): React
 export function ThreadScreen(): ReactNode {
   const t = useT();
   const params = { id: useLocalSearchParams<{ id: string }>().id };
-  const query = useApiQuery(getThread, { params }, { poll: THREAD_POLL_MS, keep: true });
-  const write = useApiMutation(writeToSupport, {
-    invalidates: [listThreads],
-    onSuccess: (thread) => cacheAnswer(getThread, { params }, thread, { keep: true }),
-  });
+  const query = useThread(params.id);
+  const write = useWriteToSupport();
   const form = <MessageForm draftName={`thread ${params.id}`} onSend={(body) => write.mutateAsync({ params, body })} />;
   return (
     <Conversation query={query} form={form} about={(thread) => <AboutOrder thread={thread} />}>

@@ -1,4 +1,3 @@
-import { listThreads } from '@intercity/core/contract/support/threads';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -8,13 +7,13 @@ import { Empty } from '@/components/Empty';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { reloadScreen } from '@/lib/api/cache';
-import { useApiPages } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
 import { ThreadCard } from './ThreadCard';
+import { useThreads } from './queries';
 
 export function ThreadsScreen(): ReactNode {
   const t = useT();
-  const threads = useApiPages(listThreads, { query: {} }, { keep: true });
+  const threads = useThreads();
   return (
     <Screen
       back={false}

@@ -1,0 +1,48 @@
+import type { Call } from '@intercity/core/contract/call';
+import type { Query } from '@tanstack/react-query';
+import { queryClient } from './cache';
+
+/**
+ * How one area tells the others what has changed, without knowing their reads.
+ * - `orders`: an order was made, changed or ended.
+ * - `payments`: money has moved, so there is a ticket or a receipt to keep on the phone.
+ * - `points`: the loyalty balance has changed.
+ */
+export type Topic = 'orders' | 'payments' | 'points';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { follows?: Topic[] };
+  }
+}
+
+export interface Effects {
+  /** The reads, of this area or a lower one, whose answers change. */
+  invalidates?: Call[];
+  /** Reaches every read that `follows` one of these. */
+  changes?: Topic[];
+}
+
+function isTouched({ queryKey, meta }: Query, { invalidates = [], changes = [] }: Effects): boolean {
+  return (
+    invalidates.some(({ path }) => path === queryKey[0]) || changes.some((topic) => meta?.follows?.includes(topic))
+  );
+}
+
+export function markStale(effects: Effects): void {
+  void queryClient.invalidateQueries({ predicate: (query) => isTouched(query, effects), refetchType: 'none' });
+}
+
+/** Reloads what is in view, unless it got a new answer since `markStale`. The rest reloads when it is next shown. */
+export function reloadStale(effects: Effects): Promise<void> {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => query.state.isInvalidated && isTouched(query, effects),
+  });
+}
+
+/** For a change that the app learns of without making it, such as a wallet's confirmation. */
+export function announce(...changes: Topic[]): Promise<void> {
+  markStale({ changes });
+  return reloadStale({ changes });
+}
