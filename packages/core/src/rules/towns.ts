@@ -33,7 +33,14 @@ const spellings = cities.map((city) => ({
   id: city.id,
   keys: [city.id, city.fr, city.ar, city.en, ...city.aliases].map(foldSpelling),
 }));
-const idsBySpelling = new Map(spellings.flatMap(({ id, keys }) => keys.map((key) => [key, id] as const)));
+const idsBySpelling = new Map(
+  spellings.flatMap(({ id, keys }) =>
+    keys.flatMap((key) => [key, key.replace(/^ال/, '')]).map((key) => [key, id] as const),
+  ),
+);
+
+/** The Arabic article as people write it, which they add to a name or leave off freely. */
+const ARTICLE = /^(ال|[ae](l|n|z|t|ch|sh)|l)(?=..)/;
 
 export function townById(id: string): Town {
   const town = townsById.get(id);
@@ -43,7 +50,9 @@ export function townById(id: string): Town {
 
 /** The id of the town that has this spelling, in any language, or null. */
 export function readTown(typed: string): string | null {
-  return townsById.has(typed) ? typed : (idsBySpelling.get(foldSpelling(typed)) ?? null);
+  if (townsById.has(typed)) return typed;
+  const key = foldSpelling(typed);
+  return idsBySpelling.get(key) ?? idsBySpelling.get(key.replace(ARTICLE, '')) ?? null;
 }
 
 const MIN_LENGTH_FOR_TYPO = 4;
@@ -62,11 +71,16 @@ const MATCHES: readonly ((typed: string, key: string) => boolean)[] = [
   (typed, key) => typed.length >= MIN_LENGTH_FOR_TYPO && isOneTypoApart(typed, key.slice(0, typed.length)),
 ];
 
+function matching(typed: string): string[] {
+  return MATCHES.flatMap((matches) =>
+    spellings.filter(({ keys }) => keys.some((key) => matches(typed, key))).map(({ id }) => id),
+  );
+}
+
 /** Towns that match what was typed so far, best first. */
 export function findTowns(query: string): Town[] {
   const typed = foldSpelling(query);
-  const ids = MATCHES.flatMap((matches) =>
-    spellings.filter(({ keys }) => keys.some((key) => matches(typed, key))).map(({ id }) => id),
-  );
-  return [...new Set(ids)].map(townById);
+  const named = readTown(query);
+  const ids = [...(named ? [named] : []), ...matching(typed)];
+  return [...new Set(ids.length > 0 ? ids : matching(typed.replace(ARTICLE, '')))].map(townById);
 }

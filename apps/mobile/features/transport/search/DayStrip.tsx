@@ -1,7 +1,7 @@
 import { listDayFares, STRIP_DAYS, type TripQuery } from '@intercity/core/contract/transport/search';
 import { compareAmounts } from '@intercity/core/rules/money';
 import { plusDays, type Day } from '@intercity/core/rules/time';
-import { winners } from '@intercity/core/rules/transport/trip-ranking';
+import { winners } from '@intercity/core/rules/ranking';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';

@@ -1,9 +1,10 @@
 import type { Connection, TripLeg } from '../../contract/transport/search';
 import { compareAmounts, sumAmounts } from '../money';
+import { byText, winners, type Ranking } from '../ranking';
 import { roadBetween } from '../roads';
 import { dayOf, MINUTES_PER_HOUR, minutesBetween } from '../time';
 import { TOWNS } from '../towns';
-import { byText, winners, type Ranking, type TripBadge } from './trip-ranking';
+import type { TripBadge } from './trip-ranking';
 
 const MIN_GAP_MINUTES = 90;
 /** A longer first leg can run later, so it needs a longer gap. */

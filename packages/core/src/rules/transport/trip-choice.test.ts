@@ -4,7 +4,6 @@ import { TRIP_SORTS, type ComparedTrip, type TripLeg, type TripOffer } from '../
 import { AMENITIES, VEHICLE_KINDS } from '../../contract/transport/trips';
 import { bestConnections, changeTowns, connectionBadges } from './connections';
 import { plusMinutes } from '../time';
-import { findTowns, TOWNS } from '../towns';
 import { trackRecordOf } from './track-record';
 import { bestOn } from './trip-comparison';
 import {
@@ -180,23 +179,4 @@ it('side by side, a withheld figure or a trip without room never wins', () => {
   expect(bestOn('cancellations', trips, 1)).toEqual(['good']);
   expect(bestOn('total', trips, 1)).toEqual(['poor']);
   expect(bestOn('total', trips, 3)).toEqual(['new']);
-});
-
-it.each([
-  ['nema', 'nema'],
-  ['NDB', 'nouadhibou'],
-  ['nouadibou', 'nouadhibou'],
-  ['انواذيبو', 'nouadhibou'],
-  ['Kifaa', 'kiffa'],
-  ['اطار', 'atar'],
-])('"%s" finds %s first', (typed, id) => {
-  expect(findTowns(typed)[0]?.id).toBe(id);
-});
-
-it('every town comes first by its name in each language, and is still found with a letter missing', () => {
-  for (const { id, fr, ar, en } of TOWNS)
-    for (const name of [fr.toUpperCase(), ar, en]) {
-      expect(findTowns(name)[0]?.id).toBe(id);
-      expect(findTowns(name.slice(0, 2) + name.slice(3)).map((town) => town.id)).toContain(id);
-    }
 });

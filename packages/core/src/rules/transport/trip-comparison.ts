@@ -1,6 +1,7 @@
 import type { ComparedTrip } from '../../contract/transport/search';
 import { compareAmounts } from '../money';
-import { byText, hasRoom, TRIP_RANKINGS, winners, type Ranking } from './trip-ranking';
+import { byText, winners, type Ranking } from '../ranking';
+import { hasRoom, TRIP_RANKINGS } from './trip-ranking';
 
 const more =
   (measure: (trip: ComparedTrip) => number): Ranking<ComparedTrip> =>

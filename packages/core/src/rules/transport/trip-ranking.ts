@@ -1,23 +1,10 @@
 import type { TripOffer, TripSort } from '../../contract/transport/search';
 import { compareAmounts } from '../money';
-
-/** Every average starts as if from this many middling reviews, so that a handful cannot outrank hundreds. */
-const PRIOR = { reviews: 10, stars: 3.5 };
-
-/** The figure that ratings are ranked by. What has no review comes last. */
-export function trustedRating({ ratingAvg, ratingCount }: { ratingAvg: number; ratingCount: number }): number {
-  if (ratingCount === 0) return 0;
-  return (ratingAvg * ratingCount + PRIOR.stars * PRIOR.reviews) / (ratingCount + PRIOR.reviews);
-}
+import { byText, trustedRating, winners, type Ranking } from '../ranking';
 
 export function hasRoom({ seatsLeft }: Pick<TripOffer, 'seatsLeft'>, partySize: number): boolean {
   return seatsLeft >= partySize;
 }
-
-/** Negative when the first is the better. */
-export type Ranking<Item> = (first: Item, second: Item) => number;
-
-export const byText: Ranking<string> = (first, second) => (first < second ? -1 : Number(first > second));
 
 export const TRIP_RANKINGS: Record<TripSort, Ranking<TripOffer>> = {
   departure: (first, second) => byText(first.departAt, second.departAt),
@@ -39,13 +26,6 @@ export function sortTrips<Offer extends TripOffer>(
       TRIP_RANKINGS.departure(first, second) ||
       byText(first.id, second.id),
   );
-}
-
-/** The items that none beats. When all are equal there is nothing to point out, and so no winner. */
-export function winners<Item>(items: readonly Item[], ranking: Ranking<Item>): Item[] {
-  const [best] = [...items].sort(ranking);
-  const tied = items.filter((item) => best !== undefined && ranking(item, best) === 0);
-  return tied.length < items.length ? tied : [];
 }
 
 const BADGE_RANKINGS = {
