@@ -10,11 +10,19 @@ export interface DemoServer {
 }
 
 /** Runs `intercity demo` from source, on a free port and with data of its own. */
-export async function startDemoServer(checkout = '.'): Promise<DemoServer> {
+export function startDemoServer(checkout = '.'): Promise<DemoServer> {
+  return startServerProcess(['apps/api/src/cli.ts', 'demo'], {}, checkout);
+}
+
+export async function startServerProcess(
+  command: string[],
+  settings: Record<string, string>,
+  checkout = '.',
+): Promise<DemoServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'intercity-demo-'));
-  const server = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/cli.ts', 'demo'], {
+  const server = spawn(process.execPath, ['--import', 'tsx', ...command], {
     cwd: checkout,
-    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error' },
+    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');

@@ -20,6 +20,8 @@ export interface Account {
 
 export interface Demo {
   url: string;
+  /** The simulated wallets' pages, which are the only other hosts that a browser may reach. */
+  walletUrls: string[];
   /** A number that no other test of this server has used. It does not end in 0, so its wallet pays. */
   freshPhone: () => string;
   /** Signs in over HTTP: as a new, named traveller unless a phone is given. */
@@ -48,12 +50,13 @@ interface Fixtures {
   openSignedOut: (options?: Opening) => Promise<Visit>;
 }
 
-function demoAt(url: string): Demo {
+export function demoAt(url: string, walletUrls: string[] = []): Demo {
   const anyone = clientOf(url);
   let phones = 0;
   const freshPhone = (): string => `4710${String(++phones).padStart(3, '0')}1`;
   return {
     url,
+    walletUrls,
     freshPhone,
     async account(phone = freshPhone()) {
       const { user, ...tokens } = await anyone.call(verifyCode, { body: { phone, code: DEMO_CODE } });
@@ -86,7 +89,8 @@ export const test = base.extend<Fixtures, { demoName: string; demo: Demo }>({
       context.on('weberror', (error) => faults.push(String(error.error().stack)));
       context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== demo.url) faults.push(`A request to ${request.url()}`);
+        if (protocol.startsWith('http') && ![demo.url, ...demo.walletUrls].includes(origin))
+          faults.push(`A request to ${request.url()}`);
       });
       const page = await context.newPage();
       pages.push(page);

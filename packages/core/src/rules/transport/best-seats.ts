@@ -11,12 +11,22 @@ function gap(first: string, second: string): number {
 const spread = (seats: string[]): number =>
   seats.reduce((sum, seat) => seats.reduce((total, other) => total + gap(seat, other), sum), 0);
 
-/** The free seats that keep a party closest together, as far forward as can be. Empty when there are too few. */
-export function bestSeatsTogether(free: readonly string[], count: number): string[] {
+/**
+ * The free seats that keep a party closest together, as far forward as can be. Empty when there are too few.
+ * Seats that are sold on another part of the way go first, which leaves the most seats free from end to end.
+ */
+export function bestSeatsTogether(
+  free: readonly string[],
+  count: number,
+  soldElsewhere: readonly string[] = [],
+): string[] {
   if (free.length < count) return [];
   const frontFirst = [...free].sort(compareSeats);
+  const rank = (seat: string): number => (soldElsewhere.includes(seat) ? 0 : 1);
   const groups = frontFirst.map((anchor) =>
-    [...frontFirst].sort((first, second) => gap(anchor, first) - gap(anchor, second)).slice(0, count),
+    [...frontFirst]
+      .sort((first, second) => rank(first) - rank(second) || gap(anchor, first) - gap(anchor, second))
+      .slice(0, count),
   );
   return groups.reduce((best, group) => (spread(group) < spread(best) ? group : best)).sort(compareSeats);
 }
