@@ -1,4 +1,5 @@
-import type { Access } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/call';
+import { hasLevelFor, mayCall } from '@intercity/core/rules/identity/access';
 import type { Context } from '../context';
 import { callerOfSession, readAccessToken } from '../modules/identity';
 import { Refusal } from '../refusal';
@@ -7,9 +8,10 @@ import type { Caller } from '../modules/route';
 /** Decides who is calling, and refuses those whom the call does not admit. */
 export async function admit(
   context: Context,
-  access: Access,
+  call: Call,
   authorization: string | undefined,
-): Promise<Pick<Caller, 'id'> | undefined> {
+): Promise<Caller | Pick<Caller, 'id'> | undefined> {
+  const { access } = call;
   if (access === 'public' || (access === 'optional' && authorization === undefined)) return undefined;
   const claims = await readAccessToken(context.keys, authorization?.replace(/^Bearer +/i, '') ?? '');
   if (!claims) throw new Refusal('unauthenticated');
@@ -17,6 +19,6 @@ export async function admit(
   if (access === 'optional') return { id: claims.userId };
   const caller = await callerOfSession(context, claims.sessionId);
   if (!caller) throw new Refusal('unauthenticated');
-  if (access !== 'signed_in' && !access.some((role) => caller.roles.includes(role))) throw new Refusal('forbidden');
-  return caller;
+  if (!mayCall(caller, call)) throw new Refusal('forbidden');
+  return hasLevelFor(caller, call) ? caller : { ...caller, orgId: null };
 }

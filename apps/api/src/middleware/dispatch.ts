@@ -29,7 +29,7 @@ function validatedPath(schema: z.ZodType, params: unknown): unknown {
 /** Admits, validates, calls and answers, as the contract describes the call. */
 export function dispatch(context: Context, { call, handle }: Route, limits?: RateLimits): RequestHandler[] {
   const run: RequestHandler = async (request, response) => {
-    const caller = await admit(context, call.access, request.headers.authorization);
+    const caller = await admit(context, call, request.headers.authorization);
     await limits?.count(call, caller?.id, request);
     const incoming = {
       caller,

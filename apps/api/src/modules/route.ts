@@ -1,4 +1,4 @@
-import type { Call, ParsedRequestOf, ResponseOf, Role } from '@intercity/core/contract/call';
+import type { Call, ParsedRequestOf, ResponseOf, Role, StaffLevel } from '@intercity/core/contract/call';
 import type { Language } from '@intercity/core/contract/fields';
 import type { Context } from '../context';
 
@@ -9,6 +9,9 @@ export interface Caller {
   orgId: string | null;
 }
 
+/** A caller as admission knows them. */
+export type SignedIn = Caller & { sessionId: string; level: StaffLevel | null };
+
 export type Staff = Caller & { orgId: string };
 
 type CallerOf<C extends Call> = C['access'] extends 'public'
@@ -16,8 +19,8 @@ type CallerOf<C extends Call> = C['access'] extends 'public'
   : C['access'] extends 'optional'
     ? Pick<Caller, 'id'> | undefined
     : C['access'] extends readonly ('carrier_staff' | 'agency_staff')[]
-      ? Staff
-      : Caller;
+      ? SignedIn & Staff
+      : SignedIn;
 
 export type Incoming<C extends Call> = ParsedRequestOf<C> & {
   caller: CallerOf<C>;

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 export const ROLES = ['traveller', 'carrier_staff', 'agency_staff', 'support'] as const;
 export type Role = (typeof ROLES)[number];
+export type StaffLevel = 'driver' | 'clerk' | 'manager';
 
 /** `public` ignores any token; `optional` reads one if it is sent; a list of roles admits any of them. */
 export type Access = 'public' | 'optional' | 'signed_in' | readonly Role[];
@@ -13,6 +14,11 @@ export interface Call {
   /** With `:name` for each of `params`. */
   path: string;
   access: Access;
+  /**
+   * The least level at which a company's staff may make it, `manager` unless given. Where travellers may make the call
+   * too, staff below that level make it as travellers.
+   */
+  level?: StaffLevel;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

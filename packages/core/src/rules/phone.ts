@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { compact } from './text';
 
 const MAURITANIA = '+222';
@@ -13,6 +13,15 @@ export function readPhone(typed: string): string | null {
 export function readOfficePhone(typed: string): string | null {
   const phone = parsePhoneNumberFromString(compact(typed), { defaultCountry: 'MR', extract: false });
   return phone?.isPossible() ? phone.number : null;
+}
+
+/** Its country's ISO code. A satellite number has none. */
+export function countryOf(phone: string): string | undefined {
+  return parsePhoneNumberFromString(phone)?.country;
+}
+
+export function isCountry(code: string): boolean {
+  return isSupportedCountry(code);
 }
 
 export function isMauritanian(phone: string): boolean {

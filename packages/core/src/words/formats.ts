@@ -1,4 +1,5 @@
 import type { Language } from '../contract/fields';
+import { addressIn, companyName, placeName, type Named, type WithOffices } from '../rules/identity';
 import { wholeOuguiya, type Amount } from '../rules/money';
 import { isolate } from '../rules/text';
 import { dayOf, daysApart, instantAt, MINUTES_PER_HOUR, timeOf, type Instant } from '../rules/time';
@@ -44,6 +45,12 @@ export interface CommonFormat {
   /** "6 h 30" */
   duration: (minutes: number) => string;
   town: (townId: string) => string;
+  /** A company's Arabic name in Arabic, if it has one. The same goes for the two below. */
+  company: (company: Named) => string;
+  /** The address of its office in a town. */
+  office: (company: WithOffices, townId: string) => string | undefined;
+  /** A departure point, a stop's place or an office's address. */
+  place: (company: WithOffices, place: string) => string;
   /** "Nouakchott → Atar" */
   route: (originId: string, destId: string) => string;
   /** A seat, a ticket code or a reference, which keeps its order inside Arabic text. */
@@ -105,6 +112,9 @@ export function createFormat(language: Language, t: Translate): CommonFormat {
     timeRange,
     duration,
     town,
+    company: (company) => companyName(company, language),
+    office: (company, townId) => addressIn(company, townId, language),
+    place: (company, place) => placeName(company, place, language),
     route: (originId, destId) => `${town(originId)} ${marks.arrow} ${town(destId)}`,
     code,
     seats: (codes) => code(codes.join(', ')),

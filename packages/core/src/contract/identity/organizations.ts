@@ -9,9 +9,12 @@ export const organizationRating = z.object({
   ratingCount: z.int(),
 });
 
+const office = z.object({ city: z.string(), address: z.string(), addressAr: z.string().optional() });
+export type Office = z.output<typeof office>;
+
 export const organization = organizationRating.extend({
   city: z.string(),
   phone: z.string(),
-  offices: z.array(z.object({ city: z.string(), address: z.string() })),
+  offices: z.array(office),
 });
 export type Organization = z.output<typeof organization>;

@@ -39,7 +39,7 @@ export async function closeSession(scope: Scope, refreshToken: string): Promise<
 
 export function callerOfSession({ db }: Scope, sessionId: string): Promise<Caller | undefined> {
   return db.maybe<Caller>(
-    `SELECT u.id, u.language, u.roles, u.org_id FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1`,
+    `SELECT u.id, u.language, u.roles, u.org_id, s.id AS session_id FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1`,
     [sessionId],
   );
 }

@@ -1,0 +1,1 @@
+export { addressIn, companyName, placeName, type Named, type WithOffices } from './company-names';
