@@ -15,6 +15,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'api', include: ['apps/api/**/*.test.ts'], globalSetup: 'apps/api/testing/global-setup.ts' },
       },
+      { extends: true, test: { name: 'native', include: ['apps/mobile/native/*.test.ts'] } },
     ],
   },
 });

@@ -233,12 +233,12 @@ test('acceptance 11: the driver’s position shows live, "delayed" 3 minutes aft
   const path = `/carrier/trips/${trip.id}/drive`;
   const driver = await open({ as: staff, path, permissions: [], geolocation: { latitude, longitude } });
   const { t } = driver;
-  await button(driver.page, t('carrier.drive.start')).click();
-  await expect(text(driver.page, t('carrier.drive.denied'))).toBeVisible();
+  await button(driver.page, t('drive.start')).click();
+  await expect(text(driver.page, t('drive.denied'))).toBeVisible();
   await driver.page.context().grantPermissions(['geolocation']);
-  await button(driver.page, t('carrier.drive.start')).click();
-  await expect(text(driver.page, t('carrier.drive.sharing'))).toBeVisible();
-  await button(driver.page, t('carrier.drive.stop')).click();
+  await button(driver.page, t('drive.start')).click();
+  await expect(text(driver.page, t('drive.sharing'))).toBeVisible();
+  await button(driver.page, t('drive.stop')).click();
 
   const { page } = await open({ as: traveller, path: `/traveller/ticket/${ticket.id}` });
   await button(page, t('tracking.title')).click();

@@ -1,4 +1,4 @@
-// Draws the app's icon, adaptive icon (also the splash) and favicon into apps/mobile/assets.
+// Draws the app's icon, adaptive icon (also the splash), notification icon and favicon into apps/mobile/assets.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -17,17 +17,25 @@ const COACH = `
   <circle cx="-17" cy="14.5" r="3.6" fill="#fff"/>
   <circle cx="17" cy="14.5" r="3.6" fill="#fff"/>`;
 
+// Android paints every opaque pixel of a notification's icon in one colour, so its windows and lamps are holes.
+const SILHOUETTE = `
+  <mask id="coach">${COACH.replaceAll(INK, '#000').replaceAll('#cbd5e1', '#fff').replace(ACCENT, '#fff')}
+    <circle cx="-17" cy="14.5" r="4.5"/><circle cx="17" cy="14.5" r="4.5"/>
+  </mask>
+  <rect x="-50" y="-50" width="100" height="100" fill="#fff" mask="url(#coach)"/>`;
+
 const PICTURES = [
   { name: 'icon', size: 1024, scale: 0.86, ground: INK, corner: 0 },
   // Android crops this one to the middle two thirds.
   { name: 'adaptive-icon', size: 1024, scale: 0.58, ground: 'none', corner: 0 },
+  { name: 'notification-icon', size: 96, scale: 1.2, ground: 'none', corner: 0, shape: SILHOUETTE },
   { name: 'favicon', size: 48, scale: 1.05, ground: INK, corner: 22 },
 ];
 
-for (const { name, size, scale, ground, corner } of PICTURES) {
+for (const { name, size, scale, ground, corner, shape = COACH } of PICTURES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-50 -50 100 100">
     <rect x="-50" y="-50" width="100" height="100" rx="${corner}" fill="${ground}"/>
-    <g transform="scale(${scale})">${COACH}</g>
+    <g transform="scale(${scale})">${shape}</g>
   </svg>`;
   await sharp(Buffer.from(svg))
     .png({ palette: true })

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import french from './locales/permissions/fr.json';
 
 const APP_ID = process.env.APP_ID ?? 'mr.intercity.app';
@@ -7,6 +8,8 @@ const BUGSNAG_API_KEY = process.env.BUGSNAG_API_KEY;
 const permissions = french.ios;
 const INK = '#0f172a';
 const LANGUAGES = ['fr', 'ar', 'en'];
+/** The server's shared links open the app. Both systems allow that only for HTTPS. */
+const LINK_HOST = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
 
 const config: ExpoConfig = {
   name: 'Intercity',
@@ -19,8 +22,10 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/permissions/${language}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: LINK_HOST ? [`applinks:${LINK_HOST}`] : undefined,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -28,8 +33,20 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Tickets and manifests name people: they stay on the phone.
     allowBackup: false,
-    // Drive mode's task is a persisted job, which Android refuses to schedule without the second.
-    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+    // docs/phone-builds.md says what each permission is for.
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM'],
+    // Expo's template declares the first, and notifee the second.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_NOTIFICATION_POLICY'],
+    intentFilters: LINK_HOST
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/go/', '/app/'].map((pathPrefix) => ({ scheme: 'https', host: LINK_HOST, pathPrefix })),
+          },
+        ]
+      : undefined,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'fr', themeColor: INK },
@@ -46,11 +63,15 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: permissions.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: permissions.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: permissions.NSLocationAlwaysUsageDescription,
-        motionUsagePermission: false,
+        // Never asked for, but the library links the motion API, and the App Store then insists on a text.
+        motionUsagePermission: permissions.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        // push-gateway.ts gives the same drawable to every other notification.
+        androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
+    'expo-background-task',
     [
       'expo-camera',
       {
@@ -76,4 +97,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-task-manager declares iOS's `fetch` mode, which neither of our tasks uses. */
+const withoutFetchMode: ConfigPlugin = (app) =>
+  withInfoPlist(app, (plist) => {
+    plist.modResults.UIBackgroundModes = plist.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return plist;
+  });
+
+export default withoutFetchMode(config);

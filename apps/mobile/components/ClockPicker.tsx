@@ -1,5 +1,5 @@
 import { dayOf, timeOf } from '@intercity/core/rules/time';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -25,46 +25,50 @@ export function ClockPicker({ mode, value, min, max, onChange, ...look }: ClockP
   const language = useLanguage();
   const [draft, setDraft] = useState<string | null>(null);
   const { pattern, now, toFace } = MODES[mode];
-  const isDialog = Platform.OS === 'android';
+  const range = {
+    mode,
+    minimumDate: min ? new Date(`${min}T00:00:00`) : undefined,
+    // The library throws on a range that ends before it starts.
+    maximumDate: max ? new Date(`${min && min > max ? min : max}T23:59:59`) : undefined,
+  };
 
+  const open = (): void => {
+    const first = value ?? min ?? now(serverNow());
+    if (Platform.OS === 'ios') return setDraft(first);
+    // As a component, Android's dialog would open afresh at each render, and lose what was chosen in it.
+    DateTimePickerAndroid.open({
+      ...range,
+      is24Hour: true,
+      value: toFace(first),
+      onValueChange: (_, face) => onChange(format(face, pattern)),
+    });
+  };
   const close = (): void => setDraft(null);
   const choose = (chosen: string): void => {
     close();
     onChange(chosen);
   };
 
-  const picker = draft !== null && (
-    <DateTimePicker
-      mode={mode}
-      value={toFace(draft)}
-      minimumDate={min ? new Date(`${min}T00:00:00`) : undefined}
-      maximumDate={max ? new Date(`${max}T23:59:59`) : undefined}
-      onValueChange={(_, face) => (isDialog ? choose : setDraft)(format(face, pattern))}
-      onDismiss={close}
-      {...(isDialog
-        ? { is24Hour: true }
-        : {
-            display: mode === 'date' ? 'inline' : 'spinner',
-            locale: PICKER_LOCALES[language],
-            accentColor: colors.action,
-          })}
-    />
-  );
   return (
     <>
-      <PickerField {...look} onPress={() => setDraft(value ?? min ?? now(serverNow()))} />
-      {isDialog
-        ? picker
-        : draft !== null && (
-            <Sheet
-              visible
-              title={look.label}
-              onClose={close}
-              footer={<Button label={t('common.done')} onPress={() => choose(draft)} />}
-            >
-              {picker}
-            </Sheet>
-          )}
+      <PickerField {...look} onPress={open} />
+      {draft !== null && (
+        <Sheet
+          visible
+          title={look.label}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={() => choose(draft)} />}
+        >
+          <DateTimePicker
+            {...range}
+            value={toFace(draft)}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={PICKER_LOCALES[language]}
+            accentColor={colors.action}
+            onValueChange={(_, face) => setDraft(format(face, pattern))}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -25,7 +25,15 @@ export const mapColors = {
   land: '#fbf4e4',
   border: '#c9bc9c',
   road: '#dcc391',
+  town: '#f1e9d8',
+  street: '#ffffff',
+  streetEdge: '#d3c8b0',
+  highway: '#fde6a2',
   zone: 'rgba(16, 163, 94, 0.14)',
+  /** Veils what lies outside a zone. */
+  outside: 'rgba(100, 116, 139, 0.2)',
+  /** Behind a name, and behind the credit. */
+  halo: 'rgba(255, 255, 255, 0.85)',
 } as const;
 
 export const tones = {

@@ -13,6 +13,9 @@ import { search } from './search';
 import { support } from './support';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
+import { drive } from './drive';
+import { map } from './map';
+import { alerts } from './alerts';
 import { salesErrorTexts } from './errors/sales';
 import { transportErrorTexts } from './errors/transport';
 import { commonErrorTexts } from './errors/common';
@@ -33,6 +36,9 @@ export const en = {
   journey,
   carrier,
   tracking,
+  drive,
+  map,
+  alerts,
   support,
   profile,
   problems,

@@ -170,26 +170,4 @@ export const carrier = {
     refusedLater:
       'This phone accepted {{seats}} at {{time}}, and the server then refused it. Check with the passenger.',
   },
-  drive: {
-    title: 'Drive mode',
-    start: 'Share the position',
-    stop: 'Stop sharing',
-    off: 'The position is not shared',
-    purpose:
-      'This phone’s position is sent every 30 seconds until arrival. Only this trip’s travellers and your company see it.',
-    sharing: 'The position is being shared',
-    searching: 'Looking for the position…',
-    buffers: 'Without a network, positions are kept and sent later.',
-    lastFix: 'Last position',
-    unsent: 'Waiting to be sent',
-    canLock: 'You can lock the screen. Keep the phone charging.',
-    keepOpen: 'In a browser, keep this page open and the screen on.',
-    blocked: 'Drive mode cannot start',
-    denied:
-      'Travellers follow the vehicle through this phone’s position. Allow location for Intercity in the settings, then try again.',
-    unavailable: 'Turn on the phone’s location, then try again.',
-    tooEarly: 'It opens an hour before departure: {{when}}.',
-    over: 'This trip is over.',
-    otherTrip: 'This phone is sharing its position for another trip. Starting here stops that.',
-  },
 };

@@ -173,26 +173,4 @@ export const carrier: French<typeof english> = {
     refusedLater:
       'Ce téléphone a accepté {{seats}} à {{time}}, puis le serveur l’a refusé. Vérifiez auprès du passager.',
   },
-  drive: {
-    title: 'Mode conduite',
-    start: 'Partager la position',
-    stop: 'Arrêter le partage',
-    off: 'La position n’est pas partagée',
-    purpose:
-      'La position de ce téléphone est envoyée toutes les 30 secondes jusqu’à l’arrivée. Seuls les voyageurs de ce trajet et votre compagnie la voient.',
-    sharing: 'La position est partagée',
-    searching: 'Recherche de la position…',
-    buffers: 'Sans réseau, les positions sont gardées et envoyées plus tard.',
-    lastFix: 'Dernière position',
-    unsent: 'En attente d’envoi',
-    canLock: 'Vous pouvez verrouiller l’écran. Laissez le téléphone en charge.',
-    keepOpen: 'Dans un navigateur, gardez cette page ouverte et l’écran allumé.',
-    blocked: 'Le mode conduite ne peut pas démarrer',
-    denied:
-      'Les voyageurs suivent le véhicule grâce à la position de ce téléphone. Autorisez la localisation pour Intercity dans les réglages, puis réessayez.',
-    unavailable: 'Activez la localisation du téléphone, puis réessayez.',
-    tooEarly: 'Il s’ouvre une heure avant le départ : {{when}}.',
-    over: 'Ce trajet est terminé.',
-    otherTrip: 'Ce téléphone partage sa position pour un autre trajet. Démarrer ici y met fin.',
-  },
 };

@@ -12,6 +12,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import { reportCrash } from '@/lib/crash-reports';
 import { currentLanguage } from '@/lib/i18n/language';
+import { askInTurn } from '@/lib/permissions';
 import { useSession } from '@/lib/session/store';
 import { translator } from '@/locales/translator';
 import { pollingGateway } from './inbox-watch';
@@ -23,6 +24,9 @@ interface Alert extends Tap {
   title: string;
   body: string;
 }
+
+/** Drawn by expo-location's plugin, from assets/notification-icon.png. */
+const SMALL_ICON = 'location_foreground_service_icon';
 
 /** Android reads a notification's text as HTML. */
 function plain(text: string): string {
@@ -37,7 +41,12 @@ async function describe({ id, title, body, ...tap }: Alert): Promise<SystemNotif
     title: plain(title),
     body: plain(body),
     data: { tap: JSON.stringify(tap) },
-    android: { channelId, pressAction: { id: 'default' }, style: { type: AndroidStyle.BIGTEXT, text: plain(body) } },
+    android: {
+      channelId,
+      smallIcon: SMALL_ICON,
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: plain(body) },
+    },
   };
 }
 
@@ -75,7 +84,7 @@ export const pushGateway: PushGateway = {
   async register(userId) {
     await polling.register(userId);
     await bestEffort(notifee.getInitialNotification().then((first) => noteTap(first?.notification)));
-    await bestEffort(notifee.requestPermission());
+    await bestEffort(askInTurn(() => notifee.requestPermission()));
   },
   async unregister() {
     await polling.unregister();

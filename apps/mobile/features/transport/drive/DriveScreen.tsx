@@ -24,7 +24,7 @@ const isWeb = Platform.OS === 'web';
 function KeepPageOpen(): ReactNode {
   const t = useT();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <Banner message={t('carrier.drive.keepOpen')} />;
+  return <Banner message={t('drive.keepOpen')} />;
 }
 
 function Sharing(): ReactNode {
@@ -39,13 +39,13 @@ function Sharing(): ReactNode {
         <Empty
           icon={Navigation}
           tone={hasFix ? 'success' : 'warning'}
-          title={t(hasFix ? 'carrier.drive.sharing' : 'carrier.drive.searching')}
-          message={t('carrier.drive.buffers')}
+          title={t(hasFix ? 'drive.sharing' : 'drive.searching')}
+          message={t('drive.buffers')}
         />
-        <KeyValue label={t('carrier.drive.lastFix')} value={lastFixAt ? format.time(lastFixAt) : '—'} />
-        <KeyValue label={t('carrier.drive.unsent')} value={format.number(unsent.length)} />
+        <KeyValue label={t('drive.lastFix')} value={lastFixAt ? format.time(lastFixAt) : '—'} />
+        <KeyValue label={t('drive.unsent')} value={format.number(unsent.length)} />
       </Card>
-      {isWeb ? <KeepPageOpen /> : <Banner message={t('carrier.drive.canLock')} />}
+      {isWeb ? <KeepPageOpen /> : <Banner message={t('drive.canLock')} />}
     </>
   );
 }
@@ -60,14 +60,14 @@ function Drive({ trip }: { trip: Trip }): ReactNode {
   const isSharing = drive.isSharing && drive.tripId === trip.id;
   const start = (): void => void startDriving(trip.id, user.id).then(setObstacle);
   const footer = isSharing ? (
-    <Button variant="secondary" label={t('carrier.drive.stop')} onPress={() => void stopDriving()} />
+    <Button variant="secondary" label={t('drive.stop')} onPress={() => void stopDriving()} />
   ) : (
-    <Button icon={Navigation} label={t('carrier.drive.start')} disabled={reason !== null} onPress={start} />
+    <Button icon={Navigation} label={t('drive.start')} disabled={reason !== null} onPress={start} />
   );
   return (
-    <Screen title={t('carrier.drive.title')} subtitle={tripLine(trip, format)} footer={footer}>
+    <Screen title={t('drive.title')} subtitle={tripLine(trip, format)} footer={footer}>
       {obstacle && (
-        <Banner tone="danger" title={t('carrier.drive.blocked')} message={t(`carrier.drive.${obstacle}`)}>
+        <Banner tone="danger" title={t('drive.blocked')} message={t(`drive.${obstacle}`)}>
           {obstacle === 'denied' && !isWeb && (
             <Button
               small
@@ -80,17 +80,17 @@ function Drive({ trip }: { trip: Trip }): ReactNode {
       )}
       {reason && (
         <Banner
-          message={t(reason === 'too_early' ? 'carrier.drive.tooEarly' : 'carrier.drive.over', {
+          message={t(reason === 'too_early' ? 'drive.tooEarly' : 'drive.over', {
             when: format.dayTime(trackingOpensAt(trip)),
           })}
         />
       )}
-      {drive.isSharing && !isSharing && !reason && <Banner tone="warning" message={t('carrier.drive.otherTrip')} />}
+      {drive.isSharing && !isSharing && !reason && <Banner tone="warning" message={t('drive.otherTrip')} />}
       {isSharing ? (
         <Sharing />
       ) : (
         <Card>
-          <Empty icon={Navigation} title={t('carrier.drive.off')} message={t('carrier.drive.purpose')} />
+          <Empty icon={Navigation} title={t('drive.off')} message={t('drive.purpose')} />
         </Card>
       )}
     </Screen>

@@ -15,7 +15,7 @@ export function startLocationUpdates(): Promise<void> {
     pausesUpdatesAutomatically: false,
     activityType: Location.ActivityType.AutomotiveNavigation,
     showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: t('carrier.drive.title'), notificationBody: t('carrier.drive.sharing') },
+    foregroundService: { notificationTitle: t('drive.title'), notificationBody: t('drive.sharing') },
   });
 }
 

@@ -81,7 +81,7 @@ export function CarrierHomeScreen(): ReactNode {
         <Banner
           tone="success"
           icon={Navigation}
-          title={t('carrier.drive.sharing')}
+          title={t('drive.sharing')}
           onPress={() => router.push(`/carrier/trips/${String(drive.tripId)}/drive`)}
         />
       )}

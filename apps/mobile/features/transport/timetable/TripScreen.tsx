@@ -78,7 +78,7 @@ function TripMenu({ manifest }: { manifest: Manifest }): ReactNode {
         {canChange && (
           <Row flat icon={Banknote} title={t('carrier.counter.title')} disabled={!isOnline} onPress={open('sell')} />
         )}
-        {isOpen && <Row flat icon={Navigation} title={t('carrier.drive.title')} onPress={open('drive')} />}
+        {isOpen && <Row flat icon={Navigation} title={t('drive.title')} onPress={open('drive')} />}
       </Card>
       <Card gap="xs">
         {canChange && (

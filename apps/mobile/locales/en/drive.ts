@@ -1,0 +1,33 @@
+export const drive = {
+  title: 'Drive mode',
+  start: 'Share the position',
+  stop: 'Stop sharing',
+  off: 'The position is not shared',
+  purpose:
+    'This phone’s position is sent every 30 seconds until arrival. Only this trip’s travellers and your company see it.',
+  sharing: 'The position is being shared',
+  searching: 'Looking for the position…',
+  buffers: 'Without a network, positions are kept and sent later.',
+  lastFix: 'Last position',
+  unsent: 'Waiting to be sent',
+  canLock: 'You can lock the screen. Keep the phone charging.',
+  keepOpen: 'In a browser, keep this page open and the screen on.',
+  blocked: 'Drive mode cannot start',
+  denied:
+    'Travellers follow the vehicle through this phone’s position. Allow location for Intercity in the settings, then try again.',
+  unavailable: 'Turn on the phone’s location, then try again.',
+  tooEarly: 'It opens an hour before departure: {{when}}.',
+  over: 'This trip is over.',
+  otherTrip: 'This phone is sharing its position for another trip. Starting here stops that.',
+  approximate:
+    'Intercity gets only an approximate position, which is kilometres off. Turn on precise location in the settings, then try again.',
+  notSending: 'The position is not being sent',
+  noFix: 'The phone finds no precise position. Check that its location is on, and put it near a window.',
+  doubted: 'The phone gives positions that cannot be right. Turn its location off and on again.',
+  putBack: 'The trip now leaves later. Sharing resumes by itself: {{when}}.',
+  otherPhone: 'Another phone is sharing this trip’s position',
+  otherPhoneHint: 'Only one can. If you take over, the other stops and is told.',
+  takeOver: 'Take over',
+  takenOver: 'Another phone has taken over, so this one has stopped sharing.',
+  interrupted: 'Sharing has stopped, since the phone’s location is no longer available. Start it again.',
+};

@@ -1,0 +1,13 @@
+export const map = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  credit: '© OpenStreetMap contributors',
+  metres: '{{metres}} m',
+  km: '{{km}} km',
+  near: '{{distance}} from {{name}}',
+  at: 'Next to {{name}}',
+  noLandmark: 'No known place nearby',
+  describe: 'Describe the place for the driver.',
+  adjust: 'Tap the map to move the pin.',
+  approximate: 'Your phone gives only an approximate position. Tap the map where you live.',
+};
