@@ -1,4 +1,6 @@
+export { CheckoutScreen } from './checkout/CheckoutScreen';
 export { PointsToggle } from './checkout/PointsToggle';
+export type { CheckoutSlots } from './checkout/checkout-slots';
 export { useResumedPayment } from './checkout/pending-payment';
 export { CallRow } from './orders/CallRow';
 export { CancelOrder } from './orders/CancelOrder';

@@ -1,5 +1,6 @@
-export { PassengersRow } from './booking/PassengersRow';
-export { cacheBooking } from './booking/cache-booking';
+export { BookingOptions } from './booking/BookingOptions';
+export { RetakeSeats } from './booking/RetakeSeats';
+export { keepTicket } from './booking/queries';
 export { TripResultsScreen } from './search/TripResultsScreen';
 export { TripSearchForm } from './search/TripSearchForm';
 export { openResults, openSeats } from './search/links';

@@ -40,8 +40,8 @@ export const booking = {
   },
   pickup: {
     title: 'Home pick-up',
-    offer: 'Add for {{fee}}',
-    added: 'At your pin',
+    offer: '{{fee}} · be ready at {{time}}',
+    added: 'Be ready at {{time}}',
     hint: 'Tap the map, inside the green area.',
     map: 'Map of the pick-up area',
     locate: 'Use my location',
@@ -51,9 +51,15 @@ export const booking = {
     confirm: 'Pick me up here · {{fee}}',
     remove: 'Remove the pick-up',
     none: 'This trip has no home pick-up.',
+    confirmFree: 'Pick me up here',
   },
   map: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },
+  noSeat_one: '{{count}} passenger has no seat',
+  noSeat_other: '{{count}} passengers have no seat',
+  noSeatHint: 'Only those with a seat can travel.',
+  pickTheRest: 'Pick more seats',
+  continueWith: 'Continue with {{seats}} only',
 };

@@ -9,7 +9,7 @@ export const checkout = {
   byHand:
     'Our team confirms {{wallet}} payments by hand, which can take longer than your hold. If the booking is gone by then, you are refunded in full.',
   freeUntil: 'Free cancellation until {{when}}.',
-  noRefund: 'It starts in less than 24 hours, so cancelling will not be refunded.',
+  noRefund: 'No refund if you cancel: it starts within 24 hours.',
   wallet: {
     bankily: 'Bankily',
     masrvi: 'Masrvi',
@@ -20,6 +20,7 @@ export const checkout = {
     pickup: 'Home pick-up',
     driver: 'Driver: {{times}}',
     discount: 'Loyalty discount',
+    length_discount: 'Long-rental discount',
   },
   points: {
     use: 'Use my points',
@@ -38,6 +39,11 @@ export const checkout = {
     before: 'You will confirm on {{wallet}}’s own page, then come back here.',
     open: 'Open {{wallet}}’s page',
     leave: 'Pay with another wallet',
+    leaveTitle: 'Did you pay on {{wallet}}’s page?',
+    mayHavePaid:
+      'Your first payment may have gone through. If you pay again, you may be debited twice, and must then wait for a refund.',
+    keepWaiting: 'I paid: keep waiting',
+    notPaid: 'I did not pay: change wallet',
   },
   failed: {
     refused:
@@ -87,6 +93,9 @@ export const checkout = {
     date: 'Date',
     wallet: 'Wallet',
     reference: 'Reference',
+    number: 'Number',
+    refund: 'Refund',
+    net: 'Paid, after refunds',
   },
   loyalty: {
     title: 'Loyalty',
@@ -101,5 +110,45 @@ export const checkout = {
       taken_back: 'Taken back with a refund',
       granted: 'Gift',
     },
+  },
+  free: 'Free',
+  noRefundFor: 'No refund if you cancel {{names}}: less than 24 hours are left.',
+  money: {
+    under_way: 'Payment under way',
+    unconfirmed: 'Payment not confirmed',
+    cannotConfirm: 'We cannot confirm your payment yet. Do not pay again.',
+    ifDebited: 'If you were debited, you will get the ticket or a refund.',
+    refused: 'Refused. If you were debited, you will get the ticket or a refund.',
+    follow: 'Follow the payment',
+  },
+  other: {
+    title: 'Someone else pays',
+    hint: 'Send a relative what their wallet needs',
+    send: 'Send the request',
+    sendPage: 'Send the page to whoever pays',
+    phone: 'Their wallet number',
+    steps: {
+      passcode: 'Send the request, then type the number and the passcode that they give you.',
+      phone: 'Send the request, then type the number that they give you.',
+      page: 'Type their number and tap Pay. You then get {{wallet}}’s page to send them.',
+    },
+    ask: 'Can you pay {{amount}} with {{wallet}} for my Intercity booking?',
+    how: {
+      passcode:
+        'Open {{wallet}}, then B-Pay. Enter the merchant code {{code}} and the amount, {{amount}}. Send me your number and the passcode that you get, never your PIN.',
+      phone: 'Send me your {{wallet}} number, never your PIN.',
+      page: 'Pay on this page: {{url}}',
+    },
+    deadline: 'It is held until {{time}}, Nouakchott time.',
+  },
+  invoice: {
+    title: 'Invoice',
+    hint: 'Print it, or save it as a PDF',
+    numbered: 'Invoice no. {{number}}',
+    optional: 'Both are optional, and stay on this phone for next time.',
+    company: 'Company',
+    taxNumber: 'Tax number (NIF)',
+    buyer: 'Buyer',
+    print: 'Print or save',
   },
 };

@@ -12,7 +12,7 @@ export const checkout: French<typeof english> = {
   byHand:
     'Notre équipe confirme les paiements {{wallet}} à la main, ce qui peut dépasser votre délai. Si la réservation n’est plus disponible, vous êtes remboursé en entier.',
   freeUntil: 'Annulation gratuite jusqu’au {{when}}.',
-  noRefund: 'À moins de 24 heures du départ, une annulation n’est pas remboursée.',
+  noRefund: 'Non remboursable : départ dans moins de 24 heures.',
   wallet: {
     bankily: 'Bankily',
     masrvi: 'Masrvi',
@@ -20,9 +20,10 @@ export const checkout: French<typeof english> = {
     click: 'Click',
   },
   line: {
-    pickup: 'Ramassage à domicile',
+    pickup: 'Prise en charge à domicile',
     driver: 'Chauffeur : {{times}}',
     discount: 'Remise fidélité',
+    length_discount: 'Remise longue durée',
   },
   points: {
     use: 'Utiliser mes points',
@@ -41,6 +42,11 @@ export const checkout: French<typeof english> = {
     before: 'Vous confirmerez sur la page de {{wallet}}, puis reviendrez ici.',
     open: 'Ouvrir la page de {{wallet}}',
     leave: 'Payer avec un autre portefeuille',
+    leaveTitle: 'Avez-vous payé sur la page de {{wallet}} ?',
+    mayHavePaid:
+      'Votre premier paiement a peut-être abouti. En payant à nouveau, vous risquez d’être débité deux fois et de devoir attendre un remboursement.',
+    keepWaiting: 'J’ai payé : attendre',
+    notPaid: 'Je n’ai pas payé : changer',
   },
   failed: {
     refused:
@@ -90,6 +96,9 @@ export const checkout: French<typeof english> = {
     date: 'Date',
     wallet: 'Portefeuille',
     reference: 'Référence',
+    number: 'Numéro',
+    refund: 'Remboursement',
+    net: 'Payé, après remboursements',
   },
   loyalty: {
     title: 'Fidélité',
@@ -104,5 +113,45 @@ export const checkout: French<typeof english> = {
       taken_back: 'Repris après remboursement',
       granted: 'Offerts',
     },
+  },
+  free: 'Gratuit',
+  noRefundFor: 'Non remboursable, à moins de 24 heures : {{names}}.',
+  money: {
+    under_way: 'Paiement en cours',
+    unconfirmed: 'Paiement non confirmé',
+    cannotConfirm: 'Nous ne pouvons pas encore confirmer votre paiement. Ne payez pas une seconde fois.',
+    ifDebited: 'Si vous avez été débité, vous recevrez le billet ou un remboursement.',
+    refused: 'Refusé. Si vous avez été débité, vous recevrez le billet ou un remboursement.',
+    follow: 'Suivre le paiement',
+  },
+  other: {
+    title: 'Quelqu’un d’autre paie',
+    hint: 'Envoyez à un proche de quoi payer',
+    send: 'Envoyer la demande',
+    sendPage: 'Envoyer la page à celui qui paie',
+    phone: 'Numéro de son portefeuille',
+    steps: {
+      passcode: 'Envoyez la demande, puis saisissez le numéro et le passcode qu’on vous donnera.',
+      phone: 'Envoyez la demande, puis saisissez le numéro qu’on vous donnera.',
+      page: 'Saisissez son numéro et touchez Payer. Vous pourrez alors lui envoyer la page de {{wallet}}.',
+    },
+    ask: 'Peux-tu payer {{amount}} avec {{wallet}} pour ma réservation Intercity ?',
+    how: {
+      passcode:
+        'Ouvre {{wallet}}, puis B-Pay. Saisis le code commerçant {{code}} et le montant, {{amount}}. Envoie-moi ton numéro et le passcode reçu, jamais ton code PIN.',
+      phone: 'Envoie-moi ton numéro {{wallet}}, jamais ton code PIN.',
+      page: 'Paie sur cette page : {{url}}',
+    },
+    deadline: 'Elle est gardée jusqu’à {{time}}, heure de Nouakchott.',
+  },
+  invoice: {
+    title: 'Facture',
+    hint: 'À imprimer ou à enregistrer en PDF',
+    numbered: 'Facture n° {{number}}',
+    optional: 'Les deux sont facultatifs et restent sur ce téléphone pour la prochaine fois.',
+    company: 'Entreprise',
+    taxNumber: 'Numéro fiscal (NIF)',
+    buyer: 'Client',
+    print: 'Imprimer ou enregistrer',
   },
 };

@@ -9,7 +9,7 @@ export const ticket: French<typeof english> = {
   passenger: 'Passager {{number}}',
   seat: 'Place',
   departurePoint: 'Lieu de départ',
-  beReady: 'Ramassage : soyez prêt à {{time}}',
+  beReady: 'Prise en charge : soyez prêt à {{time}}',
   atYourPin: 'Au repère que vous avez placé',
   call: 'Appeler {{name}}',
   refunded: 'Remboursement : {{amount}}. Son état figure sur le reçu.',

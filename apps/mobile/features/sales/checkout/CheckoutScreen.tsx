@@ -1,4 +1,3 @@
-import { getBooking } from '@intercity/core/contract/transport/bookings';
 import { getOrder, type Order } from '@intercity/core/contract/sales/orders';
 import { getPayment, listWallets, type Payment } from '@intercity/core/contract/sales/payments';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
@@ -7,10 +6,9 @@ import { Banner } from '@/components/Banner';
 import { QueryView, type Loadable } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SkeletonCards } from '@/components/Skeleton';
-import { cacheBooking } from '@/features/transport';
 import { orderHref } from '../orders/subject';
 import { invalidate, reloadScreen } from '@/lib/api/cache';
-import { api } from '@/lib/api/client';
+import type { CheckoutSlots } from './checkout-slots';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useSecondsLeft } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
@@ -33,9 +31,12 @@ function hasConfirmed(payment: Payment | undefined): boolean {
 }
 
 /** The seat map and the search are left behind, so that Back from the ticket leads Home. */
-async function openOrder({ id, kind }: Pick<Order, 'id' | 'kind'>): Promise<void> {
+async function openOrder(
+  { id, kind }: Pick<Order, 'id' | 'kind'>,
+  keepOrder: CheckoutSlots['keepOrder'],
+): Promise<void> {
   // The ticket is stored before it is shown, so that a network lost now cannot take it away.
-  if (kind === 'booking') await api(getBooking, { params: { id } }).then(cacheBooking, () => undefined);
+  await keepOrder({ id, kind }).catch(() => undefined);
   forgetPayment(id);
   router.dismissTo('/traveller');
   router.push(orderHref({ id, kind }));
@@ -52,7 +53,7 @@ function Loading({ query, children }: { query: Loadable<unknown>; children?: Rea
 }
 
 /** Polls the order's latest payment, and moves on to the ticket or the reservation once it is paid. */
-function useFollowedPayment(order: Order): Loadable<Payment> {
+function useFollowedPayment(order: Order, keepOrder: CheckoutSlots['keepOrder']): Loadable<Payment> {
   const { id, kind, paymentId } = order;
   const isInView = useIsFocused();
   const query = useApiQuery(
@@ -69,8 +70,8 @@ function useFollowedPayment(order: Order): Loadable<Payment> {
   const isPaid = hasConfirmed(query.data);
   const isDone = isPaid || belongsElsewhere(order);
   useEffect(() => {
-    if (isDone && isInView) void openOrder({ id, kind });
-  }, [id, isDone, isInView, kind]);
+    if (isDone && isInView) void openOrder({ id, kind }, keepOrder);
+  }, [id, isDone, isInView, keepOrder, kind]);
   useEffect(() => {
     if (status === undefined || status === 'initiated' || isPaid) return;
     forgetPayment(id);
@@ -79,10 +80,10 @@ function useFollowedPayment(order: Order): Loadable<Payment> {
   return query;
 }
 
-function Checkout({ order }: { order: Order }): ReactNode {
+function Checkout({ order, ...slots }: CheckoutSlots & { order: Order }): ReactNode {
   const t = useT();
   const wallets = useApiQuery(listWallets, {});
-  const paymentQuery = useFollowedPayment(order);
+  const paymentQuery = useFollowedPayment(order, slots.keepOrder);
   const hasTime = useSecondsLeft(order.expiresAt) > 0;
   const payment = paymentQuery.data;
 
@@ -90,7 +91,7 @@ function Checkout({ order }: { order: Order }): ReactNode {
   const isUnderWay = payment?.status === 'initiated' ? !payment.abandoned : hasConfirmed(payment);
   if (payment && isUnderWay) return <PaymentWait order={order} payment={payment} />;
   if (belongsElsewhere(order)) return <Loading query={wallets} />;
-  if (!order.expiresAt || !hasTime) return <OrderEnded order={order} payment={payment} />;
+  if (!order.expiresAt || !hasTime) return <OrderEnded {...slots} order={order} payment={payment} />;
   const firstOffer = wallets.data?.items[0];
   if (!wallets.data || !firstOffer)
     return (
@@ -100,6 +101,7 @@ function Checkout({ order }: { order: Order }): ReactNode {
     );
   return (
     <PaymentForm
+      {...slots}
       order={order}
       deadline={order.expiresAt}
       wallets={wallets.data}
@@ -110,8 +112,8 @@ function Checkout({ order }: { order: Order }): ReactNode {
 }
 
 /** The one checkout, for a booking or a rental. All its state is the server's, so reopening it resumes it. */
-export function CheckoutScreen(): ReactNode {
+export function CheckoutScreen(slots: CheckoutSlots): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const order = useApiQuery(getOrder, { params: { id } }, { poll: ORDER_POLL_MS });
-  return order.data ? <Checkout key={id} order={order.data} /> : <Loading query={order} />;
+  return order.data ? <Checkout key={id} order={order.data} {...slots} /> : <Loading query={order} />;
 }

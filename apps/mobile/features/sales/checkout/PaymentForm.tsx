@@ -31,14 +31,14 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { useUser } from '@/lib/session/user';
-import { BookingOptions } from './BookingOptions';
+import type { CheckoutSlots } from './checkout-slots';
 import { DeadlineLine } from '../orders/DeadlineLine';
 import { OrderPrice } from './OrderPrice';
 import { expectPayment } from './pending-payment';
 import { WalletChoice } from './WalletChoice';
 import { WalletInstructions } from './WalletInstructions';
 
-interface Props {
+interface Props extends Pick<CheckoutSlots, 'Options'> {
   order: Order;
   deadline: string;
   wallets: ResponseOf<typeof listWallets>;
@@ -47,7 +47,7 @@ interface Props {
   earlier: Payment | undefined;
 }
 
-export function PaymentForm({ order, deadline, wallets, firstOffer, earlier }: Props): ReactNode {
+export function PaymentForm({ order, deadline, wallets, firstOffer, earlier, Options }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const user = useUser();
@@ -118,7 +118,7 @@ export function PaymentForm({ order, deadline, wallets, firstOffer, earlier }: P
     <Screen title={t('checkout.title')} footer={footer}>
       <Card gap="sm">
         <OrderHeading order={order} />
-        {order.kind === 'booking' && <BookingOptions bookingId={order.id} />}
+        <Options order={order} />
       </Card>
       <OrderPrice order={order} />
       <Section title={t('checkout.payWith')}>

@@ -1,6 +1,4 @@
 import { getSeatMap, type SeatMap } from '@intercity/core/contract/transport/bookings';
-import { getAgenda } from '@intercity/core/contract/journeys/journeys';
-import { getOrder } from '@intercity/core/contract/sales/orders';
 import { compareSeats, MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
@@ -8,12 +6,11 @@ import { toast } from '@/components/Toast';
 import { useJourneyLink } from '@/features/sales';
 import { errorMessage } from '@/lib/api/error-message';
 import { cacheAnswer, cachedAnswer, invalidate, keyOf, queryClient } from '@/lib/api/cache';
-import { useApiQuery } from '@/lib/api/hooks';
+import { announce } from '@/lib/api/changes';
 import { useNow } from '@/lib/clock';
 import { currentLanguage, translator } from '@/lib/i18n/language';
 import { createHoldSender, seatsLostIn, type Hold } from './hold-sender';
-
-const POLL_MS = 5000;
+import { useSeatMap } from './queries';
 
 export interface SeatSelection {
   map: UseQueryResult<SeatMap>;
@@ -57,7 +54,7 @@ function amendMap(tripId: string, amend: (map: SeatMap) => SeatMap): void {
 }
 
 export function useSeatSelection(tripId: string): SeatSelection {
-  const map = useApiQuery(getSeatMap, { params: { id: tripId } }, { poll: POLL_MS });
+  const map = useSeatMap(tripId);
   const now = useNow(1000);
   const [wanted, setWanted] = useState<string[] | null>(null);
   const [refusal, setRefusal] = useState<unknown>(null);
@@ -71,9 +68,7 @@ export function useSeatSelection(tripId: string): SeatSelection {
         onHeld(hold) {
           setLastHold(hold);
           amendMap(tripId, (cached) => withHold(cached, hold));
-          void invalidate(getOrder);
-          // Home reads it again when it is next in view.
-          void queryClient.invalidateQueries({ queryKey: [getAgenda.path], refetchType: 'none' });
+          void announce('orders');
         },
         onRefused(error) {
           const lost = seatsLostIn(error);

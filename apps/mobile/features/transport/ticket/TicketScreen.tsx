@@ -69,9 +69,7 @@ function Ticket({ booking, Notice, Related }: OrderSlots<Booking> & { booking: B
       <ReviewAction order={booking} />
       <Card gap="sm">
         <Row flat icon={booking.pickupPoint ? House : MapPin} {...meetingOf(booking, t, format)} />
-        {booking.endedBy === null && now < trip.departAt && (
-          <PassengersRow key={booking.seats.join()} flat booking={booking} />
-        )}
+        {booking.endedBy === null && now < trip.departAt && <PassengersRow booking={booking} />}
         <CallRow flat name={trip.carrier.name} phone={trip.carrier.phone} />
         {paymentId && (
           <Row

@@ -1,1 +1,1 @@
-export { CheckoutScreen as default } from '@/features/sales/checkout/CheckoutScreen';
+export { CheckoutWithOptions as default } from '@/features/journeys/screens/CheckoutWithOptions';

@@ -1,0 +1,44 @@
+import type { Booking } from '@intercity/core/contract/transport/bookings';
+import { plusMinutes } from '@intercity/core/rules/time';
+import { router } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import type { ReactNode } from 'react';
+import { Row } from '@/components/Row';
+import { useNow } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { PassengersRow } from './PassengersRow';
+import { useBooking, useTrip } from './queries';
+
+function PickupRow({ booking: { id, tripId, pickupPoint } }: { booking: Booking }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const trip = useTrip(tripId).data;
+  const open = (): void => router.push({ pathname: '/traveller/pickup/[id]', params: { id } });
+  if (pickupPoint) {
+    const ready = t('booking.pickup.added', { time: format.time(pickupPoint.readyAt) });
+    const subtitle = [ready, pickupPoint.note].filter(Boolean).join(' · ');
+    return (
+      <Row flat icon={House} tone="success" title={t('booking.pickup.title')} subtitle={subtitle} onPress={open} />
+    );
+  }
+  if (!trip?.pickupZone) return null;
+  const readyAt = plusMinutes(trip.departAt, -45);
+  if (readyAt <= now) return null;
+  const fee = trip.pickupFeeMRU === '0' ? t('checkout.free') : format.money(trip.pickupFeeMRU);
+  const subtitle = t('booking.pickup.offer', { fee, time: format.time(readyAt) });
+  return <Row flat icon={House} title={t('booking.pickup.title')} subtitle={subtitle} onPress={open} />;
+}
+
+/** What only a booking has at the checkout: its passengers and a home pick-up. */
+export function BookingOptions({ bookingId }: { bookingId: string }): ReactNode {
+  const booking = useBooking(bookingId).data;
+  if (!booking) return null;
+  return (
+    <>
+      <PassengersRow booking={booking} />
+      <PickupRow booking={booking} />
+    </>
+  );
+}
