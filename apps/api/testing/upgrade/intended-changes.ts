@@ -1,0 +1,5 @@
+/** Where today's answers may differ from the old release's, each with its reason. They match lines of `differences`. */
+export const INTENDED_CHANGES: RegExp[] = [
+  // A notification is stored as a key with facts, and may be reworded. Its figures are checked apart.
+  /\/notifications\S*\.(title|body) was/,
+];
