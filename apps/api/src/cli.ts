@@ -15,7 +15,7 @@ function runUntilSignalled(server: RunningServer, greeting: string): void {
   // Under npm, Ctrl+C arrives twice: from the terminal and from npm.
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => void (stopping ??= server.stop().then(() => process.exit())));
-  console.log(greeting);
+  console.log(server.metricsUrl ? `${greeting}\nMetrics are at ${server.metricsUrl}` : greeting);
 }
 
 function print(command: (tx: OperatorTx, options: unknown) => Promise<string>): (options: unknown) => Promise<void> {

@@ -8,6 +8,7 @@ import type { Database, Sql } from './db/sql';
 import type { FileStore } from './gateways/files/file-store';
 import type { SmsGateway } from './gateways/sms/sms-gateway';
 import type { WalletGateway } from './gateways/wallets/wallet-gateway';
+import type { Metrics } from './metrics/metrics';
 import type { SignInCodes } from './modules/identity';
 import type { Module } from './modules/module';
 import type { Inventory } from './modules/sales';
@@ -31,8 +32,16 @@ export interface Context extends Environment {
   modules: readonly Module[];
   inventories: Partial<Record<OrderKind, Inventory>>;
   jobs: JobQueue;
+  metrics: Metrics;
+  /** Aborted once the server is told to stop: long due work then begins nothing new. */
+  stopping: AbortSignal;
   /** Lets work outlive its request. It never rejects: a failure is logged. A graceful stop waits for it. */
   inBackground(work: Promise<unknown>): Promise<void>;
+  /**
+   * A request with an `Idempotency-Key` commits its last transaction only with its answer. A handler that goes on to
+   * call a wallet commits here instead, and names the record that a repeat must be given. It throws on a repeat.
+   */
+  commitNow(recordId?: string): Promise<void>;
 }
 
 /** For functions that run inside or outside a transaction alike. */
@@ -44,10 +53,15 @@ export type Tx = Scope & { inTransaction: true };
 /**
  * The clock stands still inside, so that no order is live for one step and overdue for the next. It is read at first
  * use, which is after the locks: a transaction that waited must not act at an earlier time than the one it waited for.
+ * Work that a crowd may ask for at once names its trip or vehicle, and so waits its turn before it takes a connection.
  */
-export function transact<Result>(context: Context, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+export function transact<Result>(
+  context: Context,
+  work: (tx: Tx) => Promise<Result>,
+  inventoryId?: string,
+): Promise<Result> {
   return context.db.transaction((db) => {
     let now: Instant | undefined;
     return work({ ...context, db, now: () => (now ??= context.now()), inTransaction: true });
-  });
+  }, inventoryId);
 }

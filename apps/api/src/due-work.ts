@@ -1,26 +1,27 @@
 import type { Context } from './context';
-import type { Module } from './modules/module';
+import type { DueWork } from './modules/module';
 
 const TIMER_MS = 2000;
 
-const allDueWork = ({ modules }: Context): NonNullable<Module['dueWork']> =>
-  modules.flatMap(({ dueWork = [] }) => dueWork);
+const allDueWork = (context: Context): DueWork[] =>
+  context.modules.flatMap(({ dueWork = [] }) => (typeof dueWork === 'function' ? dueWork(context) : dueWork));
 
 /** Does all that has fallen due. Any number of processes may run it at once, and one failure stops nothing else. */
 export async function doDueWork(context: Context): Promise<void> {
   for (const dueWork of allDueWork(context)) await context.inBackground(dueWork(context));
 }
 
-/** Returns the function that stops the timer. */
-export function startDueWorkTimer(context: Context): () => void {
-  const running = new Set<unknown>();
-  // Each has its own turn, so that a slow wallet delays no expiry.
+/** Runs until the server stops. Each piece has its own lane, so that a slow wallet delays no expiry and no other wallet. */
+export function startDueWorkTimer(context: Context): void {
+  const { dueWorkDoneAt } = context.metrics;
+  const idle = new Set(allDueWork(context));
+  for (const dueWork of idle) dueWorkDoneAt.set(dueWork, performance.now());
   const timer = setInterval(() => {
-    for (const dueWork of allDueWork(context)) {
-      if (running.has(dueWork)) continue;
-      running.add(dueWork);
-      void context.inBackground(dueWork(context)).then(() => running.delete(dueWork));
+    for (const dueWork of idle) {
+      idle.delete(dueWork);
+      const running = dueWork(context).then(() => dueWorkDoneAt.set(dueWork, performance.now()));
+      void context.inBackground(running).then(() => idle.add(dueWork));
     }
   }, TIMER_MS);
-  return () => clearInterval(timer);
+  context.stopping.addEventListener('abort', () => clearInterval(timer));
 }

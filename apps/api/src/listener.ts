@@ -14,11 +14,11 @@ export interface Listener {
   close(): Promise<void>;
 }
 
-function explain(error: NodeJS.ErrnoException, host: string, port: number): StartupError {
+function explain(error: NodeJS.ErrnoException, host: string, port: number, prefix: string): StartupError {
   return new StartupError(
     error.code === 'EADDRINUSE'
-      ? `Port ${port} is already in use. Stop what is using it, or set PORT to another number.`
-      : `Cannot listen on ${host}, port ${port} (${String(error.code)}). Check HOST and PORT.`,
+      ? `Port ${port} is already in use. Stop what is using it, or set ${prefix}PORT to another number.`
+      : `Cannot listen on ${host}, port ${port} (${String(error.code)}). Check ${prefix}HOST and ${prefix}PORT.`,
   );
 }
 
@@ -34,10 +34,11 @@ function serverFor(app: Express): Server {
   );
 }
 
-export async function listen(app: Express, host: string, port: number): Promise<Listener> {
+/** `prefix` is that of the settings which gave the host and the port. */
+export async function listen(app: Express, host: string, port: number, prefix = ''): Promise<Listener> {
   const server = serverFor(app).listen(port, host);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw explain(error, host, port);
+    throw explain(error, host, port, prefix);
   });
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,

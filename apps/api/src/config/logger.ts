@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
 
 const HIDDEN = '[hidden]';
@@ -53,4 +54,13 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
     },
     destination,
   );
+}
+
+const saidLately = new LRUCache<string, true>({ max: 100, ttl: 30_000 });
+
+/** For a trouble that every request meets while it lasts: one line in 30 s. */
+export function warnSparingly(log: Logger, message: string): void {
+  if (saidLately.has(message)) return;
+  saidLately.set(message, true);
+  log.warn(message);
 }

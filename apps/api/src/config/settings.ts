@@ -20,10 +20,14 @@ export const databaseUrl = z.url({
   error: ({ input }) => (input === undefined ? undefined : 'must look like postgres://user:password@host/database'),
 });
 
+const port = z.coerce.number('must be a number').int().min(0).max(65_535);
+
 export const commonSettings = z.object({
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
   TRUST_PROXY: commaList.refine(isProxyList, 'must list IP addresses or CIDR ranges').default(['loopback']),
   ALLOWED_ORIGINS: commaList
     .pipe(

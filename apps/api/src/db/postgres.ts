@@ -1,6 +1,20 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { warnSparingly } from '../config/logger';
+import { Busy, turnsAt } from '../turns';
+import { LockIsTaken, rethrow } from './postgres-errors';
+import { watchForSilence, type SilenceWatch } from './silence-watch';
 import { COLUMN_PARSERS, DatabaseUnavailable, sqlOver, type Database, type Sql } from './sql';
+
+const POOL_SIZE = 16;
+const CONNECTION_WAIT_MS = 10_000;
+const STATEMENT_SECONDS = 20;
+// Sent as statements, since PgBouncer refuses them as start-up options.
+const PREFERENCES = `SET TimeZone = 'UTC'; SET jit = off`;
+// A frozen process loses its locks after 8 s, and until then each of those who wait for one gives up after 2.
+const DEADLINES = `SET lock_timeout = '2s'; SET idle_in_transaction_session_timeout = '8s'; SET statement_timeout = '${STATEMENT_SECONDS}s'`;
+// One holds the lock and the next waits at it, so that it never lies idle. The others hold no connection.
+const LINE_FOR_A_LOCK = { atOnce: 2, waitMs: 12_000 };
 
 const MAX_PREPARED_STATEMENTS = 500;
 const statementNames = new Map<string, string>();
@@ -15,75 +29,119 @@ function statementName(text: string): string | undefined {
 const types = new pg.TypeOverrides();
 for (const [type, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(type), parse);
 
-// Connection faults, refused passwords, a missing database, exhausted resources and shutdowns.
-const OUTAGE_STATES = /^(08|28|3D|53|57P)/;
-
-/** The driver reports a lost connection as a plain Error, and a value that it cannot send as a TypeError. */
-function rethrow(error: Error & { code?: string }): never {
-  const isOutage =
-    error instanceof pg.DatabaseError ? OUTAGE_STATES.test(error.code ?? '') : !(error instanceof TypeError);
-  throw isOutage
-    ? new DatabaseUnavailable(`The database is unavailable (${error.message || String(error.code)}).`)
-    : error;
-}
-
-function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+function sqlOn(client: pg.ClientBase, guard: SilenceWatch['guard']): Sql {
   return sqlOver(
     async (text, values) => {
-      const { fields, rows, rowCount } = await client
-        .query({ name: statementName(text), text, rowMode: 'array' }, values)
-        .catch(rethrow);
+      const { fields, rows, rowCount } = await guard(
+        client.query({ name: statementName(text), text, rowMode: 'array' }, values).catch(rethrow),
+      );
       return { columns: fields.map((field) => field.name), rows, rowCount: rowCount ?? 0 };
     },
     async (text, values) => {
+      const results = await guard(
+        client.query<Record<string, unknown>>({ text, values, types: pg.types }).catch(rethrow),
+      );
       // Several statements give one result each.
-      const last = [await client.query<Record<string, unknown>>({ text, values, types: pg.types }).catch(rethrow)]
-        .flat()
-        .at(-1);
+      const last = [results].flat().at(-1);
       return { rows: last?.rows ?? [], rowCount: last?.rowCount ?? 0 };
     },
   );
 }
 
+/** A connection outside the pool, with none of its deadlines. */
+async function withOwnConnection<Result>(config: pg.ClientConfig, work: (db: Sql) => Promise<Result>): Promise<Result> {
+  // The query under way reports the error.
+  const client = new pg.Client(config).on('error', () => undefined);
+  try {
+    await client.connect().catch(rethrow);
+    const db = sqlOn(client, (waiting) => waiting);
+    await db.raw(PREFERENCES);
+    return await work(db);
+  } finally {
+    await client.end();
+  }
+}
+
 export function openPostgres(url: string, log: Logger): Database {
+  const config = { connectionString: url, types, keepAlive: true, connectionTimeoutMillis: CONNECTION_WAIT_MS };
+  // For a connection that has died without a word.
+  const timed = { ...config, query_timeout: (STATEMENT_SECONDS + 5) * 1000 };
   const pool = new pg.Pool({
-    connectionString: url,
-    types,
-    max: 16,
-    keepAlive: true,
-    connectionTimeoutMillis: 10_000,
-    options: '-c TimeZone=UTC -c jit=off',
+    ...timed,
+    max: POOL_SIZE,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, which its types do not say
+    onConnect: (client) => client.query(`${PREFERENCES}; ${DEADLINES}`),
   });
   // Without listeners, a database restart would end the process. The pool drops a broken connection by itself.
-  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+  pool.on('error', () => warnSparingly(log, 'Lost an idle database connection.'));
   pool.on('connect', (client) =>
     client.on('error', (error) => log.debug({ err: error }, 'lost a database connection')),
   );
+  const { guard, stop } = watchForSilence(() =>
+    withOwnConnection(timed, () => Promise.resolve(true)).catch(() => false),
+  );
+  const lines = turnsAt('a lock', LINE_FOR_A_LOCK);
 
-  async function withClient<Result>(work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
-    const client = await pool.connect().catch(rethrow);
+  /** A failure may leave the connection inside a transaction, so it is dropped unless `work` rolls back itself. */
+  async function withConnection<Result>(work: (db: Sql) => Promise<Result>, rollsBack = false): Promise<Result> {
+    const connecting = pool.connect();
+    const client = await guard(connecting.catch(rethrow)).catch((error: unknown) => {
+      connecting.then((late) => late.release()).catch(() => undefined);
+      throw error;
+    });
     try {
-      return await work(client);
-    } finally {
+      const result = await work(sqlOn(client, guard));
       client.release();
+      return result;
+    } catch (error) {
+      client.release(!rollsBack || error instanceof DatabaseUnavailable);
+      throw error;
+    }
+  }
+
+  /** It waits only for the locks in `awaited`: `take_locks` raises at any other that is taken. */
+  function attempt<Result>(work: (db: Sql) => Promise<Result>, awaited: string[]): Promise<Result> {
+    return withConnection(async (db) => {
+      await db.raw(`BEGIN; SET LOCAL intercity.awaited_locks = ${pg.escapeLiteral(`{${awaited.join()}}`)}`);
+      try {
+        const result = await work(db);
+        await db.raw('COMMIT');
+        return result;
+      } catch (error) {
+        // A lost connection is dropped, which rolls back too.
+        if (!(error instanceof DatabaseUnavailable)) await db.raw('ROLLBACK');
+        throw error;
+      }
+    }, true);
+  }
+
+  /** A transaction that meets a taken lock gives its connection back, joins that lock's line, and starts again. */
+  async function inTurn<Result>(work: (db: Sql) => Promise<Result>, awaited: string[]): Promise<Result> {
+    const line = awaited.at(-1);
+    try {
+      if (line === undefined) return await attempt(work, awaited);
+      return await lines.take(line, () =>
+        attempt(work, awaited).catch((error: unknown) => {
+          // The lock is stuck, and those behind would each wait as long in vain.
+          if (error instanceof Busy) lines.dismiss(line);
+          throw error;
+        }),
+      );
+    } catch (error) {
+      if (error instanceof LockIsTaken) return inTurn(work, [...awaited, error.id]);
+      throw error;
     }
   }
 
   return {
-    ...sqlOn(pool),
-    session: (work) => withClient((client) => work(sqlOn(client))),
-    transaction: (work) =>
-      withClient(async (client) => {
-        await client.query('BEGIN').catch(rethrow);
-        try {
-          const result = await work(sqlOn(client));
-          await client.query('COMMIT').catch(rethrow);
-          return result;
-        } catch (error) {
-          await client.query('ROLLBACK').catch(rethrow);
-          throw error;
-        }
-      }),
-    close: () => pool.end(),
+    many: (text, values) => withConnection((db) => db.many(text, values)),
+    maybe: (text, values) => withConnection((db) => db.maybe(text, values)),
+    one: (text, values) => withConnection((db) => db.one(text, values)),
+    run: (text, values) => withConnection((db) => db.run(text, values)),
+    raw: (text, values) => withConnection((db) => db.raw(text, values)),
+    session: (work) => withOwnConnection(config, work),
+    transaction: (work, turn) => inTurn(work, turn === undefined ? [] : [turn]),
+    connections: () => ({ busy: pool.totalCount - pool.idleCount, idle: pool.idleCount, awaited: pool.waitingCount }),
+    close: () => pool.end().finally(stop),
   };
 }

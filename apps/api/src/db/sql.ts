@@ -13,9 +13,15 @@ export interface Sql {
 }
 
 export interface Database extends Sql {
-  transaction<Result>(work: (db: Sql) => Promise<Result>): Promise<Result>;
-  /** Lends one connection, for work that keeps state on it. */
+  /**
+   * `work` is undone and run again if it meets a taken lock, so it must change nothing but the database. `turn` is the
+   * id of a lock that it will take: it then waits in that lock's line from the start.
+   */
+  transaction<Result>(work: (db: Sql) => Promise<Result>, turn?: string): Promise<Result>;
+  /** Lends one connection with no deadlines, for long work such as a migration. */
   session<Result>(work: (db: Sql) => Promise<Result>): Promise<Result>;
+  /** The pool's connections, and how many more are waited for. */
+  connections(): Record<'busy' | 'idle' | 'awaited', number>;
   close(): Promise<void>;
 }
 

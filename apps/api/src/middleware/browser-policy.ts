@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import cors from 'cors';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import { REQUEST_ID_HEADER } from './request-record';
 
 /** For pages and files. The demo is opened over plain HTTP, so nothing here upgrades a request. */
 export const pageHeaders = helmet({
@@ -30,5 +31,9 @@ export const pageHeaders = helmet({
 
 /** Lets a web app that is served from one of these origins call the API. */
 export function allowOrigins(origins: string[]): RequestHandler {
-  return cors({ origin: origins, exposedHeaders: ['ETag', 'Retry-After', SERVER_TIME_HEADER], maxAge: 7200 });
+  return cors({
+    origin: origins,
+    exposedHeaders: ['ETag', 'Retry-After', SERVER_TIME_HEADER, REQUEST_ID_HEADER],
+    maxAge: 7200,
+  });
 }

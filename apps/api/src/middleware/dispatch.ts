@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { admit } from './admission';
 import { answer } from './answer';
+import { handleOnce } from './idempotency';
 import type { RateLimits } from './rate-limits';
 import { Refusal } from '../refusal';
 import type { Route } from '../modules/route';
@@ -27,19 +28,23 @@ function validatedPath(schema: z.ZodType, params: unknown): unknown {
 }
 
 /** Admits, validates, calls and answers, as the contract describes the call. */
-export function dispatch(context: Context, { call, handle }: Route, limits?: RateLimits): RequestHandler[] {
+export function dispatch(context: Context, route: Route, limits?: RateLimits): RequestHandler[] {
+  const { call } = route;
   const run: RequestHandler = async (request, response) => {
     const caller = await admit(context, call, request.headers.authorization);
     await limits?.count(call, caller?.id, request);
+    const key = call.method === 'GET' ? undefined : validated(idempotencyHeader, request.headers)['idempotency-key'];
     const incoming = {
       caller,
       params: call.params && validatedPath(call.params, request.params),
       query: call.query && validated(call.query, withoutBlanks(request.query)),
-      file: call.upload && (await readUpload(call.upload, request, response)),
+      file: call.upload ? await readUpload(call.upload, request, response) : undefined,
       body: call.body && validated(call.body, request.body ?? {}),
-      idempotencyKey: call.idempotent && validated(idempotencyHeader, request.headers)['idempotency-key'],
+      idempotencyKey: key,
     };
-    answer(call, await handle(context, incoming as never), request, response);
+    const result =
+      key && !call.idempotent ? handleOnce(context, route, incoming, key) : route.handle(context, incoming as never);
+    answer(call, await result, request, response);
   };
   return call.body && !call.upload ? [jsonBody, run] : [run];
 }

@@ -4,6 +4,8 @@ import type { Route } from './route';
 import type { Notice } from './identity';
 import type { Inventory, JourneyLinker } from './sales';
 
+export type DueWork = (context: Context) => Promise<void>;
+
 /** All that one part of the product adds to the server. */
 export interface Module {
   routes: readonly Route[];
@@ -13,7 +15,7 @@ export interface Module {
   joinJourney?: JourneyLinker;
   notices?: readonly Notice<never>[];
   /** Each is called every few seconds, so it must cost one indexed query when nothing is due. */
-  dueWork?: readonly ((context: Context) => Promise<void>)[];
+  dueWork?: readonly DueWork[] | ((context: Context) => DueWork[]);
   jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;
   /** Erases what this module's tables and files hold about a user whose account is being deleted. `phone` is the one that it had. */
   eraseUser?: (tx: Tx, userId: string, phone: string) => Promise<void>;

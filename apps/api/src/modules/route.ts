@@ -29,15 +29,25 @@ export type Incoming<C extends Call> = ParsedRequestOf<C> & {
 
 type Outgoing<C extends Call> = C extends { mediaType: string } ? Buffer : ResponseOf<C>;
 
+/** For a write whose repeat gives its record as it is now. Any other write's repeat gives the stored first answer. */
+export interface Repeats<Request, Answer> {
+  /** What tells a repeat from a reused key. Stored keys hold a hash of it, so it must never change. */
+  sameAs(request: Request): unknown[];
+  /** `recordId` is the first answer's `id`, or the one given to `commitNow`. */
+  reread(context: Context, request: Request, recordId: string): Promise<Answer>;
+}
+
 export interface Route {
   call: Call;
   handle(context: Context, request: never): unknown;
+  repeats?: Repeats<never, unknown>;
 }
 
 /** Binds a call of the contract to its handler, which gets an admitted caller and validated input. */
 export function route<C extends Call>(
   call: C,
   handle: (context: Context, request: Incoming<C>) => Outgoing<C> | Promise<Outgoing<C>>,
+  repeats?: Repeats<Incoming<C>, Outgoing<C>>,
 ): Route {
-  return { call, handle };
+  return { call, handle, repeats };
 }

@@ -107,7 +107,7 @@ describe.skipIf(!binaries || !hasKannel)('an operator who follows the manual', (
     expect(Object.fromEntries(await from('https://desk.example.org'))).toMatchObject({
       'strict-transport-security': 'max-age=31536000; includeSubDomains',
       'access-control-allow-origin': 'https://desk.example.org',
-      'access-control-expose-headers': 'ETag,Retry-After,x-server-time',
+      'access-control-expose-headers': 'ETag,Retry-After,x-server-time,X-Request-Id',
     });
     expect((await from('https://other.example.org')).has('access-control-allow-origin')).toBe(false);
   });

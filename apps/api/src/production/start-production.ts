@@ -43,7 +43,7 @@ async function refuseChangedKeys(db: Sql, keys: Keys): Promise<void> {
 
 export async function startProduction(variables: NodeJS.ProcessEnv): Promise<RunningServer> {
   const settings = readSettings(productionSettings, variables);
-  const log = createLogger(settings.LOG_LEVEL);
+  const log = createLogger(settings.LOG_LEVEL ?? 'info');
   const keys = await loadKeys({
     token: Buffer.from(settings.TOKEN_KEY, 'hex'),
     data: Buffer.from(settings.DATA_KEY, 'hex'),

@@ -33,7 +33,7 @@ function operationOf(call: Call): ZodOpenApiOperationObject {
     requestParams: {
       ...(call.params && { path: call.params }),
       ...(call.query && { query: call.query }),
-      ...(call.idempotent && { header: IDEMPOTENCY_HEADER }),
+      ...(call.method !== 'GET' && { header: IDEMPOTENCY_HEADER }),
     },
     requestBody: requestBodyOf(call),
     responses: {

@@ -71,7 +71,7 @@ function wholeInputs(call: Call): BadInput[] {
       'an unknown character set': { headers: { 'content-type': 'application/json; charset=klingon' } },
       'false compression': { headers: { 'content-encoding': 'gzip' } },
     }),
-    ...(call.idempotent && { 'a long idempotency key': { headers: { 'idempotency-key': 'k'.repeat(5000) } } }),
+    ...(call.method !== 'GET' && { 'a long idempotency key': { headers: { 'idempotency-key': 'k'.repeat(5000) } } }),
     ...(call.upload && {
       'no file': { file: undefined },
       'an empty file': { file: new Uint8Array() },

@@ -8,6 +8,7 @@ export const commonErrors = {
   https_required: [403, 'Use HTTPS.'],
   not_found: [404, 'There is no such record.'],
   idempotency_key_reused: [409, 'This Idempotency-Key was used for another request.'],
+  already_done: [409, 'This request took effect the first time. Its answer was erased with an account’s data.'],
   wrong_status: [409, 'The record is not in a state that allows this.'],
   too_large: [413, 'The request is too large.'],
   phone_locked: [429, 'Too many wrong codes. Try again later.'],

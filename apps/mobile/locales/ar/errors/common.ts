@@ -11,6 +11,7 @@ export const commonErrorTexts: Record<keyof typeof commonErrors | 'network', str
   https_required: 'لا يقبل هذا الخادم إلا الاتصالات الآمنة (HTTPS).',
   not_found: 'لم نعثر على المطلوب. ربما تم حذفه.',
   idempotency_key_reused: 'سبق إرسال هذا الطلب ببيانات أخرى. تحقق من النتيجة قبل إعادة المحاولة.',
+  already_done: 'تم هذا من قبل. حدّث الصفحة لرؤية النتيجة.',
   wrong_status: 'تغيّرت الحالة، ولم يعد هذا الإجراء ممكنًا.',
   too_large: 'الحجم أكبر من أن يُرسل.',
   phone_locked: 'أدخلت رموزًا خاطئة كثيرة. هذا الرقم مقفل لمدة 15 دقيقة.',

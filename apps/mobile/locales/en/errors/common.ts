@@ -11,6 +11,7 @@ export const commonErrorTexts: Record<keyof typeof commonErrors | 'network', str
   https_required: 'This server accepts secure (HTTPS) connections only.',
   not_found: 'This could not be found. It may have been removed.',
   idempotency_key_reused: 'This request was already sent with other details. Check the result before trying again.',
+  already_done: 'This was already done. Refresh to see the result.',
   wrong_status: 'Things have changed in the meantime, and this is no longer possible.',
   too_large: 'This is too large to send.',
   phone_locked: 'Too many wrong codes. This number is locked for 15 minutes.',

@@ -12,6 +12,7 @@ export const commonErrorTexts: Record<keyof typeof commonErrors | 'network', str
   not_found: 'Élément introuvable. Il a peut-être été supprimé.',
   idempotency_key_reused:
     'Cette demande a déjà été envoyée avec d’autres informations. Vérifiez le résultat avant de réessayer.',
+  already_done: 'C’est déjà fait. Actualisez pour voir le résultat.',
   wrong_status: 'La situation a changé entre-temps : ce n’est plus possible.',
   too_large: 'C’est trop volumineux pour être envoyé.',
   phone_locked: 'Trop de codes erronés. Ce numéro est bloqué pendant 15 minutes.',

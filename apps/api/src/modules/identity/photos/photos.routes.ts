@@ -1,7 +1,7 @@
 import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/identity/photos';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { eraseUserPhotos, readPublicPhoto, storePhoto } from './photos.service';
+import { eraseUserPhotos, readPublicPhoto, removeUnusedPhotos, storePhoto } from './photos.service';
 
 export const photosModule: Module = {
   routes: [
@@ -10,5 +10,6 @@ export const photosModule: Module = {
     })),
     route(getVehiclePhoto, (context, { params, query }) => readPublicPhoto(context, params.id, query.size)),
   ],
+  dueWork: [removeUnusedPhotos],
   eraseUser: eraseUserPhotos,
 };

@@ -22,7 +22,7 @@ const bytesOf = async (id: string, size: PhotoSize) => (await fetchPhoto(id, siz
 const storedFiles = () => readdir(join(api.dataDir, 'photos'));
 const jpeg = await plain(300, 200).jpeg().toBuffer();
 
-it('case 22: a sideways JPEG with GPS tags comes back upright and without them', async () => {
+it('a sideways JPEG with GPS tags comes back upright and without them', async () => {
   const sideways = await plain(300, 200)
     .composite([{ input: await plain(150, 200, 'blue').png().toBuffer(), left: 0, top: 0 }])
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '18/1 5/1 0/1' } })
@@ -41,7 +41,7 @@ it('case 22: a sideways JPEG with GPS tags comes back upright and without them',
   }
 });
 
-it('case 22: HEIC bytes under a JPEG name are refused with the reason', async () => {
+it('HEIC bytes under a JPEG name are refused with the reason', async () => {
   const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
   expect(await upload(heic)).toMatchObject({ status: 415, code: 'heic_not_supported' });
 });
@@ -105,6 +105,7 @@ it("never serves a user's photo in public, and erases its files with the user", 
   expect((await storedFiles()).join()).toContain(photoId);
 
   await transact(api.context, (tx) => eraseUserPhotos(tx, userId));
+  await api.advance(0);
   expect((await storedFiles()).join()).not.toContain(photoId);
   expect((await fetchPhoto(kept)).status).toBe(200);
 });

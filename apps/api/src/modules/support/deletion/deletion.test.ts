@@ -117,6 +117,7 @@ it('leaves nothing personal in the database or the files once an agent completes
 
   expect(await stillStored(Object.values(mine))).toEqual(Object.values(mine));
   await agent.call(completeDeletion, { params });
+  await api.advance(0);
   expect(await stillStored(Object.values(mine))).toEqual([]);
 
   expect((await leaver.attempt(getMe)).status).toBe(401);
