@@ -12,7 +12,7 @@ makeIfStale({
 });
 
 makeIfStale({
-  doing: 'Building the web app, which takes a minute or two',
+  doing: 'Building the web app',
   inputs: [...shared, 'apps/mobile', 'scripts/build-web.mjs'],
   output: 'dist/web',
   make: () => run(process.execPath, ['scripts/build-web.mjs', '--compress']),

@@ -1,7 +1,7 @@
 import { getMe, updateMe, type User } from '@intercity/core/contract/identity/accounts';
 import { useUnstableGlobalHref, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { CarrierRunner } from '@/features/transport';
+import { CarrierWork } from '@/features/transport';
 import { NotificationRunner } from '@/features/identity';
 import { DepartureReminders, OfflineOrdersRunner } from '@/features/journeys';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
@@ -36,7 +36,7 @@ function SignedIn({ user }: { user: User }): ReactNode {
       <NotificationRunner />
       <DepartureReminders />
       <OfflineOrdersRunner />
-      {user.roles.includes('carrier_staff') && <CarrierRunner />}
+      {user.roles.includes('carrier_staff') && <CarrierWork />}
     </UserContext>
   );
 }

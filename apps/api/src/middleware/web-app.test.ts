@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
@@ -8,8 +8,9 @@ import { listen } from '../listener';
 import { pageHeaders } from './browser-policy';
 import { webApp } from './web-app';
 
-const SCRIPT = '[id]-18fe28d6c1ada98d59035b31ea427c45.js';
+const SCRIPT = 'assets/seats-D7IiNAJy.js';
 const folder = mkdtempSync(join(tmpdir(), 'intercity-web-'));
+mkdirSync(join(folder, 'assets'));
 for (const name of ['index.html', 'sw.js', SCRIPT]) {
   writeFileSync(join(folder, name), name);
   writeFileSync(join(folder, `${name}.br`), brotliCompressSync(name));
@@ -23,7 +24,7 @@ it.each([
   ['/app', 'identity', 'index.html', null, 'no-cache'],
   ['/app/traveller/trips?fare=1.5', 'gzip', 'index.html', 'gzip', 'no-cache'],
   ['/app/sw.js', 'br', 'sw.js', 'br', 'no-cache'],
-  [`/app/${encodeURIComponent(SCRIPT)}`, 'gzip, br', SCRIPT, 'br', 'public, max-age=31536000, immutable'],
+  [`/app/${SCRIPT}`, 'gzip, br', SCRIPT, 'br', 'public, max-age=31536000, immutable'],
 ])('%s, accepting %s, gives %s', async (path, accepted, file, encoding, caching) => {
   const response = await fetch(url + path, { headers: { 'accept-encoding': accepted } });
   expect(await response.text()).toBe(file);

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import staticFiles from 'express-static-gzip';
 import { WEB_APP_DIR } from '../config/paths';
 
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
+const NAMED_BY_CONTENT = /[/\\]assets[/\\][^/\\]+$/;
 
 /** The app's web build, under /app, from the compressed copies that the build makes. */
 export function webApp(folder = WEB_APP_DIR): Router {
@@ -10,8 +10,6 @@ export function webApp(folder = WEB_APP_DIR): Router {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: {
-      // Libraries' pictures keep their path through `.pnpm`.
-      dotfiles: 'allow',
       cacheControl: false,
       setHeaders: (response, path) =>
         response.setHeader(

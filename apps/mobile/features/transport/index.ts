@@ -4,5 +4,5 @@ export { keepTicket } from './booking/queries';
 export { TripResultsScreen } from './search/TripResultsScreen';
 export { TripSearchForm } from './search/TripSearchForm';
 export { openResults, openSeats } from './search/links';
-export { CarrierRunner } from './staff-app/lazy-screens';
+export { CarrierWork } from './staff-app/CarrierWork';
 export { TicketScreen } from './ticket/TicketScreen';

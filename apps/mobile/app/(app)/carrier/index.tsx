@@ -1,1 +1,1 @@
-export { CarrierHomeScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { CarrierHomeScreen as default } from '@/features/transport/timetable/CarrierHomeScreen';

@@ -1,1 +1,1 @@
-export { CashRefundsScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { CashRefundsScreen as default } from '@/features/transport/counter/CashRefundsScreen';

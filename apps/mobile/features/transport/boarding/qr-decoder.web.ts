@@ -1,4 +1,4 @@
-import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 const overrides = { locateFile: (): string => decoderUrl };
 

@@ -1,4 +1,4 @@
-declare module 'zxing-wasm/reader/zxing_reader.wasm' {
+declare module 'zxing-wasm/reader/zxing_reader.wasm?url' {
   const url: string;
   export default url;
 }

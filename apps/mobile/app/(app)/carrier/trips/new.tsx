@@ -1,1 +1,1 @@
-export { NewTripScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { NewTripScreen as default } from '@/features/transport/timetable/TripFormScreens';

@@ -1,1 +1,1 @@
-export { DriveScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { DriveScreen as default } from '@/features/transport/drive/DriveScreen';

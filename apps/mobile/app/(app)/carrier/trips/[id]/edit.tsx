@@ -1,1 +1,1 @@
-export { EditTripScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { EditTripScreen as default } from '@/features/transport/timetable/TripFormScreens';

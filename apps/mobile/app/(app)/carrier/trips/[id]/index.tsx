@@ -1,1 +1,1 @@
-export { TripScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { TripScreen as default } from '@/features/transport/timetable/TripScreen';

@@ -1,1 +1,1 @@
-export { ManifestScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { ManifestScreen as default } from '@/features/transport/boarding/ManifestScreen';

@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { ScanScreen as default } from '@/features/transport/boarding/ScanScreen';

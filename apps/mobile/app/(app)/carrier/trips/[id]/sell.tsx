@@ -1,1 +1,1 @@
-export { CounterSaleScreen as default } from '@/features/transport/staff-app/lazy-screens';
+export { CounterSaleScreen as default } from '@/features/transport/counter/CounterSaleScreen';

@@ -1,0 +1,39 @@
+// The web build. Metro bundles the phones, but it cannot give two screens a chunk of their own or drop unused code.
+import { defineConfig } from 'vite';
+
+const BASE_URL = '/app';
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+export default defineConfig(({ mode }) => ({
+  root: `${import.meta.dirname}/web`,
+  base: `${BASE_URL}/`,
+  // What Expo's own bundler tells React Native's libraries.
+  define: {
+    __DEV__: JSON.stringify(mode === 'development'),
+    global: 'globalThis',
+    'process.env.EXPO_OS': JSON.stringify('web'),
+    'process.env.EXPO_BASE_URL': JSON.stringify(BASE_URL),
+    'process.env.APP_MANIFEST': JSON.stringify({ extra: { router: { sitemap: false } } }),
+  },
+  resolve: {
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^@\//, replacement: `${import.meta.dirname}/` },
+    ],
+    dedupe: ['react-native-web'],
+    extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
+  },
+  build: {
+    // Cheap phones keep the browser that they were sold with.
+    target: ['chrome87', 'safari15', 'firefox100'],
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      // React Native's libraries are published with their JSX.
+      moduleTypes: { '.js': 'jsx' },
+      // Expo's packages import types as if they were values, and a `.web` twin exports only what the web uses.
+      shimMissingExports: true,
+      checks: { moduleLevelDirective: false, eval: false },
+    },
+  },
+}));

@@ -1,0 +1,34 @@
+/// <reference types="vite/types/importMeta.d.ts" />
+import type { ExpoRoot } from 'expo-router';
+import type { ComponentProps, ComponentType } from 'react';
+import { onDemand } from '@/components/on-demand';
+
+interface RouteFile {
+  default: ComponentType;
+}
+
+/** Every visit passes through these, so fetching each in its turn would only add round trips. */
+const framing = import.meta.glob<RouteFile>(
+  ['../app/{_layout,index}.tsx', '../app/*/_layout.tsx', '../app/*/traveller/**/_layout.tsx'],
+  { eager: true },
+);
+
+const screens = Object.entries(
+  import.meta.glob<RouteFile>([
+    '../app/**/*.tsx',
+    '!../app/{_layout,index}.tsx',
+    '!../app/*/_layout.tsx',
+    '!../app/*/traveller/**/_layout.tsx',
+  ]),
+).map(([path, load]) => [path, { default: onDemand(async () => (await load()).default) }] as const);
+
+const files = new Map(
+  [...Object.entries(framing), ...screens].map(([path, file]) => [path.replace('../app', '.'), file]),
+);
+
+/** The `app` folder, in the shape of the `require.context` that the router reads on a phone. */
+export const routeFiles = Object.assign((path: string) => files.get(path), {
+  id: 'app',
+  keys: () => [...files.keys()],
+  resolve: (path: string) => path,
+}) as ComponentProps<typeof ExpoRoot>['context'];
