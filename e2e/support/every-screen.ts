@@ -55,7 +55,17 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
     {
       account: traveller,
       paths: under('traveller', [
-        ...['bookings', 'payments', 'help', 'profile', 'loyalty', 'privacy', 'threads/new', `threads/${thread.id}`],
+        ...[
+          'bookings',
+          'payments',
+          'help',
+          'profile',
+          'loyalty',
+          'privacy',
+          'phones',
+          'threads/new',
+          `threads/${thread.id}`,
+        ],
         ...[`trips?${new URLSearchParams(search)}`, `trips/compare?ids=${compared}`, `carriers/${later.carrierId}`],
         ...[`trips/${later.id}/seats?pax=2`, `pickup/${hold.id}`, `checkout/${hold.id}`, `ticket/${ticket.id}`],
         ...[`receipt/${ticket.paymentId}`, `trips/${leaving.id}/tracking`, `review/${used.id}`],
@@ -68,7 +78,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
       paths: under('carrier', [
         ...['refunds', 'trips/new', `trips/${leaving.id}`, `trips/${later.id}/edit`],
         ...['drive', 'manifest', 'scan', 'sell'].map((screen) => `trips/${leaving.id}/${screen}`),
-      ]),
+      ]).concat(under('company', ['staff'])),
     },
     {
       account: agency,
@@ -77,7 +87,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
     {
       account: agent,
       paths: under('support', [
-        ...['deletions', 'lookup', 'payments', 'promotion', 'refunds', 'threads'],
+        ...['deletions', 'lookup', 'new-number', 'payments', 'promotion', 'refunds', 'threads'],
         ...[`threads/${thread.id}`, `orders/${ticket.id}`],
       ]),
     },

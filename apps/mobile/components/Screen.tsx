@@ -1,10 +1,11 @@
 import { useSegments } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
+import { IsSectionStart } from './desk';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
@@ -70,7 +71,7 @@ function TitleBar({ title, subtitle, action, onBack }: Props & { onBack: () => v
 export function Screen({
   title,
   subtitle,
-  back = true,
+  back: wayBack = true,
   action,
   compact,
   footer,
@@ -81,6 +82,7 @@ export function Screen({
 }: Props): ReactNode {
   const segments: string[] = useSegments();
   const insets = useSafeAreaInsets();
+  const back = !use(IsSectionStart) && wayBack;
   const [isRefreshing, setRefreshing] = useState(false);
   // The tab bar already keeps clear of the home bar.
   const paddingBottom = segments.includes('(tabs)') ? 0 : insets.bottom;

@@ -1,8 +1,13 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { colors } from '@/components/tokens';
 
 /** Each screen draws its own back link and title. */
-export function PlainStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.canvas } }} />;
+export function PlainStack({ screenLayout }: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactNode {
+  return (
+    <Stack
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.canvas } }}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { inviteStaff } from '@intercity/core/contract/identity/staff';
 import { syncScans } from '@intercity/core/contract/transport/boarding';
 import { cancelBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import { sellAtCounter } from '@intercity/core/contract/transport/counter';
@@ -12,6 +13,7 @@ import sharp from 'sharp';
 import { bookSeats, publishTrip } from '../purchases';
 import { bookingNow, paymentNow, payWith, type RealWalletApi } from '../real-wallets';
 import { askForVehicle } from '../rentals';
+import { hire } from '../staff';
 import type { TestUser } from '../test-api';
 import { publishVehicle } from '../vehicles';
 
@@ -46,6 +48,8 @@ type Made<Record = { id: string }> = () => Promise<Record>;
 /** Real records of one new traveller, with `carrier` and `agency`. Each is made when first asked for. */
 export interface Scene extends Record<Persona, TestUser> {
   inMinutes(minutes: number): Instant;
+  driver: Made;
+  invitation: Made;
   trip: Made<Trip>;
   unpaidBooking: Made<Booking>;
   ticket: Made<Booking>;
@@ -76,6 +80,8 @@ export async function newScene(wallets: RealWalletApi, regulars: Regulars): Prom
     ...regulars,
     traveller,
     inMinutes: (minutes) => plusMinutes(wallets.api.context.now(), minutes),
+    driver: once(() => hire(wallets.api, carrier, 'driver')),
+    invitation: once(() => carrier.call(inviteStaff, { body: { phone: traveller.phone, level: 'clerk' } })),
     trip: once(() => publishTrip(carrier, { pickupZone: ZONE })),
     unpaidBooking: once(async () => bookSeats(traveller, (await scene.trip()).id, ['3A'])),
     payment: once(async () => payWith(traveller, await scene.unpaidBooking(), 'bankily')),

@@ -1,8 +1,10 @@
+export { COMPANY_SECTIONS } from './company/sections';
 export { DemoBanner } from './demo/DemoBanner';
 export { NotificationBell } from './notifications/NotificationBell';
 export { NotificationRunner } from './notifications/NotificationRunner';
 export { scheduleAlerts } from './notifications/push-gateway';
 export { PhotoPicker } from './photos/PhotoPicker';
 export { ProfileScreen } from './profile/ProfileScreen';
+export { StaffHeader, TravellerHeader } from './roles/RoleHeader';
 export { RoleSwitch } from './roles/RoleSwitch';
 export { homeOf } from './roles/role-homes';

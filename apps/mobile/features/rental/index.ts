@@ -1,3 +1,4 @@
+export { AGENCY_SECTIONS } from './desk-sections';
 export { RentalScreen } from './rentals/RentalScreen';
 export { VehicleSearchForm } from './search/VehicleSearchForm';
 export { openVehicles } from './search/open-vehicles';

@@ -52,4 +52,29 @@ export const profile = {
     title: 'Something went wrong',
     message: 'Your bookings and payments are safe.',
   },
+  phones: {
+    title: 'Signed-in phones',
+    hint: 'Sign out one that is lost',
+    subtitle: 'Lost one? Tap it to sign it out.',
+    current: 'This one',
+    unnamed: 'Phone or browser',
+    lastUsed: 'Last used {{when}}',
+    signOut: 'Sign it out',
+    signOutHint:
+      'Signed in on {{date}}. It loses access at once, and erases your tickets and details when it next opens the app with a network.',
+    lostNumber:
+      'If the SIM card is lost too, have your network block it. Support can move your account to a new number.',
+  },
+  move: {
+    title: 'Change of number',
+    hint: 'Move an account to a new SIM card',
+    check:
+      'First make sure that it is the owner who asks: call the old number, and ask for their last trip and the wallet that paid for it.',
+    phone: 'Old number',
+    newPhone: 'New number',
+    effects:
+      'Tickets, points and any place in a team follow the account. All its phones are signed out. An account on the new number that has ordered nothing is erased, with its messages.',
+    confirm: 'Move the account',
+    done: 'The account now signs in with {{phone}}.',
+  },
 };

@@ -2,6 +2,7 @@ import { booking } from './booking';
 import { carrier } from './carrier';
 import { checkout } from './checkout';
 import { common } from './common';
+import { company } from './company';
 import { fleet } from './fleet';
 import { home } from './home';
 import { journey } from './journey';
@@ -41,6 +42,7 @@ export const fr = {
   alerts,
   support,
   profile,
+  company,
   problems,
   errors: {
     ...commonErrorTexts,

@@ -59,4 +59,29 @@ export const profile: French<typeof english> = {
     title: 'Un problème est survenu',
     message: 'Vos réservations et vos paiements ne sont pas touchés.',
   },
+  phones: {
+    title: 'Appareils connectés',
+    hint: 'Déconnecter un téléphone perdu',
+    subtitle: 'Un appareil perdu ? Touchez-le pour le déconnecter.',
+    current: 'Cet appareil',
+    unnamed: 'Téléphone ou navigateur',
+    lastUsed: 'Utilisé le {{when}}',
+    signOut: 'Déconnecter cet appareil',
+    signOutHint:
+      'Connecté le {{date}}. Il perd l’accès aussitôt, et efface vos billets et vos données dès qu’il ouvre l’application avec du réseau.',
+    lostNumber:
+      'Si la carte SIM est perdue aussi, faites-la bloquer par votre opérateur. L’assistance peut transférer votre compte vers un nouveau numéro.',
+  },
+  move: {
+    title: 'Changement de numéro',
+    hint: 'Transférer un compte vers une nouvelle carte SIM',
+    check:
+      'Assurez-vous d’abord que c’est le titulaire : appelez l’ancien numéro, et demandez son dernier trajet et le portefeuille qui l’a payé.',
+    phone: 'Ancien numéro',
+    newPhone: 'Nouveau numéro',
+    effects:
+      'Les billets, les points et la place dans une équipe suivent le compte. Tous ses appareils sont déconnectés. Un compte sans commande au nouveau numéro est effacé, avec ses messages.',
+    confirm: 'Transférer le compte',
+    done: 'Le compte se connecte désormais avec le {{phone}}.',
+  },
 };

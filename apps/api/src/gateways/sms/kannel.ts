@@ -19,7 +19,7 @@ export const kannelSettings = z.object({
 export function kannelGateway(settings: z.output<typeof kannelSettings>): SmsGateway {
   const address = `${settings.KANNEL_URL.replace(/(\/cgi-bin\/sendsms)?\/*$/, '')}/cgi-bin/sendsms`;
   return {
-    async send(to, text) {
+    async send(to, text, { validMinutes } = {}) {
       const query = new URLSearchParams({
         username: settings.KANNEL_USERNAME,
         password: settings.KANNEL_PASSWORD,
@@ -29,6 +29,7 @@ export function kannelGateway(settings: z.output<typeof kannelSettings>): SmsGat
         charset: 'UTF-8',
         // Kannel accepts any text as 7-bit, and delivers question marks. UCS-2 holds less than half as much.
         coding: GSM_TEXT.test(text) ? '0' : '2',
+        ...(validMinutes && { validity: String(validMinutes) }),
       });
       const response = await fetch(`${address}?${query.toString()}`, {
         redirect: 'error',

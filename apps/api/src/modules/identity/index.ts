@@ -1,19 +1,19 @@
 export { lockAccount, lockLiveAccount } from './accounts/account-lock.service';
 export { oncePerKey } from './accounts/idempotency.service';
-export { callerOfSession } from './accounts/sessions.service';
+export { callerOfSession, endAllSessions } from './accounts/sessions.service';
 export type { SignInCodes } from './accounts/sign-in-attempts.service';
 export { smsCodes } from './accounts/sign-in-codes.service';
 export { readAccessToken } from './accounts/tokens';
-export { ensureUser, readUser, setStaffRole, updateUser } from './accounts/users.service';
+export { changePhone, ensureUser, readUser, setStaffRole, updateUser } from './accounts/users.service';
 export { recordStaffAction } from './audit/audit.service';
 export { identityModules } from './modules';
 export type { Notice } from './notifications/notice';
 export { notify, wordNotification } from './notifications/notify.service';
 export { asSms, sayAmount, sayWhen } from './notifications/wording';
+export { organizationJson } from './organizations/organization-sql';
 export {
   createOrganization,
   listOrganizations,
-  organizationJson,
   staffIdsOf,
   updateOrganization,
   type StoredOrganization,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { completeDeletion, requestDeletion } from '@intercity/core/contract/support/deletion';
 import * as desk from '@intercity/core/contract/support/desk';
 import * as threads from '@intercity/core/contract/support/threads';
+import { moveAccount } from '@intercity/core/contract/support/new-number';
 import { example, onRecord, type Example } from '../example';
 import { PHOTO } from '../scene';
 
@@ -40,6 +41,9 @@ const AGENT_EXAMPLES = [
   example(desk.confirmPayment, ['agent'], async (scene) => ({
     params: { id: (await scene.unsettledPayment()).id },
     body: { reference: randomUUID() },
+  })),
+  example(moveAccount, ['agent'], ({ traveller: { phone } }) => ({
+    body: { phone, newPhone: phone.replace('+22247', '+22227') },
   })),
   example(completeDeletion, ['agent'], async ({ traveller }) => ({
     params: { id: (await traveller.call(requestDeletion)).id },

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Toggle } from '@/components/Toggle';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
-import { useAccountUpdate } from './account';
+import { useAccountUpdate } from './queries';
 
 const KINDS = ['trip', 'rental', 'promo'] as const;
 
@@ -20,7 +20,7 @@ export function AlertToggles(): ReactNode {
           label={t(`profile.alerts.${kind}`)}
           hint={t(`profile.alerts.${kind}Hint`)}
           value={chosen[kind]}
-          onChange={(isOn) => update.mutate({ body: { notifPrefs: { ...chosen, [kind]: isOn } } })}
+          onChange={(isOn) => update.mutate({ body: { notifPrefs: { [kind]: isOn } } })}
         />
       ))}
       <ErrorBanner error={update.error} />

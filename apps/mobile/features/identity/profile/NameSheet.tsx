@@ -5,7 +5,7 @@ import { FormField } from '@/components/FormField';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
-import { useAccountUpdate } from './account';
+import { useAccountUpdate } from './queries';
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useT();

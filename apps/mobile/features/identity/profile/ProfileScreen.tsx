@@ -3,6 +3,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -24,6 +25,7 @@ import { signOut } from '@/lib/account/lifecycle';
 import { useUser } from '@/lib/session/user';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 import { AlertToggles } from './AlertToggles';
+import { EmployerRow } from './EmployerRow';
 import { NameSheet } from './NameSheet';
 
 export function ProfileScreen({ deletion }: { deletion: ReactNode }): ReactNode {
@@ -63,6 +65,13 @@ export function ProfileScreen({ deletion }: { deletion: ReactNode }): ReactNode 
           title={t('profile.loyalty')}
           subtitle={t('common.points', { count: loyaltyPoints })}
           onPress={() => router.push('/traveller/loyalty')}
+        />
+        <EmployerRow />
+        <Row
+          icon={Smartphone}
+          title={t('profile.phones.title')}
+          subtitle={t('profile.phones.hint')}
+          onPress={() => router.push('/traveller/phones')}
         />
         <Row
           icon={ShieldCheck}

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { changePlan, usePlan, useResumedPayment } from '@/features/sales';
-import { NotificationBell, RoleSwitch } from '@/features/identity';
+import { NotificationBell, TravellerHeader } from '@/features/identity';
 import { UpcomingOrders } from '../agenda/UpcomingOrders';
 import { VehicleSearchForm } from '@/features/rental';
 import { TripSearchForm } from '@/features/transport';
@@ -44,7 +44,7 @@ export function HomeScreen(): ReactNode {
         </Stack>
         <NotificationBell />
       </Inline>
-      <RoleSwitch />
+      <TravellerHeader />
       <NeededNow />
       <Segmented
         label={t('home.mode')}

@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { ListCard } from '@/components/ListCard';
 import { Empty } from '@/components/Empty';
 import { FormField } from '@/components/FormField';
 import { Inline } from '@/components/Layout';
@@ -16,7 +16,6 @@ import { invalidate, keyOf } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
-import { openOrderFile } from './queues';
 
 function Results({ q }: { q: string }): ReactNode {
   const t = useT();
@@ -34,7 +33,7 @@ function Results({ q }: { q: string }): ReactNode {
       empty={<Empty icon={SearchX} title={t('support.lookup.none')} message={t('support.lookup.noneHint')} />}
     >
       {(order) => (
-        <Card onPress={() => openOrderFile(order.id)}>
+        <ListCard href={`/support/orders/${order.id}`}>
           <OrderHeading order={order} />
           <Inline justify="space-between">
             <Text color="mutedOnTint" userText>
@@ -42,7 +41,7 @@ function Results({ q }: { q: string }): ReactNode {
             </Text>
             <OrderStatusPill status={order.status} />
           </Inline>
-        </Card>
+        </ListCard>
       )}
     </PagedList>
   );

@@ -5,6 +5,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import SearchCheck from 'lucide-react-native/icons/search-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { Stack } from '@/components/Layout';
@@ -13,7 +14,7 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { RoleSwitch } from '@/features/identity';
+import { StaffHeader } from '@/features/identity';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
@@ -31,7 +32,7 @@ export function QueueScreen(): ReactNode {
   const query = useApiQuery(getQueueCounts, {}, { poll: QUEUE_POLL_MS });
   return (
     <Screen title={t('support.queue.title')} back={false} onRefresh={reloadScreen}>
-      <RoleSwitch />
+      <StaffHeader />
       <QueryView query={query}>
         {(counts) => (
           <Stack gap="sm">
@@ -54,6 +55,12 @@ export function QueueScreen(): ReactNode {
           title={t('support.lookup.title')}
           subtitle={t('support.lookup.label')}
           onPress={() => router.push('/support/lookup')}
+        />
+        <Row
+          icon={Smartphone}
+          title={t('profile.move.title')}
+          subtitle={t('profile.move.hint')}
+          onPress={() => router.push('/support/new-number')}
         />
         <Row
           icon={Megaphone}

@@ -1,7 +1,6 @@
 import type { ThreadStatus, ThreadSummary } from '@intercity/core/contract/support/threads';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Card } from '@/components/Card';
+import { ListCard } from '@/components/ListCard';
 import { Inline } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
@@ -26,9 +25,8 @@ export function ThreadCard({ thread, forAgent }: { thread: ThreadSummary; forAge
   const t = useT();
   const format = useFormat();
   const topic = threadTopic(thread, t, format);
-  const pathname = forAgent ? '/support/threads/[id]' : '/traveller/threads/[id]';
   return (
-    <Card gap="xs" onPress={() => router.push({ pathname, params: { id: thread.id } })}>
+    <ListCard gap="xs" href={`/${forAgent ? 'support' : 'traveller'}/threads/${thread.id}`}>
       <Text variant="strong">{topic}</Text>
       {forAgent && (
         <Text weight="semibold" userText>
@@ -44,6 +42,6 @@ export function ThreadCard({ thread, forAgent }: { thread: ThreadSummary; forAge
         </Text>
         <ThreadStatusPill status={thread.status} />
       </Inline>
-    </Card>
+    </ListCard>
   );
 }

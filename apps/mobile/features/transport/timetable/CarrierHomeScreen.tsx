@@ -1,5 +1,6 @@
 import { listCashRefunds } from '@intercity/core/contract/transport/counter';
 import { listCarrierTrips, type ListedTrip } from '@intercity/core/contract/transport/timetable';
+import { createTrip } from '@intercity/core/contract/transport/trips';
 import { dayOf } from '@intercity/core/rules/time';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -9,7 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { ListCard } from '@/components/ListCard';
 import { Chip } from '@/components/Chip';
 import { Empty } from '@/components/Empty';
 import { Inline } from '@/components/Layout';
@@ -18,11 +19,12 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useDayName } from '../search/day-name';
-import { RoleSwitch } from '@/features/identity';
+import { StaffHeader } from '@/features/identity';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { useMay } from '@/lib/session/may';
 import { useUser } from '@/lib/session/user';
 import { ScanSyncNotices } from '../boarding/ScanSyncNotices';
 import { useDrive } from '../drive/position-buffer';
@@ -32,7 +34,7 @@ function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
-    <Card gap="xs" onPress={() => router.push(`/carrier/trips/${trip.id}`)}>
+    <ListCard gap="xs" href={`/carrier/trips/${trip.id}`}>
       <Inline justify="space-between">
         <Text variant="heading">{format.timeRange(trip.departAt, trip.arriveAt)}</Text>
         <TripStatusPill status={trip.status} />
@@ -41,7 +43,7 @@ function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
       <Text color="muted">
         {t('carrier.trips.sold', { sold: trip.soldCount, total: trip.seatCount })} · {format.money(trip.fareMRU)}
       </Text>
-    </Card>
+    </ListCard>
   );
 }
 
@@ -64,18 +66,24 @@ function TripList({ view }: { view: 'open' | 'closed' }): ReactNode {
 
 export function CarrierHomeScreen(): ReactNode {
   const t = useT();
-  const { orgName } = useUser();
+  const format = useFormat();
+  const may = useMay();
+  const { employer } = useUser();
   const drive = useDrive();
-  const refunds = useApiPages(listCashRefunds, { query: {} });
+  const refunds = useApiPages(listCashRefunds, { query: {} }, { enabled: may(listCashRefunds) });
   const [view, setView] = useState<'open' | 'closed'>('open');
   return (
     <Screen
-      title={orgName ?? t('common.roles.carrier_staff')}
+      title={employer ? format.company(employer) : t('common.roles.carrier_staff')}
       back={false}
       onRefresh={reloadScreen}
-      footer={<Button icon={Plus} label={t('carrier.form.new')} onPress={() => router.push('/carrier/trips/new')} />}
+      footer={
+        may(createTrip) && (
+          <Button icon={Plus} label={t('carrier.form.new')} onPress={() => router.push('/carrier/trips/new')} />
+        )
+      }
     >
-      <RoleSwitch />
+      <StaffHeader />
       <ScanSyncNotices />
       {drive.isSharing && (
         <Banner

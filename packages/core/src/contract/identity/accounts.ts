@@ -1,11 +1,26 @@
 import * as z from 'zod';
 import { defineCall, ROLES } from '../call';
-import { digitsInput, done, id, instant, language, languageInput, lineInput, phoneInput } from '../fields';
+import {
+  digitsInput,
+  done,
+  id,
+  instant,
+  language,
+  languageInput,
+  lineInput,
+  optionalLineInput,
+  phoneInput,
+} from '../fields';
+import { organizationBadge, staffLevel } from './organizations';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
 const notifPrefs = z.object({ trip: z.boolean(), promo: z.boolean(), rental: z.boolean() });
 
+const receivedInvitation = z.object({ id, company: organizationBadge, level: staffLevel });
+export type ReceivedInvitation = z.output<typeof receivedInvitation>;
+
+/** The defaults are for a user whom a phone stored before these fields existed. */
 export const user = z.object({
   id,
   phone: z.string(),
@@ -15,6 +30,10 @@ export const user = z.object({
   roles: z.array(z.enum(ROLES)),
   orgId: id.nullable(),
   orgName: z.string().nullable(),
+  /** Null unless the user works for a company. */
+  level: staffLevel.nullable().default(null),
+  employer: organizationBadge.extend({ isSuspended: z.boolean() }).nullable().default(null),
+  invitations: z.array(receivedInvitation).default([]),
   loyaltyPoints: z.int(),
   notifPrefs,
   deletionRequestedAt: instant.nullable(),
@@ -24,6 +43,8 @@ export type User = z.output<typeof user>;
 
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof tokens>;
+/** `details.reason` of `session_ended`. Only after `expired` does a phone keep what it stored. */
+export type SessionEndReason = 'expired' | 'signed_out' | 'account_deleted';
 const refreshTokenBody = z.object({ refreshToken: z.string().max(1000) });
 
 export const nameInput = lineInput(80);
@@ -42,7 +63,13 @@ export const verifyCode = defineCall({
   method: 'POST',
   path: '/auth/otp/verify',
   access: 'public',
-  body: z.object({ phone: phoneInput, code: digitsInput(SIGN_IN_CODE_LENGTH), language: languageInput.optional() }),
+  body: z.object({
+    phone: phoneInput,
+    code: digitsInput(SIGN_IN_CODE_LENGTH),
+    language: languageInput.optional(),
+    /** The phone's model, for the list of sessions. */
+    device: optionalLineInput(300).optional(),
+  }),
   response: tokens.extend({ user }),
 });
 

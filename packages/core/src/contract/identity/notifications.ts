@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineCall } from '../call';
-import { id, idInput, instant, lineInput, pageOf, pageQuery } from '../fields';
+import { id, idInput, instant, languageInput, lineInput, pageOf, pageQuery } from '../fields';
 
 const NOTIFICATION_KINDS = ['trip', 'promo', 'rental', 'support'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -32,7 +32,8 @@ export const listNotifications = defineCall({
   method: 'GET',
   path: '/notifications',
   access: 'signed_in',
-  query: z.object(pageQuery),
+  /** One account's phones may show different languages. Without `lang`, the account's own is used. */
+  query: z.object({ ...pageQuery, lang: languageInput.optional() }),
   response: pageOf(notification).extend({ unreadCount: z.int() }),
 });
 

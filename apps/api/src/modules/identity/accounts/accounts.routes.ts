@@ -6,15 +6,24 @@ import {
   updateMe,
   verifyCode,
 } from '@intercity/core/contract/identity/accounts';
+import { listSessions, revokeSession } from '@intercity/core/contract/identity/sessions';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { closeSession, openSession, rotateSession } from './sessions.service';
+import { forgetOldCounts } from '../sms/budgets.service';
+import {
+  closeSession,
+  endOwnSession,
+  forgetExpiredSessions,
+  openSession,
+  rotateSession,
+  sessionsOf,
+} from './sessions.service';
 import { forgetOldAttempts, redeemSignInCode } from './sign-in-attempts.service';
 import { RESEND_SECONDS } from './sign-in-codes.service';
 import { ensureUser, eraseAccount, readUser, updateUser } from './users.service';
 
 export const accountsModule: Module = {
-  dueWork: [forgetOldAttempts],
+  dueWork: [forgetOldAttempts, forgetExpiredSessions, forgetOldCounts],
   eraseUser: eraseAccount,
   routes: [
     route(requestCode, async (context, { body }) => {
@@ -24,11 +33,16 @@ export const accountsModule: Module = {
     route(verifyCode, async (context, { body }) => {
       await redeemSignInCode(context, body.phone, body.code);
       const userId = await ensureUser(context, body.phone, body.language);
-      return { ...(await openSession(context, userId)), user: await readUser(context, userId) };
+      return { ...(await openSession(context, userId, body.device)), user: await readUser(context, userId) };
     }),
     route(refreshSession, (context, { body }) => rotateSession(context, body.refreshToken)),
     route(signOut, async (context, { body }) => {
       await closeSession(context, body.refreshToken);
+      return { ok: true as const };
+    }),
+    route(listSessions, (context, { caller, query }) => sessionsOf(context, caller, query)),
+    route(revokeSession, async (context, { caller, params }) => {
+      await endOwnSession(context, caller.id, params.id);
       return { ok: true as const };
     }),
     route(getMe, (context, { caller }) => readUser(context, caller.id)),

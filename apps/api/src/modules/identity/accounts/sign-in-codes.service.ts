@@ -4,6 +4,7 @@ import type { Language } from '@intercity/core/contract/fields';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { transact, type Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { sendWithinBudget } from '../sms/sending.service';
 import { lockAttempts, retryAt, type SignInCodes } from './sign-in-attempts.service';
 
 const CODE_MINUTES = 5;
@@ -31,7 +32,7 @@ function refuseIfSentTooOften(sentAt: Instant[], now: Instant): void {
 
 async function send(context: Context, phone: string, language: Language): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await transact(context, async (tx) => {
+  const countedAt = await transact(context, async (tx) => {
     const { sentAt } = await lockAttempts(tx, phone);
     const now = tx.now();
     refuseIfSentTooOften(sentAt, now);
@@ -42,12 +43,19 @@ async function send(context: Context, phone: string, language: Language): Promis
       plusMinutes(now, CODE_MINUTES),
       JSON.stringify(recent),
     ]);
+    return now;
   });
   // Sent directly and not queued: a queue would store the code, and the user must learn at once if it did not leave.
-  await context.sms.send(phone, MESSAGES[language](code)).catch((error: unknown) => {
-    context.log.error({ err: error }, 'could not send a sign-in code');
-    throw new Refusal('unavailable');
-  });
+  const refusal = await sendWithinBudget(context, phone, MESSAGES[language](code), { validMinutes: CODE_MINUTES }).then(
+    (isSent) => (isSent ? undefined : new Refusal('sms_budget_spent')),
+    (error: unknown) => {
+      context.log.error({ err: error }, 'could not send a sign-in code');
+      return new Refusal('unavailable');
+    },
+  );
+  if (!refusal) return;
+  await context.db.run(`UPDATE sign_in_attempts SET sent_at = sent_at - $2::text WHERE phone = $1`, [phone, countedAt]);
+  throw refusal;
 }
 
 export const smsCodes: SignInCodes = {

@@ -1,9 +1,10 @@
 import type { Tokens } from '@intercity/core/contract/identity/accounts';
+import { MINUTES_PER_DAY, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Keys } from '../../../config/keys';
 
-interface SessionClaims {
+export interface SessionClaims {
   userId: string;
   sessionId: string;
   generation: number;
@@ -12,9 +13,15 @@ type Claims = SessionClaims & { exp: number };
 /** Short names, since each request carries them over a weak network. */
 type Payload = { sub: string; sid: string; gen: number; exp: number };
 
+const REFRESH_DAYS = 365;
 // Lifetimes follow real time, so that moving the demo's clock signs no one out.
-const LIFETIMES = { access: '30m', refresh: '365d' };
+const LIFETIMES = { access: '30m', refresh: `${REFRESH_DAYS}d` };
 type Audience = keyof typeof LIFETIMES;
+
+/** A refresh token that was issued before this has expired. */
+export function oldestLiveRefresh(): Instant {
+  return plusMinutes(new Date().toISOString(), -REFRESH_DAYS * MINUTES_PER_DAY);
+}
 
 function signToken(keys: Keys, audience: Audience, claims: SessionClaims): Promise<string> {
   return new SignJWT({ sub: claims.userId, sid: claims.sessionId, gen: claims.generation })

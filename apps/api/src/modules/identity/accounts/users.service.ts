@@ -1,14 +1,21 @@
 import type { updateMe, User } from '@intercity/core/contract/identity/accounts';
-import type { ParsedRequestOf, Role } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, Role, StaffLevel } from '@intercity/core/contract/call';
 import type { Language } from '@intercity/core/contract/fields';
 import type { Scope, Tx } from '../../../context';
+import { organizationBadgeJson } from '../organizations/organization-sql';
 
 type Store = Pick<Scope, 'db' | 'now'>;
 
 export function readUser({ db, now }: Store, userId: string): Promise<User> {
   return db.one<User>(
-    `SELECT u.id, u.phone, u.name, u.language, u.roles, u.org_id, o.name AS org_name, u.notif_prefs,
-            u.deletion_requested_at, u.created_at, loyalty_balance(u.id, $2) AS loyalty_points
+    `SELECT u.id, u.phone, u.name, u.language, u.roles, u.org_id, o.name AS org_name, u.level, u.notif_prefs,
+            u.deletion_requested_at, u.created_at, loyalty_balance(u.id, $2) AS loyalty_points,
+            CASE WHEN o.id IS NOT NULL THEN
+              ${organizationBadgeJson('o')}::jsonb || jsonb_build_object('isSuspended', o.suspended_at IS NOT NULL) END AS employer,
+            (SELECT coalesce(json_agg(json_build_object('id', i.id, 'level', i.level, 'company', ${organizationBadgeJson('c')})
+                                      ORDER BY i.created_at), '[]')
+             FROM invitations i JOIN organizations c ON c.id = i.organization_id
+             WHERE i.phone = u.phone AND i.status = 'open' AND i.expires_at > $2 AND c.id IS DISTINCT FROM u.org_id) AS invitations
      FROM users u LEFT JOIN organizations o ON o.id = u.org_id WHERE u.id = $1`,
     [userId, now()],
   );
@@ -41,17 +48,29 @@ export async function setStaffRole(
   userId: string,
   role: Exclude<Role, 'traveller'> | null,
   orgId: string | null,
+  level: StaffLevel = 'manager',
 ): Promise<void> {
-  await db.run(`UPDATE users SET roles = $2, org_id = $3 WHERE id = $1`, [
+  await db.run(`UPDATE users SET roles = $2, org_id = $3, level = $4 WHERE id = $1`, [
     userId,
     role ? ['traveller', role] : ['traveller'],
     orgId,
+    orgId && level,
   ]);
+  // One who no longer manages must not come back through an invitation to another of their numbers.
+  if (orgId === null || level !== 'manager')
+    await db.run(`UPDATE invitations SET status = 'withdrawn' WHERE invited_by = $1 AND status = 'open'`, [userId]);
+}
+
+/** Both numbers' owners must be locked, and the new number free. */
+export async function changePhone({ db }: Tx, userId: string, phone: string): Promise<void> {
+  await db.run(`UPDATE users SET phone = $2 WHERE id = $1`, [userId, phone]);
 }
 
 export async function eraseAccount({ db }: Tx, userId: string): Promise<void> {
   await db.run(`DELETE FROM sign_in_attempts WHERE phone = (SELECT phone FROM users WHERE id = $1)`, [userId]);
   await db.run(`DELETE FROM sessions WHERE user_id = $1`, [userId]);
   await db.run(`DELETE FROM idempotency_keys WHERE user_id = $1`, [userId]);
-  await db.run(`UPDATE users SET phone = NULL, name = '', roles = '{}', org_id = NULL WHERE id = $1`, [userId]);
+  await db.run(`UPDATE users SET phone = NULL, name = '', roles = '{}', org_id = NULL, level = NULL WHERE id = $1`, [
+    userId,
+  ]);
 }

@@ -1,7 +1,7 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
 import type { listNotifications, Notification } from '@intercity/core/contract/identity/notifications';
 import type { Scope, Tx } from '../../../context';
-import { pageByTime, type PageRequest } from '../../../db/paging';
+import { pageByTime } from '../../../db/paging';
 import type { Caller } from '../../route';
 import { wordNotification } from './notify.service';
 
@@ -18,7 +18,7 @@ async function countUnread({ db }: Scope, userId: string): Promise<number> {
 export async function readInbox(
   scope: Scope,
   reader: Caller,
-  request: PageRequest,
+  { lang = reader.language, ...request }: ParsedRequestOf<typeof listNotifications>['query'],
 ): Promise<ResponseOf<typeof listNotifications>> {
   const { items, nextCursor } = await pageByTime(request, (from) =>
     scope.db.many<StoredNotification>(
@@ -30,7 +30,7 @@ export async function readInbox(
   return {
     items: items.map(({ facts, createdAt, ...notification }) => ({
       ...notification,
-      ...wordNotification(scope, { key: notification.key, facts }, reader.language),
+      ...wordNotification(scope, { key: notification.key, facts }, lang),
       sentAt: createdAt,
     })),
     nextCursor,

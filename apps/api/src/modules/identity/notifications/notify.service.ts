@@ -1,6 +1,7 @@
 import type { Language } from '@intercity/core/contract/fields';
 import type { NotificationLink } from '@intercity/core/contract/identity/notifications';
 import type { Context, Scope, Tx } from '../../../context';
+import { sendNews } from '../sms/sending.service';
 import type { Notice, NoticeText } from './notice';
 import { asSms } from './wording';
 
@@ -44,5 +45,5 @@ export async function sendNotificationSms(context: Context, notificationId: stri
     `SELECT n.key, n.facts, u.phone, u.language FROM notifications n JOIN users u ON u.id = n.user_id WHERE n.id = $1 AND u.phone IS NOT NULL`,
     [notificationId],
   );
-  if (row) await context.sms.send(row.phone, asSms(wordNotification(context, row, row.language)));
+  if (row) await sendNews(context, row.phone, asSms(wordNotification(context, row, row.language)));
 }

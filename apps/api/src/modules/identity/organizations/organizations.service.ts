@@ -1,48 +1,85 @@
+import type { StaffLevel } from '@intercity/core/contract/call';
 import type { Organization } from '@intercity/core/contract/identity/organizations';
-import type { Scope } from '../../../context';
+import { levelsFrom } from '@intercity/core/rules/identity/access';
+import { foldSpelling } from '@intercity/core/rules/text';
+import type { Scope, Tx } from '../../../context';
 
-/** SQL for the contract's `organization`, given the alias of an `organizations` row. */
-export function organizationJson(alias: string): string {
-  return `json_build_object('id', ${alias}.id, 'name', ${alias}.name, 'ratingAvg', ${alias}.rating_avg,
-    'ratingCount', ${alias}.rating_count, 'city', ${alias}.city, 'phone', ${alias}.phone, 'offices', ${alias}.offices)`;
-}
+type Store = Pick<Scope, 'db'>;
 
 export interface NewOrganization extends Pick<Organization, 'name' | 'city' | 'phone' | 'offices'> {
   kind: 'carrier' | 'agency';
+  nameAr?: string | null;
 }
 
 export async function createOrganization(
-  { db }: Pick<Scope, 'db'>,
-  { kind, name, city, phone, offices }: NewOrganization,
+  { db }: Store,
+  { kind, name, nameAr, city, phone, offices }: NewOrganization,
 ): Promise<string> {
   const { id } = await db.one<{ id: string }>(
-    `INSERT INTO organizations (kind, name, city, phone, offices) VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-    [kind, name, city, phone, JSON.stringify(offices)],
+    `INSERT INTO organizations (kind, name, name_ar, city, phone, offices) VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [kind, name, nameAr || null, city, phone, JSON.stringify(offices)],
   );
   return id;
 }
 
-export type StoredOrganization = NewOrganization & { id: string };
+export type StoredOrganization = NewOrganization & { id: string; isSuspended: boolean };
+const ORGANIZATIONS = `SELECT id, kind, name, name_ar, city, phone, offices, suspended_at IS NOT NULL AS is_suspended FROM organizations`;
 
-export function listOrganizations({ db }: Pick<Scope, 'db'>): Promise<StoredOrganization[]> {
-  return db.many(`SELECT id, kind, name, city, phone, offices FROM organizations ORDER BY name`);
+export function listOrganizations({ db }: Store): Promise<StoredOrganization[]> {
+  return db.many(`${ORGANIZATIONS} ORDER BY name`);
+}
+
+/** Covers its details, its staff and its invitations. Sales do not wait for it. */
+export function lockOrganization({ db }: Tx, id: string): Promise<StoredOrganization> {
+  return db.one(`${ORGANIZATIONS} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
 }
 
 export async function updateOrganization(
-  { db }: Pick<Scope, 'db'>,
-  { id, name, city, phone, offices }: StoredOrganization,
+  { db }: Store,
+  { id, name, nameAr, city, phone, offices }: StoredOrganization,
 ): Promise<void> {
-  await db.run(`UPDATE organizations SET name = $2, city = $3, phone = $4, offices = $5 WHERE id = $1`, [
+  await db.run(`UPDATE organizations SET name = $2, name_ar = $3, city = $4, phone = $5, offices = $6 WHERE id = $1`, [
     id,
     name,
+    nameAr || null,
     city,
     phone,
     JSON.stringify(offices),
   ]);
 }
 
-export async function staffIdsOf({ db }: Scope, organizationId: string): Promise<string[]> {
-  return (await db.many<{ id: string }>(`SELECT id FROM users WHERE org_id = $1`, [organizationId])).map(
-    ({ id }) => id,
+/** Those who hear of the company's orders: clerks and managers, unless another least level is given. */
+export async function staffIdsOf(
+  { db }: Store,
+  organizationId: string,
+  least: StaffLevel = 'clerk',
+): Promise<string[]> {
+  const staff = await db.many<{ id: string }>(`SELECT id FROM users WHERE org_id = $1 AND level = ANY($2)`, [
+    organizationId,
+    levelsFrom(least),
+  ]);
+  return staff.map(({ id }) => id);
+}
+
+/** Another company that goes by this name in either script, however it is spelt. */
+export async function findNamesake(
+  store: Store,
+  name: string,
+  ownId?: string,
+): Promise<StoredOrganization | undefined> {
+  const wanted = foldSpelling(name);
+  return (await listOrganizations(store)).find(
+    (other) => other.id !== ownId && [other.name, other.nameAr].some((each) => each && foldSpelling(each) === wanted),
+  );
+}
+
+export async function setSuspended(
+  { db, now }: Pick<Scope, 'db' | 'now'>,
+  id: string,
+  isSuspended: boolean,
+): Promise<void> {
+  await db.run(
+    `UPDATE organizations SET suspended_at = CASE WHEN $2 THEN coalesce(suspended_at, $3) END WHERE id = $1`,
+    [id, isSuspended, now()],
   );
 }

@@ -1,0 +1,1 @@
+export { NewNumberScreen as default } from '@/features/support/new-number/NewNumberScreen';

@@ -1,0 +1,1 @@
+export { SUPPORT_SECTIONS } from './desk-sections';
