@@ -13,7 +13,7 @@ import { DEMO_CODE, demoEnvironment } from '../src/demo/environment';
 import { doDueWork } from '../src/due-work';
 import { standInWallets } from '../src/gateways/wallets/stand-in';
 import { setStaffRole } from '../src/modules/identity/accounts/users.service';
-import { recordPoints } from '../src/modules/sales/loyalty/ledger.service';
+import { recordPoints } from '../src/modules/sales/loyalty/points.service';
 import { createOrganization } from '../src/modules/identity/organizations/organizations.service';
 import { startServer, type RunningServer } from '../src/server';
 import { clientOf, type Client } from './client';

@@ -15,19 +15,19 @@ type Entry = (typeof ENTRIES)[number];
 type Line = Record<(typeof DETAILS)[number], string | null> & { entry: Entry; amount: Amount };
 
 // A wallet refund counts from the moment that it is owed, since the operator pays it out of these takings.
+// Credit that a change carries is the old seller's refund, and the new one's taking.
 const SELECT_LINES = `
-  WITH own AS (SELECT * FROM orders WHERE organization_id = $1),
-  lines AS (
-    SELECT p.succeeded_at AS time, 'wallet_takings' AS entry, p.order_id, p.wallet, p.provider_ref AS reference, 'paid' AS status, p.amount_mru AS amount
-    FROM payments p WHERE p.status IN ('succeeded', 'refunded')
-    UNION ALL SELECT r.created_at, 'wallet_refunds', p.order_id, p.wallet, r.reference, r.status, r.amount_mru
-    FROM refunds r JOIN payments p ON p.id = r.payment_id
-    UNION ALL SELECT o.paid_at, 'cash_takings', id, NULL, NULL, 'paid', o.total_mru FROM counter_sales JOIN own o USING (id)
-    UNION ALL SELECT s.refunded_at, 'cash_refunds', id, NULL, NULL, 'paid', o.total_mru FROM counter_sales s JOIN own o USING (id)
+  WITH lines AS (
+    SELECT e.created_at AS time, e.order_id, e.amount_mru AS amount, nullif(p.wallet, 'cash') AS wallet,
+           CASE p.wallet WHEN 'cash' THEN 'cash' ELSE 'wallet' END || CASE e.kind WHEN 'sale' THEN '_takings' ELSE
+             CASE e.to_account WHEN 'seller' THEN '_takings' ELSE '_refunds' END END AS entry,
+           CASE WHEN r.id IS NULL THEN p.provider_ref ELSE r.reference END AS reference, coalesce(r.status, 'paid') AS status
+    FROM ledger_entries e JOIN payments p ON p.id = e.payment_id LEFT JOIN refunds r ON r.id = e.refund_id
+    WHERE e.organization_id = $1 AND e.kind <> CASE p.wallet WHEN 'cash' THEN 'refund' ELSE 'refund_paid' END
   )
   SELECT l.*, o.id AS "order", concat_ws(' ', o.subject->>'originCity', o.subject->>'destCity', o.subject->>'vehicle',
          to_char(o.starts_at, 'YYYY-MM-DD HH24:MI')) AS subject
-  FROM lines l JOIN own o ON o.id = l.order_id WHERE l.time >= $2 AND l.time < $3 ORDER BY l.time, l.entry DESC, o.id`;
+  FROM lines l JOIN orders o ON o.id = l.order_id WHERE l.time >= $2 AND l.time < $3 ORDER BY l.time, l.entry DESC, o.id`;
 
 function net(takings: Amount, refunds: Amount): (Amount | null)[] {
   return compareAmounts(takings, refunds) >= 0

@@ -2,4 +2,6 @@
 export const INTENDED_CHANGES: RegExp[] = [
   // A notification is stored as a key with facts, and may be reworded. Its figures are checked apart.
   /\/notifications\S*\.(title|body) was/,
+  // Cash is now a payment, which a counter sale's file lists with its refund.
+  /\/support\/orders\/(counter|soldInBulk)\w+\.(paymentId was null|payments\[\w+\] was undefined|refundedMRU was "0")/,
 ];

@@ -13,6 +13,7 @@ export const checkout: Arabic<typeof english> = {
   freeUntil: 'الإلغاء مجاني حتى {{when}}.',
   noRefund: 'لا استرداد عند الإلغاء: بقي أقل من 24 ساعة.',
   wallet: {
+    cash: 'نقدًا',
     bankily: 'بنكيلي',
     masrvi: 'مصرفي',
     sedad: 'السداد',
@@ -80,6 +81,7 @@ export const checkout: Arabic<typeof english> = {
       provider_cancelled: 'ألغت الشركة الحجز.',
       paid_too_late: 'وصل الدفع بعد فوات الحجز.',
       paid_twice: 'كان الحجز مدفوعًا من قبل.',
+      cheaper_change: 'الرحلة الجديدة أقل سعرًا.',
       order_changed: 'تغيّر الحجز بعد هذا الدفع.',
       support: 'بقرار من فريق الدعم.',
     },

@@ -22,5 +22,6 @@ export const problems: Record<FieldProblem, string> = {
   same_town: 'اختر مدينتين مختلفتين.',
   invalid_seat: 'هذا ليس مقعدًا في هذه المركبة.',
   repeated: 'هذا العنصر مكرر.',
+  out_of_order: 'يجب أن يأتي كل توقف بعد الذي قبله وبسعر أعلى منه.',
   no_seats: 'أبقِ مقعدًا واحدًا على الأقل.',
 };

@@ -11,6 +11,7 @@ export const checkout = {
   freeUntil: 'Free cancellation until {{when}}.',
   noRefund: 'No refund if you cancel: it starts within 24 hours.',
   wallet: {
+    cash: 'Cash',
     bankily: 'Bankily',
     masrvi: 'Masrvi',
     sedad: 'Sedad',
@@ -80,6 +81,7 @@ export const checkout = {
       provider_cancelled: 'The company cancelled.',
       paid_too_late: 'The payment came too late to keep the booking.',
       paid_twice: 'The booking was already paid.',
+      cheaper_change: 'The new trip costs less.',
       order_changed: 'The booking changed after this payment.',
       support: 'Decided by support.',
     },

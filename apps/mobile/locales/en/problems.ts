@@ -22,5 +22,6 @@ export const problems: Record<FieldProblem, string> = {
   same_town: 'Choose two different towns.',
   invalid_seat: 'This is not a seat of this vehicle.',
   repeated: 'This appears twice.',
+  out_of_order: 'Each stop must come later, and cost more, than the one before.',
   no_seats: 'Keep at least one seat.',
 };

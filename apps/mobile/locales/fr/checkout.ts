@@ -14,6 +14,7 @@ export const checkout: French<typeof english> = {
   freeUntil: 'Annulation gratuite jusqu’au {{when}}.',
   noRefund: 'Non remboursable : départ dans moins de 24 heures.',
   wallet: {
+    cash: 'Espèces',
     bankily: 'Bankily',
     masrvi: 'Masrvi',
     sedad: 'Sedad',
@@ -83,6 +84,7 @@ export const checkout: French<typeof english> = {
       provider_cancelled: 'La compagnie a annulé.',
       paid_too_late: 'Le paiement est arrivé trop tard pour garder la réservation.',
       paid_twice: 'La réservation était déjà payée.',
+      cheaper_change: 'Le nouveau trajet coûte moins cher.',
       order_changed: 'La réservation a changé depuis ce paiement.',
       support: 'Décision de l’assistance.',
     },

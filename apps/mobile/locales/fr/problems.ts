@@ -22,5 +22,6 @@ export const problems: Record<FieldProblem, string> = {
   same_town: 'Choisissez deux villes différentes.',
   invalid_seat: 'Ce n’est pas une place de ce véhicule.',
   repeated: 'Cet élément figure deux fois.',
+  out_of_order: 'Chaque arrêt doit venir plus tard, et coûter plus cher, que le précédent.',
   no_seats: 'Gardez au moins une place.',
 };

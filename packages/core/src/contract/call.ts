@@ -39,8 +39,17 @@ export function defineCall<const Definition extends Call>(call: Definition): Def
 
 type Part = 'params' | 'query' | 'body';
 
+/** Beside a record's id, a query whose every field is optional may be left out. */
+type OptionalPart<C extends Call> = C extends { params: unknown; query: infer Query }
+  ? object extends z.input<Query>
+    ? 'query'
+    : never
+  : never;
+
 /** What a client sends. */
-export type RequestOf<C extends Call> = { [P in Part & keyof C]: z.input<C[P]> };
+export type RequestOf<C extends Call> = { [P in Exclude<Part & keyof C, OptionalPart<C>>]: z.input<C[P]> } & {
+  [P in Part & keyof C]?: z.input<C[P]>;
+};
 /** What the server reads, once validated. */
 export type ParsedRequestOf<C extends Call> = { [P in Part & keyof C]: z.output<C[P]> };
 export type ResponseOf<C extends Call> = z.output<C['response']>;

@@ -23,6 +23,7 @@ export const FIELD_PROBLEMS = [
   'same_town',
   'invalid_seat',
   'repeated',
+  'out_of_order',
   'no_seats',
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];

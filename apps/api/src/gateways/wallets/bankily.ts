@@ -78,11 +78,14 @@ export function bankilyWallet(account: BankilyAccount & { merchantCode: string }
       // One code stands for every other error, the bank's own timeouts included, so ask what became of the money.
       const found = await lookUp(paymentId).catch(() => undefined);
       if (found?.status === 'TS') return paid(found, paymentId);
-      return !found || found.status === 'TA' ? PENDING : REFUSED;
+      if (found?.status === 'TA') return PENDING;
+      // The bank does not say what a look-up with no status means, so it proves nothing.
+      return found?.status === 'TF' ? REFUSED : { state: 'failed', reason: 'refused', isUnconfirmed: true };
     },
     async check({ paymentId, createdAt }, now) {
       const found = await lookUp(paymentId);
       if (found.status === 'TS') return paid(found, paymentId);
+      if (!found.status) return { state: 'unknown' };
       // Until the charge has timed out, this check may have overtaken it.
       const isChargeOver = minutesBetween(createdAt, now) * 60_000 > 2 * timeoutMs;
       return found.status === 'TF' && isChargeOver ? REFUSED : PENDING;

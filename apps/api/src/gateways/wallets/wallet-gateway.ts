@@ -13,8 +13,10 @@ export interface Charge {
 
 export type WalletAnswer =
   | { state: 'paid'; reference: string }
-  /** Only when it is certain that no money moved. */
-  | { state: 'failed'; reason: FailureReason }
+  /** It is certain that no money moved, unless the refusal is marked as unconfirmed. */
+  | { state: 'failed'; reason: FailureReason; isUnconfirmed?: true }
+  /** The wallet answers, and says nothing of this payment. */
+  | { state: 'unknown' }
   | { state: 'pending'; actionUrl?: string; checkAt?: Instant }
   /** Money may have moved, but the wallet's word does not prove it: support must settle it. */
   | { state: 'doubtful' };

@@ -1,23 +1,37 @@
+export {
+  assertRefundAsShown,
+  cancelOrder,
+  cancelOwnOrder,
+  refundCancelledPart,
+  type Canceller,
+} from './cancellations/cancellation.service';
 export { salesModules } from './modules';
-export { cancelOrder, cancelOwnOrder } from './orders/cancellation.service';
 export type { Inventory } from './orders/inventory';
 export { linkOrder, type JourneyLinker } from './orders/journey-link';
-export { confirmOrder, endOrder, lockInventory, lockOrder, lockOwnOrder } from './orders/lifecycle.service';
+export { dropOrder, endOrder, reopenOrder } from './orders/lifecycle.service';
+export { lockInventories, lockInventory, lockOrder, lockOwnOrder } from './orders/locks.service';
 export { orderClosed } from './orders/orders.notices';
 export {
   advanceOrder,
   assertNoPaymentUnderWay,
   assertUnpaid,
   createOrder,
+  isOwnedBy,
   liveOrdersOn,
   readOwnOrder,
+  rescheduleOrder,
   reviseOrder,
-  unpaidOrdersOf,
+  type NewOrder,
+  type Revision,
 } from './orders/orders.service';
-export { cancellationTerms, presentOrder, type StoredOrder } from './orders/stored-order';
+export { cancellationTerms, moneyKept, presentOrder, worthOf, type StoredOrder } from './orders/stored-order';
+export { refuseIfOrdersStayUnpaid, unpaidOrdersOf } from './orders/unpaid-orders.service';
 export { saySubject } from './orders/wording';
-export { presentPayments } from './payments/history.service';
-export { markRefundPaid, refundPayment } from './payments/refunds.service';
+export { lockReference } from './payments/attempt-limits.service';
+export { payInCash } from './payments/attempts.service';
+export { confirmWithoutPayment } from './payments/confirmation.service';
+export { paymentsOfOrder, presentPayment, SELECT_PAYMENTS, type PaymentRow } from './payments/history.service';
+export { lockOrdersWithMoneyOf, markRefundPaid, refundPayment } from './payments/refunds.service';
 export { settleAsFailed, settleAsPaid } from './payments/settlement.service';
 export { findPayment, type StoredPayment } from './payments/stored-payment';
 export { commentsOn } from './reviews/comments.service';

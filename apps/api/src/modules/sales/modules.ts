@@ -1,6 +1,7 @@
 import type { Module } from '../module';
 import { paymentsModule } from './payments/payments.routes';
 import { walletPagesModule } from './wallet-pages/wallet-pages.routes';
+import { checkoutsModule } from './checkouts/checkouts.routes';
 import { ordersModule } from './orders/orders.routes';
 import { loyaltyModule } from './loyalty/loyalty.routes';
 import { reviewsModule } from './reviews/reviews.routes';
@@ -9,6 +10,7 @@ import { reviewsModule } from './reviews/reviews.routes';
 export const salesModules: readonly Module[] = [
   paymentsModule,
   walletPagesModule,
+  checkoutsModule,
   ordersModule,
   loyaltyModule,
   reviewsModule,

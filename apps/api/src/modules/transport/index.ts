@@ -1,5 +1,6 @@
-export { presentBookings, SELECT_BOOKINGS, type StoredBooking } from './bookings/booking-views.service';
+export { presentBookings } from './bookings/booking-views.service';
 export { tellCounterBuyer } from './bookings/passenger-news.service';
+export { SELECT_BOOKINGS, type StoredBooking } from './bookings/stored-booking';
 export { transportModules } from './modules';
 export { findTripsBetween } from './search/trip-search.service';
-export { isOnSale, readTrips } from './trips/trips.service';
+export { readTrips } from './trips/trips.service';

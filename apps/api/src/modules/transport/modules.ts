@@ -3,6 +3,8 @@ import { tripsModule } from './trips/trips.routes';
 import { tripSearchModule } from './search/trip-search.routes';
 import { carriersModule } from './carriers/carriers.routes';
 import { bookingsModule } from './bookings/bookings.routes';
+import { changesModule } from './changes/changes.routes';
+import { counterModule } from './counter/counter.routes';
 import { timetableModule } from './timetable/timetable.routes';
 import { boardingModule } from './boarding/boarding.routes';
 import { trackingModule } from './tracking/tracking.routes';
@@ -12,6 +14,8 @@ export const transportModules: readonly Module[] = [
   tripSearchModule,
   carriersModule,
   bookingsModule,
+  changesModule,
+  counterModule,
   timetableModule,
   boardingModule,
   trackingModule,

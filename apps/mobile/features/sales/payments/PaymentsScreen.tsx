@@ -28,7 +28,7 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
   return (
     <Card onPress={open}>
       <Inline gap="md">
-        <IconTile of={ORDER_ICONS[payment.targetType]} />
+        <IconTile of={ORDER_ICONS[payment.receipt.subject.kind]} />
         <Stack gap="xs" grow>
           <Text variant="strong">{subjectTitle(payment.receipt.subject, format)}</Text>
           <Text variant="label" color="muted">

@@ -63,7 +63,14 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
       {needsReview && <Banner tone="warning" message={t('checkout.waiting.review')} />}
       {failureReason && !needsReview && <Banner tone="neutral" message={t('checkout.ended.nothingTaken')} />}
       <RefundNotices refunds={payment.refunds} />
-      <Card gap="lg" onPress={() => router.push(orderHref({ kind: payment.targetType, id: payment.targetId }))}>
+      <Card
+        gap="lg"
+        onPress={() =>
+          router.push(
+            orderHref({ kind: payment.receipt.subject.kind, id: payment.parts[0]?.orderId ?? payment.targetId }),
+          )
+        }
+      >
         <OrderHeading order={payment.receipt} />
         <PriceLines lines={payment.receipt.lines} totalMRU={payment.amountMRU} />
       </Card>

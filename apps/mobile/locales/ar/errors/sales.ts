@@ -10,4 +10,7 @@ export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   hold_expired: 'انتهت مهلة الدفع وأُلغي الحجز المؤقت.',
   wallet_not_offered: 'هذه المحفظة غير متاحة. اختر محفظة أخرى.',
   refund_exceeds_payment: 'لا يمكن أن يتجاوز المسترد المبلغ المدفوع.',
+  not_changeable: 'لم يعد تغيير هذا الحجز ممكنًا، فالتغيير متاح ما دام الإلغاء مجانيًا.',
+  payment_due: 'لهذا التغيير فارق يجب دفعه.',
+  nothing_to_pay: 'لا يوجد مبلغ للدفع. أكّد التغيير.',
 };

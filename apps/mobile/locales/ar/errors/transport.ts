@@ -8,4 +8,7 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   too_many_unpaid: 'لديك حجوزات كثيرة غير مدفوعة. ادفع أحدها أو ألغِه أولًا.',
   unknown_seat: 'لا يوجد هذا المقعد في المركبة.',
   outside_pickup_area: 'خارج منطقة الاصطحاب. انقل الدبوس إلى داخل المنطقة المحددة.',
+  pickup_closed: 'فات وقت الاصطحاب من المنزل لهذه الرحلة. توجّه إلى نقطة الانطلاق.',
+  unknown_stop: 'لم تعد هذه الرحلة تتوقف في هاتين المدينتين. أعد البحث.',
+  adult_required: 'يجب أن يرافق شخص بالغ الرضيع أو الطفل المسافر مجانًا.',
 };

@@ -10,4 +10,7 @@ export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   hold_expired: 'The time to pay has run out, and the hold was released.',
   wallet_not_offered: 'This wallet is not available. Choose another.',
   refund_exceeds_payment: 'Refunds cannot exceed what was paid.',
+  not_changeable: 'This booking can no longer be changed: that is possible only while cancelling is free.',
+  payment_due: 'This change has a difference to pay.',
+  nothing_to_pay: 'There is nothing to pay. Confirm the change.',
 };

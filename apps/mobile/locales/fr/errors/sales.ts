@@ -10,4 +10,7 @@ export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   hold_expired: 'Le délai de paiement est écoulé et la réservation a été libérée.',
   wallet_not_offered: 'Ce portefeuille n’est pas disponible. Choisissez-en un autre.',
   refund_exceeds_payment: 'Les remboursements ne peuvent pas dépasser le montant payé.',
+  not_changeable: 'Cette réservation ne peut plus être changée : c’est possible tant que l’annulation est gratuite.',
+  payment_due: 'Ce changement laisse une différence à payer.',
+  nothing_to_pay: 'Il n’y a rien à payer. Confirmez le changement.',
 };

@@ -20,8 +20,16 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/**
+ * What became of an order's money, over all of its attempts. Only `unpaid` says that nothing was charged. `unconfirmed`: an
+ * attempt was left with no answer. `refusal_unconfirmed`: refused, though the bank may have debited. `refunded`: money
+ * came that could not confirm the order, and goes back.
+ */
+const moneyState = z.enum(['unpaid', 'under_way', 'unconfirmed', 'refusal_unconfirmed', 'paid', 'refunded']);
+export type MoneyState = z.output<typeof moneyState>;
+
 export const priceLine = z.object({
-  kind: z.enum(['seats', 'pickup', 'days', 'driver', 'discount']),
+  kind: z.enum(['seats', 'child_seats', 'pickup', 'days', 'driver', 'length_discount', 'discount']),
   quantity: z.int(),
   unitMRU: amount,
   /** Whole ouguiya; negative for the discount. */
@@ -59,13 +67,26 @@ export const order = z.object({
   expiresAt: instant.nullable(),
   /** Who or what ended it. `provider` is the carrier or the agency. */
   endedBy: z.enum(['deadline', 'traveller', 'provider', 'support']).nullable(),
+  /** While it is unpaid, the checkout to open for it. */
+  checkoutId: id,
   /** The payment that confirmed it, or else the latest attempt. */
   paymentId: id.nullable(),
   paymentUnderWay: z.boolean(),
-  /** Owed or paid back so far, out of the payment that confirmed it. */
+  moneyState,
+  /** Owed or paid back so far, out of the money that confirmed it. */
   refundedMRU: amount,
-  /** What cancelling now would refund, and until when that holds. Null when it cannot be cancelled. */
-  cancellation: z.object({ refundMRU: amount, freeUntil: instant }).nullable(),
+  /** What it paid, less its refunds and what was carried to a change. */
+  keptMRU: amount,
+  /** For a change: the order whose place it takes, and what that one brings. Credit beyond the total is refunded. */
+  replacesId: id.nullable(),
+  creditMRU: amount,
+  creditPoints: z.int(),
+  /** The total, less any credit. */
+  dueMRU: amount,
+  /** The order that it was changed for. */
+  replacedById: id.nullable(),
+  /** What cancelling now would refund, and until when that holds. `points` return with the money, or are lost. */
+  cancellation: z.object({ refundMRU: amount, points: z.int(), freeUntil: instant }).nullable(),
   createdAt: instant,
 });
 export type Order = z.output<typeof order>;

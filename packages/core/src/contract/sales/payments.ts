@@ -35,6 +35,7 @@ export const REFUND_REASONS = [
   'paid_too_late',
   'paid_twice',
   'order_changed',
+  'cheaper_change',
   'support',
 ] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];
@@ -44,6 +45,8 @@ export const refund = z.object({
   amountMRU: amount,
   status: z.enum(['owed', 'paid']),
   reason: z.enum(REFUND_REASONS),
+  /** What it is for. For some passengers of a booking, it has their seats alone. */
+  subject: orderSubject,
   reference: z.string().nullable(),
   createdAt: instant,
   paidAt: instant.nullable(),
@@ -52,12 +55,30 @@ export const refund = z.object({
 export const FAILURE_REASONS = ['refused', 'wallet_unreachable', 'no_answer'] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
+const PAYMENT_TARGETS = [...ORDER_KINDS, 'checkout'] as const;
+
+const receipt = z.object({ subject: orderSubject, startsAt: instant, endsAt: instant, lines: z.array(priceLine) });
+
+/** One order as it was priced for a payment, and what has since left it: refunded, or carried to a change. */
+const paymentPart = receipt.extend({
+  orderId: id,
+  creditMRU: amount,
+  amountMRU: amount,
+  refundedMRU: amount,
+  carriedMRU: amount,
+});
+export type PaymentPart = z.output<typeof paymentPart>;
+
 export const payment = z.object({
   id,
-  targetType: z.enum(ORDER_KINDS),
+  /** Of its receipt, once it has succeeded. */
+  number: z.int().nullable(),
+  targetType: z.enum(PAYMENT_TARGETS),
   targetId: id,
   amountMRU: amount,
-  wallet: z.enum(WALLET_IDS),
+  /** Owed or paid back. */
+  refundedMRU: amount,
+  wallet: z.enum([...WALLET_IDS, 'cash']),
   /** Null once the payer's data is deleted. */
   walletPhone: z.string().nullable(),
   providerRef: z.string().nullable(),
@@ -69,10 +90,13 @@ export const payment = z.object({
   abandoned: z.boolean(),
   /** Support must settle it against the merchant statement. */
   needsReview: z.boolean(),
+  /** The bank refused it without saying that no money moved, so it is checked for a day. */
+  stillChecked: z.boolean(),
   /** The end of the checkout's countdown. */
   expiresAt: instant,
-  /** The order as it was priced for this payment. */
-  receipt: z.object({ subject: orderSubject, startsAt: instant, endsAt: instant, lines: z.array(priceLine) }),
+  /** Its parts in one: the first one's subject, and the lines of all. */
+  receipt,
+  parts: z.array(paymentPart),
   refunds: z.array(refund),
   createdAt: instant,
 });
@@ -89,13 +113,13 @@ export const listWallets = defineCall({
 });
 
 export const startPayment = defineCall({
-  summary: 'Pay an order; while a payment is under way, a repeat returns it',
+  summary: 'Pay an order or a checkout; while a payment is under way, a repeat returns it',
   method: 'POST',
   path: '/payments',
   access: 'signed_in',
   idempotent: true,
   body: z.object({
-    targetType: choiceInput(ORDER_KINDS),
+    targetType: choiceInput(PAYMENT_TARGETS),
     targetId: idInput,
     wallet: choiceInput(WALLET_IDS),
     walletPhone: walletPhoneInput,

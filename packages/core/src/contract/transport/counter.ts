@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { seatsInput } from './bookings';
+import { stretchInput } from './trips';
 import { defineCall } from '../call';
 import { amount, amountInput, byId, id, instant, lineInput, pageOf, pageQuery, phoneInput } from '../fields';
 
@@ -36,6 +37,7 @@ export const sellAtCounter = defineCall({
   access: ['carrier_staff'],
   params: byId,
   body: counterBuyer.extend({
+    ...stretchInput.shape,
     seats: seatsInput.min(1, 'no_seats'),
     /** With the total that the buyer was told, the sale is refused if it is now another. */
     expectedTotalMRU: amountInput(0, 1e10).optional(),

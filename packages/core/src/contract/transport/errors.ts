@@ -6,4 +6,7 @@ export const transportErrors = {
   too_many_unpaid: [409, 'Pay for or drop one of your unpaid bookings first.'],
   unknown_seat: [422, 'The vehicle has no such seat.'],
   outside_pickup_area: [422, 'The pin is outside the pick-up area.'],
+  pickup_closed: [422, 'The time of this trip’s home pick-up has passed.'],
+  unknown_stop: [422, 'The trip does not call at both towns, in that order.'],
+  adult_required: [422, 'Children who travel free, and infants, need an adult.'],
 } as const;

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { COLUMN_LETTERS, seatCodes, seatPosition } from '../../rules/transport/seats';
+import { itineraryProblem } from '../../rules/transport/itinerary';
+import { MAX_STOPS } from '../../rules/transport/stops';
 import { compact } from '../../rules/text';
 import { defineCall } from '../call';
 import {
@@ -45,6 +47,10 @@ export const layoutInput = z
   )
   .refine((cells) => seatCodes(cells).length > 0, { error: 'no_seats', when: ({ issues }) => issues.length === 0 });
 
+/** A town on the way. Its minutes and its fare count from the origin. */
+const stop = z.object({ city: z.string(), afterMin: z.int(), fareMRU: amount, place: z.string(), placeAr: z.string() });
+export type Stop = z.output<typeof stop>;
+
 export const trip = z.object({
   id,
   routeId: id,
@@ -64,14 +70,32 @@ export const trip = z.object({
   amenities: z.array(z.enum(AMENITIES)),
   /** Where the vehicle leaves from, in the carrier's words. */
   departurePoint: z.string(),
+  departurePointAr: z.string(),
+  /** The towns between. */
+  stops: z.array(stop),
+  /** The pairs of stops whose fare is not the difference. */
+  fares: z.array(z.object({ origin: z.string(), dest: z.string(), fareMRU: amount })),
+  /** What a child under 12 pays of the fare. */
+  childPercent: z.int(),
+  /** Included for each passenger. Null when the carrier does not say. */
+  luggageKg: z.int().nullable(),
+  /** The times stay as they were published: each is expected this much later. */
+  delayMin: z.int(),
+  delayReason: z.string(),
+  /** How many of its stops the coach is known to have left, the first included. */
+  stopsPassed: z.int(),
 });
 export type Trip = z.output<typeof trip>;
+
+const minutesInput = wholeNumberInput(1, 72 * 60);
+const placeInput = optionalLineInput(120);
+const MAX_PAIRS = ((MAX_STOPS + 2) * (MAX_STOPS + 1)) / 2;
 
 export const tripFields = z.object({
   originCity: townInput,
   destCity: townInput,
   departAt: instantInput,
-  durationMin: wholeNumberInput(1, 72 * 60),
+  durationMin: minutesInput,
   fareMRU: amountInput(1),
   layout: layoutInput,
   pickupZone: z.array(point).min(3).max(100).nullish(),
@@ -80,7 +104,26 @@ export const tripFields = z.object({
   vehicleKind: z.enum(VEHICLE_KINDS).optional(),
   amenities: z.array(z.enum(AMENITIES)).max(AMENITIES.length).optional(),
   /** By default the carrier's office in the origin town. */
-  departurePoint: optionalLineInput(120).optional(),
+  departurePoint: placeInput.optional(),
+  departurePointAr: placeInput.optional(),
+  stops: z
+    .array(
+      z.object({
+        city: townInput,
+        afterMin: minutesInput,
+        fareMRU: amountInput(1),
+        place: placeInput.default(''),
+        placeAr: placeInput.default(''),
+      }),
+    )
+    .max(MAX_STOPS)
+    .optional(),
+  fares: z
+    .array(z.object({ origin: townInput, dest: townInput, fareMRU: amountInput(1) }))
+    .max(MAX_PAIRS)
+    .optional(),
+  childPercent: wholeNumberInput(0, 100).optional(),
+  luggageKg: wholeNumberInput(0, 500).nullish(),
 });
 export type TripFields = z.output<typeof tripFields>;
 
@@ -89,20 +132,28 @@ export const createTrip = defineCall({
   method: 'POST',
   path: '/trips',
   access: ['carrier_staff'],
-  body: tripFields.refine(({ originCity, destCity }) => originCity !== destCity, {
-    error: 'same_town',
-    path: ['destCity'],
-  }),
+  body: tripFields.superRefine(
+    (fields, context) => {
+      const problem = itineraryProblem(fields);
+      if (problem) context.addIssue({ code: 'custom', message: problem.code, path: problem.path.split('.') });
+    },
+    { when: ({ issues }) => issues.length === 0 },
+  ),
   response: trip,
   status: 201,
   idempotent: true,
 });
 
+/** Two stops of a trip. Left out, they are its ends. */
+export const stretchInput = z.object({ origin: townInput.optional(), dest: townInput.optional() });
+export type StretchInput = z.output<typeof stretchInput>;
+
 export const getTrip = defineCall({
-  summary: 'A trip, with its carrier and pick-up zone',
+  summary: 'A trip, with its carrier and pick-up zone; with origin or dest, as it runs between those stops',
   method: 'GET',
   path: '/trips/:id',
   access: 'optional',
   params: byId,
+  query: stretchInput,
   response: trip,
 });

@@ -1,1 +1,2 @@
+export { pointsFor } from './loyalty';
 export { priceLine } from './pricing';

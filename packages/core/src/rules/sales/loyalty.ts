@@ -12,16 +12,15 @@ export function pointsWorth(points: number): Amount {
   return String(Math.floor(Math.max(points, 0) / POINTS_PER_OUGUIYA_OFF));
 }
 
-export function loyaltyDiscount(points: number, subtotal: Amount): { discountMRU: Amount; pointsUsed: number } {
-  const discount = Math.min(Number(pointsWorth(points)), floor(new Big(subtotal).times(DISCOUNT_CAP)));
-  return { discountMRU: String(discount), pointsUsed: discount * POINTS_PER_OUGUIYA_OFF };
+export function loyaltyDiscount(points: number, subtotal: Amount): Amount {
+  return String(Math.min(Number(pointsWorth(points)), floor(new Big(subtotal).times(DISCOUNT_CAP))));
 }
 
-export function pointsEarned(paid: Amount): number {
-  return floor(new Big(paid).div(OUGUIYA_PER_POINT_EARNED));
+/** What a discount costs. */
+export function pointsFor(discountMRU: Amount): number {
+  return Number(discountMRU) * POINTS_PER_OUGUIYA_OFF;
 }
 
-/** The points that a payment still earns once part of it has been refunded. */
-export function pointsKept(paid: Amount, refunded: Amount): number {
-  return floor(new Big(paid).minus(refunded).times(pointsEarned(paid)).div(paid));
+export function pointsEarned(keptMRU: Amount): number {
+  return Math.max(0, floor(new Big(keptMRU).div(OUGUIYA_PER_POINT_EARNED)));
 }

@@ -1,5 +1,5 @@
 import type { PriceLine } from '../../contract/sales/orders';
-import { loyaltyDiscount } from './loyalty';
+import { loyaltyDiscount, pointsFor } from './loyalty';
 import { lineAmount, sumAmounts, type Amount } from '../money';
 
 export interface Price {
@@ -13,15 +13,22 @@ export function priceLine(kind: PriceLine['kind'], unitMRU: Amount, quantity: nu
   return { kind, quantity, unitMRU, amountMRU: lineAmount(unitMRU, quantity) };
 }
 
-export function bookingCharges(fareMRU: Amount, seatCount: number, pickupFeeMRU: Amount | null): PriceLine[] {
-  const seats = priceLine('seats', fareMRU, seatCount);
-  return pickupFeeMRU === null ? [seats] : [seats, priceLine('pickup', pickupFeeMRU, 1)];
+export function sumLines(lines: readonly PriceLine[]): Amount {
+  return sumAmounts(lines.map((line) => line.amountMRU));
+}
+
+/** An order's lines, without the loyalty discount. */
+export function chargesOf({ lines }: Pick<Price, 'lines'>): PriceLine[] {
+  return lines.filter(({ kind }) => kind !== 'discount');
+}
+
+export function discountedPrice(charges: readonly PriceLine[], discountMRU: Amount): Price {
+  const pointsUsed = pointsFor(discountMRU);
+  const lines = pointsUsed > 0 ? [...charges, priceLine('discount', `-${discountMRU}`, 1)] : [...charges];
+  return { lines, discountMRU, pointsUsed, totalMRU: sumLines(lines) };
 }
 
 /** Totals any order's charges, with a discount line for the points on offer. */
 export function priceOrder(charges: readonly PriceLine[], points: number): Price {
-  const total = (lines: readonly PriceLine[]): Amount => sumAmounts(lines.map((line) => line.amountMRU));
-  const { discountMRU, pointsUsed } = loyaltyDiscount(points, total(charges));
-  const lines = pointsUsed > 0 ? [...charges, priceLine('discount', `-${discountMRU}`, 1)] : [...charges];
-  return { lines, discountMRU, pointsUsed, totalMRU: total(lines) };
+  return discountedPrice(charges, loyaltyDiscount(points, sumLines(charges)));
 }

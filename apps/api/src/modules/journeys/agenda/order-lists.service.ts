@@ -45,8 +45,8 @@ export async function readAgenda(scope: Scope, userId: string): Promise<Agenda> 
 }
 
 /** Of the holds that ended unpaid only the latest is listed, and for a day, so that they never bury real bookings. */
-const IS_WORTH_LISTING = `(o.kind = 'rental' OR o.paid_at IS NOT NULL OR o.payment_under_way OR o.id = (
-  SELECT id FROM orders WHERE user_id = $4 AND kind = 'booking' AND paid_at IS NULL AND id <> ALL($6) AND created_at > $7
+const IS_WORTH_LISTING = `(o.kind = 'rental' OR o.paid_at IS NOT NULL OR o.money_state <> 'unpaid' OR o.id = (
+  SELECT id FROM orders WHERE user_id = $4 AND kind = 'booking' AND paid_at IS NULL AND NOT is_dropped AND id <> ALL($6) AND created_at > $7
   ORDER BY created_at DESC LIMIT 1))`;
 
 const SELECTIONS = {

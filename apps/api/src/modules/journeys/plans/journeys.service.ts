@@ -2,9 +2,10 @@ import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journe
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { endTown, isBooking, isLive, startTown } from '@intercity/core/rules/journeys/journey';
 import type { Instant } from '@intercity/core/rules/time';
+import { isOnSale } from '@intercity/core/rules/transport/stops';
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
-import { isOnSale, presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
+import { presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
 import { presentRentals, SELECT_RENTALS, type StoredRental } from '../../rental';
 
 /** SQL for orders `o` with their links `l`. */

@@ -14,7 +14,7 @@ import {
 import { transact, type Context } from '../../../context';
 import { route, type Staff } from '../../route';
 import type { Module } from '../../module';
-import { cancelOwnOrder } from '../../sales';
+import { cancelOwnOrder, lockOrder } from '../../sales';
 import { takeAgencyStep, type AgencyStep } from './agency-steps.service';
 import { dateInventory } from './date-inventory.service';
 import { eraseDriverNames, nameDriver } from './drivers.service';
@@ -44,7 +44,7 @@ export const rentalsModule: Module = {
       const { userId, vehicle } = await readRental(context, caller, params.id);
       if (userId !== caller.id)
         return step('cancel')(context, { caller: { ...caller, orgId: vehicle.agency.id }, params });
-      await cancelOwnOrder(context, { ...body, userId, orderId: params.id, kind: 'rental' });
+      await transact(context, async (tx) => cancelOwnOrder(tx, await lockOrder(tx, params.id), body.expectedRefundMRU));
       return readRental(context, caller, params.id);
     }),
     route(listAgencyRentals, (context, { caller, query }) => agencyInbox(context, caller.orgId, query)),

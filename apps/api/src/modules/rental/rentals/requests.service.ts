@@ -16,7 +16,14 @@ import type { Caller } from '../../route';
 import { lockLiveAccount, oncePerKey } from '../../identity';
 import { takeBlock } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';
-import { createOrder, linkOrder, lockInventory, unpaidOrdersOf, type StoredOrder } from '../../sales';
+import {
+  createOrder,
+  linkOrder,
+  lockInventory,
+  refuseIfOrdersStayUnpaid,
+  unpaidOrdersOf,
+  type StoredOrder,
+} from '../../sales';
 import { readRental } from './rental-views.service';
 import { tellAgency } from './tell.service';
 
@@ -36,7 +43,7 @@ export async function openRental(tx: Tx, userId: string, request: RentalRequest)
   if (vehicle.retired) throw new Refusal('vehicle_unavailable');
   if (!allowsDriverChoice(vehicle, withDriver))
     throw new Refusal(withDriver ? 'driver_not_offered' : 'driver_required');
-  const open = await unpaidOrdersOf(tx, userId, 'rental');
+  const { open, ended } = await unpaidOrdersOf(tx, userId, 'rental');
   const order = await createOrder(tx, {
     userId,
     organizationId: vehicle.agencyId,
@@ -53,6 +60,7 @@ export async function openRental(tx: Tx, userId: string, request: RentalRequest)
   await takeBlock(tx, { vehicleId, start, end, order });
   if (open.length >= MAX_OPEN_REQUESTS)
     throw new Refusal('too_many_open_rentals', { rentalIds: open.map(({ id }) => id) });
+  await refuseIfOrdersStayUnpaid(tx, ended);
   if (compareAmounts(expectedTotalMRU ?? order.totalMRU, order.totalMRU) !== 0)
     throw new Refusal('price_changed', { totalMRU: order.totalMRU });
   await tx.db.run(`INSERT INTO rentals (id, with_driver, deposit_mru) VALUES ($1, $2, $3)`, [

@@ -7,7 +7,7 @@ export interface Inventory {
   kind: OrderKind;
   /** The order has just ended, as its `status` and `endedBy` say: free what it held. */
   release(tx: Tx, order: StoredOrder): Promise<void>;
-  /** Money came after the deadline: take it all back, if it is free and still on sale, or else change nothing. */
+  /** Money came after the deadline: take it all back if it is free and still on sale. On false, the caller undoes any writes. */
   retake(tx: Tx, order: StoredOrder): Promise<boolean>;
   /** The order has just been paid. */
   confirm(tx: Tx, order: StoredOrder): Promise<void>;

@@ -2,7 +2,7 @@ import { getOrder, setOrderPoints } from '@intercity/core/contract/sales/orders'
 import { transact } from '../../../context';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { endOverdueOrders, lockOwnOrder } from './lifecycle.service';
+import { endOverdueOrders, lockOwnOrder } from './locks.service';
 import { orderClosed } from './orders.notices';
 import { readOwnOrder, reviseOrder } from './orders.service';
 import { presentOrder } from './stored-order';

@@ -1,66 +1,100 @@
 import type { ResponseOf } from '@intercity/core/contract/call';
 import type { Page } from '@intercity/core/contract/fields';
-import type { listWallets, Payment } from '@intercity/core/contract/sales/payments';
+import type { listWallets, Payment, WalletId } from '@intercity/core/contract/sales/payments';
+import { sumAmounts, type Amount } from '@intercity/core/rules/money';
+import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { walletPhoneOf, type StoredPayment } from './stored-payment';
+import { found } from '../../../refusal';
+import { attemptOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
-type RefundRow = Payment['refunds'][number] & { paymentId: string };
-
-async function refundsOf({ db }: Scope, payments: StoredPayment[]): Promise<RefundRow[]> {
-  const ids = payments.filter(({ refundedMRU }) => refundedMRU !== '0').map(({ id }) => id);
-  if (ids.length === 0) return [];
-  return db.many<RefundRow>(
-    `SELECT payment_id, id, amount_mru, status, reason, reference, created_at, paid_at FROM refunds WHERE payment_id = ANY($1) ORDER BY created_at`,
-    [ids],
-  );
+export interface PaymentRow extends StoredPayment {
+  refunds: Payment['refunds'] | null;
+  /** What the ledger has taken out of its parts since. */
+  outflows: { orderId: string; kind: 'refund' | 'credit'; amountMRU: Amount }[] | null;
 }
 
-function present(scope: Scope, payment: StoredPayment, refunds: RefundRow[]): Payment {
+/** SQL for a `PaymentRow`; add a WHERE on `p`. */
+export const SELECT_PAYMENTS = `
+  SELECT p.*,
+    (SELECT json_agg(json_build_object('id', id, 'amountMRU', trim_scale(amount_mru)::text, 'status', status, 'reason', reason,
+              'subject', subject, 'reference', reference, 'createdAt', created_at, 'paidAt', paid_at) ORDER BY created_at)
+     FROM refunds WHERE payment_id = p.id AND p.refunded_mru > 0) AS refunds,
+    (SELECT json_agg(json_build_object('orderId', order_id, 'kind', kind, 'amountMRU', amount_mru::text))
+     FROM ledger_entries WHERE payment_id = p.id AND order_id IS NOT NULL AND from_account IN ('seller', 'till')) AS outflows
+  FROM payments p`;
+
+const asInstant = (time: string): Instant => new Date(time).toISOString();
+
+export function presentPayment(scope: Scope, payment: PaymentRow): Payment {
+  const outflow = (orderId: string, kind: string): Amount =>
+    sumAmounts(
+      (payment.outflows ?? []).flatMap((out) => (out.orderId === orderId && out.kind === kind ? out.amountMRU : [])),
+    );
+  const { parts } = payment;
+  const { subject, startsAt, endsAt } = parts[0];
   return {
     id: payment.id,
-    targetType: payment.receipt.subject.kind,
-    targetId: payment.orderId,
+    number: payment.number,
+    targetType: payment.targetType,
+    targetId: payment.checkoutId,
     amountMRU: payment.amountMRU,
+    refundedMRU: payment.refundedMRU,
     wallet: payment.wallet,
     walletPhone: walletPhoneOf(scope, payment),
     providerRef: payment.providerRef,
-    status: payment.status,
+    ...attemptOf(payment),
     failureReason: payment.failureReason,
     actionUrl: payment.status === 'initiated' && !payment.abandoned ? payment.actionUrl : null,
-    abandoned: payment.abandoned,
-    needsReview: payment.needsReview,
     expiresAt: payment.expiresAt,
-    receipt: payment.receipt,
-    refunds: refunds.flatMap(({ paymentId, ...refund }) => (paymentId === payment.id ? [refund] : [])),
+    receipt: { subject, startsAt, endsAt: parts.at(-1)?.endsAt ?? endsAt, lines: parts.flatMap(({ lines }) => lines) },
+    parts: parts.map(({ revision, ...part }) => ({
+      ...part,
+      refundedMRU: outflow(part.orderId, 'refund'),
+      carriedMRU: outflow(part.orderId, 'credit'),
+    })),
+    refunds: (payment.refunds ?? []).map((refund) => ({
+      ...refund,
+      createdAt: asInstant(refund.createdAt),
+      paidAt: refund.paidAt && asInstant(refund.paidAt),
+    })),
     createdAt: payment.createdAt,
   };
 }
 
-export async function presentPayment(scope: Scope, payment: StoredPayment): Promise<Payment> {
-  return present(scope, payment, await refundsOf(scope, [payment]));
-}
-
-export async function presentPayments(scope: Scope, payments: StoredPayment[]): Promise<Payment[]> {
-  const refunds = await refundsOf(scope, payments);
-  return payments.map((payment) => present(scope, payment, refunds));
+export async function readOwnPayment({ db }: Scope, userId: string, paymentId: string): Promise<PaymentRow> {
+  return found(
+    await db.maybe<PaymentRow>(`${SELECT_PAYMENTS} WHERE p.id = $1 AND p.user_id = $2`, [paymentId, userId]),
+  );
 }
 
 export async function paymentHistory(scope: Scope, userId: string, request: PageRequest): Promise<Page<Payment>> {
   const page = await pageByTime(request, (from) =>
-    scope.db.many<StoredPayment>(
-      `SELECT * FROM payments WHERE user_id = $4 AND (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`,
+    scope.db.many<PaymentRow>(
+      `${SELECT_PAYMENTS} WHERE user_id = $4 AND (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`,
       [...from, userId],
     ),
   );
-  return { ...page, items: await presentPayments(scope, page.items) };
+  return { ...page, items: page.items.map((payment) => presentPayment(scope, payment)) };
+}
+
+/** Every attempt at paying an order, and any payment whose money was carried to it, oldest first. */
+export async function paymentsOfOrder(scope: Scope, orderId: string): Promise<Payment[]> {
+  const payments = await scope.db.many<PaymentRow>(
+    `${SELECT_PAYMENTS} WHERE p.id IN (
+       SELECT payments.id FROM checkout_items JOIN payments USING (checkout_id) WHERE order_id = $1
+       UNION SELECT payment_id FROM ledger_entries WHERE order_id = $1
+     ) ORDER BY p.created_at`,
+    [orderId],
+  );
+  return payments.map((payment) => presentPayment(scope, payment));
 }
 
 export async function lastWalletUsed(
   scope: Scope,
   userId: string,
 ): Promise<ResponseOf<typeof listWallets>['lastUsed']> {
-  const last = await scope.db.maybe<Pick<StoredPayment, 'wallet' | 'walletPhoneSealed'>>(
+  const last = await scope.db.maybe<Pick<StoredPayment, 'walletPhoneSealed'> & { wallet: WalletId }>(
     `SELECT wallet, wallet_phone_sealed FROM payments WHERE user_id = $1 AND succeeded_at IS NOT NULL ORDER BY created_at DESC LIMIT 1`,
     [userId],
   );
@@ -69,10 +103,10 @@ export async function lastWalletUsed(
 }
 
 /** Forgets a deleted user's wallet numbers, except where money is, or may yet be, owed to one. */
-export async function eraseWalletNumbers({ db }: Tx, userId: string): Promise<void> {
+export async function eraseWalletNumbers({ db }: Tx, userId: string | null): Promise<void> {
   await db.run(
-    `UPDATE payments p SET wallet_phone_sealed = NULL FROM users u
-     WHERE p.user_id = $1 AND u.id = p.user_id AND u.phone IS NULL AND p.status <> 'initiated' AND NOT p.needs_review
+    `UPDATE payments p SET wallet_phone_sealed = NULL, wallet_digest = NULL FROM users u
+     WHERE p.user_id = $1 AND u.id = p.user_id AND u.phone IS NULL AND p.next_check_at IS NULL AND NOT p.needs_review
        AND NOT EXISTS (SELECT FROM refunds r WHERE r.payment_id = p.id AND r.status = 'owed')`,
     [userId],
   );

@@ -18,6 +18,7 @@ const REASONS: Record<Language, Record<RefundReason, string>> = {
     paid_too_late: 'le paiement est arrivé trop tard pour garder la réservation',
     paid_twice: 'la réservation était déjà payée',
     order_changed: 'la réservation a changé depuis ce paiement',
+    cheaper_change: 'le nouveau trajet coûte moins cher',
     support: 'décision de l’assistance',
   },
   ar: {
@@ -26,6 +27,7 @@ const REASONS: Record<Language, Record<RefundReason, string>> = {
     paid_too_late: 'وصل الدفع بعد فوات الحجز',
     paid_twice: 'كان الحجز مدفوعًا من قبل',
     order_changed: 'تغيّر الحجز بعد هذا الدفع',
+    cheaper_change: 'الرحلة الجديدة أقل سعرًا',
     support: 'بقرار من فريق الدعم',
   },
   en: {
@@ -34,6 +36,7 @@ const REASONS: Record<Language, Record<RefundReason, string>> = {
     paid_too_late: 'the payment came too late to keep the booking',
     paid_twice: 'the booking was already paid',
     order_changed: 'the booking changed after this payment',
+    cheaper_change: 'the new trip costs less',
     support: 'decided by support',
   },
 };

@@ -5,6 +5,10 @@ import {
   listWallets,
   startPayment,
 } from '@intercity/core/contract/sales/payments';
+import { confirmCheckout } from '@intercity/core/contract/sales/checkouts';
+import { transact } from '../../../context';
+import { lockOwnCheckout, presentCheckout } from '../checkouts/checkouts.service';
+import { confirmWithoutPayment } from './confirmation.service';
 import { route } from '../../route';
 import type { Module } from '../../module';
 import { eraseWalletNumbers, lastWalletUsed, paymentHistory } from './history.service';
@@ -23,6 +27,12 @@ export const paymentsModule: Module = {
       lastUsed: caller ? await lastWalletUsed(context, caller.id) : null,
     })),
     route(startPayment, (context, { caller, body, idempotencyKey }) => pay(context, caller, body, idempotencyKey)),
+    route(confirmCheckout, (context, { caller, params }) =>
+      transact(context, async (tx) => {
+        const orders = await lockOwnCheckout(tx, caller.id, params.id);
+        return presentCheckout(await confirmWithoutPayment(tx, orders), tx.now());
+      }),
+    ),
     route(listPayments, (context, { caller, query }) => paymentHistory(context, caller.id, query)),
     route(getPayment, (context, { caller, params }) => pollPayment(context, caller.id, params.id)),
     route(abandonPayment, (context, { caller, params }) => abandonHostedPage(context, caller.id, params.id)),

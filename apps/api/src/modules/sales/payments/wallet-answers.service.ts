@@ -32,10 +32,11 @@ export function chargeOf(context: Context, payment: StoredPayment): Charge {
 /** Applies what a wallet said of a payment when asked. */
 async function applyWalletAnswer(context: Context, payment: StoredPayment, answer: WalletAnswer): Promise<void> {
   if (answer.state === 'paid') return transact(context, (tx) => settleAsPaid(tx, payment, answer.reference));
-  if (answer.state === 'failed') return transact(context, (tx) => settleAsFailed(tx, payment, answer.reason));
+  if (answer.state === 'failed')
+    return transact(context, (tx) => settleAsFailed(tx, payment, answer.reason, answer.isUnconfirmed));
   if (answer.state === 'doubtful') {
     if (!payment.needsReview) await transact(context, (tx) => leavePage(tx, payment, { forReview: true }));
-  } else if (answer.actionUrl ?? answer.checkAt) {
+  } else if (answer.state === 'pending' && (answer.actionUrl ?? answer.checkAt)) {
     await context.db.run(
       `UPDATE payments SET action_url = coalesce($2, action_url), next_check_at = coalesce($3, next_check_at) WHERE id = $1 AND status = 'initiated'`,
       [payment.id, answer.actionUrl ?? null, answer.checkAt ?? null],
@@ -65,6 +66,12 @@ export async function chargePayment(
   await applyWalletAnswer(context, payment, answer);
 }
 
+/** A refusal stands if the wallet still knows of no such debit. Any other doubt goes to support. */
+function lastWord({ status }: StoredPayment, answer: WalletAnswer): WalletAnswer {
+  if (answer.state === 'paid' || answer.state === 'failed') return answer;
+  return { state: 'failed', reason: status === 'failed' && answer.state === 'unknown' ? 'refused' : 'no_answer' };
+}
+
 /** Asks the wallet about a payment whose check is due. Moving the next check first keeps other processes from asking too. */
 export async function checkPayment(context: Context, payment: StoredPayment): Promise<void> {
   const now = context.now();
@@ -77,9 +84,8 @@ export async function checkPayment(context: Context, payment: StoredPayment): Pr
   const answer = (await gatewayOf(context, payment.wallet)
     ?.check(chargeOf(context, payment), now)
     .catch((error: unknown) => stillPending(context, payment, error))) ?? { state: 'pending' };
-  const isSettled = answer.state === 'paid' || answer.state === 'failed';
-  const givesUp = !isSettled && minutesBetween(payment.createdAt, now) >= GIVE_UP_MINUTES;
-  await applyWalletAnswer(context, payment, givesUp ? { state: 'failed', reason: 'no_answer' } : answer);
+  const isLastCheck = minutesBetween(payment.createdAt, now) >= GIVE_UP_MINUTES;
+  await applyWalletAnswer(context, payment, isLastCheck ? lastWord(payment, answer) : answer);
 }
 
 export async function checkDuePayments(context: Context): Promise<void> {

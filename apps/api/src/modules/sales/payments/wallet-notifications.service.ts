@@ -1,16 +1,15 @@
 import { transact, type Context, type Tx } from '../../../context';
 import type { WalletNotification } from '../../../gateways/wallets/wallet-gateway';
 import { found } from '../../../refusal';
-import { lockOrder } from '../orders/lifecycle.service';
-import { settleAsFailed, settleAsPaid } from './settlement.service';
-import { findPayment, type StoredPayment } from './stored-payment';
+import { reviewAttempts, settleAsFailed, settleAsPaid } from './settlement.service';
+import { findPayment, lockOrdersOf, type StoredPayment } from './stored-payment';
 
 /** A page can be opened, and paid, twice. The second debit gets a payment of its own, so that it can be refunded. */
 function copyForSecondDebit(tx: Tx, payment: StoredPayment): Promise<StoredPayment> {
   return tx.db.one<StoredPayment>(
-    `INSERT INTO payments (order_id, order_revision, user_id, amount_mru, wallet, wallet_phone_sealed, receipt, expires_at,
+    `INSERT INTO payments (checkout_id, target_type, user_id, amount_mru, wallet, wallet_phone_sealed, parts, expires_at,
                            abandoned, next_check_at, created_at)
-     SELECT order_id, order_revision, user_id, amount_mru, wallet, wallet_phone_sealed, receipt, expires_at, true, $2, $2
+     SELECT checkout_id, target_type, user_id, amount_mru, wallet, wallet_phone_sealed, parts, expires_at, true, $2, $2
      FROM payments WHERE id = $1 RETURNING *`,
     [payment.id, tx.now()],
   );
@@ -34,10 +33,10 @@ export async function applyWalletNotification(
   { paymentId, answerFor }: WalletNotification,
 ): Promise<void> {
   const named = await findPayment(context, paymentId);
-  const { orderId, amountMRU } = found(named?.wallet === wallet && named);
+  const { parts, amountMRU } = found(named?.wallet === wallet && named);
   const answer = answerFor(amountMRU);
   await transact(context, async (tx) => {
-    await lockOrder(tx, orderId);
+    const orders = await lockOrdersOf(tx, { parts });
     const payment = found(await findPayment(tx, paymentId));
     if (answer.state === 'failed') {
       // One refused try on the page does not undo a debit that support has yet to look at.
@@ -51,5 +50,6 @@ export async function applyWalletNotification(
       `UPDATE payments SET needs_review = true, provider_ref = $2 WHERE id = $1 AND succeeded_at IS NULL`,
       [debited.id, answer.reference],
     );
+    await reviewAttempts(tx, orders);
   });
 }

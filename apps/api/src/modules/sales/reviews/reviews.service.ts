@@ -4,7 +4,7 @@ import { isReviewable } from '@intercity/core/rules/sales/reviews';
 import type { Scope, Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { lockLiveAccount } from '../../identity';
-import { lockOwnOrder } from '../orders/lifecycle.service';
+import { lockOwnOrder } from '../orders/locks.service';
 
 const REVIEW = `id, order_id, target_type, target_id, stars, text, created_at`;
 
@@ -16,7 +16,7 @@ export async function writeReview(
 ): Promise<OwnReview> {
   await lockLiveAccount(tx, userId);
   const order = await lockOwnOrder(tx, userId, orderId);
-  if (!isReviewable(order)) throw new Refusal('not_reviewable');
+  if (!isReviewable(order) || order.partOf !== null) throw new Refusal('not_reviewable');
   const target = order.kind === 'booking' ? ['carrier', order.organizationId] : ['vehicle', order.inventoryId];
   const review = await tx.db.maybe<OwnReview>(
     `INSERT INTO reviews (order_id, user_id, target_type, target_id, organization_id, stars, text, created_at)

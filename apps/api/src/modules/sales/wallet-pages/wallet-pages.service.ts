@@ -1,4 +1,5 @@
 import { idInput, type Language } from '@intercity/core/contract/fields';
+import type { WalletId } from '@intercity/core/contract/sales/payments';
 import type { Context } from '../../../context';
 import { found, Refusal } from '../../../refusal';
 import { sayAmount } from '../../identity';
@@ -11,9 +12,11 @@ import { PAGE_TEXTS, walletName } from './page-texts';
 /** The page behind a payment's `actionUrl`. It leads to the wallet only while money is still wanted. */
 export async function launchPage(context: Context, paymentId: string, signature: string): Promise<Page> {
   const payment = found(
-    await context.db.maybe<StoredPayment & { language: Language; isWanted: boolean }>(
-      `SELECT p.*, u.language, o.payment_id = p.id AND o.payment_under_way AND o.ended_by IS NULL AS is_wanted
-       FROM payments p JOIN users u ON u.id = p.user_id JOIN orders o ON o.id = p.order_id WHERE p.id = $1`,
+    await context.db.maybe<StoredPayment & { wallet: WalletId; language: Language; isWanted: boolean }>(
+      `SELECT p.*, u.language, p.status = 'initiated' AND NOT p.abandoned AND NOT EXISTS (
+         SELECT FROM checkout_items i JOIN orders o ON o.id = i.order_id WHERE i.checkout_id = p.checkout_id AND o.expires_at IS NULL
+       ) AS is_wanted
+       FROM payments p JOIN users u ON u.id = p.user_id WHERE p.id = $1`,
       [found(idInput.safeParse(paymentId).data)],
     ),
   );

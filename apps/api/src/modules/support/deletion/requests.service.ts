@@ -31,8 +31,8 @@ export async function unsettledOrderIds({ db, now }: Scope, userId: string): Pro
     `SELECT id FROM orders o WHERE user_id = $1 AND (
        expires_at > $2 OR status = 'active' OR (status IN ('confirmed', 'used') AND ends_at > $2)
        OR EXISTS (
-         SELECT FROM payments p LEFT JOIN refunds r ON r.payment_id = p.id
-         WHERE p.order_id = o.id AND (p.status = 'initiated' OR p.needs_review OR r.status = 'owed')
+         SELECT FROM checkout_items i JOIN payments p USING (checkout_id) LEFT JOIN refunds r ON r.payment_id = p.id
+         WHERE i.order_id = o.id AND (p.next_check_at IS NOT NULL OR p.needs_review OR r.status = 'owed')
        )
      ) ORDER BY created_at`,
     [userId, now()],

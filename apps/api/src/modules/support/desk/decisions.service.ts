@@ -7,7 +7,10 @@ import {
   cancelOrder,
   findPayment,
   lockOrder,
+  lockOrdersWithMoneyOf,
+  lockReference,
   markRefundPaid,
+  moneyKept,
   orderClosed,
   refundPayment,
   settleAsFailed,
@@ -28,8 +31,9 @@ interface Decision {
   reason: string;
 }
 
+/** `order` is the first that the payment was made for. */
 async function lockPayment(tx: Tx, paymentId: string): Promise<{ order: StoredOrder; payment: StoredPayment }> {
-  const order = await lockOrder(tx, found(await findPayment(tx, paymentId)).orderId);
+  const order = found((await lockOrdersWithMoneyOf(tx, found(await findPayment(tx, paymentId))))[0]);
   return { order, payment: found(await findPayment(tx, paymentId)) };
 }
 
@@ -47,8 +51,9 @@ export async function refundByAgent(
     // The wallet number went with the account, so there is nowhere to send the money.
     if (payment.walletPhoneSealed === null) throw new Refusal('wrong_status');
     await recordStaffAction(tx, agentId, 'refund.grant', paymentId, { amountMRU });
-    const note = (await lockAccount(tx, payment.userId)) ? decision.reason : undefined;
-    return refundPayment(tx, order, { paymentId, amountMRU, reason: 'support', note });
+    const note = (await lockAccount(tx, found(payment.userId))) ? decision.reason : undefined;
+    await refundPayment(tx, paymentId, { amountMRU, reason: 'support', note });
+    return paymentId;
   });
   return order.id;
 }
@@ -77,7 +82,7 @@ export async function claimPayout(tx: Tx, agentId: string, refundId: string): Pr
 /** Needs no claim: it records money that has already gone. */
 export async function payOut(tx: Tx, agentId: string, refundId: string, reference: string): Promise<string> {
   const order = await lockRefund(tx, refundId);
-  await markRefundPaid(tx, refundId, reference);
+  await markRefundPaid(tx, refundId, { reference, paidBy: agentId });
   await recordStaffAction(tx, agentId, 'refund.pay', refundId);
   return order.id;
 }
@@ -91,7 +96,7 @@ async function lockUnsettledPayment(tx: Tx, paymentId: string): Promise<StoredPa
 export async function confirmByAgent(tx: Tx, agentId: string, paymentId: string, reference: string): Promise<string> {
   const payment = await lockUnsettledPayment(tx, paymentId);
   // One line of a statement must not pay for two orders. Its lock comes after the order's, and is the last.
-  await tx.db.run(`SELECT pg_advisory_xact_lock(3, hashtext(upper($1)))`, [reference]);
+  await lockReference(tx, reference);
   const earlier = await tx.db.maybe(
     `SELECT id FROM payments WHERE upper(provider_ref) = upper($1) AND wallet = $2 AND succeeded_at IS NOT NULL`,
     [reference, payment.wallet],
@@ -99,16 +104,16 @@ export async function confirmByAgent(tx: Tx, agentId: string, paymentId: string,
   if (earlier) throw new Refusal('reference_used');
   await settleAsPaid(tx, payment, reference);
   await recordStaffAction(tx, agentId, 'payment.confirm', paymentId);
-  return payment.orderId;
+  return payment.parts[0].orderId;
 }
 
 export async function rejectByAgent(tx: Tx, agentId: string, paymentId: string): Promise<string> {
   const payment = await lockUnsettledPayment(tx, paymentId);
   await settleAsFailed(tx, payment, 'refused');
-  const facts = { subject: payment.receipt.subject, amountMRU: payment.amountMRU };
+  const facts = { subject: payment.parts[0].subject, amountMRU: payment.amountMRU };
   await notify(tx, payment.userId, paymentRejected, facts, { screen: 'payment', id: paymentId });
   await recordStaffAction(tx, agentId, 'payment.reject', paymentId);
-  return payment.orderId;
+  return payment.parts[0].orderId;
 }
 
 export async function closeByAgent(
@@ -120,7 +125,7 @@ export async function closeByAgent(
   const order = await lockOrder(tx, orderId);
   if (!CLOSABLE.includes(order.status)) throw new Refusal('wrong_status');
   const payment = order.paidAt && order.paymentId ? await findPayment(tx, order.paymentId) : undefined;
-  const refundable = payment?.walletPhoneSealed ? subtractAmount(payment.amountMRU, payment.refundedMRU) : '0';
+  const refundable = payment?.wallet === 'cash' || payment?.walletPhoneSealed ? moneyKept(order) : '0';
   const refundMRU = amountMRU ?? refundable;
   if (compareAmounts(refundMRU, refundable) > 0) throw new Refusal('refund_exceeds_payment');
   await cancelOrder(tx, order, 'support', refundMRU);

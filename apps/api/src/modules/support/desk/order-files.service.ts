@@ -11,7 +11,7 @@ import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import type { Caller } from '../../route';
 import { recordStaffAction } from '../../identity';
-import { presentOrder, presentPayments, type StoredOrder, type StoredPayment } from '../../sales';
+import { paymentsOfOrder, presentOrder, type StoredOrder } from '../../sales';
 import { ORDER_VIEWED, orderHistory } from './order-history.service';
 import { CUSTOMER_JSON, threadsAbout } from '../threads/thread-views.service';
 
@@ -47,8 +47,9 @@ export async function findOrders(
          SELECT owned.id FROM orders owned JOIN users u ON u.id = owned.user_id WHERE u.phone = $4
          UNION SELECT id FROM counter_sales WHERE phone = $4
          UNION SELECT id FROM bookings WHERE code = $5
-         UNION SELECT order_id FROM payments WHERE upper(provider_ref) = upper($6) OR id = $7
-         UNION SELECT p.order_id FROM refunds r JOIN payments p ON p.id = r.payment_id WHERE upper(r.reference) = upper($6)
+         UNION SELECT order_id FROM payments JOIN checkout_items USING (checkout_id) WHERE upper(provider_ref) = upper($6) OR id = $7
+         UNION SELECT order_id FROM refunds r JOIN ledger_entries USING (payment_id)
+           WHERE refund_id = r.id AND order_id IS NOT NULL AND upper(r.reference) = upper($6)
        ) ORDER BY o.created_at DESC, o.id DESC LIMIT $3`,
       [...from, readPhone(q), readTicketCode(q), compact(q), idInput.safeParse(compact(q)).data ?? null],
     ),
@@ -60,10 +61,7 @@ export async function findOrders(
 export async function readOrderFile(scope: Scope, agent: Caller, orderId: string): Promise<OrderFile> {
   const row = found(await scope.db.maybe<OrderRow>(`${SELECT_ORDERS} WHERE o.id = $1`, [orderId]));
   const order = present(scope, row);
-  const payments = await presentPayments(
-    scope,
-    await scope.db.many<StoredPayment>(`SELECT * FROM payments WHERE order_id = $1 ORDER BY created_at`, [orderId]),
-  );
+  const payments = await paymentsOfOrder(scope, orderId);
   return {
     ...order,
     closable: CLOSABLE.includes(order.status),

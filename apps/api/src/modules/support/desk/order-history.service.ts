@@ -7,10 +7,10 @@ import type { StoredOrder } from '../../sales';
 
 export const ORDER_VIEWED = 'order.view';
 
-// `step` orders the events of one transaction, which share their time.
+// `step` orders the events of one transaction, which share their time. Cash shows as the clerk's own actions.
 const RECORDED_EVENTS = `
-  WITH o AS (SELECT * FROM orders WHERE id = $1), p AS (SELECT * FROM payments WHERE order_id = $1),
-       r AS (SELECT * FROM refunds WHERE payment_id IN (SELECT id FROM p))
+  WITH o AS (SELECT * FROM orders WHERE id = $1), p AS (SELECT * FROM payments JOIN checkout_items USING (checkout_id) WHERE order_id = $1 AND wallet <> 'cash'),
+       r AS (SELECT * FROM refunds WHERE counter_id IS NULL AND id IN (SELECT refund_id FROM ledger_entries WHERE order_id = $1))
   SELECT at, action, actor_name, amount_mru, note FROM (
     SELECT created_at AS at, 0 AS step, 'ordered' AS action, NULL AS actor_name, total_mru AS amount_mru, NULL AS note FROM o
     UNION ALL SELECT created_at, 1, CASE status WHEN 'failed' THEN 'payment_failed' ELSE 'payment_started' END, NULL, amount_mru, NULL FROM p

@@ -6,12 +6,12 @@ import type { Scope } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import { AWAITS_DELETION } from '../deletion/requests.service';
-import { presentPayments, type StoredPayment } from '../../sales';
+import { presentPayment, SELECT_PAYMENTS, type PaymentRow } from '../../sales';
 
 export function countQueues({ db }: Scope): Promise<ResponseOf<typeof getQueueCounts>> {
   return db.one(
     `SELECT (SELECT count(*) FROM support_threads WHERE status = 'open') AS threads,
-            (SELECT count(*) FROM refunds WHERE status = 'owed') AS refunds,
+            (SELECT count(*) FROM refunds WHERE status = 'owed' AND counter_id IS NULL) AS refunds,
             (SELECT count(*) FROM payments WHERE needs_review) AS payments,
             (SELECT count(*) FROM users WHERE ${AWAITS_DELETION}) AS deletions`,
   );
@@ -22,19 +22,16 @@ export async function owedRefunds(scope: Scope, request: PageRequest): Promise<P
     request,
     (from) =>
       scope.db.many<{ id: string; paymentId: string; createdAt: string }>(
-        `SELECT id, payment_id, created_at FROM refunds WHERE status = 'owed' AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
+        `SELECT id, payment_id, created_at FROM refunds WHERE status = 'owed' AND counter_id IS NULL AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
         from,
       ),
     'oldest',
   );
-  const payments = await presentPayments(
-    scope,
-    await scope.db.many<StoredPayment>(`SELECT * FROM payments WHERE id = ANY($1)`, [
-      page.items.map(({ paymentId }) => paymentId),
-    ]),
-  );
+  const payments = await scope.db.many<PaymentRow>(`${SELECT_PAYMENTS} WHERE id = ANY($1)`, [
+    page.items.map(({ paymentId }) => paymentId),
+  ]);
   const items = page.items.map(({ id, paymentId }) => {
-    const payment = found(payments.find((candidate) => candidate.id === paymentId));
+    const payment = presentPayment(scope, found(payments.find((candidate) => candidate.id === paymentId)));
     return { ...found(payment.refunds.find((refund) => refund.id === id)), payment };
   });
   return { ...page, items };
@@ -44,11 +41,11 @@ export async function unsettledPayments(scope: Scope, request: PageRequest): Pro
   const page = await pageByTime(
     request,
     (from) =>
-      scope.db.many<StoredPayment>(
-        `SELECT * FROM payments WHERE needs_review AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
+      scope.db.many<PaymentRow>(
+        `${SELECT_PAYMENTS} WHERE needs_review AND (created_at, id) > ($1, $2) ORDER BY created_at, id LIMIT $3`,
         from,
       ),
     'oldest',
   );
-  return { ...page, items: await presentPayments(scope, page.items) };
+  return { ...page, items: page.items.map((payment) => presentPayment(scope, payment)) };
 }

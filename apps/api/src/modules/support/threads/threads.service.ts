@@ -57,9 +57,9 @@ async function lockThread(tx: Tx, threadId: string): Promise<string> {
 async function orderInQuestion(tx: Tx, userId: string, { orderId, paymentId }: NewThread): Promise<string | null> {
   if (!paymentId) return orderId ? (await readOwnOrder(tx, userId, orderId)).id : null;
   const payment = await findPayment(tx, paymentId);
-  const paidFor = found(payment?.userId === userId && payment).orderId;
-  if (orderId && orderId !== paidFor) throw invalidField('orderId', 'invalid');
-  return paidFor;
+  const { parts } = found(payment?.userId === userId && payment);
+  if (orderId && !parts.some((part) => part.orderId === orderId)) throw invalidField('orderId', 'invalid');
+  return orderId ?? parts[0].orderId;
 }
 
 export async function storeThreadPhoto(context: Context, userId: string, file: Buffer): Promise<string> {

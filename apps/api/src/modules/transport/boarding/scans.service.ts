@@ -5,7 +5,8 @@ import { readTicketToken } from '@intercity/core/rules/transport/ticket-token';
 import { transact, type Context, type Tx } from '../../../context';
 import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
-import { SELECT_BOOKINGS, type StoredBooking } from '../bookings/booking-views.service';
+import { SELECT_BOOKINGS, type StoredBooking } from '../bookings/stored-booking';
+import { seatsOf } from '../bookings/tickets.service';
 import { advanceOrder, lockInventory } from '../../sales';
 
 type StoredScan = SeatScan & Pick<Scan, 'id' | 'revision'>;
@@ -37,13 +38,13 @@ export async function recordScan(tx: Tx, staff: Staff, scan: Scan): Promise<Verd
   const stored = known.find(({ id }) => id === scan.id);
   const isRepeat = stored !== undefined && stored.revision >= scan.revision;
   const scannedAt = stored?.scannedAt ?? scan.scannedAt;
-  const seats = isRepeat ? [...stored.seats] : scan.seats?.filter((seat) => booking.seats.includes(seat));
+  const seats = isRepeat ? [...stored.seats] : scan.seats?.filter((seat) => seatsOf(booking.tickets).includes(seat));
   const scans = stored ? known.slice(0, known.indexOf(stored)) : known;
   const verdict = judgeScan(
     {
       bookingId: booking.id,
       tripId: booking.tripId,
-      seats: booking.seats,
+      seats: seatsOf(booking.tickets),
       isCancelled: booking.endedBy !== null,
       scans,
     },

@@ -1,35 +1,20 @@
-import type { Booking } from '@intercity/core/contract/transport/bookings';
 import type { Page } from '@intercity/core/contract/fields';
+import type { Booking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
-import type { Point } from '@intercity/core/rules/geo';
-import { plusMinutes } from '@intercity/core/rules/time';
+import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import type { Scope } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
-import { presentOrder, type StoredOrder } from '../../sales';
-import { readTrip, readTrips, SELECT_TRIPS } from '../trips/trips.service';
-import { presentPassengers, type StoredPassengers } from './passengers.service';
+import { isOwnedBy, presentOrder } from '../../sales';
+import { readTrip, readTrips } from '../trips/trips.service';
+import { presentPassenger } from './passengers.service';
+import { legOf, readBooking, SELECT_BOOKINGS, type StoredBooking } from './stored-booking';
+import { partyOf, seatsOf, withDiscount } from './tickets.service';
 
-const READY_MINUTES_BEFORE_DEPARTURE = 45;
-
-/** A row of `bookings`. */
-export interface BookingRow {
-  tripId: string;
-  soldDepartAt: string | null;
-  seats: string[];
-  passengers: StoredPassengers;
-  pickupPoint: (Point & { note: string }) | null;
-  code: string | null;
-  qrToken: string | null;
-}
-
-export type StoredBooking = StoredOrder & BookingRow;
-
-/** SQL for a `StoredBooking`; add a WHERE on `o` or `b`. */
-export const SELECT_BOOKINGS = `SELECT * FROM orders o JOIN bookings b USING (id)`;
-
-export function presentBooking(scope: Scope, booking: StoredBooking, { layout, pickupZone, ...trip }: Trip): Booking {
-  const { userId, tripId, seats, pickupPoint, code, qrToken } = booking;
+export function presentBooking(scope: Scope, booking: StoredBooking, wholeTrip: Trip): Booking {
+  const { userId, tripId, pickupPoint, code, qrToken } = booking;
+  const { layout, pickupZone, fares, ...trip } = legOf(booking, wholeTrip);
+  const tickets = booking.paidAt ? booking.tickets : withDiscount(booking.tickets, booking.discountMRU);
   return {
     ...presentOrder(booking, scope.now()),
     kind: 'booking',
@@ -37,12 +22,12 @@ export function presentBooking(scope: Scope, booking: StoredBooking, { layout, p
     tripId,
     trip,
     soldDepartAt: booking.soldDepartAt === trip.departAt ? null : booking.soldDepartAt,
-    seats,
-    passengers: presentPassengers(scope, seats, booking.passengers),
-    pickupPoint: pickupPoint && {
-      ...pickupPoint,
-      readyAt: plusMinutes(trip.departAt, -READY_MINUTES_BEFORE_DEPARTURE),
-    },
+    seats: seatsOf(tickets),
+    passengers: partyOf(tickets).map((ticket) => presentPassenger(scope, ticket)),
+    cancelledPassengers: tickets.flatMap((ticket) =>
+      ticket.state === 'cancelled' ? presentPassenger(scope, ticket) : [],
+    ),
+    pickupPoint: pickupPoint && { ...pickupPoint, readyAt: pickupTime(trip) },
     code,
     qrToken,
   };
@@ -58,33 +43,16 @@ export async function presentBookings(scope: Scope, bookings: StoredBooking[]): 
   );
 }
 
-/** What a booking has besides its order, in one query. */
-export async function readRowAndTrip({ db }: Scope, bookingId: string): Promise<{ row: BookingRow; trip: Trip }> {
-  const { soldDepartAt, seats, passengers, pickupPoint, code, qrToken, ...trip } = found(
-    await db.maybe<Omit<BookingRow, 'tripId'> & Trip>(
-      `SELECT b.sold_depart_at, b.seats, b.passengers, b.pickup_point, b.code, b.qr_token, trip.*
-       FROM bookings b JOIN (${SELECT_TRIPS}) trip ON trip.id = b.trip_id WHERE b.id = $1`,
-      [bookingId],
-    ),
-  );
-  return { row: { tripId: trip.id, soldDepartAt, seats, passengers, pickupPoint, code, qrToken }, trip };
-}
-
-export async function ownStoredBooking({ db }: Scope, userId: string, bookingId: string): Promise<StoredBooking> {
-  return found(
-    await db.maybe<StoredBooking>(`${SELECT_BOOKINGS} WHERE o.id = $1 AND o.user_id = $2`, [bookingId, userId]),
-  );
-}
-
 export async function readOwnBooking(scope: Scope, userId: string, bookingId: string): Promise<Booking> {
-  const booking = await ownStoredBooking(scope, userId, bookingId);
-  return presentBooking(scope, booking, await readTrip(scope, booking.tripId));
+  const booking = await readBooking(scope, bookingId);
+  return presentBooking(scope, found(isOwnedBy(booking, userId) && booking), await readTrip(scope, booking.tripId));
 }
 
 export async function listOwnBookings(scope: Scope, userId: string, request: PageRequest): Promise<Page<Booking>> {
   const page = await pageByTime(request, (from) =>
     scope.db.many<StoredBooking>(
-      `${SELECT_BOOKINGS} WHERE o.user_id = $4 AND (o.created_at, o.id) < ($1, $2) ORDER BY o.created_at DESC, o.id DESC LIMIT $3`,
+      `${SELECT_BOOKINGS} WHERE o.user_id = $4 AND NOT o.is_dropped AND (o.created_at, o.id) < ($1, $2)
+       ORDER BY o.created_at DESC, o.id DESC LIMIT $3`,
       [...from, userId],
     ),
   );

@@ -1,111 +1,129 @@
+import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { holdSeats } from '@intercity/core/contract/transport/bookings';
-import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
-import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { Trip } from '@intercity/core/contract/transport/trips';
-import { bookingCharges } from '@intercity/core/rules/sales/pricing';
-import { compareSeats, HOLD_MINUTES, seatCodes } from '@intercity/core/rules/transport/seats';
-import { plusMinutes, type Instant } from '@intercity/core/rules/time';
-import { transact, type Context, type Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
+import { HOLD_MINUTES } from '@intercity/core/rules/transport/seats';
+import { expectedDeparture, isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
+import type { Tx } from '../../../context';
+import { found, Refusal } from '../../../refusal';
 import {
-  assertNoPaymentUnderWay,
-  createOrder,
-  endOrder,
+  dropOrder,
+  isOwnedBy,
   linkOrder,
-  lockInventory,
-  reviseOrder,
+  lockInventories,
+  readOwnOrder,
+  refuseIfOrdersStayUnpaid,
+  reopenOrder,
   unpaidOrdersOf,
   type StoredOrder,
 } from '../../sales';
-import { isOnSale, readTrip } from '../trips/trips.service';
-import { bookedCharges } from './booked-charges';
-import { claimSeats, releaseSeats } from './seat-inventory.service';
-import { refuseIfHoldsStayUnpaid } from './unpaid-holds.service';
+import { askedStretch, readTrip } from '../trips/trips.service';
+import { openBooking, reviseBooking } from './bookings.service';
+import { carriedOver, seatPassengers, type Selection } from './seating';
+import { readBooking, type StoredBooking } from './stored-booking';
 
-const MAX_UNPAID_BOOKINGS = 3;
+export type HoldRequest = ParsedRequestOf<typeof holdSeats>['body'];
 
-function subjectOf({ carrier, originCity, destCity, layout }: Trip, seats: string[]): OrderSubject {
-  const known = seatCodes(layout);
-  const unknown = seats.filter((seat) => !known.includes(seat));
-  if (unknown.length > 0) throw new Refusal('unknown_seat', { seats: unknown });
-  return { kind: 'booking', provider: carrier.name, originCity, destCity, seats: seats.toSorted(compareSeats) };
+export interface Buyer {
+  id: string;
+  name: string;
 }
 
-async function claimOrRefuse(tx: Tx, order: StoredOrder): Promise<StoredOrder> {
-  const taken = await claimSeats(tx, order);
-  if (taken.length > 0) throw new Refusal('seat_taken', { seats: taken });
-  return order;
+const MAX_UNPAID_BOOKINGS = 4;
+/** Unticking the only seat and ticking another within this time is a swap, which keeps the booking and its countdown. */
+const SWAP_MINUTES = 2;
+
+function holdEnds(leg: Trip, since: Instant): Instant {
+  const deadline = plusMinutes(since, HOLD_MINUTES);
+  return deadline < expectedDeparture(leg) ? deadline : expectedDeparture(leg);
 }
 
-/** Writes an unpaid booking and its hold together, on a locked trip. */
-export async function openBooking(
+async function resumeSwap(tx: Tx, leg: Trip, last: StoredOrder | undefined): Promise<StoredOrder | undefined> {
+  if (!last?.isDropped || !last.endedAt || minutesBetween(last.endedAt, tx.now()) > SWAP_MINUTES) return undefined;
+  const expiresAt = holdEnds(leg, last.createdAt);
+  return expiresAt > tx.now() ? reopenOrder(tx, last, expiresAt) : undefined;
+}
+
+async function readReplaced(tx: Tx, userId: string, bookingId: string): Promise<StoredBooking> {
+  const booking = await readBooking(tx, bookingId);
+  return found(isOwnedBy(booking, userId) && booking);
+}
+
+/** A new hold starts with the passengers and choices of `model`: the booking that it replaces, or one that it follows. */
+function firstHold(
   tx: Tx,
-  trip: Trip,
-  { userId, seats, expiresAt }: { userId: string | null; seats: string[]; expiresAt: Instant },
-): Promise<StoredOrder> {
-  const order = await createOrder(tx, {
+  leg: Trip,
+  selection: Selection,
+  { userId, model, replaces }: { userId: string; model?: StoredBooking; replaces?: StoredBooking | null },
+): Promise<StoredBooking> {
+  const home = model?.pickupPoint;
+  return openBooking(tx, leg, {
     userId,
-    organizationId: trip.carrierId,
-    inventoryId: trip.id,
-    status: 'pending_payment',
-    subject: subjectOf(trip, seats),
-    startsAt: trip.departAt,
-    endsAt: trip.arriveAt,
-    charges: bookingCharges(trip.fareMRU, seats.length, null),
-    usePoints: null,
-    expiresAt,
+    replaces,
+    tickets: seatPassengers(carriedOver(model?.tickets ?? []), selection),
+    pickupPoint: home && !pickupProblem(leg, home, tx.now()) ? home : null,
+    usePoints: model?.usePoints === false ? false : null,
+    expiresAt: holdEnds(leg, tx.now()),
   });
-  return claimOrRefuse(tx, order);
 }
 
-async function changeSeats(tx: Tx, trip: Trip, order: StoredOrder, seats: string[]): Promise<StoredOrder> {
-  const revised = await reviseOrder(tx, order, {
-    subject: subjectOf(trip, seats),
-    charges: bookedCharges(order, trip, { seatCount: seats.length }),
-  });
-  await releaseSeats(tx, order);
-  return claimOrRefuse(tx, revised);
-}
-
-/** A booking that ever had a payment stays, as that payment's record. */
-async function dropHold(tx: Tx, order: StoredOrder): Promise<void> {
-  assertNoPaymentUnderWay(order);
-  await endOrder(tx, order, 'cancelled', 'traveller');
-  if (order.paymentId === null) await tx.db.run(`DELETE FROM orders WHERE id = $1`, [order.id]);
-}
-
-async function firstHold(
+/**
+ * Makes the buyer's hold on a trip exactly these seats, or changes nothing. Call `lockForHolds` first. A new hold takes its
+ * passengers from `companion`, if one is given.
+ */
+export async function setHeldSeats(
   tx: Tx,
-  trip: Trip,
-  userId: string,
-  seats: string[],
-  unpaid: StoredOrder[],
-): Promise<StoredOrder> {
-  if (unpaid.length >= MAX_UNPAID_BOOKINGS)
-    throw new Refusal('too_many_unpaid', { bookingIds: unpaid.map(({ id }) => id) });
-  if (tx.rateLimits) await refuseIfHoldsStayUnpaid(tx, userId);
-  const deadline = plusMinutes(tx.now(), HOLD_MINUTES);
-  return openBooking(tx, trip, { userId, seats, expiresAt: deadline < trip.departAt ? deadline : trip.departAt });
+  buyer: Buyer,
+  request: HoldRequest,
+  companion?: StoredBooking,
+): Promise<StoredBooking | null> {
+  const { tripId, seats, children, infants } = request;
+  const trip = await readTrip(tx, tripId);
+  const { open, ended } = await unpaidOrdersOf(tx, buyer.id, 'booking');
+  const [held, last] = [open, ended].map((orders) => orders.find(({ inventoryId }) => inventoryId === tripId));
+  if (seats.length === 0) {
+    if (held) await dropOrder(tx, held);
+    return null;
+  }
+  const stretch = askedStretch(trip, request);
+  const leg = tripBetween(trip, stretch);
+  if (!isOnSale(leg, tx.now())) throw new Refusal('sales_closed');
+  const selection = { ...stretch, seats, children, infants, buyerName: buyer.name };
+  const replaces =
+    typeof request.replaces === 'string' ? await readReplaced(tx, buyer.id, request.replaces) : request.replaces;
+
+  const current = held ?? (await resumeSwap(tx, leg, last));
+  let booking: StoredBooking;
+  if (current) {
+    const known = await readBooking(tx, current.id);
+    const becomesChange = replaces && held && replaces.id !== held.replacesId;
+    const passengers = becomesChange ? carriedOver(replaces.tickets, known.tickets) : known.tickets;
+    const pickupPoint = stretch.fromStop === 0 ? known.pickupPoint : null;
+    booking = await reviseBooking(tx, known, leg, {
+      tickets: seatPassengers(passengers, selection),
+      pickupPoint,
+      replaces,
+    });
+  } else {
+    if (open.length >= MAX_UNPAID_BOOKINGS)
+      throw new Refusal('too_many_unpaid', { bookingIds: open.map(({ id }) => id) });
+    await refuseIfOrdersStayUnpaid(tx, ended);
+    const model = replaces ?? companion ?? (last && (await readBooking(tx, last.id)));
+    booking = await firstHold(tx, leg, selection, { userId: buyer.id, model, replaces });
+  }
+  await linkOrder(tx, booking, request);
+  return booking;
 }
 
-/** Makes the traveller's hold on a trip exactly these seats, or changes nothing. */
-export function setHeldSeats(
-  context: Context,
+/** Locks the buyer, the trips of these holds, and the trips of the bookings that they replace. */
+export async function lockForHolds(
+  tx: Tx,
   userId: string,
-  { tripId, seats, ...link }: ParsedRequestOf<typeof holdSeats>['body'],
-): Promise<ResponseOf<typeof holdSeats>> {
-  return transact(context, async (tx) => {
-    await lockInventory(tx, tripId, userId);
-    const trip = await readTrip(tx, tripId);
-    const unpaid = await unpaidOrdersOf(tx, userId, 'booking');
-    const held = unpaid.find(({ inventoryId }) => inventoryId === tripId);
-    if (seats.length === 0) {
-      if (held) await dropHold(tx, held);
-      return { bookingId: null, seats, expiresAt: null };
-    }
-    if (!isOnSale(trip, tx.now())) throw new Refusal('sales_closed');
-    const order = held ? await changeSeats(tx, trip, held, seats) : await firstHold(tx, trip, userId, seats, unpaid);
-    await linkOrder(tx, order, link);
-    return { bookingId: order.id, seats: seats.toSorted(compareSeats), expiresAt: order.expiresAt };
-  });
+  requests: Pick<HoldRequest, 'tripId' | 'replaces'>[],
+): Promise<void> {
+  const tripIds = requests.map(({ tripId }) => tripId);
+  for (const { replaces } of requests)
+    if (replaces) tripIds.push((await readOwnOrder(tx, userId, replaces)).inventoryId);
+  await lockInventories(tx, tripIds, userId);
 }

@@ -6,9 +6,9 @@ import { tripCancelled, tripMoved, type TripNews } from './trip-news.notices';
 
 export const COUNTER_SMS_JOB = 'counter-sale-sms';
 
-function newsOf({ subject, startsAt, movedByCarrier, paidAt, userId }: StoredOrder): TripNews {
+function newsOf({ subject, startsAt, isFreeToCancel, paidAt, userId }: StoredOrder): TripNews {
   const paidWith = userId === null ? 'cash' : 'wallet';
-  return { subject, startsAt, isFreeToCancel: movedByCarrier, paidWith: paidAt ? paidWith : null };
+  return { subject, startsAt, isFreeToCancel, paidWith: paidAt ? paidWith : null };
 }
 
 /** Someone who bought at the counter has no account, and gets only the SMS. */
@@ -25,7 +25,7 @@ export function tellPassenger(tx: Tx, order: StoredOrder, notice: Notice<TripNew
 export async function sendCounterSms({ db, sms }: Context, saleId: string): Promise<void> {
   const sale = await db.maybe<StoredOrder & { phone: string; language: Language }>(
     `SELECT o.*, s.phone, s.language FROM counter_sales s JOIN orders o USING (id)
-     WHERE id = $1 AND s.phone IS NOT NULL AND s.refunded_at IS NULL`,
+     WHERE id = $1 AND s.phone IS NOT NULL AND NOT EXISTS (SELECT FROM payments WHERE id = o.payment_id AND status = 'refunded')`,
     [saleId],
   );
   if (!sale) return;

@@ -1,58 +1,64 @@
-import type { Booking, PassengerInput } from '@intercity/core/contract/transport/bookings';
+import type { BookedPassenger, PassengerInput } from '@intercity/core/contract/transport/bookings';
 import { foldSpelling } from '@intercity/core/rules/text';
 import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { StoredOrder } from '../../sales';
-import { seatsOf } from './seat-inventory.service';
+import { assertAmong, seatsOf, withParty, type Ticket } from './tickets.service';
 
-type StoredPassenger = { name: string; idSealed: string | null };
-export type StoredPassengers = Record<string, StoredPassenger>;
-type Companion = Omit<Booking['passengers'][number], 'seat'>;
+type Companion = Pick<BookedPassenger, 'name' | 'idNumber'>;
+type Named = Pick<Ticket, 'name' | 'idSealed'>;
 
 const MAX_COMPANIONS = 12;
 
-function reveal({ keys }: Scope, passenger: StoredPassenger | undefined): Companion {
-  return { name: passenger?.name ?? '', idNumber: passenger?.idSealed ? keys.unseal(passenger.idSealed) : null };
+function reveal({ keys }: Scope, { name, idSealed }: Named): Companion {
+  return { name, idNumber: idSealed && keys.unseal(idSealed) };
 }
 
-/** One entry for each seat; a seat that no one was named for has an empty name. */
-export function presentPassengers(scope: Scope, seats: string[], stored: StoredPassengers): Booking['passengers'] {
-  return seats.map((seat) => ({ seat, ...reveal(scope, stored[seat]) }));
+export function presentPassenger(scope: Scope, ticket: Ticket): BookedPassenger {
+  const { seat, kind, infantName, fareMRU, discountMRU } = ticket;
+  return { seat, ...reveal(scope, ticket), kind, infantName, fareMRU, discountMRU };
 }
 
-/** Changes the listed seats only. An ID number that is left out stays; an empty or null one is removed. */
-export async function storePassengers(tx: Tx, order: StoredOrder, passengers: PassengerInput[]): Promise<void> {
-  const unknown = passengers.map(({ seat }) => seat).filter((seat) => !seatsOf(order).includes(seat));
-  if (unknown.length > 0) throw new Refusal('unknown_seat', { seats: unknown });
-  const changes = passengers.map(({ seat, name, idNumber }) => [
-    seat,
-    { name, ...(idNumber !== undefined && { idSealed: idNumber ? tx.keys.seal(idNumber) : null }) },
-  ]);
-  await tx.db.run(
-    `UPDATE bookings SET passengers = passengers ||
-       (SELECT coalesce(jsonb_object_agg(key, coalesce(passengers -> key, '{}') || value), '{}') FROM jsonb_each($2))
-     WHERE id = $1`,
-    [order.id, JSON.stringify(Object.fromEntries(changes))],
+/** Changes the listed seats only, and of those only what is given. An empty or null ID number is removed. */
+export function withPassengers(
+  { keys }: Scope,
+  tickets: readonly Ticket[],
+  passengers: readonly PassengerInput[],
+): Ticket[] {
+  assertAmong(
+    seatsOf(tickets),
+    passengers.map(({ seat }) => seat),
   );
+  return withParty(tickets, (ticket) => {
+    const { idNumber, ...given } = passengers.find(({ seat }) => seat === ticket.seat) ?? {};
+    return { ...given, ...(idNumber !== undefined && { idSealed: idNumber ? keys.seal(idNumber) : null }) };
+  });
 }
 
 export async function pastCompanions(scope: Scope, userId: string): Promise<Companion[]> {
-  const recent = await scope.db.many<{ passengers: StoredPassengers }>(
-    `SELECT b.passengers FROM orders o JOIN bookings b USING (id)
-     WHERE o.user_id = $1 AND b.passengers <> '{}' ORDER BY o.created_at DESC LIMIT 30`,
+  const recent = await scope.db.many<Named>(
+    `SELECT name, id_sealed FROM orders o JOIN tickets ON booking_id = o.id
+     WHERE o.user_id = $1 AND name <> '' ORDER BY o.created_at DESC, number LIMIT 100`,
     [userId],
   );
-  const byName = new Map<string, StoredPassenger>();
-  for (const passenger of recent.flatMap(({ passengers }) => Object.values(passengers))) {
+  const byName = new Map<string, Named>();
+  for (const passenger of recent) {
     const key = foldSpelling(passenger.name);
     if (key && !byName.get(key)?.idSealed) byName.set(key, passenger);
   }
   return [...byName.values()].slice(0, MAX_COMPANIONS).map((passenger) => reveal(scope, passenger));
 }
 
-export async function erasePassengers({ db }: Tx, userId: string): Promise<void> {
+export async function erasePassengersOf({ db }: Tx, bookingIds: string[]): Promise<void> {
   await db.run(
-    `UPDATE bookings b SET passengers = '{}', pickup_point = NULL FROM orders o WHERE o.id = b.id AND o.user_id = $1`,
-    [userId],
+    `WITH homes AS (UPDATE bookings SET pickup_point = NULL WHERE id = ANY($1))
+     UPDATE tickets SET name = '', id_sealed = NULL, infant_name = left(infant_name, 0) WHERE booking_id = ANY($1)`,
+    [bookingIds],
+  );
+}
+
+export async function erasePassengers(tx: Tx, userId: string): Promise<void> {
+  const orders = await tx.db.many<{ id: string }>(`SELECT id FROM orders WHERE user_id = $1`, [userId]);
+  await erasePassengersOf(
+    tx,
+    orders.map(({ id }) => id),
   );
 }

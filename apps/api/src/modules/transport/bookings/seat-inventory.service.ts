@@ -1,79 +1,72 @@
 import { randomInt } from 'node:crypto';
 import { seatCodes } from '@intercity/core/rules/transport/seats';
+import { findStretch, isOnSale } from '@intercity/core/rules/transport/stops';
 import { TICKET_CODE_ALPHABET, TICKET_CODE_LENGTH } from '@intercity/core/rules/transport/ticket-code';
 import { writeTicketToken } from '@intercity/core/rules/transport/ticket-token';
 import type { Tx } from '../../../context';
 import { notify } from '../../identity';
-import type { Inventory, StoredOrder } from '../../sales';
-import { isOnSale, readTrip } from '../trips/trips.service';
+import { rescheduleOrder, type Inventory } from '../../sales';
 import { bookingConfirmed } from './bookings.notices';
-import { forgiveUnpaidHold, recordUnpaidHold } from './unpaid-holds.service';
+import { legOf, readBooking, withBookingAndTrip, type StoredBooking } from './stored-booking';
+import { seatsOf, storeTickets, tryStoreTickets, withDiscount, withParty, type Ticket } from './tickets.service';
 
-export function seatsOf({ subject }: StoredOrder): string[] {
-  return subject.kind === 'booking' ? subject.seats : [];
-}
-
-export async function releaseSeats({ db }: Tx, order: StoredOrder): Promise<void> {
-  await db.run(`DELETE FROM seat_claims WHERE booking_id = $1`, [order.id]);
-}
-
-/** Writes the order's seats on its booking, claims those that are free, and returns the others. */
-export async function claimSeats({ db }: Tx, order: StoredOrder): Promise<string[]> {
-  const claimed = await db.many<{ seat: string }>(
-    `WITH booking AS (
-       INSERT INTO bookings AS b (id, trip_id, seats) VALUES ($3, $1, $2) ON CONFLICT (id) DO UPDATE SET seats = $2,
-         passengers = (SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(b.passengers) WHERE key = ANY($2))
-     )
-     INSERT INTO seat_claims (trip_id, seat, booking_id, user_id, expires_at)
-     SELECT $1, unnest($2::text[]), $3, $4, $5 ON CONFLICT DO NOTHING RETURNING seat`,
-    [order.inventoryId, seatsOf(order), order.id, order.userId, order.expiresAt],
-  );
-  return seatsOf(order).filter((seat) => !claimed.some((row) => row.seat === seat));
-}
-
-async function issueTicket(tx: Tx, order: StoredOrder): Promise<string> {
-  const token = writeTicketToken(
-    { bookingId: order.id, tripId: order.inventoryId, seats: seatsOf(order) },
-    tx.keys.signTicket,
-  );
-  const code = Array.from(
+function newTicketCode(): string {
+  return Array.from(
     { length: TICKET_CODE_LENGTH },
     () => TICKET_CODE_ALPHABET[randomInt(TICKET_CODE_ALPHABET.length)],
   ).join('');
-  const { isCodeTaken } = await tx.db.one<{ isCodeTaken: boolean }>(
-    `WITH clash AS (SELECT EXISTS (SELECT FROM bookings WHERE code = $2) AS is_code_taken),
-          sold AS (UPDATE seat_claims SET expires_at = NULL WHERE booking_id = $1),
-          issued AS (UPDATE bookings SET code = $2, qr_token = $3 FROM clash WHERE id = $1 AND NOT is_code_taken)
-     SELECT is_code_taken FROM clash`,
-    [order.id, code, token],
+}
+
+/** Signs a QR for the booking's seats as they are now. Its short code is drawn once, and stays. */
+async function issueQr(tx: Tx, booking: StoredBooking): Promise<StoredBooking & { code: string }> {
+  const { id: bookingId, tripId, tickets } = booking;
+  const issued = {
+    version: booking.version + 1,
+    code: booking.code ?? newTicketCode(),
+    qrToken: writeTicketToken({ bookingId, tripId, seats: seatsOf(tickets) }, tx.keys.signTicket),
+  };
+  const isStored = await tx.db.run(
+    `UPDATE bookings SET code = $2, qr_token = $3, version = $4
+     WHERE id = $1 AND NOT EXISTS (SELECT FROM bookings WHERE code = $2 AND id <> $1)`,
+    [bookingId, issued.code, issued.qrToken, issued.version],
   );
-  return isCodeTaken ? issueTicket(tx, order) : code;
+  return isStored ? { ...booking, ...issued } : issueQr(tx, booking);
+}
+
+/** Changes who sits where in a live, locked booking, at no cost. A paid one gets a new QR. */
+export async function reissueTickets(tx: Tx, booking: StoredBooking, tickets: Ticket[]): Promise<StoredBooking> {
+  await storeTickets(tx, booking, tickets);
+  const subject = { ...booking.subject, seats: seatsOf(tickets) };
+  const changed = { ...booking, ...(await rescheduleOrder(tx, booking, { subject })), tickets };
+  return booking.paidAt ? issueQr(tx, changed) : changed;
 }
 
 export const seatInventory: Inventory = {
   kind: 'booking',
-  async release(tx, order) {
-    await releaseSeats(tx, order);
-    await recordUnpaidHold(tx, order);
-  },
-  async retake(tx, order) {
-    const trip = await readTrip(tx, order.inventoryId);
-    const seats = seatCodes(trip.layout);
-    // The carrier may have edited the trip since the order let its seats go.
-    const isSameTrip = trip.departAt === order.startsAt && seatsOf(order).every((seat) => seats.includes(seat));
-    if (!isSameTrip || !isOnSale(trip, tx.now())) return false;
-    const isWhole = (await claimSeats(tx, order)).length === 0;
-    await (isWhole ? forgiveUnpaidHold(tx, order) : releaseSeats(tx, order));
-    return isWhole;
-  },
-  async confirm(tx, order) {
-    const code = await issueTicket(tx, order);
-    await notify(
-      tx,
-      order.userId,
-      bookingConfirmed,
-      { subject: order.subject, startsAt: order.startsAt, code },
-      { screen: 'booking', id: order.id },
+
+  async release({ db }, order) {
+    await db.run(
+      `UPDATE tickets SET state = 'released', expires_at = NULL WHERE booking_id = $1 AND state IN ('held', 'sold')`,
+      [order.id],
     );
+  },
+
+  async retake(tx, order) {
+    const { booking, trip } = await withBookingAndTrip(tx, order);
+    const leg = legOf(booking, trip);
+    // The carrier may have edited the trip since the order let its seats go.
+    const stretch = findStretch(trip, leg.originCity, leg.destCity);
+    const hasSeats = seatsOf(booking.tickets).every((seat) => seatCodes(trip.layout).includes(seat));
+    if (!stretch || !hasSeats || leg.departAt !== order.startsAt || !isOnSale(leg, tx.now())) return false;
+    const tickets = withParty(booking.tickets, () => ({ ...stretch, state: 'held' }));
+    return (await tryStoreTickets(tx, order, tickets)).length === 0;
+  },
+
+  async confirm(tx, order) {
+    const booking = await readBooking(tx, order.id);
+    const tickets = withParty(withDiscount(booking.tickets, order.discountMRU), () => ({ state: 'sold' }));
+    await storeTickets(tx, order, tickets);
+    const { code, subject, startsAt } = await issueQr(tx, booking);
+    await notify(tx, order.userId, bookingConfirmed, { subject, startsAt, code }, { screen: 'booking', id: order.id });
   },
 };

@@ -1,28 +1,47 @@
 import type { SeatMap } from '@intercity/core/contract/transport/bookings';
-import { seatCodes, type Layout } from '@intercity/core/rules/transport/seats';
+import type { StretchInput, Trip } from '@intercity/core/contract/transport/trips';
+import { seatCodes } from '@intercity/core/rules/transport/seats';
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
+import { askedStretch } from '../trips/trips.service';
+import { occupiesSeat } from './tickets.service';
 
 /** `bookingId` is given only for the caller's own seats. */
-type Claim = [seat: string, expiresAt: string | null, bookingId: string | null];
+type SeatUse = [seat: string, fromStop: number, toStop: number, expiresAt: string | null, bookingId: string | null];
+type SeatMapRow = Pick<Trip, 'layout' | 'originCity' | 'destCity' | 'stops'> & { uses: SeatUse[] | null };
 
-export async function readSeatMap({ db, now }: Scope, tripId: string, userId?: string): Promise<SeatMap> {
-  const { layout, claims } = found(
-    await db.maybe<{ layout: Layout; claims: Claim[] | null }>(
-      `SELECT layout, (SELECT json_agg(json_build_array(seat, expires_at, CASE WHEN user_id = $3 THEN booking_id END))
-                       FROM seat_claims WHERE trip_id = $1 AND (expires_at IS NULL OR expires_at > $2)) AS claims
+/** Where several tickets share a seat along the way, the one that keeps the caller out of it for longest shows. */
+const firmness = ([, , , expiresAt, bookingId]: SeatUse): number => (expiresAt ? Number(!bookingId) : 2);
+
+export async function readSeatMap(
+  { db, now }: Scope,
+  tripId: string,
+  asked: StretchInput = {},
+  userId?: string,
+): Promise<SeatMap> {
+  const trip = found(
+    await db.maybe<SeatMapRow>(
+      `SELECT layout, origin_city, dest_city, stops,
+              (SELECT json_agg(json_build_array(seat, from_stop, to_stop, expires_at, CASE WHEN user_id = $3 THEN booking_id END))
+               FROM tickets WHERE trip_id = $1 AND ${occupiesSeat('$2')}) AS uses
        FROM trips WHERE id = $1`,
       [tripId, now(), userId ?? null],
     ),
   );
-  const claimsBySeat = new Map(claims?.map((claim) => [claim[0], claim]));
+  const { fromStop, toStop } = askedStretch(trip, asked);
+  const [inTheWay, elsewhere] = [new Map<string, SeatUse>(), new Set<string>()];
+  for (const use of trip.uses ?? []) {
+    const [seat, from, to] = use;
+    if (to <= fromStop || toStop <= from) elsewhere.add(seat);
+    else if (firmness(use) >= firmness(inTheWay.get(seat) ?? use)) inTheWay.set(seat, use);
+  }
   let hold: SeatMap['hold'] = null;
-  const seats = seatCodes(layout).map((code): SeatMap['seats'][number] => {
-    const claim = claimsBySeat.get(code);
-    if (!claim) return { code, state: 'free', mine: false };
-    const [, expiresAt, bookingId] = claim;
+  const seats = seatCodes(trip.layout).map((code): SeatMap['seats'][number] => {
+    const use = inTheWay.get(code);
+    if (!use) return { code, state: 'free', mine: false };
+    const [, , , expiresAt, bookingId] = use;
     if (expiresAt && bookingId) hold = { bookingId, expiresAt: new Date(expiresAt).toISOString() };
     return { code, state: expiresAt ? 'held' : 'taken', mine: bookingId !== null };
   });
-  return { layout, seats, hold };
+  return { layout: trip.layout, seats, usedElsewhere: [...elsewhere].sort(), hold };
 }

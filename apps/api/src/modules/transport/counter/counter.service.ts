@@ -1,28 +1,32 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { CounterSale, sellAtCounter } from '@intercity/core/contract/transport/counter';
 import type { Page } from '@intercity/core/contract/fields';
-import { compareAmounts } from '@intercity/core/rules/money';
 import { HOLD_MINUTES } from '@intercity/core/rules/transport/seats';
 import { plusMinutes } from '@intercity/core/rules/time';
-import { isYetToLeave } from '@intercity/core/rules/transport/timetable';
+import { isYetToBoard, tripBetween } from '@intercity/core/rules/transport/stops';
 import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found, Refusal } from '../../../refusal';
 import type { Staff } from '../../route';
 import { oncePerKey, recordStaffAction } from '../../identity';
-import { openBooking } from '../bookings/holds.service';
-import { storePassengers } from '../bookings/passengers.service';
-import { cancelOrder, confirmOrder, lockOrder } from '../../sales';
+import { openBooking } from '../bookings/bookings.service';
+import { erasePassengersOf } from '../bookings/passengers.service';
+import { seatPassengers } from '../bookings/seating';
+import { askedStretch } from '../trips/trips.service';
+import { cancelOrder, lockOrder, markRefundPaid, payInCash } from '../../sales';
 import { lockOwnTrip } from '../trips/own-trips.service';
 
 const SELECT_SALES = `
   SELECT id, b.trip_id, o.subject->>'originCity' AS origin_city, o.subject->>'destCity' AS dest_city, o.starts_at AS depart_at,
-         b.seats, s.name, s.phone, b.code, o.total_mru, o.created_at,
-         CASE WHEN s.refunded_at IS NOT NULL THEN 'refunded' WHEN o.ended_by IS NOT NULL THEN 'refund_due' ELSE 'sold' END AS status
+         o.subject->'seats' AS seats, s.name, s.phone, b.code, o.total_mru, o.created_at,
+         CASE WHEN EXISTS (SELECT FROM refunds WHERE payment_id = o.payment_id AND status = 'owed') THEN 'refund_due'
+              WHEN o.ended_by IS NULL THEN 'sold' ELSE 'refunded' END AS status
   FROM counter_sales s JOIN orders o USING (id) JOIN bookings b USING (id)`;
 
 async function readOwnSale({ db }: Scope, carrierId: string, saleId: string): Promise<CounterSale> {
-  return found(await db.maybe<CounterSale>(`${SELECT_SALES} WHERE id = $1 AND s.carrier_id = $2`, [saleId, carrierId]));
+  return found(
+    await db.maybe<CounterSale>(`${SELECT_SALES} WHERE id = $1 AND o.organization_id = $2`, [saleId, carrierId]),
+  );
 }
 
 export async function sellForCash(
@@ -34,21 +38,18 @@ export async function sellForCash(
 ): Promise<CounterSale> {
   const trip = await lockOwnTrip(tx, staff.orgId, tripId);
   const saleId = await oncePerKey(tx, { userId: staff.id, key, request: [tripId, sale] }, async () => {
-    if (!isYetToLeave(trip)) throw new Refusal('sales_closed');
-    const expiresAt = plusMinutes(tx.now(), HOLD_MINUTES);
-    const order = await openBooking(tx, trip, { userId: null, seats: sale.seats, expiresAt });
+    const stretch = askedStretch(trip, sale);
+    const leg = tripBetween(trip, stretch);
+    if (!isYetToBoard(leg)) throw new Refusal('sales_closed');
+    const order = await openBooking(tx, leg, {
+      tickets: seatPassengers([], { ...stretch, seats: sale.seats, buyerName: sale.name }),
+      expiresAt: plusMinutes(tx.now(), HOLD_MINUTES),
+      ...{ userId: null, usePoints: null, pickupPoint: null },
+    });
     const { totalMRU } = order;
-    if (compareAmounts(sale.expectedTotalMRU ?? totalMRU, totalMRU) !== 0)
-      throw new Refusal('price_changed', { totalMRU });
-    await storePassengers(
-      tx,
-      order,
-      sale.seats.slice(0, 1).map((seat) => ({ seat, name: sale.name })),
-    );
-    await confirmOrder(tx, order, null);
-    await tx.db.run(`INSERT INTO counter_sales (id, carrier_id, name, phone, language) VALUES ($1, $2, $3, $4, $5)`, [
+    await payInCash(tx, order, staff.id, sale.expectedTotalMRU);
+    await tx.db.run(`INSERT INTO counter_sales (id, name, phone, language) VALUES ($1, $2, $3, $4)`, [
       order.id,
-      staff.orgId,
       sale.name,
       sale.phone,
       staff.language,
@@ -63,7 +64,11 @@ export async function sellForCash(
 async function giveCashBack(tx: Tx, staff: Staff, saleId: string, action: string): Promise<CounterSale> {
   const sale = await readOwnSale(tx, staff.orgId, saleId);
   if (sale.status !== 'refund_due') throw new Refusal('wrong_status');
-  await tx.db.run(`UPDATE counter_sales SET refunded_at = $2 WHERE id = $1`, [saleId, tx.now()]);
+  const owed = await tx.db.many<{ id: string }>(
+    `SELECT r.id FROM orders o JOIN refunds r USING (payment_id) WHERE o.id = $1 AND r.status = 'owed'`,
+    [saleId],
+  );
+  for (const { id } of owed) await markRefundPaid(tx, id, { paidBy: staff.id });
   await recordStaffAction(tx, staff.id, action, saleId, { totalMRU: sale.totalMRU });
   return { ...sale, status: 'refunded' };
 }
@@ -86,7 +91,8 @@ export function cashRefundsDue({ db }: Scope, carrierId: string, request: PageRe
     request,
     (from) =>
       db.many<CounterSale>(
-        `${SELECT_SALES} WHERE s.carrier_id = $4 AND s.refunded_at IS NULL AND o.ended_by IS NOT NULL
+        `${SELECT_SALES} WHERE id IN (SELECT checkout_id FROM refunds r JOIN payments p ON p.id = payment_id WHERE counter_id = $4 AND r.status = 'owed')
+        
            AND (o.created_at, id) > ($1, $2) ORDER BY o.created_at, id LIMIT $3`,
         [...from, carrierId],
       ),
@@ -95,10 +101,13 @@ export function cashRefundsDue({ db }: Scope, carrierId: string, request: PageRe
 }
 
 /** A counter sale is tied to an account only by its phone number. */
-export async function eraseCounterBuyer({ db }: Tx, _userId: string, phone: string): Promise<void> {
-  await db.run(
-    `WITH sales AS (UPDATE counter_sales SET name = '', phone = NULL WHERE phone = $1 RETURNING id)
-     UPDATE bookings SET passengers = '{}' WHERE id IN (SELECT id FROM sales)`,
+export async function eraseCounterBuyer(tx: Tx, _userId: string, phone: string): Promise<void> {
+  const sales = await tx.db.many<{ id: string }>(
+    `UPDATE counter_sales SET name = '', phone = NULL WHERE phone = $1 RETURNING id`,
     [phone],
+  );
+  await erasePassengersOf(
+    tx,
+    sales.map(({ id }) => id),
   );
 }

@@ -1,7 +1,7 @@
 import { STRIP_DAYS, type DayFare, type TripQuery } from '@intercity/core/contract/transport/search';
 import { instantAt, minutesBetween, plusDays, type Day } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
-import { IS_ON_SALE, SEATS_LEFT, nowAndCaller } from './offer-sql';
+import { IS_ON_SALE, LEGS, SEATS_LEFT, nowAndCaller } from './offer-sql';
 
 const NEAREST_DAYS = 3;
 /** How many departures are read on each side of a day, to find its neighbours however far they lie. */
@@ -19,7 +19,7 @@ export function bookable(origin: string, dest: string): string {
 
 /** SQL for a day's lowest fare for a party of $3. Seats are counted cheapest trip first, until one has room. */
 export function lowestFare(origin: string, dest: string, day: string): string {
-  return `(SELECT t.fare_mru FROM (SELECT t.id, t.fare_mru, t.seat_count FROM trips t
+  return `(SELECT t.fare_mru FROM (SELECT t.id, t.fare_mru, t.seat_count, t.from_stop, t.to_stop FROM ${LEGS} t
              WHERE ${onRoute(origin, dest)} AND t.depart_at >= ${day} AND t.depart_at < ${day} + 1
              ORDER BY t.fare_mru OFFSET 0) t
            WHERE ${SEATS_LEFT} >= $3 ORDER BY t.fare_mru LIMIT 1)`;
@@ -41,7 +41,7 @@ export function findWeekOfFares(scope: Scope, query: TripQuery, userId?: string)
 export async function findNearestDays(scope: Scope, query: TripQuery, userId?: string): Promise<DayFare[]> {
   const { origin, dest, date, pax } = query;
   const side = (where: string, order: string): string =>
-    `(SELECT t.depart_at::date AS day FROM trips t WHERE ${bookable('$4', '$5')} AND ${where}
+    `(SELECT t.depart_at::date AS day FROM ${LEGS} t WHERE ${bookable('$4', '$5')} AND ${where}
       ORDER BY t.depart_at ${order} LIMIT ${NEAREST_TRIPS})`;
   const rows = await scope.db.many<{ day: Day }>(
     `${side('t.depart_at < $6', 'DESC')} UNION ${side('t.depart_at >= $7', 'ASC')} ORDER BY day DESC`,

@@ -1,6 +1,7 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { lineAmount } from '@intercity/core/rules/money';
 import type { Scope } from '../../../context';
+import { occupiesSeat } from '../bookings/tickets.service';
 
 // Every fragment reads a trip as `t`, the time as $1 and the caller as $2.
 
@@ -8,11 +9,17 @@ export function nowAndCaller({ now }: Scope, userId: string | undefined): [strin
   return [now(), userId ?? null];
 }
 
-export const IS_ON_SALE = `t.depart_at > $1 AND t.status IN ('scheduled', 'boarding')`;
+/** Each stretch that is on sale, under its trip's id. */
+export const LEGS = `(SELECT s.*, id, carrier_id, seat_count, vehicle_kind, amenities, pickup_fee_mru,
+         CASE from_stop WHEN 0 THEN pickup_zone END AS pickup_zone,
+         CASE from_stop WHEN 0 THEN departure_point ELSE stops -> (from_stop - 1) ->> 'place' END AS departure_point
+  FROM stretches s JOIN trips ON id = trip_id)`;
+
+export const IS_ON_SALE = `t.sales_close_at > $1`;
 
 /** Lapsed holds, and the caller's own, count as available. */
-export const SEATS_LEFT = `t.seat_count - (SELECT count(*) FROM seat_claims s WHERE s.trip_id = t.id
-  AND (s.expires_at IS NULL OR (s.expires_at > $1 AND s.user_id IS DISTINCT FROM $2)))`;
+export const SEATS_LEFT = `t.seat_count - (SELECT count(DISTINCT seat) FROM tickets WHERE trip_id = t.id AND ${occupiesSeat('$1')}
+  AND from_stop < t.to_stop AND t.from_stop < to_stop AND (expires_at IS NULL OR user_id IS DISTINCT FROM $2))`;
 
 /** For an `OfferRow`, from `TRIPS_WITH_CARRIERS`. */
 export const OFFER_COLUMNS = `t.id, t.depart_at, t.depart_at + make_interval(mins => t.duration_min) AS arrive_at,
@@ -20,7 +27,7 @@ export const OFFER_COLUMNS = `t.id, t.depart_at, t.depart_at + make_interval(min
   CASE WHEN t.pickup_zone IS NOT NULL THEN t.pickup_fee_mru END AS pickup_fee_mru, ${SEATS_LEFT} AS seats_left,
   json_build_object('id', c.id, 'name', c.name, 'ratingAvg', c.rating_avg, 'ratingCount', c.rating_count) AS carrier`;
 
-export const TRIPS_WITH_CARRIERS = `trips t JOIN organizations c ON c.id = t.carrier_id`;
+export const TRIPS_WITH_CARRIERS = `${LEGS} t JOIN organizations c ON c.id = t.carrier_id`;
 
 export type OfferRow<Offer extends TripOffer = TripOffer> = Omit<Offer, 'totalMRU'>;
 

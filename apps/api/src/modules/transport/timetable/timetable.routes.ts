@@ -1,10 +1,4 @@
 import {
-  listCashRefunds,
-  payCashRefund,
-  sellAtCounter,
-  voidCounterSale,
-} from '@intercity/core/contract/transport/counter';
-import {
   cancelTrip,
   editTrip,
   listCarrierTrips,
@@ -15,7 +9,6 @@ import { createTrip } from '@intercity/core/contract/transport/trips';
 import { transact } from '../../../context';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { cashRefundsDue, eraseCounterBuyer, recordCashRefund, sellForCash, voidSale } from '../counter/counter.service';
 import { COUNTER_SMS_JOB, sendCounterSms } from '../bookings/passenger-news.service';
 import { tripCancelled, tripMoved } from '../bookings/trip-news.notices';
 import { listOwnTrips, publishOwnTrip, repeatOwnTrip } from './timetable.service';
@@ -26,7 +19,6 @@ export const timetableModule: Module = {
   notices: [tripCancelled, tripMoved],
   jobs: { [COUNTER_SMS_JOB]: sendCounterSms },
   dueWork: [closeForgottenTrips],
-  eraseUser: eraseCounterBuyer,
   routes: [
     route(listCarrierTrips, (context, { caller, query }) => listOwnTrips(context, caller.orgId, query)),
     route(createTrip, (context, { caller, body, idempotencyKey }) =>
@@ -42,13 +34,5 @@ export const timetableModule: Module = {
       transact(context, (tx) => advanceTrip(tx, caller, params.id, body.status)),
     ),
     route(cancelTrip, (context, { caller, params }) => transact(context, (tx) => cancelOwnTrip(tx, caller, params.id))),
-    route(sellAtCounter, (context, { caller, params, body, idempotencyKey }) =>
-      transact(context, (tx) => sellForCash(tx, caller, params.id, body, idempotencyKey)),
-    ),
-    route(voidCounterSale, (context, { caller, params }) => transact(context, (tx) => voidSale(tx, caller, params.id))),
-    route(listCashRefunds, (context, { caller, query }) => cashRefundsDue(context, caller.orgId, query)),
-    route(payCashRefund, (context, { caller, params }) =>
-      transact(context, (tx) => recordCashRefund(tx, caller, params.id)),
-    ),
   ],
 };

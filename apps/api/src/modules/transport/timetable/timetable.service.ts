@@ -10,7 +10,8 @@ import { found, invalidField } from '../../../refusal';
 import type { Staff } from '../../route';
 import { lockLiveAccount, oncePerKey, recordStaffAction } from '../../identity';
 import { lockOwnTrip } from '../trips/own-trips.service';
-import { insertTrips, readTrip } from '../trips/trips.service';
+import { insertTrips } from '../trips/trip-writes.service';
+import { readTrip } from '../trips/trips.service';
 
 const VIEWS = {
   open: { statuses: `'scheduled', 'boarding', 'en_route'`, past: '>', order: 'ASC', first: 'oldest' },
@@ -29,7 +30,7 @@ export async function listOwnTrips(
       db.many<ListedTrip & { createdAt: string }>(
         `SELECT id, origin_city, dest_city, depart_at, depart_at + make_interval(mins => duration_min) AS arrive_at, fare_mru,
                 status, seat_count, depart_at AS created_at,
-                (SELECT count(*) FROM seat_claims WHERE trip_id = t.id AND expires_at IS NULL) AS sold_count
+                (SELECT count(DISTINCT seat) FROM tickets WHERE trip_id = t.id AND state = 'sold') AS sold_count
          FROM trips t
          WHERE carrier_id = $4 AND status IN (${statuses}) AND (depart_at, id) ${past} ($1, $2) AND depart_at < $5
          ORDER BY depart_at ${order}, id ${order} LIMIT $3`,

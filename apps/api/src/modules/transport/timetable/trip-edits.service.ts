@@ -8,7 +8,8 @@ import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
 import { liveOrdersOn } from '../../sales';
 import { lockOwnTrip } from '../trips/own-trips.service';
-import { readTrip, rewriteTrip } from '../trips/trips.service';
+import { rewriteTrip } from '../trips/trip-writes.service';
+import { itineraryProblem } from '@intercity/core/rules/transport/itinerary';
 import { tellPassenger } from '../bookings/passenger-news.service';
 import { tripMoved } from '../bookings/trip-news.notices';
 
@@ -24,10 +25,10 @@ async function refuseIfSold({ db }: Tx, tripId: string): Promise<void> {
 }
 
 async function refuseIfSeatsAreLost({ db }: Tx, tripId: string, layout: Trip['layout']): Promise<void> {
-  const lost = await db.many<{ seat: string }>(`SELECT seat FROM seat_claims WHERE trip_id = $1 AND seat <> ALL($2)`, [
-    tripId,
-    seatCodes(layout),
-  ]);
+  const lost = await db.many<{ seat: string }>(
+    `SELECT DISTINCT seat FROM tickets WHERE state IN ('held', 'sold') AND trip_id = $1 AND seat <> ALL($2)`,
+    [tripId, seatCodes(layout)],
+  );
   if (lost.length > 0) throw new Refusal('seat_in_use', { seats: lost.map(({ seat }) => seat).sort(compareSeats) });
 }
 
@@ -40,12 +41,15 @@ async function moveOrders({ db }: Tx, { id, departAt, arriveAt }: Trip): Promise
   );
   await db.run(
     `UPDATE orders o SET starts_at = $2, ends_at = $3, expires_at = CASE WHEN expires_at > $2 THEN $2 ELSE expires_at END,
-       moved_by_carrier = moved_by_carrier
+       is_free_to_cancel = is_free_to_cancel
          OR coalesce(b.sold_depart_at - $2 NOT BETWEEN -$4::interval AND $4::interval, false)
      FROM bookings b WHERE b.id = o.id AND o.inventory_id = $1 AND o.ended_by IS NULL`,
     [id, departAt, arriveAt, FREE_CANCELLATION_MOVE],
   );
-  await db.run(`UPDATE seat_claims SET expires_at = $2 WHERE trip_id = $1 AND expires_at > $2`, [id, departAt]);
+  await db.run(`UPDATE tickets SET expires_at = $2 WHERE state = 'held' AND trip_id = $1 AND expires_at > $2`, [
+    id,
+    departAt,
+  ]);
 }
 
 /** Orders keep their own prices, so a new fare or fee concerns later sales only. */
@@ -61,13 +65,14 @@ export async function editOwnTrip(tx: Tx, staff: Staff, tripId: string, fields: 
   const departurePoint = changed.includes('originCity') ? '' : before.departurePoint;
   const vehicleKind = changed.includes('layout') ? undefined : before.vehicleKind;
   const wanted = { ...before, departurePoint, vehicleKind, ...fields };
-  if (wanted.originCity === wanted.destCity) throw invalidField('destCity', 'same_town');
+  const problem = itineraryProblem(wanted);
+  if (problem) throw invalidField(problem.path, problem.code);
   if (changed.includes('departAt') && wanted.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
-  if (changed.includes('originCity') || changed.includes('destCity')) await refuseIfSold(tx, tripId);
+  if (changed.includes('originCity') || changed.includes('destCity') || changed.includes('stops'))
+    await refuseIfSold(tx, tripId);
   if (changed.includes('layout')) await refuseIfSeatsAreLost(tx, tripId, wanted.layout);
 
-  await rewriteTrip(tx, before, wanted);
-  const after = await readTrip(tx, tripId);
+  const after = await rewriteTrip(tx, before, wanted);
   if (after.departAt !== before.departAt || after.arriveAt !== before.arriveAt) await moveOrders(tx, after);
   if (after.departAt !== before.departAt) {
     for (const order of await liveOrdersOn(tx, tripId)) await tellPassenger(tx, order, tripMoved);

@@ -7,22 +7,24 @@ import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
 import { cancelOrder, endOrder, liveOrdersOn } from '../../sales';
 import { forgetPositions } from '../tracking/tracking.service';
+import { takeOffSale, updateTrip } from '../trips/trip-writes.service';
 import { lockOwnTrip } from '../trips/own-trips.service';
 import { tellPassenger } from '../bookings/passenger-news.service';
 import { tripCancelled } from '../bookings/trip-news.notices';
 
 async function recordStatus(tx: Tx, staff: Staff, trip: Trip, status: Trip['status']): Promise<Trip> {
-  await tx.db.run(
-    `UPDATE trips SET status = $2, departed_at = CASE WHEN $2 = 'en_route' THEN $3 ELSE departed_at END,
-                      arrived_at = CASE WHEN $2 = 'arrived' THEN $3 ELSE arrived_at END WHERE id = $1`,
-    [trip.id, status, tx.now()],
-  );
+  const stopsPassed = Math.max(trip.stopsPassed, Number(status === 'en_route' || status === 'arrived'));
+  const times = {
+    ...(status === 'en_route' && { departedAt: tx.now() }),
+    ...(status === 'arrived' && { arrivedAt: tx.now() }),
+  };
+  const moved = await updateTrip(tx, trip, { status, stopsPassed }, times);
   if (isClosed({ status })) await forgetPositions(tx, [trip.id]);
   await recordStaffAction(tx, staff.id, status === 'cancelled' ? 'trip.cancel' : 'trip.status', trip.id, {
     from: trip.status,
     to: status,
   });
-  return { ...trip, status };
+  return moved;
 }
 
 /** Repeating a step changes nothing. */
@@ -37,7 +39,9 @@ export async function advanceTrip(
   if (trip.status === 'cancelled' || TRIP_STEPS.indexOf(status) < TRIP_STEPS.indexOf(trip.status))
     throw new Refusal('wrong_status');
   if (!isYetToLeave({ status })) {
-    const unpaid = (await liveOrdersOn(tx, tripId)).filter(({ expiresAt }) => expiresAt !== null);
+    const unpaid = (await liveOrdersOn(tx, tripId)).filter(
+      ({ expiresAt, startsAt }) => expiresAt !== null && (status === 'arrived' || startsAt === trip.departAt),
+    );
     for (const order of unpaid) await endOrder(tx, order, 'expired', 'deadline');
   }
   return recordStatus(tx, staff, trip, status);
@@ -65,5 +69,7 @@ export async function closeForgottenTrips(context: Context): Promise<void> {
     [plusMinutes(context.now(), -FORGOTTEN_AFTER_MINUTES)],
   );
   const tripIds = closed.map(({ id }) => id);
-  if (tripIds.length > 0) await forgetPositions(context, tripIds);
+  if (tripIds.length === 0) return;
+  await takeOffSale(context, tripIds);
+  await forgetPositions(context, tripIds);
 }

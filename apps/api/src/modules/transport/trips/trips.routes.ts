@@ -1,8 +1,14 @@
 import { getTrip } from '@intercity/core/contract/transport/trips';
-import { route } from '../../route';
+import { tripBetween } from '@intercity/core/rules/transport/stops';
 import type { Module } from '../../module';
-import { readTrip } from './trips.service';
+import { route } from '../../route';
+import { askedStretch, readTrip } from './trips.service';
 
 export const tripsModule: Module = {
-  routes: [route(getTrip, (context, { params }) => readTrip(context, params.id))],
+  routes: [
+    route(getTrip, async (context, { params, query }) => {
+      const trip = await readTrip(context, params.id);
+      return (query.origin ?? query.dest) ? tripBetween(trip, askedStretch(trip, query)) : trip;
+    }),
+  ],
 };
