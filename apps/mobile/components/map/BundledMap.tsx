@@ -1,86 +1,109 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useT } from '@/lib/i18n/language';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useT } from '@/lib/i18n/language';
 import { Direction } from '../Direction';
 import { IconButton } from '../IconButton';
-import { Stack } from '../Layout';
-import { mapColors, radius, space } from '../tokens';
+import { colors, mapColors, radius, sizes, space } from '../tokens';
+import { labelsInView } from './map-labels';
 import { MAP_HEIGHT, type MapProps } from './map-props';
-import { MapDrawing } from './MapDrawing';
-import { cameraFitting, toPoint, type Camera } from './viewport';
+import { MapGestures } from './MapGestures';
+import { LEGEND_HEIGHT, MapLegend } from './MapLegend';
+import { MapName } from './MapName';
+import { MARKER_SIZE, MarkerShape } from './MarkerShape';
+import { Terrain } from './Terrain';
+import { useCamera } from './use-camera';
+import { cameraFitting, SCALE, toPixel, toPoint } from './viewport';
 
-const TAP_SLOP = 8;
-// Keeps a browser from scrolling the page under a drag.
-const DRAGGABLE: object = { touchAction: 'none' };
-const SCALE = { least: 20, most: 20_000 };
+const ZOOM_BOTTOM = LEGEND_HEIGHT + space.xs;
+const ZOOM_ROOM = { width: sizes.touch + space.md, height: 2 * sizes.touch + ZOOM_BOTTOM + space.xs };
+/** The ends of a route stay clear of the zoom buttons, with room for their names. */
+const MARGINS = { route: { x: ZOOM_ROOM.width + space.lg, y: 52 }, other: { x: space.lg, y: space.xxl } };
 
-/** The country, its roads, towns and districts, drawn from data in the app: no tiles and no network. */
-export function BundledMap({ label, fit, onPress, height = MAP_HEIGHT, ...overlays }: MapProps): ReactNode {
+/** The country's roads and towns, and the capital's streets, drawn from data in the app: no tiles and no network. */
+export function BundledMap({
+  label,
+  fit,
+  focus,
+  zone,
+  route,
+  markers = [],
+  onPress,
+  height = MAP_HEIGHT,
+}: MapProps): ReactNode {
   const t = useT();
+  const language = useLanguage();
   const [width, setWidth] = useState(0);
-  const [moved, setMoved] = useState<Camera | null>(null);
-  const touch = useRef<{ pageX: number; pageY: number; camera: Camera; isDrag: boolean } | null>(null);
   const size = { width, height };
-  const camera = moved ?? cameraFitting(fit, size);
-
-  const begin = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
-    touch.current = { pageX, pageY, camera, isDrag: false };
-  };
-  const drag = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
-    const start = touch.current;
-    if (!start) return;
-    const [dx, dy] = [pageX - start.pageX, pageY - start.pageY];
-    start.isDrag ||= Math.hypot(dx, dy) > TAP_SLOP;
-    // Until it is zoomed the map shows all that matters, and a drag scrolls the screen.
-    if (start.isDrag && moved)
-      setMoved({ ...start.camera, centre: toPoint({ x: width / 2 - dx, y: height / 2 - dy }, start.camera, size) });
-  };
-  const end = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void => {
-    if (!touch.current?.isDrag) onPress?.(toPoint({ x: locationX, y: locationY }, camera, size));
-  };
+  const first = cameraFitting(fit, size, route ? MARGINS.route : MARGINS.other);
+  const { camera, hasMoved, move, glideTo } = useCamera(first, size, focus);
+  const controls = [
+    { x: width - ZOOM_ROOM.width, y: height - ZOOM_ROOM.height, ...ZOOM_ROOM },
+    { x: 0, y: height - LEGEND_HEIGHT, width, height: LEGEND_HEIGHT },
+  ];
   const zoom = (factor: number): void => {
-    const centre = moved?.centre ?? overlays.markers?.find(({ kind }) => kind !== 'dot')?.point ?? camera.centre;
-    setMoved({ centre, pixelsPerDegree: camera.pixelsPerDegree * factor });
+    const subject = hasMoved ? undefined : markers.find(({ kind }) => kind !== 'dot');
+    glideTo({ centre: subject?.point ?? camera.centre, pixelsPerDegree: camera.pixelsPerDegree * factor });
   };
 
   return (
     <Direction value="ltr" style={[styles.frame, { height }]}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={[styles.surface, moved && DRAGGABLE]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => !moved}
-        onResponderGrant={begin}
-        onResponderMove={drag}
-        onResponderRelease={end}
+      <MapGestures
+        label={label}
+        canDrag={hasMoved || onPress !== undefined}
+        onMove={move}
+        onTap={(pixel) => onPress?.(toPoint(pixel, camera, size))}
       >
-        {width > 0 && <MapDrawing {...overlays} camera={camera} size={size} />}
-      </View>
-      <Stack gap="xs" style={styles.zoom}>
+        <View aria-hidden style={styles.drawing} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          {width > 0 && (
+            <>
+              <Terrain camera={camera} size={size} zone={zone} route={route} />
+              {labelsInView({ camera, size, language, markers, controls }).map((each) => (
+                <MapName key={each.key} label={each} />
+              ))}
+              {markers.map(({ point, kind }, index) => {
+                const { x, y } = toPixel(point, camera, size);
+                return (
+                  <View key={index} style={[styles.marker, { left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 }]}>
+                    <MarkerShape kind={kind} />
+                  </View>
+                );
+              })}
+            </>
+          )}
+        </View>
+      </MapGestures>
+      {width > 0 && <MapLegend pixelsPerDegree={camera.pixelsPerDegree} />}
+      <View style={styles.zoom}>
         <IconButton
           icon={Plus}
-          label={t('booking.map.zoomIn')}
-          disabled={camera.pixelsPerDegree > SCALE.most}
+          label={t('map.zoomIn')}
+          disabled={camera.pixelsPerDegree >= SCALE.most}
           onPress={() => zoom(2)}
         />
         <IconButton
           icon={Minus}
-          label={t('booking.map.zoomOut')}
-          disabled={camera.pixelsPerDegree < SCALE.least}
+          label={t('map.zoomOut')}
+          disabled={camera.pixelsPerDegree <= SCALE.least}
           onPress={() => zoom(1 / 2)}
         />
-      </Stack>
+      </View>
     </Direction>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: mapColors.abroad },
-  surface: { flex: 1 },
-  zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
+  drawing: { height: '100%', overflow: 'hidden', pointerEvents: 'none' },
+  marker: { position: 'absolute' },
+  zoom: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: ZOOM_BOTTOM,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
 });

@@ -4,10 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '../Icon';
 import { colors, radius } from '../tokens';
+import type { Box } from './label-layout';
 import type { MapMarker } from './map-props';
 
 /** Every marker is drawn in a square of this size, whose centre is its place. */
 export const MARKER_SIZE = 72;
+
+/** The part of that square that each kind covers, from its centre. */
+export const MARKER_BOXES: Record<MapMarker['kind'], Box> = {
+  pin: { x: -13, y: -36, width: 26, height: 38 },
+  coach: { x: -18, y: -18, width: 36, height: 36 },
+  dot: { x: -7, y: -7, width: 14, height: 14 },
+};
 
 export function MarkerShape({ kind }: Pick<MapMarker, 'kind'>): ReactNode {
   return (

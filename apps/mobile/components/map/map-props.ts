@@ -2,8 +2,10 @@ import type { Point } from '@intercity/core/rules/geo';
 
 export interface MapMarker {
   point: Point;
-  /** `pin`: a chosen place. `coach`: a vehicle. `dot`: an end of a route, or a corner of a zone. */
+  /** `pin`: a chosen place. `coach`: a vehicle. `dot`: a stop of a route, or a corner of a zone. */
   kind: 'pin' | 'coach' | 'dot';
+  /** Written beside it, before any of the map's own names. */
+  name?: string;
 }
 
 export interface MapProps {
@@ -11,6 +13,8 @@ export interface MapProps {
   label: string;
   /** The places that the first view shows. */
   fit: readonly Point[];
+  /** Whenever it changes, the map closes in on it, unless its streets are in view already. */
+  focus?: Point;
   zone?: readonly Point[];
   route?: readonly Point[];
   markers?: readonly MapMarker[];

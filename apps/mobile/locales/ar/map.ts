@@ -9,8 +9,8 @@ export const map: Arabic<typeof english> = {
   km: '{{km}} كم',
   near: 'على بعد {{distance}} من {{name}}',
   at: 'بجوار {{name}}',
-  noLandmark: 'لا يوجد مَعلم معروف قريب',
-  describe: 'صف المكان للسائق.',
+  noLandmark: 'لا يوجد مَعلم معروف قرب العلامة، فصف المكان جيدًا.',
+  toldToDriver: 'سيقرأ السائق أيضًا: {{nearby}}',
   adjust: 'المس الخريطة لتحريك العلامة.',
   approximate: 'لا يعطي هاتفك إلا موقعًا تقريبيًا. المس مكان سكنك على الخريطة.',
 };

@@ -9,8 +9,8 @@ export const map: French<typeof english> = {
   km: '{{km}} km',
   near: 'À {{distance}} de « {{name}} »',
   at: 'À côté de « {{name}} »',
-  noLandmark: 'Aucun lieu connu à proximité',
-  describe: 'Décrivez l’endroit pour le chauffeur.',
+  noLandmark: 'Aucun lieu connu près du repère : décrivez bien l’endroit.',
+  toldToDriver: 'Le chauffeur lira aussi : {{nearby}}',
   adjust: 'Touchez la carte pour déplacer le repère.',
   approximate: 'Votre téléphone ne donne qu’une position approximative. Touchez la carte là où vous habitez.',
 };

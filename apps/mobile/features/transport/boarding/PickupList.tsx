@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Stack } from '@/components/Layout';
 import { MapView } from '@/components/map/MapView';
+import { useNearestLandmark } from '@/components/map/wording';
 import { Text } from '@/components/Text';
 import { CallRow } from '@/features/sales';
 import { useFormat } from '@/lib/format';
@@ -17,10 +18,12 @@ function PickupCard({ pickup, trip }: { pickup: Pickup; trip: Manifest['trip'] }
   const language = useLanguage();
   const district = NOUAKCHOTT_DISTRICTS.find(({ id }) => id === pickup.district);
   const place = district?.[language === 'ar' ? 'ar' : 'fr'] ?? format.town(trip.originCity);
+  const nearby = useNearestLandmark(pickup);
   return (
     <Card>
       <Stack gap="xs">
         <Text variant="heading">{`${place} · ${format.seats(pickup.seats)}`}</Text>
+        {nearby !== undefined && <Text variant="strong">{nearby}</Text>}
         {Boolean(pickup.note) && <Text userText>{pickup.note}</Text>}
         <Text selectable variant="label" color="muted">
           {format.code(`${pickup.lat.toFixed(5)}, ${pickup.lng.toFixed(5)}`)}
@@ -29,7 +32,7 @@ function PickupCard({ pickup, trip }: { pickup: Pickup; trip: Manifest['trip'] }
       <MapView
         label={t('carrier.manifest.pickupMap', { place })}
         height={MAP_HEIGHT}
-        fit={district ? [pickup, district] : [pickup]}
+        fit={district && !nearby ? [pickup, district] : [pickup]}
         markers={[{ point: pickup, kind: 'pin' }]}
       />
       {pickup.phone && <CallRow flat name={pickup.name} phone={pickup.phone} />}

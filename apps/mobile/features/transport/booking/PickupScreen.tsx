@@ -6,15 +6,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { Inline } from '@/components/Layout';
+import { Stack, Strip } from '@/components/Layout';
 import { MapView } from '@/components/map/MapView';
+import { useNearestLandmark } from '@/components/map/wording';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { DeadlineLine } from '@/features/sales';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -25,6 +26,9 @@ import { useOnline } from '@/lib/online';
 import { cacheBooking } from './cache-booking';
 
 const NOTE_LENGTH = 200;
+const LEAST_MAP_HEIGHT = 280;
+/** The title, the districts, the note and the footer. */
+const ROOM_AROUND_MAP = 390;
 
 function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zone: Point[] }): ReactNode {
   const t = useT();
@@ -33,24 +37,37 @@ function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zon
   const isOnline = useOnline();
   const [pin, setPin] = useState<Point | null>(booking.pickupPoint);
   const [note, setNote] = useState(booking.pickupPoint?.note ?? '');
+  const [focus, setFocus] = useState(pin ?? undefined);
+  // Read once: in a browser, the keyboard would shrink the map under the note as it is typed.
+  const [windowHeight] = useState(() => Dimensions.get('window').height);
+  const isInside = pin !== null && isInsideZone(pin, zone);
+  const nearby = useNearestLandmark(isInside ? pin : null);
   const save = useApiMutation(priceBooking, {
     onSuccess(priced) {
       cacheBooking(priced);
       goBack();
     },
   });
+  const show = (point: Point): void => {
+    if (isInsideZone(point, zone)) setFocus(point);
+  };
   const place = (point: Point): void => {
     setPin(point);
+    show(point);
     save.reset();
+    locate.reset();
   };
   const locate = useMutation({
     mutationFn: currentPosition,
-    onSuccess: (where) => where.status === 'found' && place(where.point),
+    onSuccess(where): void {
+      if (where.status === 'found') (where.isPrecise ? place : show)(where.point);
+    },
   });
   const districts = NOUAKCHOTT_DISTRICTS.filter((district) => isInsideZone(district, zone));
 
   const footer = (
     <>
+      {pin && !isInside && !save.error && <Banner tone="danger" message={t('errors.outside_pickup_area')} />}
       <ErrorBanner error={save.error} />
       {booking.expiresAt && <DeadlineLine until={booking.expiresAt} />}
       <Button
@@ -64,46 +81,53 @@ function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zon
     </>
   );
   return (
-    <Screen title={t('booking.pickup.title')} subtitle={t('booking.pickup.hint')} footer={footer}>
-      <MapView
-        label={t('booking.pickup.map')}
-        fit={zone}
-        zone={zone}
-        markers={pin ? [{ point: pin, kind: 'pin' }] : []}
-        onPress={place}
-      />
-      <Button
-        small
-        variant="secondary"
-        icon={LocateFixed}
-        label={t('booking.pickup.locate')}
-        busy={locate.isPending}
-        onPress={locate.mutate}
-      />
-      {locate.data && locate.data.status !== 'found' && (
-        <Banner tone="warning" message={t(`common.location.${locate.data.status}`)} />
-      )}
+    <Screen
+      compact
+      title={t('booking.pickup.title')}
+      subtitle={t(isInside ? 'map.adjust' : 'booking.pickup.hint')}
+      footer={footer}
+    >
+      <Stack gap="xs">
+        <Strip>
+          <Chip
+            icon={LocateFixed}
+            label={t('booking.pickup.locate')}
+            disabled={locate.isPending}
+            onPress={() => locate.mutate()}
+          />
+          {districts.map((district) => (
+            <Chip
+              key={district.id}
+              label={language === 'ar' ? district.ar : district.fr}
+              selected={pin === district}
+              onPress={() => place(district)}
+            />
+          ))}
+        </Strip>
+        {locate.data && (
+          <Banner
+            tone="warning"
+            message={t(locate.data.status === 'found' ? 'map.approximate' : `common.location.${locate.data.status}`)}
+          />
+        )}
+        <MapView
+          label={[t('booking.pickup.map'), nearby].filter(Boolean).join('. ')}
+          height={Math.max(LEAST_MAP_HEIGHT, windowHeight - ROOM_AROUND_MAP)}
+          fit={zone}
+          focus={focus}
+          zone={zone}
+          markers={pin ? [{ point: pin, kind: 'pin', name: nearby }] : []}
+          onPress={place}
+        />
+      </Stack>
       <Field
         label={t('booking.pickup.note')}
         placeholder={t('booking.pickup.noteExample')}
+        hint={isInside ? (nearby ? t('map.toldToDriver', { nearby }) : t('map.noLandmark')) : undefined}
         maxLength={NOTE_LENGTH}
         value={note}
         onChangeText={setNote}
       />
-      {districts.length > 0 && (
-        <Section title={t('booking.pickup.districts')}>
-          <Inline gap="xs" wrap>
-            {districts.map((district) => (
-              <Chip
-                key={district.id}
-                label={language === 'ar' ? district.ar : district.fr}
-                selected={pin === district}
-                onPress={() => place(district)}
-              />
-            ))}
-          </Inline>
-        </Section>
-      )}
       {booking.pickupPoint && (
         <Button
           variant="dangerLink"
