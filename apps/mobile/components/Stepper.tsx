@@ -5,27 +5,49 @@ import { StyleSheet } from 'react-native';
 import { useT } from '@/lib/i18n/language';
 import { useOnInk } from './Hero';
 import { IconButton } from './IconButton';
-import { Inline } from './Layout';
+import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  hint?: string;
+  /** Makes the hint a link. */
+  onHint?: () => void;
   value: number;
   min: number;
   max: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min, max, onChange }: Props): ReactNode {
+export function Stepper({ label, hint, onHint, value, min, max, onChange }: Props): ReactNode {
   const t = useT();
   const isOnInk = useOnInk();
   const variant = isOnInk ? 'onInk' : 'tint';
   const color = isOnInk ? 'surface' : 'ink';
-  return (
-    <Inline gap="xs">
-      <Text variant="strong" color={color} grow>
+  const name = (
+    <Stack gap="none">
+      <Text variant="strong" color={color}>
         {label}
       </Text>
+      {Boolean(hint) && (
+        <Text variant="caption" color={isOnInk ? 'mutedOnInk' : 'muted'} style={onHint && styles.link}>
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+  return (
+    <Inline gap="xs">
+      <Stack grow>
+        {onHint ? (
+          <Touchable aria-label={hint} onPress={onHint}>
+            {name}
+          </Touchable>
+        ) : (
+          name
+        )}
+      </Stack>
       <IconButton
         icon={Minus}
         variant={variant}
@@ -47,4 +69,4 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 32 } });
+const styles = StyleSheet.create({ value: { minWidth: 32 }, link: { textDecorationLine: 'underline' } });

@@ -10,7 +10,10 @@ export interface Plan {
   destination: string | null;
   day: Day;
   returnDay: Day | null;
+  /** The seats wanted, of which `children` are for children. Infants have none. */
   partySize: number;
+  children?: number;
+  infants?: number;
 }
 
 const [useStoredPlan, changeStoredPlan] = createOwnStore<Plan>('plan', {

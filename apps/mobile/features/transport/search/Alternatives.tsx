@@ -1,4 +1,3 @@
-import { getAlternatives, type TripQuery } from '@intercity/core/contract/transport/search';
 import { connectionBadges } from '@intercity/core/rules/transport/connections';
 import type { Day } from '@intercity/core/rules/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -11,17 +10,16 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useApiQuery } from '@/lib/api/hooks';
 import { useToday } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { ConnectionCard } from './ConnectionCard';
 import { useDayName } from './day-name';
-import type { Party } from './links';
+import { useAlternatives } from './queries';
+import type { TripSearch } from './trip-search';
 
 interface Props {
-  query: TripQuery;
-  party: Party;
+  search: TripSearch;
   /** The day has trips, but none with room for the party. */
   isFull: boolean;
   onChooseDay: (day: Day) => void;
@@ -29,13 +27,13 @@ interface Props {
 }
 
 /** What to do when a day has nothing that the party can book. */
-export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Props): ReactNode {
+export function Alternatives({ search, isFull, onChooseDay, onEdit }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const dayName = useDayName();
-  const alternatives = useApiQuery(getAlternatives, { query });
-  const full = t('search.none.full', { passengers: t('common.passengers', { count: query.pax }) });
-  const emptyDay = t(query.date === useToday() ? 'search.none.today' : 'search.none.day');
+  const alternatives = useAlternatives(search);
+  const full = t('search.none.full', { passengers: t('common.passengers', { count: search.pax }) });
+  const emptyDay = t(search.date === useToday() ? 'search.none.today' : 'search.none.day');
   const empty = (
     <Empty
       icon={Route}
@@ -44,9 +42,11 @@ export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Prop
       action={{ label: t('search.edit'), onPress: onEdit }}
     />
   );
+  // A booking is changed for one trip, never for two.
+  const data = search.replaces && alternatives.data ? { ...alternatives.data, connections: [] } : alternatives.data;
   return (
     <QueryView
-      query={alternatives}
+      query={{ data, error: alternatives.error, refetch: alternatives.refetch }}
       empty={empty}
       isEmpty={({ days, connections }) => days.length + connections.length === 0}
     >
@@ -80,7 +80,7 @@ export function Alternatives({ query, party, isFull, onChooseDay, onEdit }: Prop
                 <ConnectionCard
                   key={connection.first.id + connection.second.id}
                   connection={connection}
-                  party={party}
+                  search={search}
                   badges={connectionBadges(connection, connections)}
                 />
               ))}

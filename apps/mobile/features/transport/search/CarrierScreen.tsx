@@ -1,4 +1,4 @@
-import { getCarrier, listCarrierReviews, type CarrierPage } from '@intercity/core/contract/transport/carriers';
+import type { CarrierPage } from '@intercity/core/contract/transport/carriers';
 import { dayOf } from '@intercity/core/rules/time';
 import { useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,28 +7,28 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { Inline, Stack } from '@/components/Layout';
+import { Logo } from '@/components/Logo';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { CallRow, CommentCard, usePlan } from '@/features/sales';
+import { CallRow, CommentCard } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
-import { useApiPages, useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { RatingBreakdown, RecordFigures } from './CarrierFigures';
-import { CarrierMark } from './CarrierMark';
 import { useDayName } from './day-name';
-import { openResults } from './links';
+import { openResults, type Travellers } from './links';
+import { useCarrier, useCarrierReviews } from './queries';
+import { readFlow, readParty } from './trip-search';
 
-const REVIEWS_PER_PAGE = 4;
 const ROUTES_AT_FIRST = 4;
 
 function Reviews({ carrierId }: { carrierId: string }): ReactNode {
   const t = useT();
-  const reviews = useApiPages(listCarrierReviews, { params: { id: carrierId }, query: { limit: REVIEWS_PER_PAGE } });
+  const reviews = useCarrierReviews(carrierId);
   return (
     <PagedList query={reviews} empty={<Text color="muted">{t('search.carrier.noComments')}</Text>}>
       {(comment) => <CommentCard comment={comment} />}
@@ -36,11 +36,15 @@ function Reviews({ carrierId }: { carrierId: string }): ReactNode {
   );
 }
 
-function Routes({ routes }: Pick<CarrierPage, 'routes'>): ReactNode {
+interface Props {
+  carrier: CarrierPage;
+  travellers: Travellers;
+}
+
+function Routes({ carrier: { routes }, travellers }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const dayName = useDayName();
-  const { partySize } = usePlan();
   const [isWhole, setWhole] = useState(routes.length <= ROUTES_AT_FIRST);
   if (routes.length === 0) return <Text color="muted">{t('search.carrier.noRoutes')}</Text>;
   return (
@@ -54,7 +58,7 @@ function Routes({ routes }: Pick<CarrierPage, 'routes'>): ReactNode {
             title={format.route(originCity, destCity)}
             subtitle={`${dayName(dayOf(nextDepartAt))} ${format.time(nextDepartAt)} · ${t('search.fromFare', { fare: format.money(lowestFareMRU) })}`}
             onPress={() =>
-              openResults({ origin: originCity, dest: destCity, date: dayOf(nextDepartAt), pax: partySize })
+              openResults({ ...travellers, origin: originCity, dest: destCity, date: dayOf(nextDepartAt) })
             }
           />
         ))}
@@ -63,17 +67,17 @@ function Routes({ routes }: Pick<CarrierPage, 'routes'>): ReactNode {
   );
 }
 
-function Carrier({ carrier }: { carrier: CarrierPage }): ReactNode {
+function Carrier({ carrier, travellers }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
     <>
       <Hero>
         <Inline gap="md">
-          <CarrierMark large name={carrier.name} />
+          <Logo of={carrier} size={56} />
           <Stack gap="none" grow>
             <Text role="heading" variant="title" color="surface">
-              {carrier.name}
+              {format.company(carrier)}
             </Text>
             <Text variant="label" color="mutedOnInk">
               {t('search.carrier.basedIn', { town: format.town(carrier.city) })}
@@ -87,13 +91,19 @@ function Carrier({ carrier }: { carrier: CarrierPage }): ReactNode {
         <Reviews carrierId={carrier.id} />
       </Section>
       <Section title={t('search.carrier.routes')}>
-        <Routes routes={carrier.routes} />
+        <Routes carrier={carrier} travellers={travellers} />
       </Section>
       <Section title={t('search.carrier.offices')}>
         <Card gap="sm">
-          <CallRow flat name={carrier.name} phone={carrier.phone} />
+          <CallRow flat name={format.company(carrier)} phone={carrier.phone} />
           {carrier.offices.map(({ city, address }) => (
-            <Row flat key={city + address} icon={MapPin} title={format.town(city)} subtitle={address} />
+            <Row
+              flat
+              key={city + address}
+              icon={MapPin}
+              title={format.town(city)}
+              subtitle={format.place(carrier, address)}
+            />
           ))}
         </Card>
       </Section>
@@ -102,11 +112,12 @@ function Carrier({ carrier }: { carrier: CarrierPage }): ReactNode {
 }
 
 export function CarrierScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getCarrier, { params: { id } });
+  const params = useLocalSearchParams<{ id: string }>();
+  const query = useCarrier(params.id);
+  const travellers = { ...readParty(params), ...readFlow(params) };
   return (
     <Screen onRefresh={reloadScreen}>
-      <QueryView query={query}>{(carrier) => <Carrier carrier={carrier} />}</QueryView>
+      <QueryView query={query}>{(carrier) => <Carrier carrier={carrier} travellers={travellers} />}</QueryView>
     </Screen>
   );
 }

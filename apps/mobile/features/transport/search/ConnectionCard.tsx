@@ -3,7 +3,6 @@ import { dayOf } from '@intercity/core/rules/time';
 import type { TripBadge } from '@intercity/core/rules/transport/trip-ranking';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
-import Tickets from 'lucide-react-native/icons/tickets';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -16,9 +15,10 @@ import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { Fare } from './Fare';
 import { VEHICLE_GLYPHS } from './glyphs';
-import { openSeats, type Party } from './links';
+import { openSeats } from './links';
+import { usePartyName } from './party-name';
+import type { TripSearch } from './trip-search';
 import { TripBadges } from './TripBadges';
-import { TripTimes } from './TripTimes';
 
 function Leg({ leg }: { leg: TripLeg }): ReactNode {
   const format = useFormat();
@@ -32,7 +32,7 @@ function Leg({ leg }: { leg: TripLeg }): ReactNode {
         </Text>
         <Inline justify="space-between">
           <Text variant="label" color="muted">
-            {leg.carrier.name}
+            {format.company(leg.carrier)}
           </Text>
           <Text variant="label" weight="semibold" align="end">
             {format.money(leg.totalMRU)}
@@ -45,15 +45,16 @@ function Leg({ leg }: { leg: TripLeg }): ReactNode {
 
 interface Props {
   connection: Connection;
-  party: Party;
+  search: TripSearch;
   badges: TripBadge[];
 }
 
-export function ConnectionCard({ connection, party, badges }: Props): ReactNode {
+export function ConnectionCard({ connection, search, badges }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const { first, second, gapMin, totalMRU } = connection;
+  const passengers = usePartyName(search);
+  const { first, second, gapMin, durationMin, totalMRU } = connection;
   const isOvernight = dayOf(first.arriveAt) !== dayOf(second.departAt);
   const wait = { duration: format.duration(gapMin), town: format.town(first.destCity) };
   return (
@@ -61,13 +62,15 @@ export function ConnectionCard({ connection, party, badges }: Props): ReactNode 
       <Stack gap="xs">
         <TripBadges badges={badges} />
         <Inline wrap justify="space-between">
-          <TripTimes departAt={first.departAt} arriveAt={second.arriveAt} />
+          <Text variant="title">{format.timeRange(first.departAt, second.arriveAt)}</Text>
           <Fare amount={totalMRU} />
         </Inline>
         <Inline wrap justify="space-between">
-          <Pill tone="info" icon={Tickets} label={t('search.change.twoTickets')} />
+          <Text variant="label" color="mutedOnTint">
+            {format.duration(durationMin)} · {t('search.change.twoTickets')}
+          </Text>
           <Text variant="label" color="muted" align="end">
-            {t('search.change.totalFor', { passengers: t('common.passengers', { count: party.pax }) })}
+            {t('search.change.totalFor', { passengers })}
           </Text>
         </Inline>
       </Stack>
@@ -83,7 +86,7 @@ export function ConnectionCard({ connection, party, badges }: Props): ReactNode 
         small
         label={t('search.change.start')}
         disabled={!isOnline}
-        onPress={() => openSeats(first.id, party, second.id)}
+        onPress={() => openSeats(first.id, { ...search, dest: first.destCity }, second.id)}
       />
     </Card>
   );

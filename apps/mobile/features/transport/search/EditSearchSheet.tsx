@@ -1,18 +1,26 @@
-import type { TripQuery } from '@intercity/core/contract/transport/search';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { useT } from '@/lib/i18n/language';
+import type { TripSearch } from './trip-search';
 import { TripQueryFields, type TripDraft } from './TripQueryFields';
 
 interface Props {
-  query: TripQuery;
-  onSearch: (query: TripQuery) => void;
+  search: TripSearch;
+  onSearch: (search: TripSearch) => void;
   onClose: () => void;
 }
 
-export function EditSearchSheet({ query: { origin, dest, date, pax }, onSearch, onClose }: Props): ReactNode {
+export function EditSearchSheet({ search, onSearch, onClose }: Props): ReactNode {
   const t = useT();
-  const [draft, setDraft] = useState<TripDraft>({ origin, destination: dest, day: date, partySize: pax });
+  const { origin, dest, date, pax, children, infants } = search;
+  const [draft, setDraft] = useState<TripDraft>({
+    origin,
+    destination: dest,
+    day: date,
+    partySize: pax,
+    children,
+    infants,
+  });
   return (
     <Sheet visible title={t('search.edit')} onClose={onClose}>
       <TripQueryFields

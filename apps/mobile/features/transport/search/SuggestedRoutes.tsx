@@ -1,4 +1,4 @@
-import { suggestRoutes, type SuggestedRoute } from '@intercity/core/contract/transport/search';
+import type { SuggestedRoute } from '@intercity/core/contract/transport/search';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,13 +11,14 @@ import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { changePlan, usePlan } from '@/features/sales';
-import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { useDayName } from './day-name';
 import { openResults } from './links';
-import { useSearchedRoutes } from './searched-routes';
+import { useSuggestedRoutes } from './queries';
+import { rememberRoute, useSearchedRoutes } from './searched-routes';
+import { plannedParty } from './trip-search';
 
 const USUAL_ORIGIN = 'nouakchott';
 
@@ -27,18 +28,22 @@ export function SuggestedRoutes(): ReactNode {
   const format = useFormat();
   const dayName = useDayName();
   const isOnline = useOnline();
-  const { origin, day, partySize: pax } = usePlan();
+  const plan = usePlan();
+  const { origin, day } = plan;
+  const party = plannedParty(plan);
   const searched = useSearchedRoutes().join(',');
-  const { data, isLoading } = useApiQuery(
-    suggestRoutes,
-    { query: { origin: origin ?? USUAL_ORIGIN, date: day, pax, searched } },
-    { keepPrevious: true },
-  );
+  const { data, isLoading } = useSuggestedRoutes({
+    origin: origin ?? USUAL_ORIGIN,
+    date: day,
+    pax: party.pax,
+    searched,
+  });
   if (!data) return isLoading && <SkeletonCards count={1} />;
 
   const open = ({ originCity, destCity, date }: SuggestedRoute): void => {
     changePlan({ origin: originCity, destination: destCity });
-    openResults({ origin: originCity, dest: destCity, date: date && date > day ? date : day, pax });
+    rememberRoute(originCity, destCity);
+    openResults({ origin: originCity, dest: destCity, date: date && date > day ? date : day, ...party });
   };
   const fareOf = ({ lowestFareMRU }: SuggestedRoute): string =>
     lowestFareMRU ? t('search.fromFare', { fare: format.money(lowestFareMRU) }) : '';

@@ -1,143 +1,96 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { hasRoom, type TripBadge } from '@intercity/core/rules/transport/trip-ranking';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Pressable, StyleSheet } from 'react-native';
+import { CompareTick, type ComparePicks } from '@/components/ComparePicks';
 import { Divider, Inline, Stack } from '@/components/Layout';
-import { Pill } from '@/components/Pill';
+import { Logo } from '@/components/Logo';
 import { Rating } from '@/components/Rating';
 import { Text } from '@/components/Text';
-import { colors, radius, space } from '@/components/tokens';
+import { colors, opacity, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { CarrierMark } from './CarrierMark';
-import { Fare } from './Fare';
-import { FEATURE_GLYPHS, VEHICLE_GLYPHS } from './glyphs';
+import { differenceKey, Fare, fareFigure } from './Fare';
 import { openCarrier } from './links';
-import { Punctuality } from './Punctuality';
+import type { TripSearch } from './trip-search';
 import { TripBadges } from './TripBadges';
-import { TripTimes } from './TripTimes';
-
-const FEW_SEATS = 5;
+import { Features, Punctuality, SeatsLeft } from './TripFacts';
 
 interface Props {
   trip: TripOffer;
-  pax: number;
-  onPress: () => void;
+  search: TripSearch;
+  onChoose: () => void;
   badges?: readonly TripBadge[];
   onTimePercent: number | null;
   /** Given, the card can be ticked for the side-by-side view. */
-  comparison?: { isPicked: boolean; toggle: () => void };
+  picks?: ComparePicks;
 }
 
-function SeatsLeft({ trip, pax }: Pick<Props, 'trip' | 'pax'>): ReactNode {
-  const t = useT();
-  const count = trip.seatsLeft;
-  if (!hasRoom(trip, pax))
-    return <Pill tone="danger" label={count === 0 ? t('search.trip.full') : t('search.trip.noRoom', { count, pax })} />;
-  const isFew = count <= FEW_SEATS;
-  return (
-    <Text variant="label" color={isFew ? 'danger' : 'muted'} weight={isFew ? 'semibold' : 'regular'} align="end">
-      {t(isFew ? 'search.trip.fewSeats' : 'search.trip.seatsLeft', { count })}
-    </Text>
-  );
-}
-
-function Comforts({ trip: { vehicleKind, amenities } }: Pick<Props, 'trip'>): ReactNode {
-  const t = useT();
-  return (
-    <Inline>
-      <Inline gap="xs">
-        <Icon of={VEHICLE_GLYPHS[vehicleKind]} size={16} color="mutedOnTint" />
-        <Text variant="label" color="mutedOnTint">
-          {t(`search.vehicles.${vehicleKind}`)}
-        </Text>
-      </Inline>
-      {amenities.map((amenity) => (
-        <View key={amenity} accessible role="img" aria-label={t(`search.features.${amenity}`)}>
-          <Icon of={FEATURE_GLYPHS[amenity]} size={16} color="muted" />
-        </View>
-      ))}
-    </Inline>
-  );
-}
-
-function Pickup({ feeMRU }: { feeMRU: string }): ReactNode {
+/** A tap anywhere chooses the trip. For a keyboard or a screen reader, its times and price are that button. */
+export function TripCard({ trip, search, onChoose, badges, onTimePercent, picks }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  return (
-    <Inline gap="xs">
-      <Icon of={FEATURE_GLYPHS.pickup} size={16} color="mutedOnTint" />
-      <Text variant="label" color="mutedOnTint">
-        {t('search.features.pickup')} · {feeMRU === '0' ? t('search.trip.free') : format.money(feeMRU)}
-      </Text>
-    </Inline>
-  );
-}
-
-export function TripCard({ trip, pax, onPress, badges, onTimePercent, comparison }: Props): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const isOnline = useOnline();
   const { carrier } = trip;
+  const { pax, credit } = search;
   const fits = hasRoom(trip, pax);
+  const canChoose = useOnline() && fits;
   return (
-    <View
+    <Pressable
       role="group"
-      aria-label={`${carrier.name} ${format.time(trip.departAt)}`}
-      style={[styles.card, comparison?.isPicked && styles.picked]}
+      aria-label={`${format.company(carrier)} ${format.time(trip.departAt)}`}
+      accessible={false}
+      tabIndex={-1}
+      onPress={canChoose ? onChoose : undefined}
+      style={({ pressed }) => [
+        styles.card,
+        picks?.ids.includes(trip.id) && styles.picked,
+        pressed && canChoose && styles.pressed,
+      ]}
     >
-      <Touchable disabled={!isOnline || !fits} onPress={onPress} style={[styles.offer, !fits && styles.readable]}>
-        <TripBadges badges={badges} />
-        <Stack gap="none">
-          <Inline wrap justify="space-between">
-            <TripTimes departAt={trip.departAt} arriveAt={trip.arriveAt} />
-            <Fare amount={trip.fareMRU} muted={!fits} />
-          </Inline>
-          <Inline style={styles.notes}>
-            {onTimePercent !== null && <Punctuality percent={onTimePercent} />}
-            <Text
-              variant="label"
-              weight={pax > 1 ? 'semibold' : 'regular'}
-              color={fits && pax > 1 ? 'ink' : 'muted'}
-              align="end"
-              style={styles.total}
-            >
-              {pax > 1
-                ? t('search.trip.totalFor', { total: format.money(trip.totalMRU), pax })
-                : t('search.trip.perSeat')}
+      <Stack gap="none" style={styles.offer}>
+        <Touchable disabled={!canChoose} onPress={onChoose} style={[styles.headline, !fits && styles.readable]}>
+          <TripBadges badges={badges} />
+          <Inline wrap style={{ rowGap: 0 }}>
+            <Text variant="title" color={fits ? 'ink' : 'muted'}>
+              {format.timeRange(trip.departAt, trip.arriveAt)}
             </Text>
+            <Fare amount={trip.totalMRU} credit={credit} muted={!fits} />
           </Inline>
-        </Stack>
-        <Inline wrap justify="space-between">
-          <Comforts trip={trip} />
+        </Touchable>
+        <Inline wrap style={{ rowGap: 0 }}>
+          <Text variant="label" color="mutedOnTint">
+            {format.duration(trip.durationMin)}
+          </Text>
+          <Text variant="label" color="muted" align="end" style={styles.note}>
+            {credit
+              ? t(differenceKey(trip.totalMRU, credit))
+              : pax > 1
+                ? format.code(`${pax} × ${fareFigure(trip.fareMRU, format)}`)
+                : t('search.trip.perSeat')}
+          </Text>
+        </Inline>
+        <Inline>
           <SeatsLeft trip={trip} pax={pax} />
         </Inline>
-        {trip.pickupFeeMRU !== null && <Pickup feeMRU={trip.pickupFeeMRU} />}
-      </Touchable>
+        <Features trip={trip} />
+      </Stack>
       <Divider />
       <Inline style={styles.foot}>
-        <Touchable role="link" onPress={() => openCarrier(carrier.id)} style={styles.carrier}>
-          <CarrierMark name={carrier.name} />
+        <Touchable role="link" onPress={() => openCarrier(carrier.id, search)} style={styles.carrier}>
+          <Logo of={carrier} size={32} />
           <Stack gap="none" grow>
-            <Text weight="semibold">{carrier.name}</Text>
-            <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
+            <Text weight="semibold">{format.company(carrier)}</Text>
+            <Inline wrap style={{ rowGap: 0 }}>
+              <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
+              {onTimePercent !== null && <Punctuality percent={onTimePercent} />}
+            </Inline>
           </Stack>
         </Touchable>
-        {comparison && (
-          <Touchable role="checkbox" aria-checked={comparison.isPicked} onPress={comparison.toggle} style={styles.pick}>
-            <Text variant="label" weight="semibold" color={comparison.isPicked ? 'ink' : 'mutedOnTint'}>
-              {t('common.compare.pick')}
-            </Text>
-            <Icon of={comparison.isPicked ? SquareCheck : Square} color={comparison.isPicked ? 'action' : 'muted'} />
-          </Touchable>
-        )}
+        {picks && <CompareTick picks={picks} id={trip.id} />}
       </Inline>
-    </View>
+    </Pressable>
   );
 }
 
@@ -145,12 +98,11 @@ const EDGE = 2;
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: EDGE, borderColor: colors.surface, backgroundColor: colors.surface },
   picked: { borderColor: colors.ink },
-  offer: { gap: 6, paddingHorizontal: space.lg - EDGE, paddingVertical: space.md },
-  // Where the two need a line each, the total stays under its fare.
-  notes: { flexWrap: 'wrap-reverse', rowGap: space.none },
-  total: { flexGrow: 1 },
+  pressed: { opacity: opacity.pressed },
+  offer: { paddingHorizontal: space.md - EDGE, paddingBottom: 6 },
+  headline: { paddingTop: space.sm, justifyContent: 'flex-end' },
   readable: { opacity: 1 },
-  foot: { paddingHorizontal: space.lg - EDGE, paddingVertical: space.xs },
+  note: { flexGrow: 1 },
+  foot: { paddingHorizontal: space.md - EDGE },
   carrier: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  pick: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -38,7 +38,7 @@ export type NamedFilter = FilterOption & { label: string; icon?: Glyph };
 export function useFilterOptions(trips: readonly TripOffer[], filters: TripFilters): NamedFilter[] {
   const t = useT();
   const format = useFormat();
-  const carriers = new Map(trips.map(({ carrier }) => [carrier.id, carrier.name]));
+  const carriers = new Map(trips.map(({ carrier }) => [carrier.id, format.company(carrier)]));
   const ceilings = [...new Set([...fareCeilings(trips), ...filters.maxFare])].sort(compareAmounts);
   return [
     ...(Object.keys(DAY_PARTS) as DayPart[]).map((value): NamedFilter => {

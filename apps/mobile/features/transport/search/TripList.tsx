@@ -11,13 +11,15 @@ import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
+import type { ComparePicks } from '@/components/ComparePicks';
 import { Empty } from '@/components/Empty';
-import { Inline, Stack, Strip } from '@/components/Layout';
+import { IconButton } from '@/components/IconButton';
+import { Inline, Stack } from '@/components/Layout';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useT } from '@/lib/i18n/language';
-import { openSeats, type Party } from './links';
-import { useOnTimePercents } from './Punctuality';
+import { useOnTimePercents } from './queries';
+import type { TripSearch } from './trip-search';
 import { TripCard } from './TripCard';
 import { TripFilterSheet, useFilterOptions } from './TripFilterSheet';
 
@@ -30,15 +32,15 @@ export interface ListView {
 
 interface Props {
   trips: readonly TripOffer[];
-  party: Party;
+  search: TripSearch;
   view: ListView;
   onViewChange: (view: ListView) => void;
-  picked: readonly string[];
-  onPick: (tripId: string) => void;
+  picks: ComparePicks;
+  onChoose: (trip: TripOffer) => void;
 }
 
 /** A day's trips, sorted and filtered on the phone. */
-export function TripList({ trips, party, view, onViewChange, picked, onPick }: Props): ReactNode {
+export function TripList({ trips, search, view, onViewChange, picks, onChoose }: Props): ReactNode {
   const t = useT();
   const [isFiltering, setFiltering] = useState(false);
   // A carrier chosen on another day may not run on this one, where it could not be unticked.
@@ -46,34 +48,36 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
   const filters = { ...view.filters, carrier };
   const setFilters = (changed: TripFilters): void => onViewChange({ ...view, filters: changed });
   const active = useFilterOptions(trips, filters).filter((option) => isChosen(filters, option));
-  const shown = sortTrips(filterTrips(trips, filters), view.sort, party.pax);
+  const shown = sortTrips(filterTrips(trips, filters), view.sort, search.pax);
   // The cards below the fold are drawn just after those in view.
   const drawnCount = useDeferredValue(Infinity, CARDS_IN_VIEW);
-  const badges = tripBadges(shown, party.pax);
+  const badges = tripBadges(shown, search.pax);
   const onTimePercents = useOnTimePercents(trips);
 
   return (
     <Stack gap="sm">
-      <Segmented
-        label={t('search.sortBy')}
-        options={TRIP_SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
-        value={view.sort}
-        onChange={(sort) => onViewChange({ ...view, sort })}
-      />
       <Inline>
-        <Text aria-live="polite" variant="strong" grow>
-          {t('search.trips', { count: shown.length })}
-          {active.length > 0 && <Text color="muted"> {t('search.outOf', { total: trips.length })}</Text>}
-        </Text>
-        <Chip
+        <Stack grow>
+          <Segmented
+            label={t('search.sortBy')}
+            options={TRIP_SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
+            value={view.sort}
+            onChange={(sort) => onViewChange({ ...view, sort })}
+          />
+        </Stack>
+        <IconButton
           icon={SlidersHorizontal}
           label={t('search.filters.title')}
-          count={active.length || undefined}
+          badge={active.length}
           onPress={() => setFiltering(true)}
         />
       </Inline>
       {active.length > 0 && (
-        <Strip>
+        <Inline wrap style={{ rowGap: 0 }}>
+          <Text aria-live="polite" variant="strong">
+            {t('search.trips', { count: shown.length })}
+            <Text color="muted"> {t('search.outOf', { total: trips.length })}</Text>
+          </Text>
           {active.map((option) => (
             <Chip
               removable
@@ -82,7 +86,7 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
               onPress={() => setFilters(toggleFilter(filters, option))}
             />
           ))}
-        </Strip>
+        </Inline>
       )}
       {shown.length === 0 && (
         <Empty
@@ -91,18 +95,16 @@ export function TripList({ trips, party, view, onViewChange, picked, onPick }: P
           action={{ label: t('search.filters.clear'), onPress: () => setFilters(NO_TRIP_FILTERS) }}
         />
       )}
-      <Stack>
+      <Stack gap="sm">
         {shown.slice(0, drawnCount).map((trip) => (
           <TripCard
             key={trip.id}
             trip={trip}
-            pax={party.pax}
+            search={search}
             badges={badges.get(trip.id)}
             onTimePercent={onTimePercents.get(trip.carrier.id) ?? null}
-            comparison={
-              trips.length > 1 ? { isPicked: picked.includes(trip.id), toggle: () => onPick(trip.id) } : undefined
-            }
-            onPress={() => openSeats(trip.id, party)}
+            picks={trips.length > 1 ? picks : undefined}
+            onChoose={() => onChoose(trip)}
           />
         ))}
       </Stack>

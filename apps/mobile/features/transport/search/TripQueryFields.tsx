@@ -1,5 +1,3 @@
-import type { TripQuery } from '@intercity/core/contract/transport/search';
-import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Search from 'lucide-react-native/icons/search';
@@ -10,7 +8,6 @@ import { DayField } from '@/components/DayField';
 import { useOnInk } from '@/components/Hero';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Layout';
-import { Stepper } from '@/components/Stepper';
 import { colors, radius, space } from '@/components/tokens';
 import { TownField } from '@/components/TownField';
 import type { Plan } from '@/features/sales';
@@ -18,13 +15,16 @@ import { useToday } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { NearestTownRow } from './NearestTownRow';
+import { PartyFields } from './PartyFields';
+import { rememberRoute } from './searched-routes';
+import { plannedParty, type TripSearch } from './trip-search';
 
-export type TripDraft = Pick<Plan, 'origin' | 'destination' | 'day' | 'partySize'>;
+export type TripDraft = Pick<Plan, 'origin' | 'destination' | 'day' | 'partySize' | 'children' | 'infants'>;
 
 interface Props {
   draft: TripDraft;
   onChange: (change: Partial<TripDraft>) => void;
-  onSearch: (query: TripQuery) => void;
+  onSearch: (search: TripSearch) => void;
 }
 
 export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode {
@@ -33,14 +33,17 @@ export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode
   const isOnline = useOnline();
   const isOnInk = useOnInk();
   const [wasTried, setTried] = useState(false);
-  const { origin, destination, day, partySize } = draft;
+  const { origin, destination, day } = draft;
+  const party = plannedParty(draft);
   const missing = (town: string | null): string | undefined =>
     wasTried && !town ? t('search.form.townNeeded') : undefined;
   const isSameTown = origin !== null && origin === destination;
 
   const search = (): void => {
     setTried(true);
-    if (origin && destination && !isSameTown) onSearch({ origin, dest: destination, date: day, pax: partySize });
+    if (!origin || !destination || isSameTown) return;
+    rememberRoute(origin, destination);
+    onSearch({ origin, dest: destination, date: day, ...party });
   };
 
   return (
@@ -70,13 +73,7 @@ export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode
         </View>
       </View>
       <DayField label={t('search.form.day')} value={day} min={today} onChange={(chosen) => onChange({ day: chosen })} />
-      <Stepper
-        label={t('search.form.passengers')}
-        value={partySize}
-        min={1}
-        max={MAX_SEATS_PER_BOOKING}
-        onChange={(size) => onChange({ partySize: size })}
-      />
+      <PartyFields party={party} onChange={({ pax, ...young }) => onChange({ partySize: pax, ...young })} />
       <Button
         variant={isOnInk ? 'onInk' : 'primary'}
         icon={Search}

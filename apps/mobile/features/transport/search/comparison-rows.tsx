@@ -1,98 +1,82 @@
 import type { ComparedTrip } from '@intercity/core/contract/transport/search';
-import type { Amount } from '@intercity/core/rules/money';
-import type { Criterion } from '@intercity/core/rules/transport/trip-comparison';
+import { daysApart } from '@intercity/core/rules/time';
+import { bestOn, type Criterion } from '@intercity/core/rules/transport/trip-comparison';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from '@/components/Text';
+import { CellText, type SideBySideRow } from '@/components/SideBySide';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { fareFigure } from './Fare';
-import { Arrival } from './TripTimes';
+import { differenceKey, fareFigure } from './Fare';
+import type { Travellers } from './links';
+import { usePartyName } from './party-name';
 
-export interface ComparisonRow {
-  label: string;
-  /** Left out where no value is better than another. */
-  criterion?: Criterion;
-  cell: (trip: ComparedTrip) => ReactNode;
-}
+type Row = SideBySideRow<ComparedTrip>;
 
-/** Past this, a long word no longer fits a third of a narrow phone. */
-const LARGEST_WORD_SCALE = 1.1;
-
-function remark(text: string): ReactNode {
-  return (
-    <Text variant="caption" color="mutedOnTint" align="center" style={styles.text}>
-      {text}
-    </Text>
-  );
-}
-
-function value(text: string, note?: string): ReactNode {
-  return (
-    <>
-      <Text variant="strong" align="center" style={styles.text}>
-        {text}
-      </Text>
-      {note !== undefined && remark(note)}
-    </>
-  );
-}
-
-function words(text: string): ReactNode {
-  return (
-    <Text variant="label" weight="semibold" align="center" maxFontSizeMultiplier={LARGEST_WORD_SCALE}>
-      {text}
-    </Text>
-  );
-}
-
-export function useComparisonRows(pax: number): ComparisonRow[] {
+export function useComparisonRows(trips: readonly ComparedTrip[], travellers: Travellers): Row[] {
   const t = useT();
   const format = useFormat();
-  // With an ordinary space, so that the currency can go to the next line.
-  const price = (amount: Amount): ReactNode => value(`${fareFigure(amount, format)} ${t('common.currency')}`);
-  const no = remark(t('search.compare.no'));
+  const passengers = usePartyName(travellers);
+  const { pax, credit } = travellers;
+  const no = <CellText note={t('search.compare.no')} />;
   const share = (percent: number | null, count: number): ReactNode =>
-    percent === null
-      ? remark(t('search.record.tooFew'))
-      : value(format.code(t('search.record.percent', { percent })), t('search.trips', { count }));
-  const row = (criterion: Exclude<Criterion, 'total'>, cell: ComparisonRow['cell']): ComparisonRow => ({
+    percent === null ? (
+      <CellText note={t('search.record.tooFew')} />
+    ) : (
+      <CellText figure={format.code(t('search.record.percent', { percent }))} note={t('search.trips', { count })} />
+    );
+  const row = (criterion: Exclude<Criterion, 'total'>, cell: Row['cell']): Row => ({
     label: t(`search.compare.rows.${criterion}`),
-    criterion,
+    best: bestOn(criterion, trips, pax),
     cell,
   });
 
   return [
     {
-      label: t('search.change.totalFor', { passengers: t('common.passengers', { count: pax }) }),
-      criterion: 'total',
-      cell: ({ totalMRU }) => price(totalMRU),
+      label: t('search.change.totalFor', { passengers }),
+      best: bestOn('total', trips, pax),
+      cell: ({ totalMRU }) => (
+        <CellText
+          figure={`${fareFigure(totalMRU, format, credit)} ${t('common.currency')}`}
+          note={credit && t(differenceKey(totalMRU, credit))}
+        />
+      ),
     },
-    row('departure', ({ departAt }) => value(format.time(departAt))),
-    row('arrival', ({ departAt, arriveAt }) => <Arrival variant="strong" departAt={departAt} arriveAt={arriveAt} />),
-    row('duration', ({ durationMin }) => value(format.duration(durationMin))),
+    row('departure', ({ departAt }) => <CellText figure={format.time(departAt)} />),
+    row('arrival', ({ departAt, arriveAt }) => {
+      const count = daysApart(departAt, arriveAt);
+      return (
+        <CellText figure={format.time(arriveAt)} note={count > 0 ? t('search.trip.daysLater', { count }) : undefined} />
+      );
+    }),
+    row('duration', ({ durationMin }) => <CellText figure={format.duration(durationMin)} />),
+    {
+      label: t('search.compare.rows.departurePoint'),
+      cell: ({ departurePoint }) => <CellText note={departurePoint || '—'} />,
+    },
+    row('luggage', ({ amenities }) =>
+      amenities.includes('luggage') ? <CellText words={t('search.compare.yes')} /> : no,
+    ),
+    row('pickup', ({ pickupFeeMRU: fee }) =>
+      fee === null ? no : <CellText figure={fee === '0' ? t('search.trip.free') : format.money(fee)} />,
+    ),
     row('rating', ({ carrier: { ratingAvg, ratingCount: count } }) =>
-      count > 0 ? value(format.number(ratingAvg, 1), t('common.reviews', { count })) : remark(t('common.notRated')),
+      count > 0 ? (
+        <CellText figure={format.number(ratingAvg, 1)} note={t('common.reviews', { count })} />
+      ) : (
+        <CellText note={t('common.notRated')} />
+      ),
     ),
     row('punctuality', ({ record }) => share(record.onTimePercent, record.departures)),
     row('cancellations', ({ record }) => share(record.cancelledPercent, record.trips)),
     {
       label: t('search.filters.groups.vehicleKind'),
-      cell: ({ vehicleKind }) => words(t(`search.vehicles.${vehicleKind}`)),
+      cell: ({ vehicleKind }) => <CellText words={t(`search.vehicles.${vehicleKind}`)} />,
     },
     row('amenities', ({ amenities }) => {
       const names = amenities
         .filter((amenity) => amenity !== 'luggage')
         .map((amenity) => t(`search.features.${amenity}`));
-      return names.length > 0 ? words(names.join('\n')) : no;
+      return names.length > 0 ? <CellText words={names.join('\n')} /> : no;
     }),
-    row('luggage', ({ amenities }) => (amenities.includes('luggage') ? words(t('search.compare.yes')) : no)),
-    row('pickup', ({ pickupFeeMRU: fee }) =>
-      fee === null ? no : fee === '0' ? words(t('search.trip.free')) : price(fee),
-    ),
-    row('seatsLeft', ({ seatsLeft }) => value(format.number(seatsLeft))),
-    { label: t('search.compare.rows.departurePoint'), cell: ({ departurePoint }) => remark(departurePoint || '—') },
+    row('seatsLeft', ({ seatsLeft }) => <CellText figure={format.number(seatsLeft)} />),
   ];
 }
-
-const styles = StyleSheet.create({ text: { alignSelf: 'stretch' } });

@@ -1,36 +1,32 @@
-import { getSeatMap } from '@intercity/core/contract/transport/bookings';
-import { getCarrier } from '@intercity/core/contract/transport/carriers';
-import { compareTrips, searchTrips, type TripQuery } from '@intercity/core/contract/transport/search';
-import { getTrip } from '@intercity/core/contract/transport/trips';
+import type { Party } from '@intercity/core/contract/transport/party';
 import { router } from 'expo-router';
-import { prefetch } from '@/lib/api/hooks';
+import { prefetchCarrier, prefetchComparison, prefetchSeats, prefetchTrips } from './queries';
+import { paramsOf, type TripSearch } from './trip-search';
 
-/** `from` is the order that a search continues, and goes with it all the way to the seats. */
-export interface Party {
-  pax: number;
-  from?: string;
-}
+/** A search's party and flow. Without its towns, a trip is taken from end to end. */
+export type Travellers = Party & Partial<TripSearch>;
 
-const paramsOf = ({ pax, from }: Party): Party => ({ pax, ...(from && { from }) });
-
-export function openResults({ origin, dest, date, ...party }: TripQuery & Party): void {
-  prefetch(searchTrips, { query: { origin, dest, date, pax: party.pax } });
-  router.push({ pathname: '/traveller/trips', params: { origin, dest, date, ...paramsOf(party) } });
+export function openResults(search: TripSearch): void {
+  const { origin, dest, date } = search;
+  prefetchTrips(search);
+  router.push({ pathname: '/traveller/trips', params: { origin, dest, date, ...paramsOf(search) } });
 }
 
 /** `then` is the second trip of a journey with a change. */
-export function openSeats(id: string, party: Party, then?: string): void {
-  prefetch(getSeatMap, { params: { id } });
-  prefetch(getTrip, { params: { id } });
-  router.push({ pathname: '/traveller/trips/[id]/seats', params: { id, ...paramsOf(party), ...(then && { then }) } });
+export function openSeats(id: string, travellers: Travellers, then?: string): void {
+  prefetchSeats(id);
+  router.push({
+    pathname: '/traveller/trips/[id]/seats',
+    params: { id, ...paramsOf(travellers), ...(then && { then }) },
+  });
 }
 
-export function openComparison(ids: string[], party: Party): void {
-  prefetch(compareTrips, { query: { ids: ids.join(), pax: party.pax } });
-  router.push({ pathname: '/traveller/trips/compare', params: { ids: ids.join(','), ...paramsOf(party) } });
+export function openComparison(ids: string[], search: TripSearch): void {
+  prefetchComparison(ids, search);
+  router.push({ pathname: '/traveller/trips/compare', params: { ids: ids.join(), ...paramsOf(search) } });
 }
 
-export function openCarrier(id: string): void {
-  prefetch(getCarrier, { params: { id } });
-  router.push({ pathname: '/traveller/carriers/[id]', params: { id } });
+export function openCarrier(id: string, travellers: Travellers): void {
+  prefetchCarrier(id);
+  router.push({ pathname: '/traveller/carriers/[id]', params: { id, ...paramsOf(travellers) } });
 }

@@ -1,5 +1,4 @@
 import { MOST_RECENT_ROUTES } from '@intercity/core/contract/transport/search';
-import { useEffect } from 'react';
 import { createOwnStore } from '@/lib/own-store';
 
 const [useSearches, changeSearches] = createOwnStore<{ routes: string[] }>('searched-routes', { routes: [] });
@@ -9,10 +8,8 @@ export function useSearchedRoutes(): string[] {
   return useSearches().routes;
 }
 
-export function useRememberedRoute(origin: string, dest: string): void {
-  useEffect(() => {
-    changeSearches(({ routes }) => ({
-      routes: [...new Set([`${origin}:${dest}`, ...routes])].slice(0, MOST_RECENT_ROUTES),
-    }));
-  }, [origin, dest]);
+export function rememberRoute(origin: string, dest: string): void {
+  changeSearches(({ routes }) => ({
+    routes: [...new Set([`${origin}:${dest}`, ...routes])].slice(0, MOST_RECENT_ROUTES),
+  }));
 }

@@ -18,7 +18,7 @@ export const tripWords: French<typeof english> = {
     air_conditioning: 'Climatisation',
     usb: 'Prises USB',
     luggage: 'Bagages inclus',
-    pickup: 'Ramassage à domicile',
+    pickup: 'Prise en charge à domicile',
   },
   trip: {
     daysLater_one: 'le lendemain',
@@ -32,7 +32,13 @@ export const tripWords: French<typeof english> = {
     full: 'Complet',
     free: 'Gratuit',
     perSeat: 'par place',
-    totalFor: '{{total}} pour {{pax}}',
+    pickup: 'À domicile {{fee}}',
+    freePickup: 'À domicile gratuit',
+    luggage: 'Bagages {{kg}} kg',
+    direct: 'Sans arrêt',
+    late: 'Retard de {{duration}}, prévu à {{time}}',
+    stops_one: '{{count}} arrêt',
+    stops_other: '{{count}} arrêts',
   },
   none: {
     day: 'Aucun trajet direct en vente ce jour-là',

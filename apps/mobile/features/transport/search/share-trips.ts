@@ -1,0 +1,22 @@
+import { sharedPagePath } from '@intercity/core/contract/transport/shared-pages';
+import type { TripOffer, TripQuery } from '@intercity/core/contract/transport/search';
+import { shareText } from '@/components/share';
+import { API_URL } from '@/lib/api/address';
+import { FORMATS } from '@/lib/format';
+import { currentLanguage } from '@/lib/i18n/language';
+
+/** Sends a day's trips, or one of them, as a line of text and a link that opens with no app and no account. */
+export function shareTrips({ origin, dest, date }: TripQuery, trip?: TripOffer): Promise<void> {
+  const lang = currentLanguage();
+  const format = FORMATS[lang];
+  const facts = [format.route(origin, dest), format.day(trip?.departAt ?? date)];
+  if (trip)
+    facts.push(
+      format.timeRange(trip.departAt, trip.arriveAt),
+      format.company(trip.carrier),
+      format.money(trip.fareMRU),
+    );
+  return shareText(
+    `${facts.join(' · ')}\n${API_URL}${sharedPagePath({ origin, dest, date }, { lang, trip: trip?.id })}`,
+  );
+}

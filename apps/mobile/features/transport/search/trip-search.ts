@@ -1,0 +1,44 @@
+import { amount } from '@intercity/core/contract/fields';
+import { partyQuery, type Party } from '@intercity/core/contract/transport/party';
+import type { TripQuery } from '@intercity/core/contract/transport/search';
+import type { Amount } from '@intercity/core/rules/money';
+import { headcountOf, partyOf } from '@intercity/core/rules/transport/party';
+import type { Plan } from '@/features/sales';
+
+/** What a search is part of. It goes from screen to screen as route parameters, all the way to the seat map. */
+export interface Flow {
+  /** The order that the search continues. */
+  from?: string;
+  /** The booking that the chosen trip will replace. */
+  replaces?: string;
+  /** What that booking is worth. Prices then show as the difference from it. */
+  credit?: Amount;
+}
+
+export type TripSearch = TripQuery & Party & Flow;
+export type RouteParams = Partial<Record<string, string>>;
+
+export function readFlow({ from, replaces, credit }: RouteParams): Flow {
+  return { from, replaces, credit: amount.safeParse(credit).data };
+}
+
+/** A mangled link gives one adult. */
+export function readParty(params: RouteParams): Party {
+  return partyOf(headcountOf(partyQuery.safeParse(params).data ?? { pax: 1 }));
+}
+
+/** The Rent form shares the party's size and may shrink it, which must leave an adult. */
+export function plannedParty({
+  partySize,
+  children = 0,
+  infants,
+}: Pick<Plan, 'partySize' | 'children' | 'infants'>): Required<Party> {
+  return partyOf(headcountOf({ pax: partySize, children: Math.min(children, partySize - 1), infants }));
+}
+
+/** Without what is empty, so that a plain search has a plain address. */
+export function paramsOf(search: Partial<TripSearch>): Record<string, string | number> {
+  const { origin, dest, pax, children, infants, from, replaces, credit } = search;
+  const params = Object.entries({ pax, children, infants, from, replaces, credit, origin, dest });
+  return Object.fromEntries(params.flatMap(([name, value]) => (value ? [[name, value]] : [])));
+}
