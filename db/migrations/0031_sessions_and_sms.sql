@@ -7,6 +7,7 @@ ALTER TABLE sessions
   -- Ended from elsewhere. The row stays, so that its phone can be told to erase what it kept.
   ADD COLUMN ended_at timestamptz;
 CREATE INDEX sessions_by_last_use ON sessions ((coalesce(refreshed_at, created_at)));
+CREATE INDEX notifications_by_age ON notifications (created_at);
 
 -- A zone is a country's ISO code, 'abroad' for all foreign countries together, or 'other' for each that has no row.
 CREATE TABLE sms_budgets (

@@ -42,7 +42,8 @@ async function consume(limiter: RateLimiterAbstract, key: string): Promise<void>
 }
 
 /** Writes and sign-ins are counted in the database, for all processes. Reads are counted in each, to stay cheap. */
-export function rateLimits({ db, keys }: Context): RateLimits {
+export function rateLimits(context: Context): RateLimits {
+  const { db, keys } = context;
   const storeClient = {
     query: async ({ text, values }: { text: string; values: unknown[] }) => ({ rows: await db.many(text, values) }),
   };
@@ -54,8 +55,8 @@ export function rateLimits({ db, keys }: Context): RateLimits {
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
-      // A flood stops costing a write once it is refused.
-      inMemoryBlockOnConsumed: RATE_LIMITS[keyPrefix].points + 1,
+      // A flood stops costing a write once it is refused. Not for codes, whose count can go down again.
+      inMemoryBlockOnConsumed: keyPrefix === 'codesByAddress' ? 0 : RATE_LIMITS[keyPrefix].points + 1,
     });
   const codesByAddress = shared('codesByAddress');
   const writesByAddress = shared('writesByAddress');
@@ -63,12 +64,21 @@ export function rateLimits({ db, keys }: Context): RateLimits {
   const readsByAddress = new RateLimiterMemory(RATE_LIMITS.readsByAddress);
   const readsByUser = new RateLimiterMemory(RATE_LIMITS.readsByUser);
 
+  /** Only a code that was sent counts, or anyone could lock their neighbours out with invalid numbers. */
+  function countCode(address: string, { res }: Request): Promise<void> {
+    res?.once('finish', () => {
+      if (res.statusCode >= 400) void context.inBackground(codesByAddress.reward(address));
+    });
+    return consume(codesByAddress, address);
+  }
+
   return {
-    count(call, userId, request) {
+    async count(call, userId, request) {
       const caller = userId ?? networkOf(request.ip);
       if (call.method === 'GET') return consume(userId ? readsByUser : readsByAddress, caller);
-      const anonymous = call === requestCode ? codesByAddress : writesByAddress;
-      return consume(userId ? writesByUser : anonymous, keys.digest(caller));
+      const key = keys.digest(caller);
+      await consume(userId ? writesByUser : writesByAddress, key);
+      if (call === requestCode) await countCode(key, request);
     },
   };
 }

@@ -1,15 +1,15 @@
 import { listFleet } from '@intercity/core/contract/rental/vehicles';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { lazy } from 'react';
 import type { DeskSection } from '@/components/desk';
+import { onDemand } from '@/components/on-demand';
 
 export const AGENCY_SECTIONS: DeskSection[] = [
   {
     href: '/agency',
     label: 'fleet.inbox.title',
     icon: Inbox,
-    List: lazy(async () => ({ default: (await import('./fleet/AgencyHomeScreen')).AgencyHomeScreen })),
+    List: onDemand(async () => (await import('./fleet/AgencyHomeScreen')).AgencyHomeScreen),
     opens: ['/agency/rentals'],
   },
   {
@@ -17,7 +17,7 @@ export const AGENCY_SECTIONS: DeskSection[] = [
     label: 'fleet.title',
     icon: CarFront,
     needs: listFleet,
-    List: lazy(async () => ({ default: (await import('./fleet/FleetScreen')).FleetScreen })),
+    List: onDemand(async () => (await import('./fleet/FleetScreen')).FleetScreen),
     opens: ['/agency/vehicles'],
   },
 ];

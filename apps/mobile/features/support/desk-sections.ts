@@ -6,8 +6,8 @@ import Search from 'lucide-react-native/icons/search';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { lazy } from 'react';
 import type { DeskSection } from '@/components/desk';
+import { onDemand } from '@/components/on-demand';
 
 const ORDERS = '/support/orders';
 
@@ -17,14 +17,14 @@ export const SUPPORT_SECTIONS: DeskSection[] = [
     href: '/support/lookup',
     label: 'support.lookup.title',
     icon: Search,
-    List: lazy(async () => ({ default: (await import('./desk/LookupScreen')).LookupScreen })),
+    List: onDemand(async () => (await import('./desk/LookupScreen')).LookupScreen),
     opens: [ORDERS],
   },
   {
     href: '/support/threads',
     label: 'support.queue.threads',
     icon: MessageCircle,
-    List: lazy(async () => ({ default: (await import('./desk/ThreadQueueScreen')).ThreadQueueScreen })),
+    List: onDemand(async () => (await import('./desk/ThreadQueueScreen')).ThreadQueueScreen),
     opens: ['/support/threads', ORDERS],
   },
   { href: '/support/payments', label: 'support.queue.payments', icon: SearchCheck, opens: [ORDERS] },

@@ -77,4 +77,40 @@ export const company: Arabic<typeof english> = {
     address: 'العنوان بالحروف اللاتينية',
     addressAr: 'العنوان بالعربية',
   },
+  history: {
+    title: 'السجل',
+    hint: 'من باع أو ألغى أو عدّل',
+    none: 'لم يُجرِ الفريق أي عملية هنا بعد',
+    deleted: 'حساب محذوف',
+    actions: {
+      other: 'تعديل',
+      trip: {
+        create: 'نشر الرحلة',
+        repeat: 'تكرار الرحلة',
+        edit: 'تعديل الرحلة',
+        status: 'تغيير الحالة',
+        delay: 'إعلان تأخير',
+        cancel: 'إلغاء الرحلة',
+      },
+      counter_sale: {
+        create: 'بيع',
+        void: 'إلغاء بيع',
+        refund: 'إرجاع النقود',
+      },
+      vehicle: {
+        create: 'إضافة المركبة',
+        edit: 'تعديل المركبة',
+        block: 'حجب تواريخ',
+        unblock: 'إتاحة تواريخ',
+      },
+      rental: {
+        accept: 'قبول الطلب',
+        decline: 'رفض الطلب',
+        driver: 'تعيين السائق',
+        pickup: 'تسليم المركبة',
+        return: 'إرجاع المركبة',
+        cancel: 'إلغاء التأجير',
+      },
+    },
+  },
 };

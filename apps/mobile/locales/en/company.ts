@@ -74,4 +74,40 @@ export const company = {
     address: 'Address in Latin letters',
     addressAr: 'Address in Arabic',
   },
+  history: {
+    title: 'History',
+    hint: 'Who sold, voided or changed what',
+    none: 'The team has done nothing here yet',
+    deleted: 'Deleted account',
+    actions: {
+      other: 'Change',
+      trip: {
+        create: 'Trip published',
+        repeat: 'Trip repeated',
+        edit: 'Trip edited',
+        status: 'Status changed',
+        delay: 'Delay announced',
+        cancel: 'Trip cancelled',
+      },
+      counter_sale: {
+        create: 'Sale',
+        void: 'Sale voided',
+        refund: 'Cash given back',
+      },
+      vehicle: {
+        create: 'Vehicle added',
+        edit: 'Vehicle edited',
+        block: 'Dates blocked',
+        unblock: 'Dates freed',
+      },
+      rental: {
+        accept: 'Request accepted',
+        decline: 'Request declined',
+        driver: 'Driver named',
+        pickup: 'Vehicle handed over',
+        return: 'Vehicle returned',
+        cancel: 'Rental cancelled',
+      },
+    },
+  },
 };

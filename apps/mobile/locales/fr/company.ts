@@ -77,4 +77,40 @@ export const company: French<typeof english> = {
     address: 'Adresse en lettres latines',
     addressAr: 'Adresse en arabe',
   },
+  history: {
+    title: 'Historique',
+    hint: 'Qui a vendu, annulé ou modifié quoi',
+    none: 'L’équipe n’a encore rien fait ici',
+    deleted: 'Compte supprimé',
+    actions: {
+      other: 'Modification',
+      trip: {
+        create: 'Trajet publié',
+        repeat: 'Trajet répété',
+        edit: 'Trajet modifié',
+        status: 'Statut changé',
+        delay: 'Retard annoncé',
+        cancel: 'Trajet annulé',
+      },
+      counter_sale: {
+        create: 'Vente',
+        void: 'Vente annulée',
+        refund: 'Espèces rendues',
+      },
+      vehicle: {
+        create: 'Véhicule ajouté',
+        edit: 'Véhicule modifié',
+        block: 'Dates bloquées',
+        unblock: 'Dates libérées',
+      },
+      rental: {
+        accept: 'Demande acceptée',
+        decline: 'Demande refusée',
+        driver: 'Chauffeur désigné',
+        pickup: 'Véhicule remis',
+        return: 'Véhicule rendu',
+        cancel: 'Location annulée',
+      },
+    },
+  },
 };

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IsSectionStart, ListPane, PANES, useIsDesk, type DeskSection } from '@/components/desk';
 import { Empty } from '@/components/Empty';
@@ -41,9 +41,7 @@ export function Desk({ folder, sections }: { folder: string; sections: DeskSecti
         <View style={styles.list}>
           <ListPane value={{ href: section.href, path }}>
             <IsSectionStart value>
-              <Suspense>
-                <section.List />
-              </Suspense>
+              <section.List />
             </IsSectionStart>
           </ListPane>
         </View>

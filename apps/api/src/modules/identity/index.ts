@@ -13,9 +13,12 @@ export { asSms, sayAmount, sayWhen } from './notifications/wording';
 export { organizationJson } from './organizations/organization-sql';
 export {
   createOrganization,
+  findNamesake,
   listOrganizations,
+  setSuspended,
   staffIdsOf,
   updateOrganization,
   type StoredOrganization,
 } from './organizations/organizations.service';
 export { assertOwnPhotos, eraseUserPhotos, readPhoto, storePhoto } from './photos/photos.service';
+export { ABROAD, OTHER, setSmsBudget, smsUsage } from './sms/budgets.service';

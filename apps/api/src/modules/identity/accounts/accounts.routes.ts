@@ -7,9 +7,10 @@ import {
   verifyCode,
 } from '@intercity/core/contract/identity/accounts';
 import { listSessions, revokeSession } from '@intercity/core/contract/identity/sessions';
+import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
+import { pruning } from '../../../pruning';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { forgetOldCounts } from '../sms/budgets.service';
 import {
   closeSession,
   endOwnSession,
@@ -18,12 +19,16 @@ import {
   rotateSession,
   sessionsOf,
 } from './sessions.service';
-import { forgetOldAttempts, redeemSignInCode } from './sign-in-attempts.service';
+import { redeemSignInCode } from './sign-in-attempts.service';
 import { RESEND_SECONDS } from './sign-in-codes.service';
 import { ensureUser, eraseAccount, readUser, updateUser } from './users.service';
 
 export const accountsModule: Module = {
-  dueWork: [forgetOldAttempts, forgetExpiredSessions, forgetOldCounts],
+  dueWork: [
+    pruning('sign_in_attempts', 'touched_at < $1', MINUTES_PER_DAY),
+    forgetExpiredSessions,
+    pruning('sms_counts', 'day < $1::timestamptz', 400 * MINUTES_PER_DAY),
+  ],
   eraseUser: eraseAccount,
   routes: [
     route(requestCode, async (context, { body }) => {

@@ -1,5 +1,5 @@
 import type { Language } from '@intercity/core/contract/fields';
-import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { transact, type Context, type Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 
@@ -54,10 +54,4 @@ export async function redeemSignInCode(context: Context, phone: string, code: st
   // Thrown after the commit, or the failure would be rolled back.
   if (failures > 0)
     throw new Refusal('wrong_code', { attemptsLeft: MAX_FAILURES - failures, lockMinutes: LOCK_MINUTES });
-}
-
-export async function forgetOldAttempts(context: Context): Promise<void> {
-  await context.db.run(`DELETE FROM sign_in_attempts WHERE touched_at < $1`, [
-    plusMinutes(context.now(), -MINUTES_PER_DAY),
-  ]);
 }

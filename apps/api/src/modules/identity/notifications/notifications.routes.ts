@@ -3,7 +3,9 @@ import {
   markNotificationsRead,
   sendPromotion,
 } from '@intercity/core/contract/identity/notifications';
+import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { transact } from '../../../context';
+import { pruning } from '../../../pruning';
 import { route } from '../../route';
 import type { Module } from '../../module';
 import { eraseNotifications, markRead, readInbox } from './inbox.service';
@@ -14,6 +16,7 @@ import { broadcastPromotion } from './promotions.service';
 export const notificationsModule: Module = {
   notices: [promotion],
   jobs: { [SMS_JOB]: sendNotificationSms },
+  dueWork: [pruning('notifications', 'created_at < $1', 365 * MINUTES_PER_DAY)],
   eraseUser: eraseNotifications,
   routes: [
     route(listNotifications, (context, { caller, query }) => readInbox(context, caller, query)),

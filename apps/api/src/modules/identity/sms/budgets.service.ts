@@ -1,5 +1,5 @@
-import { dayOf, plusDays, type Day } from '@intercity/core/rules/time';
-import type { Context, Scope, Tx } from '../../../context';
+import { dayOf, type Day } from '@intercity/core/rules/time';
+import type { Scope, Tx } from '../../../context';
 
 const HOME = 'MR';
 /** All foreign countries together, so that a flood cannot spend each one's budget in turn. */
@@ -7,7 +7,6 @@ export const ABROAD = 'abroad';
 /** Each country that has no budget of its own. */
 export const OTHER = 'other';
 export const SATELLITE = 'satellite';
-const KEPT_DAYS = 400;
 
 export interface Usage {
   zone: string;
@@ -61,8 +60,4 @@ export function smsUsage({ db }: Pick<Scope, 'db'>, day: Day): Promise<Usage[]> 
      LEFT JOIN sms_counts c ON c.zone = z.zone AND c.day = $1 ORDER BY length(z.zone), z.zone <> '${HOME}', z.zone`,
     [day],
   );
-}
-
-export async function forgetOldCounts({ db, now }: Context): Promise<void> {
-  await db.run(`DELETE FROM sms_counts WHERE day < $1`, [plusDays(dayOf(now()), -KEPT_DAYS)]);
 }

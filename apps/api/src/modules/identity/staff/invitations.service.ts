@@ -20,10 +20,6 @@ export const INVITATION_SMS_JOB = 'invitation-sms';
 export const MAX_INVITATIONS = 100;
 const INVITATION = 'id, phone, level, created_at, expires_at';
 
-export async function forgetOldInvitations({ db, now }: Scope): Promise<void> {
-  await db.run(`DELETE FROM invitations WHERE expires_at <= $1`, [now()]);
-}
-
 /** The answer is the same whether or not the number has an account, or works elsewhere. */
 export async function invite(tx: Tx, manager: Staff, phone: string, level: StaffLevel): Promise<Invitation> {
   const { id, name, nameAr = null } = await lockOrganization(tx, manager.orgId);

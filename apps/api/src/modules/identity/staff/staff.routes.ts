@@ -11,13 +11,13 @@ import {
   withdrawInvitation,
 } from '@intercity/core/contract/identity/staff';
 import { transact, type Context } from '../../../context';
+import { pruning } from '../../../pruning';
 import type { Module } from '../../module';
 import { route, type Caller } from '../../route';
 import { readUser } from '../accounts/users.service';
 import {
   answerInvitation,
   eraseInvitations,
-  forgetOldInvitations,
   INVITATION_SMS_JOB,
   invite,
   openInvitations,
@@ -38,7 +38,7 @@ const answering =
 export const staffModule: Module = {
   notices: [invited],
   jobs: { [INVITATION_SMS_JOB]: sendInvitationSms },
-  dueWork: [forgetOldInvitations],
+  dueWork: [pruning('invitations', 'expires_at <= $1', 0)],
   eraseUser: eraseInvitations,
   routes: [
     route(listStaff, (context, { caller, query }) => membersOf(context, caller.orgId, query)),
