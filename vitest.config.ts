@@ -16,6 +16,7 @@ export default defineConfig({
         test: { name: 'api', include: ['apps/api/**/*.test.ts'], globalSetup: 'apps/api/testing/global-setup.ts' },
       },
       { extends: true, test: { name: 'native', include: ['apps/mobile/native/*.test.ts'] } },
+      { extends: true, test: { name: 'kept', include: ['apps/mobile/lib/kept/*.test.ts'] } },
     ],
   },
 });

@@ -1,4 +1,4 @@
-// Draws the app's icon, adaptive icon (also the splash), notification icon and favicon into apps/mobile/assets.
+// Draws the icons of the phone app (the adaptive one is also its splash) and of the web app.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -25,11 +25,14 @@ const SILHOUETTE = `
   <rect x="-50" y="-50" width="100" height="100" fill="#fff" mask="url(#coach)"/>`;
 
 const PICTURES = [
-  { name: 'icon', size: 1024, scale: 0.86, ground: INK, corner: 0 },
+  { name: 'assets/icon', size: 1024, scale: 0.86, ground: INK, corner: 0 },
   // Android crops this one to the middle two thirds.
-  { name: 'adaptive-icon', size: 1024, scale: 0.58, ground: 'none', corner: 0 },
-  { name: 'notification-icon', size: 96, scale: 1.2, ground: 'none', corner: 0, shape: SILHOUETTE },
-  { name: 'favicon', size: 48, scale: 1.05, ground: INK, corner: 22 },
+  { name: 'assets/adaptive-icon', size: 1024, scale: 0.58, ground: 'none', corner: 0 },
+  { name: 'assets/notification-icon', size: 96, scale: 1.2, ground: 'none', corner: 0, shape: SILHOUETTE },
+  { name: 'web/public/favicon', size: 96, scale: 1.05, ground: INK, corner: 22 },
+  { name: 'web/public/icon-192', size: 192, scale: 0.86, ground: INK, corner: 0 },
+  { name: 'web/public/icon-512', size: 512, scale: 0.86, ground: INK, corner: 0 },
+  { name: 'web/public/icon-maskable', size: 512, scale: 0.72, ground: INK, corner: 0 },
 ];
 
 for (const { name, size, scale, ground, corner, shape = COACH } of PICTURES) {
@@ -39,5 +42,5 @@ for (const { name, size, scale, ground, corner, shape = COACH } of PICTURES) {
   </svg>`;
   await sharp(Buffer.from(svg))
     .png({ palette: true })
-    .toFile(fileURLToPath(new URL(`../apps/mobile/assets/${name}.png`, import.meta.url)));
+    .toFile(fileURLToPath(new URL(`../apps/mobile/${name}.png`, import.meta.url)));
 }

@@ -49,11 +49,11 @@ const config: ExpoConfig = {
       : undefined,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
   },
-  web: { output: 'single', favicon: './assets/favicon.png', lang: 'fr', themeColor: INK },
+  platforms: ['android', 'ios'],
   experiments: { baseUrl: '/app', typedRoutes: true },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY), bugsnag: { apiKey: BUGSNAG_API_KEY } },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: INK }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,10 +1,11 @@
 import { dayOf, type Day, type Instant } from '@intercity/core/rules/time';
 import { useEffect, useState } from 'react';
+import * as z from 'zod';
 import { createStored } from './stored';
 
 /** Smaller differences are the network's delay, and would make countdowns stutter. */
 const TOLERANCE_MS = 2000;
-const useClock = createStored('clock', { offsetMs: 0 });
+const useClock = createStored('clock', z.object({ offsetMs: z.number() }), { offsetMs: 0 });
 
 let lastHeard: Instant = '';
 

@@ -44,7 +44,7 @@ function SignedIn({ user }: { user: User }): ReactNode {
 function SignInFirst(): ReactNode {
   const [href] = useState(useUnstableGlobalHref() as Href);
   useEffect(() => {
-    if (useSession.getState().endedBy !== 'user') useAskedLink.setState({ href });
+    if (useSession.getState().endedBy === null) useAskedLink.setState({ href });
   }, [href]);
   return <StartScreen />;
 }

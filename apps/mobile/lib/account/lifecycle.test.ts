@@ -17,7 +17,7 @@ const threePolls = () => Promise.allSettled([api(getMe, {}), api(listBookings, A
 
 async function signInWithSpentToken(phone: string) {
   await signIn({ ...(await signInOverHttp(phone)), accessToken: 'expired' });
-  cacheAnswer(listBookings, ALL, KEPT_ANSWER, { keep: true });
+  cacheAnswer(listPayments, ALL, KEPT_ANSWER, { keep: true });
 }
 
 async function restart() {
@@ -31,7 +31,7 @@ afterEach(() => {
   closeOfflineCache();
 });
 
-test('case 20: three polls refused together share one refresh, and all succeed', async () => {
+test('three polls refused together share one refresh, and all succeed', async () => {
   await signInWithSpentToken(phoneNumber(200));
   const send = jest.spyOn(transport, 'send');
   expect((await threePolls()).map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);
@@ -39,7 +39,7 @@ test('case 20: three polls refused together share one refresh, and all succeed',
   expect(paths).toEqual(['/auth/refresh', '/bookings', '/bookings', '/me', '/me', '/payments', '/payments']);
 });
 
-test('case 20: when the answer to a refresh is lost, the session and the kept tickets stay', async () => {
+test('when the answer to a refresh is lost, the session and the kept tickets stay', async () => {
   await signInWithSpentToken(phoneNumber(201));
   const send = jest.spyOn(transport, 'send').mockImplementation(async (call, ...rest) => {
     const answer = await realSend(call, ...rest);
@@ -50,30 +50,30 @@ test('case 20: when the answer to a refresh is lost, the session and the kept ti
   send.mockRestore();
 
   await restart();
-  expect(cachedAnswer(listBookings, ALL)).toEqual(KEPT_ANSWER);
+  expect(cachedAnswer(listPayments, ALL)).toEqual(KEPT_ANSWER);
   expect((await api(getMe, {})).phone).toBe(`+222${phoneNumber(201)}`);
 });
 
 test('a kept answer that is removed does not come back after a restart', async () => {
   await signInWithSpentToken(phoneNumber(204));
-  queryClient.removeQueries({ queryKey: keyOf(listBookings, ALL) });
+  queryClient.removeQueries({ queryKey: keyOf(listPayments, ALL) });
   await restart();
-  expect(cachedAnswer(listBookings, ALL)).toBeUndefined();
+  expect(cachedAnswer(listPayments, ALL)).toBeUndefined();
 });
 
-test('kept answers are their owner’s alone, outlive a refused session, and go with a deliberate sign-out', async () => {
+test('kept answers outlive an expired session and a restart, and go when someone else signs in', async () => {
   const owner = await signInOverHttp(phoneNumber(202));
-  await signIn({ ...owner, accessToken: 'expired', refreshToken: 'revoked' });
-  cacheAnswer(listBookings, ALL, KEPT_ANSWER, { keep: true });
+  await signIn({ ...owner, accessToken: 'expired', refreshToken: 'expired' });
+  cacheAnswer(listPayments, ALL, KEPT_ANSWER, { keep: true });
   await expect(api(getMe, {})).rejects.toMatchObject({ code: 'session_ended' });
-  expect(useSession.getState().user).toBeNull();
+  await restart();
+  expect(useSession.getState()).toMatchObject({ tokens: null, user: { id: owner.user.id } });
+  expect(cachedAnswer(listPayments, ALL)).toEqual(KEPT_ANSWER);
+  await signIn(owner);
+  expect(cachedAnswer(listPayments, ALL)).toEqual(KEPT_ANSWER);
 
   await signIn(await signInOverHttp(phoneNumber(203)));
-  expect(cachedAnswer(listBookings, ALL)).toBeUndefined();
-  await signIn(owner);
-  expect(cachedAnswer(listBookings, ALL)).toEqual(KEPT_ANSWER);
-
-  await signOut();
+  expect(cachedAnswer(listPayments, ALL)).toBeUndefined();
   await signIn(await signInOverHttp(phoneNumber(202)));
-  expect(cachedAnswer(listBookings, ALL)).toBeUndefined();
+  expect(cachedAnswer(listPayments, ALL)).toBeUndefined();
 });

@@ -3,6 +3,7 @@ import type { Instant } from '@intercity/core/rules/time';
 import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { lastServerTime } from '../clock';
+import type { Keep } from '../kept/kept-calls';
 import { useConnection } from '../online';
 import { ApiError } from './api-error';
 
@@ -67,11 +68,11 @@ export function cacheAnswer<C extends Call>(
   call: C,
   request: RequestOf<C>,
   answer: ResponseOf<C>,
-  { keep = false } = {},
+  { keep }: { keep?: Keep<C> } = {},
 ): void {
   const queryKey = keyOf(call, request);
   void queryClient.cancelQueries({ queryKey, exact: true });
-  store(queryKey, answer, keep);
+  store(queryKey, answer, keep === true);
 }
 
 /** Stores a list's items as the answers of their own call. One that came while the list was on its way is newer, and stays. */

@@ -4,7 +4,7 @@ import { checkConnection, markOnline } from '../online';
 import { refreshTokens } from './refresh';
 import { useSession } from '../session/store';
 import { API_URL } from './address';
-import { hasCode } from './api-error';
+import { ApiError, hasCode } from './api-error';
 import { filePart, type LocalFile } from './file-part';
 import { pathOf, send, type Parts } from './transport';
 
@@ -41,9 +41,15 @@ async function uploadConfig(
 
 async function sendAsUser(call: Call, parts: Parts, config: AxiosRequestConfig): Promise<AxiosResponse> {
   const { tokens, user } = useSession.getState();
-  if (call.access === 'public' || !tokens) return send(call, parts, config);
-  const sendWith = (token: string): Promise<AxiosResponse> =>
-    send(call, parts, { ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
+  if (call.access === 'public' || (call.access === 'optional' && !tokens)) return send(call, parts, config);
+  if (!tokens) throw new ApiError(user ? 'session_ended' : 'unauthenticated', 401);
+  const sendWith = async (token: string): Promise<AxiosResponse> => {
+    const headers = { ...config.headers, Authorization: `Bearer ${token}` };
+    const response = await send(call, parts, { ...config, headers });
+    // It must not reach the next user's storage.
+    if (useSession.getState().user?.id !== user?.id) throw new ApiError('session_ended', 401);
+    return response;
+  };
   try {
     return await sendWith(tokens.accessToken);
   } catch (error) {

@@ -14,6 +14,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import type { Keep } from '../kept/kept-calls';
 import { FRESH_MS, KEPT, keyOf, queryClient } from './cache';
 import type { Topic } from './changes';
 import { api } from './client';
@@ -26,10 +27,10 @@ export type Write<C extends Call> = UseMutationResult<ResponseOf<C>, Error, Requ
 
 const FRESH_MS_PER_FURTHER_PAGE = 60_000;
 
-interface ReadOptions {
+interface ReadOptions<C extends Call> {
   enabled?: boolean;
   /** Readable offline and after a restart, until the user signs out. */
-  keep?: boolean;
+  keep?: Keep<C>;
   /** Shows the last answer while that of a changed request loads. */
   keepPrevious?: boolean;
   staleTime?: number;
@@ -37,17 +38,23 @@ interface ReadOptions {
   follows?: Topic[];
 }
 
-interface QueryOptions<Answer> extends ReadOptions {
+interface QueryOptions<C extends Call> extends ReadOptions<C> {
   /** Milliseconds between polls, which run only while the screen is in view. */
-  poll?: number | false | ((answer: Answer | undefined) => number | false);
+  poll?: number | false | ((answer: ResponseOf<C> | undefined) => number | false);
 }
 
-function useReadOptions({ enabled = true, keep, keepPrevious, staleTime, follows }: ReadOptions): object {
+function useReadOptions<C extends Call>({
+  enabled = true,
+  keep,
+  keepPrevious,
+  staleTime,
+  follows,
+}: ReadOptions<C>): object {
   // A screen under another stops polling, and reloads what is stale when it is back in view.
   const isFocused = useIsFocused();
   return {
     enabled: enabled && isFocused,
-    ...(keep && KEPT),
+    ...(keep === true && KEPT),
     ...(follows && { meta: { follows } }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(staleTime !== undefined && { staleTime }),
@@ -57,7 +64,7 @@ function useReadOptions({ enabled = true, keep, keepPrevious, staleTime, follows
 export function useApiQuery<C extends Call>(
   call: C,
   request: RequestOf<C>,
-  { poll, ...options }: QueryOptions<ResponseOf<C>> = {},
+  { poll, ...options }: QueryOptions<C> = {},
 ): Read<C> {
   return useQuery<ResponseOf<C>>({
     ...useReadOptions(options),
@@ -106,7 +113,7 @@ export function prefetchPages<C extends Call>(call: C, request: RequestOf<C>): v
 export function useApiPages<C extends Call>(
   call: C,
   request: RequestOf<C>,
-  { poll, ...options }: ReadOptions & { poll?: number } = {},
+  { poll, ...options }: ReadOptions<C> & { poll?: number } = {},
 ): Paged<C> {
   return useInfiniteQuery({
     // Going stale reloads every page, one after the other.

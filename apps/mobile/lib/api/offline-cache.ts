@@ -1,52 +1,55 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryKey } from '@tanstack/react-query';
+import { readKeptAnswer, type KeptAnswer } from '../kept/records';
+import { FORMAT_VERSION, storageKey } from '../stored';
 import { KEPT, queryClient } from './cache';
 
 // One record for each answer: Android refuses to read a record of more than 2 MB.
-const prefixOf = (userId: string): string => `intercity.kept.${userId}.`;
+const ANYONES = storageKey('kept.');
 let stopWriting: (() => void) | undefined;
-
-async function keysOf(userId: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId)));
-}
 
 export function closeOfflineCache(): void {
   stopWriting?.();
   queryClient.clear();
 }
 
-/** Loads what this user kept, then writes each kept answer as it arrives. Nothing ages out, but removing a query erases it. */
-export async function openOfflineCache(userId: string): Promise<void> {
-  const records = await AsyncStorage.multiGet(await keysOf(userId));
-  closeOfflineCache();
+function restore({ version, queryKey, data, updatedAt }: KeptAnswer): void {
+  if (version > FORMAT_VERSION || queryClient.getQueryData(queryKey) !== undefined) return;
+  const query = queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions({ queryKey, ...KEPT }));
+  query.setData(data, { updatedAt, manual: true });
+  query.invalidate();
+}
+
+function writeAnswersUnder(prefix: string): () => void {
   const cache = queryClient.getQueryCache();
   const written = new WeakMap<object, string>();
-  for (const [, record] of records) {
-    if (!record) continue;
-    const { queryKey, data, updatedAt } = JSON.parse(record) as {
-      queryKey: QueryKey;
-      data: unknown;
-      updatedAt: number;
-    };
-    const query = cache.build(queryClient, queryClient.defaultQueryOptions({ queryKey, ...KEPT }));
-    query.setData(data, { updatedAt, manual: true });
-    query.invalidate();
-  }
-  stopWriting = cache.subscribe(({ type, query }) => {
+  return cache.subscribe(({ type, query }) => {
     const { data, dataUpdatedAt: updatedAt } = query.state as { data: unknown; dataUpdatedAt: number };
     if (query.gcTime !== KEPT.gcTime || data === undefined) return;
-    const key = prefixOf(userId) + query.queryHash;
+    const key = prefix + query.queryHash;
     if (type === 'removed') return void AsyncStorage.removeItem(key).catch(() => undefined);
     // A screen may still hold a query that was removed.
     if (cache.get(query.queryHash) !== query) return;
     if (type !== 'updated' && written.has(query)) return;
-    const record = JSON.stringify({ queryKey: query.queryKey as QueryKey, data, updatedAt });
+    const answer: KeptAnswer = { version: FORMAT_VERSION, queryKey: query.queryKey as QueryKey, data, updatedAt };
+    const record = JSON.stringify(answer);
     if (written.get(query) === record) return;
     written.set(query, record);
     AsyncStorage.setItem(key, record).catch(() => written.delete(query));
   });
 }
 
-export async function eraseOfflineCache(userId: string): Promise<void> {
-  await AsyncStorage.multiRemove(await keysOf(userId));
+/** Loads what this user kept, then writes each kept answer as it arrives. Nothing ages out, but removing a query erases it. */
+export async function openOfflineCache(userId: string): Promise<void> {
+  const prefix = `${ANYONES}${userId}.`;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ANYONES));
+  // Release 0.1.0 left behind the records of a user whose session had ended.
+  await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
+  const records = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+  stopWriting?.();
+  for (const [, record] of records) {
+    const { answer } = readKeptAnswer(record);
+    if (answer) restore(answer);
+  }
+  stopWriting = writeAnswersUnder(prefix);
 }

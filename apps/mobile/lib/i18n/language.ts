@@ -1,11 +1,14 @@
 import type { Language } from '@intercity/core/contract/fields';
 import { getLocales } from 'expo-localization';
+import * as z from 'zod';
 import { createStored } from '../stored';
 import { LANGUAGES, loadLanguage, translator, type Translate } from '@/locales/translator';
 
 export { translator, type Translate };
 
-export const useLanguageChoice = createStored<{ chosen: Language | null }>('language', { chosen: null });
+export const useLanguageChoice = createStored('language', z.object({ chosen: z.enum(LANGUAGES).nullable() }), {
+  chosen: null,
+});
 
 const phoneLanguage = LANGUAGES.find((language) => language === getLocales()[0].languageCode) ?? 'fr';
 

@@ -9,3 +9,8 @@ export function useUser(): User {
   if (!user) throw new Error('useUser needs a signed-in screen');
   return user;
 }
+
+/** For a screen that visitors see too. Null until they have signed in. */
+export function useUserIfAny(): User | null {
+  return use(UserContext);
+}

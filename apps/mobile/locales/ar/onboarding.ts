@@ -27,6 +27,10 @@ export const onboarding: Arabic<typeof english> = {
     subtitle: 'يظهر اسمك على تذاكرك وحجوزات التأجير.',
     label: 'الاسم الكامل',
   },
+  ended: {
+    account_deleted: 'تم حذف حسابك، ولم يبقَ شيء من بياناته على هذا الهاتف.',
+    signed_out: 'تم تسجيل خروج هذا الهاتف عن بُعد، ومُسح كل ما كان محفوظًا فيه.',
+  },
   demo: {
     banner: 'نسخة تجريبية',
     open: 'الحسابات والساعة',

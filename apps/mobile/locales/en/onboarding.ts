@@ -24,6 +24,10 @@ export const onboarding = {
     subtitle: 'It goes on your tickets and rentals.',
     label: 'Full name',
   },
+  ended: {
+    account_deleted: 'Your account has been deleted. This phone no longer holds any of its data.',
+    signed_out: 'This phone was signed out from elsewhere, and what it kept has been erased.',
+  },
   demo: {
     banner: 'Demo',
     open: 'Accounts and clock',

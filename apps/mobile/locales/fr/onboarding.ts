@@ -27,6 +27,10 @@ export const onboarding: French<typeof english> = {
     subtitle: 'Votre nom figure sur vos billets et vos locations.',
     label: 'Nom complet',
   },
+  ended: {
+    account_deleted: 'Votre compte a été supprimé. Ce téléphone n’en garde plus aucune donnée.',
+    signed_out: 'Ce téléphone a été déconnecté à distance, et ce qu’il conservait a été effacé.',
+  },
   demo: {
     banner: 'Démo',
     open: 'Comptes et horloge',

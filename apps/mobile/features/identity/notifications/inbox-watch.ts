@@ -1,5 +1,6 @@
 import { listNotifications, type Notification } from '@intercity/core/contract/identity/notifications';
 import { QueryObserver } from '@tanstack/react-query';
+import * as z from 'zod';
 import { keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { createStored } from '@/lib/stored';
@@ -8,13 +9,14 @@ import type { PushGateway } from './push-gateway.types';
 export const LATEST = { query: { limit: 20 } };
 const POLL_MS = 15_000;
 
+const seen = z.object({ userId: z.string().nullable(), ids: z.array(z.string()) });
 /** Null until this phone has seen the user's list once: what came before signing in is not news. */
-const useSeen = createStored<{ userId: string | null; ids: string[] }>('seen-notifications', { userId: null, ids: [] });
+const useSeen = createStored('seen-notifications', seen, { userId: null, ids: [] });
 
 function takeNews(userId: string, latest: Notification[]): Notification[] {
-  const seen = useSeen.getState();
+  const before = useSeen.getState();
   useSeen.setState({ userId, ids: latest.map(({ id }) => id) });
-  return seen.userId === userId ? latest.filter(({ id }) => !seen.ids.includes(id)).reverse() : [];
+  return before.userId === userId ? latest.filter(({ id }) => !before.ids.includes(id)).reverse() : [];
 }
 
 /** Polls while the app is in view, and reports each notification once, also across restarts. Returns its stop. */

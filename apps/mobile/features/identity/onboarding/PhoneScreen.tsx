@@ -32,7 +32,7 @@ export function PhoneScreen(): ReactNode {
       back={() => router.dismissTo('/language')}
       footer={<Button label={t('onboarding.phone.submit')} busy={busy} onPress={submit} />}
     >
-      {endedBy === 'server' && <Banner message={t('errors.session_ended')} />}
+      {endedBy !== null && endedBy !== 'user' && <Banner message={t(`onboarding.ended.${endedBy}`)} />}
       <PhoneField
         control={control}
         name="phone"

@@ -1,9 +1,10 @@
+import * as z from 'zod';
 import { createStored } from '@/lib/stored';
 
 const MOST_REMEMBERED = 20;
 
 /** The advice that this phone has shown, by `adviceKey`, so that Home stops pressing it. */
-export const useReadAdvice = createStored<{ keys: string[] }>('read-advice', { keys: [] });
+export const useReadAdvice = createStored('read-advice', z.object({ keys: z.array(z.string()) }), { keys: [] });
 
 export function markAdviceRead(key: string): void {
   const { keys } = useReadAdvice.getState();

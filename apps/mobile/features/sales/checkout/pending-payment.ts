@@ -1,12 +1,14 @@
 import { minutesBetween } from '@intercity/core/rules/time';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import * as z from 'zod';
 import { serverNow } from '@/lib/clock';
 import { createStored } from '@/lib/stored';
 
 const RESUME_MINUTES = 30;
-const usePending = createStored<{ payment: { userId: string; orderId: string; startedAt: string } | null }>(
+const usePending = createStored(
   'pending-payment',
+  z.object({ payment: z.object({ userId: z.string(), orderId: z.string(), startedAt: z.string() }).nullable() }),
   { payment: null },
 );
 let startedInThisRun = false;

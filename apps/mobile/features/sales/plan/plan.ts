@@ -1,22 +1,25 @@
-import { dayOf, type Day } from '@intercity/core/rules/time';
+import { dayOf } from '@intercity/core/rules/time';
 import { firstTravelDay } from '@intercity/core/rules/travel-day';
+import * as z from 'zod';
 import { useNow } from '@/lib/clock';
-import { createOwnStore } from '@/lib/own-store';
+import { createStored } from '@/lib/stored';
+
+const planSchema = z.object({
+  mode: z.enum(['travel', 'rent']),
+  origin: z.string().nullable(),
+  destination: z.string().nullable(),
+  day: z.string(),
+  returnDay: z.string().nullable(),
+  /** The seats wanted, of which `children` are for children. Infants have none. */
+  partySize: z.int(),
+  children: z.int().optional(),
+  infants: z.int().optional(),
+});
 
 /** What the Travel and Rent forms share. */
-export interface Plan {
-  mode: 'travel' | 'rent';
-  origin: string | null;
-  destination: string | null;
-  day: Day;
-  returnDay: Day | null;
-  /** The seats wanted, of which `children` are for children. Infants have none. */
-  partySize: number;
-  children?: number;
-  infants?: number;
-}
+export type Plan = z.output<typeof planSchema>;
 
-const [useStoredPlan, changeStoredPlan] = createOwnStore<Plan>('plan', {
+const useStoredPlan = createStored('plan', planSchema, {
   mode: 'travel',
   origin: 'nouakchott',
   destination: null,
@@ -26,7 +29,7 @@ const [useStoredPlan, changeStoredPlan] = createOwnStore<Plan>('plan', {
 });
 
 export function changePlan(change: Partial<Plan>): void {
-  changeStoredPlan(() => change);
+  useStoredPlan.setState(change);
 }
 
 /** A plan left from an earlier visit never lies in the past. */

@@ -1,11 +1,7 @@
-import {
-  getManifest,
-  MAX_SCANS_PER_SYNC,
-  syncScans,
-  type ScanResult,
-} from '@intercity/core/contract/transport/boarding';
-import type { LocalBoarding, Presented } from '@intercity/core/rules/transport/offline-boarding';
+import { getManifest, MAX_SCANS_PER_SYNC, syncScans } from '@intercity/core/contract/transport/boarding';
+import type { LocalBoarding } from '@intercity/core/rules/transport/offline-boarding';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
+import * as z from 'zod';
 import { invalidate } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
@@ -15,19 +11,23 @@ import { whenRestored } from '../staff/stored-work';
 import { KEPT_DAYS, unboardLocally } from './manifests';
 
 /** A ticket that this phone let on board. */
-export interface PhoneScan extends LocalBoarding {
-  id: string;
+const phoneScan = z.object({
+  id: z.string(),
   /** Only this carrier's staff can send it. */
-  carrierId: string;
-  presented: Presented;
-  seats: string[];
-  revision: number;
-  /** The server's answer to this revision; null until it is sent. */
-  answer: ScanResult | null;
-}
+  carrierId: z.string(),
+  tripId: z.string(),
+  bookingId: z.string(),
+  presented: z.union([z.object({ qrToken: z.string() }), z.object({ code: z.string() })]),
+  seats: z.array(z.string()),
+  scannedAt: z.string(),
+  revision: z.int(),
+  /** The server's answer to this revision; null until it is sent. One that cannot be read is asked for again. */
+  answer: syncScans.response.shape.results.element.nullable().catch(null),
+});
+export type PhoneScan = z.output<typeof phoneScan>;
 
 /** Not tied to a session, so that signing out loses no scan. It holds no names. */
-export const useScanQueue = createStored<{ scans: PhoneScan[] }>('scans', { scans: [] });
+export const useScanQueue = createStored('scans', z.object({ scans: z.array(phoneScan) }), { scans: [] });
 
 function changeScans(change: (scans: PhoneScan[]) => PhoneScan[]): void {
   useScanQueue.setState(({ scans }) => ({ scans: change(scans) }));

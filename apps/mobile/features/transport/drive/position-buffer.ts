@@ -1,6 +1,8 @@
+import { id, instant, point } from '@intercity/core/contract/fields';
 import { MAX_POSITIONS_PER_REPORT, reportPositions, type Position } from '@intercity/core/contract/transport/tracking';
-import { minutesBetween, type Instant } from '@intercity/core/rules/time';
+import { minutesBetween } from '@intercity/core/rules/time';
 import { POSITION_INTERVAL_SECONDS } from '@intercity/core/rules/transport/tracking';
+import * as z from 'zod';
 import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
@@ -14,17 +16,18 @@ export interface Fix {
   coords: { latitude: number; longitude: number; speed: number | null };
 }
 
-interface Drive {
-  tripId: string | null;
+const drive = z.object({
+  tripId: id.nullable(),
   /** Whose position it is. Anyone else's session ends the drive. */
-  userId: string | null;
-  isSharing: boolean;
-  unsent: Position[];
-  lastFixAt: Instant | null;
-}
+  userId: id.nullable(),
+  isSharing: z.boolean(),
+  unsent: z.array(point.extend({ speedKmh: z.number(), recordedAt: instant })),
+  lastFixAt: instant.nullable(),
+});
+type Drive = z.output<typeof drive>;
 
 export const NO_DRIVE: Drive = { tripId: null, userId: null, isSharing: false, unsent: [], lastFixAt: null };
-export const useDrive = createStored('drive', NO_DRIVE);
+export const useDrive = createStored('drive', drive, NO_DRIVE);
 
 const KMH_PER_METRE_A_SECOND = 3.6;
 const TOP_SPEED_KMH = 300;

@@ -1,7 +1,8 @@
 import { MOST_RECENT_ROUTES } from '@intercity/core/contract/transport/search';
-import { createOwnStore } from '@/lib/own-store';
+import * as z from 'zod';
+import { createStored } from '@/lib/stored';
 
-const [useSearches, changeSearches] = createOwnStore<{ routes: string[] }>('searched-routes', { routes: [] });
+const useSearches = createStored('searched-routes', z.object({ routes: z.array(z.string()) }), { routes: [] });
 
 /** `origin:dest` pairs, newest first. */
 export function useSearchedRoutes(): string[] {
@@ -9,7 +10,7 @@ export function useSearchedRoutes(): string[] {
 }
 
 export function rememberRoute(origin: string, dest: string): void {
-  changeSearches(({ routes }) => ({
+  useSearches.setState(({ routes }) => ({
     routes: [...new Set([`${origin}:${dest}`, ...routes])].slice(0, MOST_RECENT_ROUTES),
   }));
 }
