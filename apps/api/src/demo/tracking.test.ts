@@ -3,7 +3,7 @@ import { getManifest } from '@intercity/core/contract/transport/boarding';
 import { listBookings } from '@intercity/core/contract/transport/bookings';
 import { listCarrierTrips } from '@intercity/core/contract/transport/timetable';
 import { getTracking } from '@intercity/core/contract/transport/tracking';
-import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
+import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { clientOf } from '../../testing/client';
 import { startTestApi } from '../../testing/test-api';
@@ -38,7 +38,9 @@ async function trackAfter(minutes: number) {
 it.each(['20000001', '20000002'])('the next trip from Nouakchott of %s has passengers and a pick-up', async (phone) => {
   const staff = await signIn(phone);
   const { items } = await staff.call(listCarrierTrips, { query: {} });
-  const next = items.find(({ originCity, status }) => originCity === 'nouakchott' && status === 'scheduled');
+  // In the last hour it is too late for a pick-up.
+  const soonest = plusMinutes(api.context.now(), 60);
+  const next = items.find(({ originCity, departAt }) => originCity === 'nouakchott' && departAt > soonest);
   const { passengers, pickups } = await staff.call(getManifest, { params: { id: String(next?.id) } });
   expect(pickups).toMatchObject([{ district: 'tevragh-zeina' }]);
   expect(passengers.length).toBeGreaterThan(2);
