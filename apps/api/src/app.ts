@@ -7,6 +7,7 @@ import { dispatch } from './middleware/dispatch';
 import { errorEnvelope } from './middleware/error-envelope';
 import { httpsOnly } from './middleware/https-only';
 import { rateLimits } from './middleware/rate-limits';
+import { recordRequests } from './middleware/request-record';
 import { Refusal } from './refusal';
 import { webApp } from './middleware/web-app';
 
@@ -19,6 +20,7 @@ export interface TrustedSources {
 
 export function createApp(context: Context, { trustedProxies = [], allowedOrigins = [] }: TrustedSources): Express {
   const app = express().disable('x-powered-by').disable('etag').set('trust proxy', trustedProxies);
+  app.use(recordRequests(context));
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, context.now());
     response.setHeader('X-Content-Type-Options', 'nosniff');

@@ -6,9 +6,11 @@ import { StartupError } from './config/settings';
 import { DatabaseUnavailable } from './db/sql';
 import { asOperator, migrateProduction, type OperatorTx } from './production/database';
 import { addOrganization, describeOrganizations, editOrganization } from './production/organizations';
+import { movePhotosToBucket } from './production/photos';
 import { addStaff, describeStaff, removeStaff } from './production/staff';
 import { writeStatement } from './production/statement';
 import type { RunningServer } from './server';
+import { Unavailable } from './unavailable';
 
 function runUntilSignalled(server: RunningServer, greeting: string): void {
   let stopping: Promise<void> | undefined;
@@ -89,9 +91,17 @@ program
   .option('--to <YYYY-MM-DD>', 'the last day, included')
   .action(print(writeStatement));
 
+program
+  .command('photos')
+  .description('manage the photo store')
+  .command('move')
+  .description('move the photos in DATA_DIR to the bucket at S3_URL')
+  .action(async () => console.log(await movePhotosToBucket()));
+
 function fail(error: unknown): never {
   if (error instanceof StartupError) console.error(error.message);
   else if (error instanceof DatabaseUnavailable) console.error(`${error.message} Check DATABASE_URL.`);
+  else if (error instanceof Unavailable) console.error(error.message);
   // Node's own report would print every field of the error, a row's values included.
   else createLogger('error', process.stderr).fatal({ err: error }, 'stopped by an unexpected error');
   process.exit(1);

@@ -5,7 +5,6 @@ import { warnSparingly } from './config/logger';
 import type { commonSettings } from './config/settings';
 import type { Context, Environment } from './context';
 import { startJobQueue } from './db/job-queue';
-import { DatabaseUnavailable } from './db/sql';
 import { startDueWorkTimer } from './due-work';
 import { listen } from './listener';
 import { countedSms, countedWallet } from './metrics/counted-gateways';
@@ -15,7 +14,7 @@ import { idempotencyModule } from './middleware/idempotency-keys';
 import type { Module } from './modules/module';
 import { AREA_MODULES } from './modules/all';
 import { systemModule } from './system/system.routes';
-import { Busy } from './turns';
+import { Unavailable } from './unavailable';
 
 // A wallet call that is cut short is safe: its payment was recorded first, and the next process checks it.
 const STOP_MS = 25_000;
@@ -72,8 +71,7 @@ export async function startServer(environment: Environment, options: ServerOptio
     inBackground(work) {
       const tracked: Promise<void> = work
         .catch((error: unknown) => {
-          if (error instanceof DatabaseUnavailable || error instanceof Busy)
-            warnSparingly(environment.log, error.message);
+          if (error instanceof Unavailable) warnSparingly(environment.log, error.message);
           else environment.log.error({ err: error }, 'background work failed');
         })
         .then(() => void background.delete(tracked));

@@ -1,7 +1,8 @@
 import { Semaphore, withTimeout, type SemaphoreInterface } from 'async-mutex';
+import { Unavailable } from './unavailable';
 
 /** Work that was not begun, or was undone, because it would have waited too long. It can be tried again. */
-export class Busy extends Error {}
+export class Busy extends Unavailable {}
 
 export interface Turns {
   /** Runs `work` when its turn comes in the line of that name. */

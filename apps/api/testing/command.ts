@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
@@ -20,6 +20,8 @@ export interface Command {
   run(settings: Settings, ...words: string[]): Promise<{ exitCode: number | null; output: string }>;
   start(settings: Settings, mode: 'demo' | 'serve'): Promise<ServerProcess>;
   newFolder(): string;
+  /** Holds the command as `intercity`, for a shell's PATH. */
+  folder: string;
 }
 
 const ROOT = join(import.meta.dirname, '../../..');
@@ -29,6 +31,7 @@ export function buildCommand(): Command {
   const bundle = join(ROOT, 'dist', `test-${randomUUID()}`);
   execFileSync(process.execPath, [join(ROOT, 'scripts/build-server.mjs'), bundle]);
   const scratch = mkdtempSync(join(tmpdir(), 'intercity-command-'));
+  symlinkSync(join(bundle, 'intercity.js'), join(scratch, 'intercity'));
   const stops: ServerProcess['stop'][] = [];
   afterAll(async () => {
     await Promise.all(stops.map((stop) => stop('SIGKILL')));
@@ -55,6 +58,7 @@ export function buildCommand(): Command {
   }
 
   return {
+    folder: scratch,
     newFolder: () => join(scratch, randomUUID()),
     async run(settings, ...words) {
       const { ended, output } = launch(settings, words);

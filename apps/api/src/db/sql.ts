@@ -1,3 +1,5 @@
+import { Unavailable } from '../unavailable';
+
 /**
  * Rows come back with camelCase names (`fare_mru` is `fareMRU`), times as ISO strings, amounts as decimal strings and
  * counts as numbers. Pass JSON values through `JSON.stringify`.
@@ -26,7 +28,7 @@ export interface Database extends Sql {
 }
 
 /** The database cannot be reached. Whether a commit under way took effect is unknown. */
-export class DatabaseUnavailable extends Error {}
+export class DatabaseUnavailable extends Unavailable {}
 
 export interface Table {
   columns: string[];

@@ -8,7 +8,7 @@ import { handleOnce } from './idempotency';
 import type { RateLimits } from './rate-limits';
 import { Refusal } from '../refusal';
 import type { Route } from '../modules/route';
-import { readUpload } from './upload';
+import { withUpload } from './upload';
 
 const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
 // Whatever the Content-Type says: a bearer token, not a cookie, admits a caller, so a foreign form gains nothing.
@@ -38,12 +38,15 @@ export function dispatch(context: Context, route: Route, limits?: RateLimits): R
       caller,
       params: call.params && validatedPath(call.params, request.params),
       query: call.query && validated(call.query, withoutBlanks(request.query)),
-      file: call.upload ? await readUpload(call.upload, request, response) : undefined,
       body: call.body && validated(call.body, request.body ?? {}),
-      idempotencyKey: key,
     };
-    const result =
-      key && !call.idempotent ? handleOnce(context, route, incoming, key) : route.handle(context, incoming as never);
+    const handle = async (file?: Buffer): Promise<unknown> =>
+      key
+        ? handleOnce(context, route, { ...incoming, file }, key)
+        : route.handle(context, { ...incoming, file } as never);
+    const result = call.upload
+      ? withUpload({ field: call.upload, userId: caller?.id ?? '', request, response }, handle)
+      : handle();
     answer(call, await result, request, response);
   };
   return call.body && !call.upload ? [jsonBody, run] : [run];

@@ -3,9 +3,8 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { warnSparingly } from '../config/logger';
-import { DatabaseUnavailable } from '../db/sql';
 import { Refusal } from '../refusal';
-import { Busy } from '../turns';
+import { Unavailable } from '../unavailable';
 import { REQUEST_ID_HEADER, routeOf } from './request-record';
 
 // Express and its body parser give a status to what they cannot read.
@@ -13,8 +12,7 @@ const unreadableRequest = z.object({ status: z.number().min(400).max(499) });
 
 function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable || error instanceof Busy)
-    return new Refusal('unavailable', { retryAfterSeconds: 5 });
+  if (error instanceof Unavailable) return new Refusal('unavailable', { retryAfterSeconds: 5 });
   const status = unreadableRequest.safeParse(error).data?.status;
   if (status === undefined) return undefined;
   return new Refusal(status === 413 ? 'too_large' : status === 404 ? 'not_found' : 'malformed_request');
@@ -27,7 +25,7 @@ export function errorEnvelope(log: Logger): ErrorRequestHandler {
     const requestId = response.getHeader(REQUEST_ID_HEADER);
     if (!refusal)
       log.error({ err: error, requestId, method: request.method, route: routeOf(request) }, 'request failed');
-    if (error instanceof DatabaseUnavailable || error instanceof Busy) warnSparingly(log, error.message);
+    if (error instanceof Unavailable) warnSparingly(log, error.message);
     // A file that failed to open has set its own headers.
     for (const header of ['Content-Encoding', 'Content-Type', 'ETag']) response.removeHeader(header);
     response.setHeader('Cache-Control', 'no-store');

@@ -24,7 +24,6 @@ type CallerOf<C extends Call> = C['access'] extends 'public'
 
 export type Incoming<C extends Call> = ParsedRequestOf<C> & {
   caller: CallerOf<C>;
-  idempotencyKey: string | undefined;
 } & (C extends { upload: string } ? { file: Buffer } : unknown);
 
 type Outgoing<C extends Call> = C extends { mediaType: string } ? Buffer : ResponseOf<C>;

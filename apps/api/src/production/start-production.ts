@@ -6,6 +6,7 @@ import { commonSettings, databaseUrl, readSettings, StartupError } from '../conf
 import { rememberOnce } from '../db/installation';
 import { openPostgres } from '../db/postgres';
 import type { Sql } from '../db/sql';
+import { bucketSettings, configuredBucket } from '../gateways/files/configured-bucket';
 import { photoFolder } from '../gateways/files/folder';
 import { kannelGateway, kannelSettings } from '../gateways/sms/kannel';
 import { configuredWallets, walletSettings } from '../gateways/wallets/configured-wallets';
@@ -23,14 +24,15 @@ const key = z
 const productionSettings = commonSettings
   .extend({
     DATABASE_URL: databaseUrl,
-    DATA_DIR: z.string(),
+    DATA_DIR: z.string().optional(),
     TOKEN_KEY: key,
     DATA_KEY: key,
     TICKET_KEY: key,
     RATE_LIMITS: z.literal('on', 'can be turned off only in the demo').optional(),
     ...kannelSettings.shape,
   })
-  .and(walletSettings);
+  .and(walletSettings)
+  .and(bucketSettings);
 
 /** With another key, stored numbers would not open and sold tickets would not scan. */
 async function refuseChangedKeys(db: Sql, keys: Keys): Promise<void> {
@@ -42,7 +44,8 @@ async function refuseChangedKeys(db: Sql, keys: Keys): Promise<void> {
 }
 
 export async function startProduction(variables: NodeJS.ProcessEnv): Promise<RunningServer> {
-  const settings = readSettings(productionSettings, variables);
+  const folderSettings = z.object(variables.S3_URL ? {} : { DATA_DIR: z.string() });
+  const settings = readSettings(productionSettings.and(folderSettings), variables);
   const log = createLogger(settings.LOG_LEVEL ?? 'info');
   const keys = await loadKeys({
     token: Buffer.from(settings.TOKEN_KEY, 'hex'),
@@ -61,7 +64,7 @@ export async function startProduction(variables: NodeJS.ProcessEnv): Promise<Run
       wallets: configuredWallets(settings),
       sms: kannelGateway(settings),
       signInCodes: smsCodes,
-      photoFiles: photoFolder(await openDataFolder(settings.DATA_DIR)),
+      photoFiles: configuredBucket(settings) ?? photoFolder(await openDataFolder(settings.DATA_DIR!)),
       rateLimits: true,
       log,
     },

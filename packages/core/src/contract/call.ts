@@ -25,8 +25,6 @@ export interface Call {
   response: z.ZodType;
   /** 200 unless given. */
   status?: 201;
-  /** Takes an optional `Idempotency-Key` header. */
-  idempotent?: true;
   /** Takes one file, as the multipart field of this name. */
   upload?: string;
   /** Answers with bytes of this media type instead of JSON. */

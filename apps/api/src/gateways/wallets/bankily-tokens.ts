@@ -27,6 +27,7 @@ interface Session {
   renewableUntil: number;
 }
 
+const REFUSAL_STATUSES = [400, 401, 403];
 const SHARE_OF_LIFETIME_USED = 0.9;
 
 /** One token for all calls, renewed by one request at a time. Lifetimes are the bank's, so they follow real time. */
@@ -43,6 +44,10 @@ export function bankilyTokens(account: BankilyAccount, timeoutMs: number): Banki
       signal: AbortSignal.timeout(timeoutMs),
     });
     const body = await response.text();
+    if (REFUSAL_STATUSES.includes(response.status))
+      throw new Error(
+        `Bankily refused the merchant's credentials (${response.status}). Check BANKILY_USERNAME, BANKILY_PASSWORD and BANKILY_CLIENT_ID.`,
+      );
     if (!response.ok) throw new Error(`Bankily answered ${response.status} to the merchant's sign-in`);
     const granted = grant.parse(JSON.parse(body));
     return {

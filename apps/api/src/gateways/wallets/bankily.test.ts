@@ -99,7 +99,7 @@ it('never stores or logs a passcode, nor a wallet number in the clear', async ()
   const tables = await db.many<{ name: string }>(`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`);
   const rows = await Promise.all(tables.map(({ name }) => db.many(`SELECT * FROM ${name}`)));
   const everything = JSON.stringify(rows) + logged.join();
-  expect(everything).toContain('a wallet did not answer');
+  expect(everything).toContain('a call to a wallet failed');
   expect(everything).not.toMatch(/[" ](0987|0000)\b|36123456/);
 });
 

@@ -115,6 +115,7 @@ export function tagPayWallet(account: TagPayAccount, timeoutMs: number): WalletG
             purchaseref: paymentId,
             ...(walletPhone && { phonenumber: compact(localPhone(walletPhone)) }),
             brand: 'Intercity',
+            description: `Intercity ${paymentId.slice(0, 8)}`,
             accepturl: backUrl,
             declineurl: backUrl,
             cancelurl: backUrl,

@@ -1,5 +1,4 @@
 export { lockAccount, lockLiveAccount } from './accounts/account-lock.service';
-export { oncePerKey } from './accounts/idempotency.service';
 export { callerOfSession, endAllSessions } from './accounts/sessions.service';
 export type { SignInCodes } from './accounts/sign-in-attempts.service';
 export { smsCodes } from './accounts/sign-in-codes.service';

@@ -9,7 +9,7 @@ export { salesModules } from './modules';
 export type { Inventory } from './orders/inventory';
 export { linkOrder, type JourneyLinker } from './orders/journey-link';
 export { dropOrder, endOrder, reopenOrder } from './orders/lifecycle.service';
-export { lockInventories, lockInventory, lockOrder, lockOwnOrder } from './orders/locks.service';
+export { attendToOrders, lockInventories, lockInventory, lockOrder, lockOwnOrder } from './orders/locks.service';
 export { orderClosed } from './orders/orders.notices';
 export {
   advanceOrder,

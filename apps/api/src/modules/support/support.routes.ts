@@ -31,6 +31,7 @@ import {
   claimPayout,
   closeByAgent,
   confirmByAgent,
+  lockPayment,
   payOut,
   refundByAgent,
   rejectByAgent,
@@ -53,19 +54,29 @@ async function decide(context: Context, agent: Caller, decision: (tx: Tx) => Pro
   return readOrderFile(context, agent, await transact(context, decision));
 }
 
+const threadInPath = (context: Context, { params }: { params: { id: string } }): ReturnType<typeof readThread> =>
+  readThread(context, params.id);
+
 export const supportModule: Module = {
   notices: [supportReplied, paymentRejected],
   eraseUser: eraseSupportRecords,
   routes: [
-    route(openThread, async (context, { caller, body, idempotencyKey }) =>
-      readThread(context, await transact(context, (tx) => startThread(tx, caller.id, body, idempotencyKey))),
+    route(
+      openThread,
+      async (context, { caller, body }) =>
+        readThread(context, await transact(context, (tx) => startThread(tx, caller.id, body))),
+      { sameAs: ({ body }) => ['thread', body], reread: (context, _request, id) => readThread(context, id) },
     ),
     route(listThreads, (context, { caller, query }) => threadsOf(context, caller.id, query)),
     route(getThread, (context, { caller, params }) => readThread(context, params.id, caller.id)),
-    route(writeToSupport, async (context, { caller, params, body, idempotencyKey }) => {
-      await transact(context, (tx) => followUp(tx, caller.id, params.id, body, idempotencyKey));
-      return readThread(context, params.id);
-    }),
+    route(
+      writeToSupport,
+      async (context, { caller, params, body }) => {
+        await transact(context, (tx) => followUp(tx, caller.id, params.id, body));
+        return readThread(context, params.id);
+      },
+      { sameAs: ({ params, body }) => ['message', params.id, body], reread: threadInPath },
+    ),
     route(uploadThreadPhoto, async (context, { caller, file }) => ({
       id: await storeThreadPhoto(context, caller.id, file),
     })),
@@ -75,11 +86,15 @@ export const supportModule: Module = {
 
     route(getQueueCounts, countQueues),
     route(listQueuedThreads, (context, { query }) => queuedThreads(context, query)),
-    route(getQueuedThread, (context, { params }) => readThread(context, params.id)),
-    route(answerThread, async (context, { caller, params, body, idempotencyKey }) => {
-      await transact(context, (tx) => reply(tx, caller.id, params.id, body.text, idempotencyKey));
-      return readThread(context, params.id);
-    }),
+    route(getQueuedThread, threadInPath),
+    route(
+      answerThread,
+      async (context, { caller, params, body }) => {
+        await transact(context, (tx) => reply(tx, caller.id, params.id, body.text));
+        return readThread(context, params.id);
+      },
+      { sameAs: ({ params, body }) => ['reply', params.id, body.text], reread: threadInPath },
+    ),
     route(closeThread, async (context, { caller, params }) => {
       await transact(context, (tx) => endThread(tx, caller.id, params.id));
       return readThread(context, params.id);
@@ -92,8 +107,15 @@ export const supportModule: Module = {
     route(closeOrder, (context, { caller, params, body }) =>
       decide(context, caller, (tx) => closeByAgent(tx, caller.id, params.id, body)),
     ),
-    route(grantRefund, (context, { caller, params, body, idempotencyKey }) =>
-      decide(context, caller, (tx) => refundByAgent(tx, caller.id, params.id, body, idempotencyKey)),
+    route(
+      grantRefund,
+      (context, { caller, params, body }) =>
+        decide(context, caller, (tx) => refundByAgent(tx, caller.id, params.id, body)),
+      {
+        sameAs: ({ params, body }) => ['refund', params.id, body],
+        reread: (context, { caller, params }) =>
+          decide(context, caller, async (tx) => (await lockPayment(tx, params.id)).order.id),
+      },
     ),
     route(listOwedRefunds, (context, { query }) => owedRefunds(context, query)),
     route(claimRefund, async (context, { caller, params }) => {

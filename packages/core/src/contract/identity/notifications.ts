@@ -55,7 +55,6 @@ export const sendPromotion = defineCall({
   method: 'POST',
   path: '/support/promotions',
   access: ['support'],
-  idempotent: true,
   body: promotionInput,
   response: z.object({ id, recipients: z.int() }),
   status: 201,

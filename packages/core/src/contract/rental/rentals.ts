@@ -76,7 +76,6 @@ export const requestRental = defineCall({
   }),
   response: rental,
   status: 201,
-  idempotent: true,
 });
 
 export const listRentals = defineCall({

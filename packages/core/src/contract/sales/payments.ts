@@ -117,7 +117,6 @@ export const startPayment = defineCall({
   method: 'POST',
   path: '/payments',
   access: 'signed_in',
-  idempotent: true,
   body: z.object({
     targetType: choiceInput(PAYMENT_TARGETS),
     targetId: idInput,

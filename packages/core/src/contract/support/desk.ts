@@ -76,7 +76,6 @@ export const grantRefund = defineCall({
   method: 'POST',
   path: '/support/payments/:id/refunds',
   access: ['support'],
-  idempotent: true,
   params: byId,
   body: z.object({ amountMRU: wholeAmountInput(1).optional(), reason: reasonInput }),
   response: orderFile,

@@ -44,7 +44,6 @@ export const sellAtCounter = defineCall({
   }),
   response: counterSale,
   status: 201,
-  idempotent: true,
 });
 
 export const voidCounterSale = defineCall({

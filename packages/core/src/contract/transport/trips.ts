@@ -141,7 +141,6 @@ export const createTrip = defineCall({
   ),
   response: trip,
   status: 201,
-  idempotent: true,
 });
 
 /** Two stops of a trip. Left out, they are its ends. */

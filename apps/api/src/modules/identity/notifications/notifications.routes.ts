@@ -11,7 +11,7 @@ import type { Module } from '../../module';
 import { eraseNotifications, markRead, readInbox } from './inbox.service';
 import { promotion } from './notifications.notices';
 import { sendNotificationSms, SMS_JOB } from './notify.service';
-import { broadcastPromotion } from './promotions.service';
+import { broadcastPromotion, readPromotion } from './promotions.service';
 
 export const notificationsModule: Module = {
   notices: [promotion],
@@ -23,8 +23,10 @@ export const notificationsModule: Module = {
     route(markNotificationsRead, async (context, { caller, body }) => ({
       unreadCount: await markRead(context, caller.id, body.ids),
     })),
-    route(sendPromotion, (context, { caller, body, idempotencyKey }) =>
-      transact(context, (tx) => broadcastPromotion(tx, caller.id, body, idempotencyKey)),
+    route(
+      sendPromotion,
+      (context, { caller, body }) => transact(context, (tx) => broadcastPromotion(tx, caller.id, body)),
+      { sameAs: ({ body }) => ['promotion', body], reread: (context, _request, id) => readPromotion(context, id) },
     ),
   ],
 };

@@ -35,8 +35,13 @@ export const rentalsModule: Module = {
   notices: [...Object.values(toAgency), ...Object.values(toRenter)],
   eraseUser: eraseDriverNames,
   routes: [
-    route(requestRental, (context, { caller, body, idempotencyKey }) =>
-      sendRequest(context, caller, body, idempotencyKey),
+    route(
+      requestRental,
+      (context, { caller, body }) => transact(context, (tx) => sendRequest(tx, caller, body), body.vehicleId),
+      {
+        sameAs: ({ body }) => ['rent', body.vehicleId, body.start, body.end, body.withDriver],
+        reread: (context, { caller }, id) => readRental(context, caller, id),
+      },
     ),
     route(listRentals, (context, { caller, query }) => listOwnRentals(context, caller.id, query)),
     route(getRental, (context, { caller, params }) => readRental(context, caller, params.id)),

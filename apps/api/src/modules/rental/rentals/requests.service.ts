@@ -10,10 +10,10 @@ import {
   vehicleTitle,
   type Period,
 } from '@intercity/core/rules/rental/rental';
-import { transact, type Context, type Scope, type Tx } from '../../../context';
+import type { Scope, Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 import type { Caller } from '../../route';
-import { lockLiveAccount, oncePerKey } from '../../identity';
+import { lockLiveAccount } from '../../identity';
 import { takeBlock } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';
 import {
@@ -73,20 +73,7 @@ export async function openRental(tx: Tx, userId: string, request: RentalRequest)
   return order;
 }
 
-export function sendRequest(
-  context: Context,
-  caller: Caller,
-  request: RentalRequest,
-  key: string | undefined,
-): Promise<Rental> {
-  const { vehicleId, start, end, withDriver } = request;
-  return transact(context, async (tx) => {
-    await lockLiveAccount(tx, caller.id);
-    const id = await oncePerKey(
-      tx,
-      { userId: caller.id, key, request: ['rent', vehicleId, start, end, withDriver] },
-      async () => (await openRental(tx, caller.id, request)).id,
-    );
-    return readRental(tx, caller, id);
-  });
+export async function sendRequest(tx: Tx, caller: Caller, request: RentalRequest): Promise<Rental> {
+  await lockLiveAccount(tx, caller.id);
+  return readRental(tx, caller, (await openRental(tx, caller.id, request)).id);
 }

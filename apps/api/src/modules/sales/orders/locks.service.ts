@@ -1,6 +1,7 @@
 import { isOverdue } from '@intercity/core/rules/sales/deadlines';
 import { transact, type Context, type Tx } from '../../../context';
 import { found } from '../../../refusal';
+import { Unavailable } from '../../../unavailable';
 import { endOrder } from './lifecycle.service';
 import { isOwnedBy } from './orders.service';
 import { statusPastDeadline, type StoredOrder } from './stored-order';
@@ -50,10 +51,27 @@ export async function lockOwnOrder(
   return found(isOwnedBy(order, userId, kind) && order);
 }
 
+/** Due work, in a transaction for each order. A trip or vehicle whose lock is stuck is left until the next turn. */
+export async function attendToOrders(
+  context: Context,
+  orders: Pick<StoredOrder, 'id' | 'inventoryId'>[],
+  work: (tx: Tx, orderId: string) => Promise<unknown>,
+): Promise<void> {
+  const stuck = new Set<string>();
+  for (const { id, inventoryId } of orders) {
+    if (stuck.has(inventoryId) || context.stopping.aborted) continue;
+    const done = transact(context, (tx) => work(tx, id), inventoryId).catch((error: unknown) => {
+      if (error instanceof Unavailable) stuck.add(inventoryId);
+      throw error;
+    });
+    await context.inBackground(done);
+  }
+}
+
 export async function endOverdueOrders(context: Context): Promise<void> {
-  const overdue = await context.db.many<{ id: string }>(
-    `SELECT id FROM orders WHERE expires_at <= $1 ORDER BY expires_at`,
+  const overdue = await context.db.many<Pick<StoredOrder, 'id' | 'inventoryId'>>(
+    `SELECT id, inventory_id FROM orders WHERE expires_at <= $1 ORDER BY expires_at`,
     [context.now()],
   );
-  for (const { id } of overdue) await context.inBackground(transact(context, (tx) => lockOrder(tx, id)));
+  await attendToOrders(context, overdue, lockOrder);
 }

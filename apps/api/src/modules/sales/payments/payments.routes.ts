@@ -11,14 +11,14 @@ import { lockOwnCheckout, presentCheckout } from '../checkouts/checkouts.service
 import { confirmWithoutPayment } from './confirmation.service';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { eraseWalletNumbers, lastWalletUsed, paymentHistory } from './history.service';
+import { eraseWalletNumbers, lastWalletUsed, paymentHistory, presentPayment, readOwnPayment } from './history.service';
 import { refundOwed, refundPaid } from './payments.notices';
 import { abandonHostedPage, pay, pollPayment } from './payments.service';
-import { checkDuePayments } from './wallet-answers.service';
+import { walletLanes } from './wallet-answers.service';
 
 export const paymentsModule: Module = {
   notices: [refundOwed, refundPaid],
-  dueWork: [checkDuePayments],
+  dueWork: walletLanes,
   eraseUser: eraseWalletNumbers,
   routes: [
     route(listWallets, async (context, { caller }) => ({
@@ -26,7 +26,10 @@ export const paymentsModule: Module = {
       nextCursor: null,
       lastUsed: caller ? await lastWalletUsed(context, caller.id) : null,
     })),
-    route(startPayment, (context, { caller, body, idempotencyKey }) => pay(context, caller, body, idempotencyKey)),
+    route(startPayment, (context, { caller, body }) => pay(context, caller, body), {
+      sameAs: ({ body }) => ['pay', body.targetId, body.wallet, body.walletPhone],
+      reread: async (context, { caller }, id) => presentPayment(context, await readOwnPayment(context, caller.id, id)),
+    }),
     route(confirmCheckout, (context, { caller, params }) =>
       transact(context, async (tx) => {
         const orders = await lockOwnCheckout(tx, caller.id, params.id);

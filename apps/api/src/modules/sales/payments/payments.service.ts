@@ -3,7 +3,6 @@ import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { Payment, startPayment } from '@intercity/core/contract/sales/payments';
 import { transact, type Context, type Tx } from '../../../context';
 import { invalidField, Refusal } from '../../../refusal';
-import { oncePerKey } from '../../identity';
 import type { Caller } from '../../route';
 import { lockOwnCheckout, lockOwnItems } from '../checkouts/checkouts.service';
 import type { StoredOrder } from '../orders/stored-order';
@@ -11,7 +10,7 @@ import { admitTry } from './attempt-limits.service';
 import { recordAttempt } from './attempts.service';
 import { presentPayment, readOwnPayment } from './history.service';
 import { leavePage } from './settlement.service';
-import { gatewayOf, type StoredPayment } from './stored-payment';
+import { gatewayOf } from './stored-payment';
 import { chargePayment, checkPayment } from './wallet-answers.service';
 
 type PaymentRequest = ParsedRequestOf<typeof startPayment>['body'];
@@ -39,32 +38,20 @@ function standingPaymentId(orders: StoredOrder[]): string | null {
 }
 
 /** The attempt is committed before the wallet hears of it, so a crash can never leave a debit that has no record. */
-export async function pay(
-  context: Context,
-  caller: Caller,
-  request: PaymentRequest,
-  key: string | undefined,
-): Promise<Payment> {
-  const { targetId, wallet, walletPhone, passcode } = request;
+export async function pay(context: Context, caller: Caller, request: PaymentRequest): Promise<Payment> {
+  const { wallet, walletPhone, passcode } = request;
   const gateway = gatewayOf(context, wallet);
   if (!gateway) throw new Refusal('wallet_not_offered');
   if (gateway.offer.asksFor === 'passcode' && !passcode) throw invalidField('passcode', 'required');
 
   const { paymentId, attempt } = await transact(context, async (tx) => {
     const orders = await lockTarget(tx, caller.id, request);
-    let made: StoredPayment | undefined;
-    const id = await oncePerKey(
-      tx,
-      { userId: caller.id, key, request: ['pay', targetId, wallet, walletPhone] },
-      async () => {
-        const standing = standingPaymentId(orders);
-        if (standing) return standing;
-        made = await recordAttempt(tx, orders, { ...request, walletDigest: await admitTry(tx, caller.id, request) });
-        return made.id;
-      },
-    );
-    return { paymentId: id, attempt: made };
+    const standing = standingPaymentId(orders);
+    if (standing) return { paymentId: standing };
+    const made = await recordAttempt(tx, orders, { ...request, walletDigest: await admitTry(tx, caller.id, request) });
+    return { paymentId: made.id, attempt: made };
   });
+  await context.commitNow(paymentId);
   const payer = { walletPhone, passcode, language: caller.language };
   if (attempt) await waitBriefly(context, chargePayment(context, gateway, attempt, payer));
   return presentPayment(context, await readOwnPayment(context, caller.id, paymentId));

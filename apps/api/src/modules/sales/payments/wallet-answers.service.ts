@@ -7,6 +7,7 @@ import {
   type WalletAnswer,
   type WalletGateway,
 } from '../../../gateways/wallets/wallet-gateway';
+import type { DueWork } from '../../module';
 import { leavePage, settleAsFailed, settleAsPaid } from './settlement.service';
 import { gatewayOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
@@ -46,7 +47,7 @@ async function applyWalletAnswer(context: Context, payment: StoredPayment, answe
 
 /** A wallet's silence is not a failure. */
 function stillPending(context: Context, payment: StoredPayment, error: unknown): WalletAnswer {
-  context.log.warn({ err: error, paymentId: payment.id, wallet: payment.wallet }, 'a wallet did not answer');
+  context.log.warn({ err: error, paymentId: payment.id, wallet: payment.wallet }, 'a call to a wallet failed');
   return { state: 'pending' };
 }
 
@@ -88,15 +89,29 @@ export async function checkPayment(context: Context, payment: StoredPayment): Pr
   await applyWalletAnswer(context, payment, isLastCheck ? lastWord(payment, answer) : answer);
 }
 
-export async function checkDuePayments(context: Context): Promise<void> {
+async function checkDuePayments(context: Context, condition: string, wallets: string[]): Promise<void> {
   const due = await context.db.many<StoredPayment>(
-    `SELECT * FROM payments WHERE next_check_at <= $1 ORDER BY created_at DESC`,
-    [context.now()],
+    `SELECT * FROM payments WHERE next_check_at <= $1 AND ${condition} ORDER BY created_at DESC`,
+    [context.now(), wallets],
   );
   const waiting = due.values();
   await Promise.all(
     Array.from({ length: CHECKS_AT_ONCE }, async () => {
-      for (const payment of waiting) await context.inBackground(checkPayment(context, payment));
+      for (const payment of waiting)
+        if (!context.stopping.aborted) await context.inBackground(checkPayment(context, payment));
     }),
   );
+}
+
+/** One for each wallet, so that one that hangs delays no other, and one for the payments of wallets no longer offered. */
+export function walletLanes({ wallets }: Context): DueWork[] {
+  const offered = wallets.map(({ offer }) => offer.id);
+  return [
+    ...offered.map(
+      (wallet): DueWork =>
+        (context) =>
+          checkDuePayments(context, 'wallet = ANY($2)', [wallet]),
+    ),
+    (context) => checkDuePayments(context, 'wallet <> ALL($2)', offered),
+  ];
 }

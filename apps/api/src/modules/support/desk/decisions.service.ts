@@ -2,7 +2,7 @@ import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rul
 import { plusMinutes } from '@intercity/core/rules/time';
 import type { Tx } from '../../../context';
 import { found, Refusal } from '../../../refusal';
-import { lockAccount, notify, oncePerKey, recordStaffAction } from '../../identity';
+import { lockAccount, notify, recordStaffAction } from '../../identity';
 import {
   cancelOrder,
   findPayment,
@@ -32,29 +32,20 @@ interface Decision {
 }
 
 /** `order` is the first that the payment was made for. */
-async function lockPayment(tx: Tx, paymentId: string): Promise<{ order: StoredOrder; payment: StoredPayment }> {
+export async function lockPayment(tx: Tx, paymentId: string): Promise<{ order: StoredOrder; payment: StoredPayment }> {
   const order = found((await lockOrdersWithMoneyOf(tx, found(await findPayment(tx, paymentId))))[0]);
   return { order, payment: found(await findPayment(tx, paymentId)) };
 }
 
-export async function refundByAgent(
-  tx: Tx,
-  agentId: string,
-  paymentId: string,
-  decision: Decision,
-  key?: string,
-): Promise<string> {
+export async function refundByAgent(tx: Tx, agentId: string, paymentId: string, decision: Decision): Promise<string> {
   const { order, payment } = await lockPayment(tx, paymentId);
-  await oncePerKey(tx, { userId: agentId, key, request: ['refund', paymentId, decision] }, async () => {
-    const { amountMRU = subtractAmount(payment.amountMRU, payment.refundedMRU) } = decision;
-    if (compareAmounts(amountMRU, '0') === 0) throw new Refusal('refund_exceeds_payment');
-    // The wallet number went with the account, so there is nowhere to send the money.
-    if (payment.walletPhoneSealed === null) throw new Refusal('wrong_status');
-    await recordStaffAction(tx, agentId, 'refund.grant', paymentId, { amountMRU });
-    const note = (await lockAccount(tx, found(payment.userId))) ? decision.reason : undefined;
-    await refundPayment(tx, paymentId, { amountMRU, reason: 'support', note });
-    return paymentId;
-  });
+  const { amountMRU = subtractAmount(payment.amountMRU, payment.refundedMRU) } = decision;
+  if (compareAmounts(amountMRU, '0') === 0) throw new Refusal('refund_exceeds_payment');
+  // The wallet number went with the account, so there is nowhere to send the money.
+  if (payment.walletPhoneSealed === null) throw new Refusal('wrong_status');
+  await recordStaffAction(tx, agentId, 'refund.grant', paymentId, { amountMRU });
+  const note = (await lockAccount(tx, found(payment.userId))) ? decision.reason : undefined;
+  await refundPayment(tx, paymentId, { amountMRU, reason: 'support', note });
   return order.id;
 }
 

@@ -9,7 +9,6 @@ import {
   lockAccount,
   lockLiveAccount,
   notify,
-  oncePerKey,
   recordStaffAction,
   storePhoto,
 } from '../../identity';
@@ -35,14 +34,13 @@ async function addMessage(
   threadId: string,
   sender: { id: string; isSupport: boolean },
   { text, photoId }: Draft,
-): Promise<string> {
+): Promise<void> {
   if (photoId) await assertOwnPhotos(tx, { userId: sender.id }, [photoId]);
   await setStatus(tx, threadId, sender.isSupport ? 'answered' : 'open');
-  const { id } = await tx.db.one<{ id: string }>(
-    `INSERT INTO support_messages (thread_id, sender_id, from_support, text, photo_id, sent_at) VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+  await tx.db.run(
+    `INSERT INTO support_messages (thread_id, sender_id, from_support, text, photo_id, sent_at) VALUES ($1, $2, $3, $4, $5, $6)`,
     [threadId, sender.id, sender.isSupport, text, photoId ?? null, tx.now()],
   );
-  return id;
 }
 
 /** Locks a thread, and returns its author's id. */
@@ -71,34 +69,28 @@ export async function storeThreadPhoto(context: Context, userId: string, file: B
   return photoId;
 }
 
-export async function startThread(tx: Tx, userId: string, draft: NewThread, key?: string): Promise<string> {
+export async function startThread(tx: Tx, userId: string, draft: NewThread): Promise<string> {
   await lockLiveAccount(tx, userId);
-  return oncePerKey(tx, { userId, key, request: ['thread', draft] }, async () => {
-    const { id } = await tx.db.one<{ id: string }>(
-      `INSERT INTO support_threads (user_id, order_id, payment_id, status_since, created_at) VALUES ($1, $2, $3, $4, $4) RETURNING id`,
-      [userId, await orderInQuestion(tx, userId, draft), draft.paymentId ?? null, tx.now()],
-    );
-    await addMessage(tx, id, { id: userId, isSupport: false }, draft);
-    return id;
-  });
-}
-
-export async function followUp(tx: Tx, userId: string, threadId: string, draft: Draft, key?: string): Promise<void> {
-  found((await lockThread(tx, threadId)) === userId);
-  await oncePerKey(tx, { userId, key, request: ['message', threadId, draft] }, () =>
-    addMessage(tx, threadId, { id: userId, isSupport: false }, draft),
+  const { id } = await tx.db.one<{ id: string }>(
+    `INSERT INTO support_threads (user_id, order_id, payment_id, status_since, created_at) VALUES ($1, $2, $3, $4, $4) RETURNING id`,
+    [userId, await orderInQuestion(tx, userId, draft), draft.paymentId ?? null, tx.now()],
   );
+  await addMessage(tx, id, { id: userId, isSupport: false }, draft);
+  return id;
 }
 
-export async function reply(tx: Tx, agentId: string, threadId: string, text: string, key?: string): Promise<void> {
+export async function followUp(tx: Tx, userId: string, threadId: string, draft: Draft): Promise<void> {
+  found((await lockThread(tx, threadId)) === userId);
+  await addMessage(tx, threadId, { id: userId, isSupport: false }, draft);
+}
+
+export async function reply(tx: Tx, agentId: string, threadId: string, text: string): Promise<void> {
   const authorId = await lockThread(tx, threadId);
-  await oncePerKey(tx, { userId: agentId, key, request: ['reply', threadId, text] }, async () => {
-    const letters = [...tidyLine(text)];
-    const preview = letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
-    await notify(tx, authorId, supportReplied, { preview }, { screen: 'thread', id: threadId });
-    await recordStaffAction(tx, agentId, 'thread.answer', threadId);
-    return addMessage(tx, threadId, { id: agentId, isSupport: true }, { text });
-  });
+  const letters = [...tidyLine(text)];
+  const preview = letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
+  await notify(tx, authorId, supportReplied, { preview }, { screen: 'thread', id: threadId });
+  await recordStaffAction(tx, agentId, 'thread.answer', threadId);
+  await addMessage(tx, threadId, { id: agentId, isSupport: true }, { text });
 }
 
 export async function endThread(tx: Tx, agentId: string, threadId: string): Promise<void> {

@@ -29,15 +29,19 @@ export const bookingsModule: Module = {
   routes: [
     route(getSeatMap, (context, { caller, params, query }) => readSeatMap(context, params.id, query, caller?.id)),
     route(holdSeats, (context, { caller, body }) =>
-      transact(context, async (tx) => {
-        await lockForHolds(tx, caller.id, [body]);
-        const booking = await setHeldSeats(tx, await readUser(tx, caller.id), body);
-        return {
-          bookingId: booking?.id ?? null,
-          seats: seatsOf(booking?.tickets ?? []),
-          expiresAt: booking?.expiresAt ?? null,
-        };
-      }),
+      transact(
+        context,
+        async (tx) => {
+          await lockForHolds(tx, caller.id, [body]);
+          const booking = await setHeldSeats(tx, await readUser(tx, caller.id), body);
+          return {
+            bookingId: booking?.id ?? null,
+            seats: seatsOf(booking?.tickets ?? []),
+            expiresAt: booking?.expiresAt ?? null,
+          };
+        },
+        body.tripId,
+      ),
     ),
     route(priceBooking, (context, { caller, body }) => transact(context, (tx) => detailBooking(tx, caller.id, body))),
     route(listBookings, (context, { caller, query }) => listOwnBookings(context, caller.id, query)),

@@ -1,7 +1,7 @@
 import { REMINDER_MINUTES } from '@intercity/core/rules/transport/reminders';
 import { plusMinutes } from '@intercity/core/rules/time';
-import { transact, type Context, type Tx } from '../../../context';
-import { lockOrder } from '../../sales';
+import type { Context, Tx } from '../../../context';
+import { attendToOrders, lockOrder } from '../../sales';
 import { notify } from '../../identity';
 import { departureReminder } from './bookings.notices';
 
@@ -18,12 +18,12 @@ async function remind(tx: Tx, id: string): Promise<void> {
 /** Puts the reminder in the in-app list. The alert itself is scheduled by the phone, so that it fires offline. */
 export async function recordDueReminders(context: Context): Promise<void> {
   const now = context.now();
-  const due = await context.db.many<{ id: string }>(
-    `SELECT id FROM orders o
+  const due = await context.db.many<{ id: string; inventoryId: string }>(
+    `SELECT id, inventory_id FROM orders o
      WHERE kind = 'booking' AND status = 'confirmed' AND starts_at > $1 AND starts_at <= $2 AND user_id IS NOT NULL
        AND paid_at < starts_at - make_interval(mins => $3)
        AND NOT EXISTS (SELECT FROM departure_reminders r WHERE r.order_id = o.id AND r.starts_at = o.starts_at)`,
     [now, plusMinutes(now, REMINDER_MINUTES), REMINDER_MINUTES],
   );
-  for (const { id } of due) await context.inBackground(transact(context, (tx) => remind(tx, id)));
+  await attendToOrders(context, due, remind);
 }

@@ -7,13 +7,26 @@ import {
 import { transact } from '../../../context';
 import type { Module } from '../../module';
 import { route } from '../../route';
-import { cashRefundsDue, eraseCounterBuyer, recordCashRefund, sellForCash, voidSale } from './counter.service';
+import {
+  cashRefundsDue,
+  eraseCounterBuyer,
+  readOwnSale,
+  recordCashRefund,
+  sellForCash,
+  voidSale,
+} from './counter.service';
 
 export const counterModule: Module = {
   eraseUser: eraseCounterBuyer,
   routes: [
-    route(sellAtCounter, (context, { caller, params, body, idempotencyKey }) =>
-      transact(context, (tx) => sellForCash(tx, caller, params.id, body, idempotencyKey)),
+    route(
+      sellAtCounter,
+      (context, { caller, params, body }) =>
+        transact(context, (tx) => sellForCash(tx, caller, params.id, body), params.id),
+      {
+        sameAs: ({ params, body }) => [params.id, body],
+        reread: (context, { caller }, id) => readOwnSale(context, caller.orgId, id),
+      },
     ),
     route(voidCounterSale, (context, { caller, params }) => transact(context, (tx) => voidSale(tx, caller, params.id))),
     route(listCashRefunds, (context, { caller, query }) => cashRefundsDue(context, caller.orgId, query)),

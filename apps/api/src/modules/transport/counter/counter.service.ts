@@ -8,7 +8,7 @@ import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found, Refusal } from '../../../refusal';
 import type { Staff } from '../../route';
-import { oncePerKey, recordStaffAction } from '../../identity';
+import { recordStaffAction } from '../../identity';
 import { openBooking } from '../bookings/bookings.service';
 import { erasePassengersOf } from '../bookings/passengers.service';
 import { seatPassengers } from '../bookings/seating';
@@ -23,7 +23,7 @@ const SELECT_SALES = `
               WHEN o.ended_by IS NULL THEN 'sold' ELSE 'refunded' END AS status
   FROM counter_sales s JOIN orders o USING (id) JOIN bookings b USING (id)`;
 
-async function readOwnSale({ db }: Scope, carrierId: string, saleId: string): Promise<CounterSale> {
+export async function readOwnSale({ db }: Scope, carrierId: string, saleId: string): Promise<CounterSale> {
   return found(
     await db.maybe<CounterSale>(`${SELECT_SALES} WHERE id = $1 AND o.organization_id = $2`, [saleId, carrierId]),
   );
@@ -34,30 +34,26 @@ export async function sellForCash(
   staff: Staff,
   tripId: string,
   sale: ParsedRequestOf<typeof sellAtCounter>['body'],
-  key?: string,
 ): Promise<CounterSale> {
   const trip = await lockOwnTrip(tx, staff.orgId, tripId);
-  const saleId = await oncePerKey(tx, { userId: staff.id, key, request: [tripId, sale] }, async () => {
-    const stretch = askedStretch(trip, sale);
-    const leg = tripBetween(trip, stretch);
-    if (!isYetToBoard(leg)) throw new Refusal('sales_closed');
-    const order = await openBooking(tx, leg, {
-      tickets: seatPassengers([], { ...stretch, seats: sale.seats, buyerName: sale.name }),
-      expiresAt: plusMinutes(tx.now(), HOLD_MINUTES),
-      ...{ userId: null, usePoints: null, pickupPoint: null },
-    });
-    const { totalMRU } = order;
-    await payInCash(tx, order, staff.id, sale.expectedTotalMRU);
-    await tx.db.run(`INSERT INTO counter_sales (id, name, phone, language) VALUES ($1, $2, $3, $4)`, [
-      order.id,
-      sale.name,
-      sale.phone,
-      staff.language,
-    ]);
-    await recordStaffAction(tx, staff.id, 'counter_sale.create', order.id, { tripId, seats: sale.seats, totalMRU });
-    return order.id;
+  const stretch = askedStretch(trip, sale);
+  const leg = tripBetween(trip, stretch);
+  if (!isYetToBoard(leg)) throw new Refusal('sales_closed');
+  const order = await openBooking(tx, leg, {
+    tickets: seatPassengers([], { ...stretch, seats: sale.seats, buyerName: sale.name }),
+    expiresAt: plusMinutes(tx.now(), HOLD_MINUTES),
+    ...{ userId: null, usePoints: null, pickupPoint: null },
   });
-  return readOwnSale(tx, staff.orgId, saleId);
+  const { totalMRU } = order;
+  await payInCash(tx, order, staff.id, sale.expectedTotalMRU);
+  await tx.db.run(`INSERT INTO counter_sales (id, name, phone, language) VALUES ($1, $2, $3, $4)`, [
+    order.id,
+    sale.name,
+    sale.phone,
+    staff.language,
+  ]);
+  await recordStaffAction(tx, staff.id, 'counter_sale.create', order.id, { tripId, seats: sale.seats, totalMRU });
+  return readOwnSale(tx, staff.orgId, order.id);
 }
 
 /** Repeating it is refused, so that two clerks never both hand the cash over. */

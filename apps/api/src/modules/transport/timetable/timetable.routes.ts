@@ -11,6 +11,7 @@ import { route } from '../../route';
 import type { Module } from '../../module';
 import { COUNTER_SMS_JOB, sendCounterSms } from '../bookings/passenger-news.service';
 import { tripCancelled, tripMoved } from '../bookings/trip-news.notices';
+import { readTrip } from '../trips/trips.service';
 import { listOwnTrips, publishOwnTrip, repeatOwnTrip } from './timetable.service';
 import { editOwnTrip } from './trip-edits.service';
 import { advanceTrip, cancelOwnTrip, closeForgottenTrips } from './trip-status.service';
@@ -21,9 +22,10 @@ export const timetableModule: Module = {
   dueWork: [closeForgottenTrips],
   routes: [
     route(listCarrierTrips, (context, { caller, query }) => listOwnTrips(context, caller.orgId, query)),
-    route(createTrip, (context, { caller, body, idempotencyKey }) =>
-      transact(context, (tx) => publishOwnTrip(tx, caller, body, idempotencyKey)),
-    ),
+    route(createTrip, (context, { caller, body }) => transact(context, (tx) => publishOwnTrip(tx, caller, body)), {
+      sameAs: ({ body }) => ['trip', body],
+      reread: (context, _request, id) => readTrip(context, id),
+    }),
     route(editTrip, (context, { caller, params, body }) =>
       transact(context, (tx) => editOwnTrip(tx, caller, params.id, body)),
     ),

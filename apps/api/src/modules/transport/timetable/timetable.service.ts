@@ -8,7 +8,7 @@ import type { Scope, Tx } from '../../../context';
 import { pageByTime } from '../../../db/paging';
 import { found, invalidField } from '../../../refusal';
 import type { Staff } from '../../route';
-import { lockLiveAccount, oncePerKey, recordStaffAction } from '../../identity';
+import { recordStaffAction } from '../../identity';
 import { lockOwnTrip } from '../trips/own-trips.service';
 import { insertTrips } from '../trips/trip-writes.service';
 import { readTrip } from '../trips/trips.service';
@@ -41,16 +41,11 @@ export async function listOwnTrips(
   return { ...page, items: page.items.map(({ createdAt, ...trip }) => trip) };
 }
 
-/** Once for each key: a trip published twice would sell one vehicle's seats twice. */
-export async function publishOwnTrip(tx: Tx, staff: Staff, fields: TripFields, key?: string): Promise<Trip> {
-  await lockLiveAccount(tx, staff.id);
-  const tripId = await oncePerKey(tx, { userId: staff.id, key, request: ['trip', fields] }, async () => {
-    if (fields.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
-    const id = found((await insertTrips(tx, staff.orgId, fields, [fields.departAt]))[0]);
-    await recordStaffAction(tx, staff.id, 'trip.create', id);
-    return id;
-  });
-  return readTrip(tx, tripId);
+export async function publishOwnTrip(tx: Tx, staff: Staff, fields: TripFields): Promise<Trip> {
+  if (fields.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
+  const id = found((await insertTrips(tx, staff.orgId, fields, [fields.departAt]))[0]);
+  await recordStaffAction(tx, staff.id, 'trip.create', id);
+  return readTrip(tx, id);
 }
 
 export async function repeatOwnTrip(

@@ -1,0 +1,49 @@
+import { hash } from 'node:crypto';
+import { AwsClient } from 'aws4fetch';
+import { Unavailable } from '../../unavailable';
+import type { FileStore } from './file-store';
+
+const TIMEOUT_MS = 10_000;
+
+export interface Bucket {
+  /** With the bucket's name in its host or its path. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+/** A private bucket of any S3-compatible store. */
+export function s3Bucket({ url, ...account }: Bucket): FileStore {
+  const client = new AwsClient({ ...account, service: 's3', retries: 2 });
+
+  async function call(method: string, name: string, bytes?: Buffer): Promise<Buffer | undefined> {
+    const { ok, status, answer } = await client
+      .fetch(`${url}/${name}`, {
+        method,
+        body: bytes && new Uint8Array(bytes),
+        // The store then refuses bytes that were changed on the way.
+        headers: { 'x-amz-content-sha256': hash('sha256', bytes ?? '') },
+        redirect: 'error',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
+      .then(async (response) => ({
+        ok: response.ok,
+        status: response.status,
+        answer: Buffer.from(await response.arrayBuffer()),
+      }))
+      .catch((error: Error & { cause?: { code?: string } }) => {
+        throw new Unavailable(`The photo store does not answer (${error.cause?.code ?? error.name}).`);
+      });
+    if (ok) return answer;
+    const reason = /<Code>(\w+)</.exec(answer.toString())?.[1] ?? 'no reason';
+    if (reason === 'NoSuchKey' && method !== 'PUT') return undefined;
+    throw new Unavailable(`The photo store answered ${status} (${reason}).`);
+  }
+
+  return {
+    write: async (name, bytes) => void (await call('PUT', name, bytes)),
+    read: (name) => call('GET', name),
+    remove: async (name) => void (await call('DELETE', name)),
+  };
+}
