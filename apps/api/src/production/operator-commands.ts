@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { asOperator, type OperatorTx } from './database';
 import { addOrganization, describeOrganizations, editOrganization, suspension } from './organizations';
+import { addPayout, changeCommission, describeBalances, undoPayout } from './payouts';
 import { changeSmsBudget, describeSmsUsage } from './sms';
 import { addStaff, describeStaff, removeStaff } from './staff';
 import { writeStatement } from './statement';
@@ -38,6 +39,29 @@ function addOrgCommands(org: Command): void {
     .command('resume <name-or-id>')
     .description('let it sell again')
     .action(print(suspension(false)));
+  org
+    .command('commission <name-or-id>')
+    .description('set the share that the operator keeps of its wallet sales from now on')
+    .option('--percent <percent>', 'from 0 to 100')
+    .action(print(changeCommission));
+}
+
+function withTransfer(command: Command): Command {
+  return command
+    .option('--org <name-or-id>', 'the carrier or agency')
+    .option('--reference <text>', 'the transfer’s reference');
+}
+
+function addPayoutCommands(payout: Command): void {
+  payout.command('due').description('list what is due to each').action(print(describeBalances));
+  withTransfer(payout.command('add'))
+    .description('record a transfer that you have made')
+    .option('--amount <MRU>', 'what was sent')
+    .option('--advance', 'it was more than is due')
+    .action(print(addPayout));
+  withTransfer(payout.command('undo'))
+    .description('take back one that was recorded by mistake')
+    .action(print(undoPayout));
 }
 
 function addStaffCommands(staff: Command): void {
@@ -79,6 +103,7 @@ function addSmsCommands(sms: Command): void {
 export function addOperatorCommands(program: Command): void {
   addOrgCommands(program.command('org').description('manage carriers and rental agencies'));
   addStaffCommands(program.command('staff').description('give and take staff roles'));
+  addPayoutCommands(program.command('payout').description('see and settle what is owed to carriers and agencies'));
   addSmsCommands(program.command('sms').description('see and limit what is sent by SMS'));
   program
     .command('statement')

@@ -1,9 +1,9 @@
 import { dayInput } from '@intercity/core/contract/fields';
 import { compareAmounts, subtractAmount, sumAmounts, type Amount } from '@intercity/core/rules/money';
 import { instantAt, plusDays } from '@intercity/core/rules/time';
-import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { StartupError } from '../config/settings';
+import { csvOf } from '../modules/sales/money/spreadsheet';
 import type { OperatorTx } from './database';
 import { readOptions } from './options';
 import { findOrganization } from './organizations';
@@ -44,21 +44,17 @@ export async function writeStatement(tx: OperatorTx, options: unknown): Promise<
   const total = (entry: Entry): Amount =>
     sumAmounts(lines.flatMap((line) => (line.entry === entry ? [line.amount] : [])));
   const label = (text: string): (string | null)[] => DETAILS.map((column) => (column === 'entry' ? text : null));
-  return stringify(
+  return csvOf([
+    [...DETAILS, ...ENTRIES.map((entry) => `${entry}_mru`)],
+    ...lines.map((line) => [
+      ...DETAILS.map((column) => line[column]),
+      ...ENTRIES.map((entry) => (line.entry === entry ? line.amount : null)),
+    ]),
+    [...label('total'), ...ENTRIES.map(total)],
     [
-      [...DETAILS, ...ENTRIES.map((entry) => `${entry}_mru`)],
-      ...lines.map((line) => [
-        ...DETAILS.map((column) => line[column]),
-        ...ENTRIES.map((entry) => (line.entry === entry ? line.amount : null)),
-      ]),
-      [...label('total'), ...ENTRIES.map(total)],
-      [
-        ...label('net'),
-        ...net(total('wallet_takings'), total('wallet_refunds')),
-        ...net(total('cash_takings'), total('cash_refunds')),
-      ],
+      ...label('net'),
+      ...net(total('wallet_takings'), total('wallet_refunds')),
+      ...net(total('cash_takings'), total('cash_refunds')),
     ],
-    // Where a spreadsheet splits on semicolons, what follows one would start a cell.
-    { escape_formulas: true, cast: { string: (text) => text.replaceAll(';', ',') }, eof: false },
-  );
+  ]).trimEnd();
 }

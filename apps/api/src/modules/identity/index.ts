@@ -9,8 +9,10 @@ export { identityModules } from './modules';
 export type { Notice } from './notifications/notice';
 export { notify, wordNotification } from './notifications/notify.service';
 export { asSms, sayAmount, sayWhen } from './notifications/wording';
-export { organizationJson } from './organizations/organization-sql';
+export { isSelling, organizationJson, staffName } from './organizations/organization-sql';
 export {
+  areSelling,
+  assertSelling,
   createOrganization,
   findNamesake,
   listOrganizations,

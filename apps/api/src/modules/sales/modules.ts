@@ -2,6 +2,8 @@ import type { Module } from '../module';
 import { paymentsModule } from './payments/payments.routes';
 import { walletPagesModule } from './wallet-pages/wallet-pages.routes';
 import { checkoutsModule } from './checkouts/checkouts.routes';
+import { historyModule } from './history/history.routes';
+import { moneyModule } from './money/money.routes';
 import { ordersModule } from './orders/orders.routes';
 import { loyaltyModule } from './loyalty/loyalty.routes';
 import { reviewsModule } from './reviews/reviews.routes';
@@ -14,4 +16,6 @@ export const salesModules: readonly Module[] = [
   ordersModule,
   loyaltyModule,
   reviewsModule,
+  historyModule,
+  moneyModule,
 ];

@@ -1,4 +1,5 @@
 import type { Example } from '../example';
+import { BOOKKEEPING_EXAMPLES } from './bookkeeping';
 import { IDENTITY_EXAMPLES } from './identity';
 import { JOURNEY_EXAMPLES } from './journeys';
 import { RENTAL_EXAMPLES } from './rental';
@@ -13,6 +14,7 @@ import { TRACKING_EXAMPLES } from './transport-tracking';
 export const WRITTEN_EXAMPLES: Example[] = [
   ...IDENTITY_EXAMPLES,
   ...SALES_EXAMPLES,
+  ...BOOKKEEPING_EXAMPLES,
   ...BOOKING_EXAMPLES,
   ...TRIP_SEARCH_EXAMPLES,
   ...TIMETABLE_EXAMPLES,

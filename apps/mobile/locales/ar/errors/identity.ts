@@ -1,6 +1,7 @@
 import type { identityErrors } from '@intercity/core/contract/identity/errors';
 
 export const identityErrorTexts: Record<keyof typeof identityErrors, string> = {
+  statement_too_long: 'هذه الفترة أطول من أن يسعها ملف واحد. اختر فترة أقصر.',
   company_suspended: 'هذه الشركة لا تبيع حاليًا. تبقى التذاكر المبيعة صالحة.',
   name_taken: 'هذا الاسم لشركة أخرى. اختر اسمًا آخر.',
   offices_changed: 'عدّل شخص آخر المكاتب للتو. راجع القائمة ثم أعد المحاولة.',

@@ -1,6 +1,7 @@
 import type { identityErrors } from '@intercity/core/contract/identity/errors';
 
 export const identityErrorTexts: Record<keyof typeof identityErrors, string> = {
+  statement_too_long: 'This period is too long for one file. Choose a shorter one.',
   company_suspended: 'This company is not selling at the moment. Tickets already sold stay valid.',
   name_taken: 'Another company has this name. Choose another.',
   offices_changed: 'Someone else has just changed the offices. Check the list and try again.',

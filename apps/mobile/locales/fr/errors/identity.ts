@@ -1,6 +1,7 @@
 import type { identityErrors } from '@intercity/core/contract/identity/errors';
 
 export const identityErrorTexts: Record<keyof typeof identityErrors, string> = {
+  statement_too_long: 'Cette période est trop longue pour un seul fichier. Choisissez-en une plus courte.',
   company_suspended: 'Cette entreprise ne vend pas pour le moment. Les billets déjà vendus restent valables.',
   name_taken: 'Une autre entreprise porte ce nom. Choisissez-en un autre.',
   offices_changed: 'Quelqu’un vient de modifier les bureaux. Vérifiez la liste, puis réessayez.',

@@ -1,4 +1,5 @@
 export const identityErrors = {
+  statement_too_long: [422, 'The period has too many entries for one statement. Ask for a shorter one.'],
   company_suspended: [409, 'This company is suspended, and sells nothing.'],
   name_taken: [409, 'Another company has the name in details.field.'],
   offices_changed: [409, 'The offices are no longer `expectedOffices`; see details.offices.'],

@@ -19,3 +19,8 @@ export function organizationJson(alias: string): string {
 export function isSelling(idColumn: string): string {
   return `${idColumn} NOT IN (SELECT id FROM organizations WHERE suspended_at IS NOT NULL)`;
 }
+
+/** What colleagues call the user whose id is in this column: their name, or else their number. Null once deleted. */
+export function staffName(idColumn: string): string {
+  return `(SELECT coalesce(nullif(name, ''), phone) FROM users WHERE users.id = ${idColumn})`;
+}

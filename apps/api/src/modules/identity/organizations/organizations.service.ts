@@ -3,6 +3,7 @@ import type { Organization } from '@intercity/core/contract/identity/organizatio
 import { levelsFrom } from '@intercity/core/rules/identity/access';
 import { foldSpelling } from '@intercity/core/rules/text';
 import type { Scope, Tx } from '../../../context';
+import { Refusal } from '../../../refusal';
 
 type Store = Pick<Scope, 'db'>;
 
@@ -30,7 +31,7 @@ export function listOrganizations({ db }: Store): Promise<StoredOrganization[]> 
 }
 
 /** Covers its details, its staff and its invitations. Sales do not wait for it. */
-export function lockOrganization({ db }: Tx, id: string): Promise<StoredOrganization> {
+export function lockOrganization({ db }: Pick<Tx, 'db' | 'inTransaction'>, id: string): Promise<StoredOrganization> {
   return db.one(`${ORGANIZATIONS} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
 }
 
@@ -82,4 +83,18 @@ export async function setSuspended(
     `UPDATE organizations SET suspended_at = CASE WHEN $2 THEN coalesce(suspended_at, $3) END WHERE id = $1`,
     [id, isSuspended, now()],
   );
+}
+
+export async function areSelling({ db }: Store, ids: string[]): Promise<boolean> {
+  return !(await db.maybe(`SELECT 1 FROM organizations WHERE id = ANY($1) AND suspended_at IS NOT NULL LIMIT 1`, [
+    ids,
+  ]));
+}
+
+export async function assertSelling(store: Store, ids: string[]): Promise<void> {
+  if (!(await areSelling(store, ids))) throw new Refusal('company_suspended');
+}
+
+export async function setCommission({ db }: Store, id: string, percent: string): Promise<void> {
+  await db.run(`UPDATE organizations SET commission_percent = $2 WHERE id = $1`, [id, percent]);
 }

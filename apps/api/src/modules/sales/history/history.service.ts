@@ -3,6 +3,7 @@ import type { StaffAction } from '@intercity/core/contract/sales/history';
 import { z } from 'zod';
 import type { Scope } from '../../../context';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
+import { staffName } from '../../identity';
 
 const entryKey = z.tuple([z.string().regex(/^\d{1,15}$/)]);
 
@@ -15,10 +16,10 @@ export async function staffActionsOn(
 ): Promise<Page<StaffAction>> {
   const [before = null] = cursor ? readCursor(cursor, entryKey) : [];
   const actions = await db.many<StaffAction>(
-    `SELECT a.id::text, a.action, a.created_at AS at, coalesce(nullif(u.name, ''), u.phone) AS by,
+    `SELECT a.id::text, a.action, a.created_at AS at, ${staffName('a.actor_id')} AS by,
             CASE jsonb_typeof(a.details -> 'seats') WHEN 'array' THEN a.details -> 'seats' ELSE '[]' END AS seats,
             a.details ->> 'totalMRU' AS total_mru
-     FROM audit_log a JOIN users u ON u.id = a.actor_id
+     FROM audit_log a
      WHERE a.target_id = ANY($2::uuid || ARRAY(SELECT id FROM orders WHERE inventory_id = $2))
        AND a.organization_id = $1 AND a.action <> 'ticket.scan' AND ($3::bigint IS NULL OR a.id < $3)
      ORDER BY a.id DESC LIMIT $4`,

@@ -1,8 +1,10 @@
+import type { SeatsOfDay, Source } from '@intercity/core/contract/sales/money';
 import type { OrderKind } from '@intercity/core/contract/sales/orders';
+import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
 import type { StoredOrder } from './stored-order';
 
-/** What one kind of order does with what it sells: seats or dates. Each is called under the inventory's lock. */
+/** What one kind of order does with what it sells: seats or dates. Each write is made under the inventory's lock. */
 export interface Inventory {
   kind: OrderKind;
   /** The order has just ended, as its `status` and `endedBy` say: free what it held. */
@@ -11,6 +13,9 @@ export interface Inventory {
   retake(tx: Tx, order: StoredOrder): Promise<boolean>;
   /** The order has just been paid. */
   confirm(tx: Tx, order: StoredOrder): Promise<void>;
+  /** Names the trips or vehicles among these ids, for a company's accounts. */
+  describe?(scope: Scope, ids: string[]): Promise<Source[]>;
+  seatsByDay?(scope: Scope, organizationId: string, start: Instant, end: Instant): Promise<SeatsOfDay[]>;
 }
 
 export function inventoryOf({ inventories }: Scope, { kind }: StoredOrder): Inventory {

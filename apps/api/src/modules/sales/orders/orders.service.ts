@@ -5,6 +5,7 @@ import type { Amount } from '@intercity/core/rules/money';
 import { chargesOf, discountedPrice, priceOrder } from '@intercity/core/rules/sales/pricing';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
+import { assertSelling } from '../../identity';
 import { found, Refusal } from '../../../refusal';
 import { pointsBalance, recordPoints } from '../loyalty/points.service';
 import { updateOrder } from './order-updates.service';
@@ -50,6 +51,7 @@ export function pointsToReserve({ replacesId, pointsUsed }: Pick<StoredOrder, 'r
 
 /** Prices an order and reserves its points. Take the user's and the inventory's locks first. */
 export async function createOrder(tx: Tx, draft: NewOrder): Promise<StoredOrder> {
+  await assertSelling(tx, [draft.organizationId]);
   const credit = creditFrom(tx, draft.replaces ?? null);
   const price = priceOrder(draft.charges, await pointsOnOffer(tx, { ...draft, ...credit, pointsHeld: 0 }));
   const order = await tx.db.one<StoredOrder>(

@@ -1,8 +1,8 @@
 import type { FailureReason, RefundReason } from '@intercity/core/contract/sales/payments';
 import { moneyStateOf } from '@intercity/core/rules/sales/money-state';
 import type { Tx } from '../../../context';
+import { areSelling, lockAccount } from '../../identity';
 import { found } from '../../../refusal';
-import { lockAccount } from '../../identity';
 import { recordMovements, type Holding, type Movement } from '../ledger/ledger.service';
 import { pointsBalance } from '../loyalty/points.service';
 import { changesStand } from '../checkouts/checkouts.service';
@@ -45,6 +45,8 @@ export async function leavePage(tx: Tx, key: PaymentKey, { forReview }: { forRev
 async function retakeAll(tx: Tx, userId: string | null, lapsed: StoredOrder[]): Promise<boolean> {
   // A deleted account could never open its ticket.
   if (userId === null || !(await lockAccount(tx, userId))) return false;
+  const sellerIds = lapsed.map(({ organizationId }) => organizationId);
+  if (!(await areSelling(tx, sellerIds))) return false;
   const points = lapsed.reduce((sum, order) => sum + pointsToReserve(order), 0);
   if (points > 0 && (await pointsBalance(tx, userId)) < points) return false;
   await lockInventories(

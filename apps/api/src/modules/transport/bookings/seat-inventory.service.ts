@@ -9,6 +9,7 @@ import { rescheduleOrder, type Inventory } from '../../sales';
 import { bookingConfirmed } from './bookings.notices';
 import { legOf, readBooking, withBookingAndTrip, type StoredBooking } from './stored-booking';
 import { seatsOf, storeTickets, tryStoreTickets, withDiscount, withParty, type Ticket } from './tickets.service';
+import { describeTrips, seatsByDay } from './trip-figures.service';
 
 function newTicketCode(): string {
   return Array.from(
@@ -43,6 +44,8 @@ export async function reissueTickets(tx: Tx, booking: StoredBooking, tickets: Ti
 
 export const seatInventory: Inventory = {
   kind: 'booking',
+  describe: describeTrips,
+  seatsByDay,
 
   async release({ db }, order) {
     await db.run(

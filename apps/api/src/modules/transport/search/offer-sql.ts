@@ -1,6 +1,7 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { lineAmount } from '@intercity/core/rules/money';
 import type { Scope } from '../../../context';
+import { isSelling } from '../../identity';
 import { occupiesSeat } from '../bookings/tickets.service';
 
 // Every fragment reads a trip as `t`, the time as $1 and the caller as $2.
@@ -15,7 +16,7 @@ export const LEGS = `(SELECT s.*, id, carrier_id, seat_count, vehicle_kind, amen
          CASE from_stop WHEN 0 THEN departure_point ELSE stops -> (from_stop - 1) ->> 'place' END AS departure_point
   FROM stretches s JOIN trips ON id = trip_id)`;
 
-export const IS_ON_SALE = `t.sales_close_at > $1`;
+export const IS_ON_SALE = `t.sales_close_at > $1 AND ${isSelling('t.carrier_id')}`;
 
 /** Lapsed holds, and the caller's own, count as available. */
 export const SEATS_LEFT = `t.seat_count - (SELECT count(DISTINCT seat) FROM tickets WHERE trip_id = t.id AND ${occupiesSeat('$1')}

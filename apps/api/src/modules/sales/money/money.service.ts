@@ -1,0 +1,84 @@
+import type { ResponseOf } from '@intercity/core/contract/call';
+import type { DayRange, listTakings, Money, Source, Takings } from '@intercity/core/contract/sales/money';
+import { sumAmounts, type Amount } from '@intercity/core/rules/money';
+import type { Day, Instant } from '@intercity/core/rules/time';
+import type { Scope } from '../../../context';
+import { pageByTime, type PageRequest } from '../../../db/paging';
+import { found } from '../../../refusal';
+import { staffName } from '../../identity';
+import { ENTRIES, periodValues, sumsOf, TAKINGS } from './entries-sql';
+import { balanceOf } from './payouts.service';
+
+function takingsIn({ walletMRU, refundsMRU, cashMRU, commissionMRU }: Takings): Takings {
+  return { walletMRU, refundsMRU, cashMRU, commissionMRU };
+}
+
+export async function readMoney(scope: Scope, organizationId: string, period: DayRange): Promise<Money> {
+  const { db, inventories } = scope;
+  const values = periodValues(organizationId, period);
+  const [{ dueMRU, commissionPercent }, days, clerks, payouts, seats = []] = await Promise.all([
+    balanceOf(scope, organizationId),
+    db.many<Takings & { day: Day; pointsMRU: Amount }>(
+      `SELECT day, ${TAKINGS}, ${sumsOf('points')} FROM ${ENTRIES} GROUP BY day ORDER BY day`,
+      values,
+    ),
+    db.many<Money['clerks'][number]>(
+      `SELECT actor_id AS id, ${staffName('actor_id')} AS name,
+              sum(greatest(cash, 0)) AS taken_mru, sum(greatest(-cash, 0)) AS given_back_mru
+       FROM ${ENTRIES} AND cash IS NOT NULL GROUP BY actor_id ORDER BY sum(cash) DESC, actor_id`,
+      values,
+    ),
+    db.many<Money['payouts'][number]>(
+      `SELECT id::text, created_at AS at, payouts AS amount_mru, reference
+       FROM ${ENTRIES} AND kind IN ('payout', 'opening') ORDER BY created_at DESC, company_entries.id DESC`,
+      values,
+    ),
+    inventories.booking?.seatsByDay?.(scope, ...values),
+  ]);
+  const total = (column: keyof Takings | 'pointsMRU'): Amount => sumAmounts(days.map((day) => day[column]));
+  return {
+    walletMRU: total('walletMRU'),
+    pointsMRU: total('pointsMRU'),
+    refundsMRU: total('refundsMRU'),
+    cashMRU: total('cashMRU'),
+    commissionMRU: total('commissionMRU'),
+    payoutsMRU: sumAmounts(payouts.map(({ amountMRU }) => amountMRU)),
+    dueMRU,
+    commissionPercent,
+    days: days.map((row) => ({ day: row.day, ...takingsIn(row) })),
+    seats,
+    clerks,
+    payouts,
+  };
+}
+
+/** These trips and vehicles, by id. */
+export async function sourcesOf(scope: Scope, ids: string[]): Promise<Map<string, Source>> {
+  const sources = await Promise.all(
+    Object.values(scope.inventories).map(async (inventory) => (await inventory.describe?.(scope, ids)) ?? []),
+  );
+  return new Map(sources.flat().map((source) => [source.id, source]));
+}
+
+export async function takingsBySource(
+  scope: Scope,
+  organizationId: string,
+  query: DayRange & PageRequest,
+): Promise<ResponseOf<typeof listTakings>> {
+  const { items, nextCursor } = await pageByTime(query, (page) =>
+    scope.db.many<Takings & { id: string; createdAt: Instant }>(
+      `SELECT o.inventory_id AS id, max(o.starts_at) AS created_at, ${TAKINGS}
+       FROM (SELECT * FROM ${ENTRIES}) e JOIN orders o ON o.id = e.order_id GROUP BY o.inventory_id
+       HAVING (max(o.starts_at), o.inventory_id) < ($4, $5) ORDER BY 2 DESC, 1 DESC LIMIT $6`,
+      [...periodValues(organizationId, query), ...page],
+    ),
+  );
+  const sources = await sourcesOf(
+    scope,
+    items.map(({ id }) => id),
+  );
+  return {
+    items: items.map((row) => ({ id: row.id, source: found(sources.get(row.id)), ...takingsIn(row) })),
+    nextCursor,
+  };
+}

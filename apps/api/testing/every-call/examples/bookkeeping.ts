@@ -1,0 +1,15 @@
+import { listStaffActions } from '@intercity/core/contract/sales/history';
+import { getMoney, getStatement, listTakings } from '@intercity/core/contract/sales/money';
+import { dayOf, MINUTES_PER_DAY } from '@intercity/core/rules/time';
+import { example, onRecord, type Example } from '../example';
+
+// Each company gets an answer, from its own records alone.
+export const BOOKKEEPING_EXAMPLES: Example[] = [
+  ...onRecord('trip', 'anyone', [listStaffActions]),
+  ...[getMoney, listTakings, getStatement].map((call) =>
+    example(call, 'anyone', async (scene) => {
+      await scene.ticket();
+      return { query: { from: dayOf(scene.inMinutes(-MINUTES_PER_DAY)), to: dayOf(scene.inMinutes(0)) } };
+    }),
+  ),
+];
