@@ -1,6 +1,5 @@
 import { getBooking, getSeatMap, type Booking } from '@intercity/core/contract/transport/bookings';
 import { listNotifications } from '@intercity/core/contract/identity/notifications';
-import type { Order } from '@intercity/core/contract/sales/orders';
 import { getPayment, startPayment, type Payment, type WalletId } from '@intercity/core/contract/sales/payments';
 import { afterAll, beforeEach } from 'vitest';
 import { readSettings } from '../src/config/settings';
@@ -8,6 +7,7 @@ import type { Environment } from '../src/context';
 import { configuredWallets, walletSettings } from '../src/gateways/wallets/configured-wallets';
 import { startBankilySimulator, type BankilySimulator } from './bankily-simulator';
 import type { Client } from './client';
+import type { Payable } from './purchases';
 import { openPaymentPage, startTagPaySimulator, type OpenedPage, type TagPaySimulator } from './tagpay-simulator';
 import { startTestApi, type TestApi } from './test-api';
 
@@ -55,9 +55,9 @@ export async function startRealWalletApi(
 
 export function payWith(
   traveller: Client,
-  order: Pick<Order, 'id' | 'kind'>,
+  order: Payable,
   wallet: WalletId,
-  { passcode = '7391', key }: { passcode?: string; key?: string } = {},
+  { passcode = wallet === 'bankily' ? '7391' : undefined, key }: { passcode?: string; key?: string } = {},
 ): Promise<Payment> {
   return traveller.call(startPayment, {
     body: { targetType: order.kind, targetId: order.id, wallet, walletPhone: '36 12 34 56', passcode },
