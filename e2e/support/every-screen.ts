@@ -78,7 +78,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
       paths: under('carrier', [
         ...['refunds', 'trips/new', `trips/${leaving.id}`, `trips/${later.id}/edit`],
         ...['drive', 'manifest', 'scan', 'sell'].map((screen) => `trips/${leaving.id}/${screen}`),
-      ]).concat(under('company', ['staff'])),
+      ]).concat(under('company', ['money', 'staff'])),
     },
     {
       account: agency,

@@ -77,6 +77,6 @@ export const getStatement = defineCall({
     /** Where decimals have a comma, Excel splits on semicolons. */
     separator: choiceInput(['comma', 'semicolon']).optional(),
   }),
-  response: z.unknown(),
+  response: z.string(),
   mediaType: 'text/csv; charset=utf-8',
 });
