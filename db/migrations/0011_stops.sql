@@ -31,5 +31,6 @@ CREATE TABLE stretches (
 INSERT INTO stretches
 SELECT id, 0, 1, origin_city, dest_city, depart_at, duration_min, fare_mru, depart_at
 FROM trips WHERE status IN ('scheduled', 'boarding');
-CREATE INDEX stretches_by_towns ON stretches (origin_city, dest_city, depart_at);
+-- With the last column, a search that looks back for delayed coaches passes over the others without reading them.
+CREATE INDEX stretches_by_towns ON stretches (origin_city, dest_city, depart_at, sales_close_at);
 DROP INDEX trips_by_towns;

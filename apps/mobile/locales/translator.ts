@@ -4,9 +4,7 @@ import { BUNDLED_CATALOGS, fetchCatalog } from './catalogs';
 import type { en } from './en/all';
 import type { KeyOf } from './types';
 
-export const LANGUAGES = ['ar', 'fr', 'en'] as const;
-/** Each in its own script, so that its readers find it whatever the present language. */
-export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', fr: 'Français', en: 'English' };
+export { LANGUAGE_NAMES, LANGUAGES } from '@intercity/core/words/languages';
 
 export type TextKey = KeyOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;

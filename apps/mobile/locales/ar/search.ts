@@ -50,6 +50,11 @@ export const search: Arabic<typeof english> = {
     back: 'تُعاد إليك',
     none: 'لا شيء للدفع',
   },
+  details: {
+    forParty: 'للركاب ({{pax}})',
+    total: 'المجموع',
+    childFare: 'يدفع الطفل دون 12 سنة {{fare}}.',
+  },
   share: {
     day: 'شارك هذه الرحلات',
     trip: 'شارك هذه الرحلة',
@@ -67,7 +72,6 @@ export const search: Arabic<typeof english> = {
     rating: 'التقييم',
   },
   days: {
-    caption: 'أقل سعر بالأوقية',
     none: 'لا مقاعد في رحلة مباشرة',
     earlier: 'الأيام السابقة',
     later: 'الأيام التالية',
@@ -116,7 +120,10 @@ export const search: Arabic<typeof english> = {
     someGone: 'إحدى الرحلات التي اخترتها لم تعد متاحة.',
     allGone: 'هذه الرحلات لم تعد متاحة',
     backToList: 'العودة إلى الرحلات',
+    kg: '{{kg}} كغ',
     rows: {
+      stops: 'المحطات',
+      childFare: 'طفل دون 12 سنة',
       departure: 'الانطلاق',
       arrival: 'الوصول',
       duration: 'المدة',
@@ -147,6 +154,7 @@ export const search: Arabic<typeof english> = {
     reviews: 'آراء المسافرين',
     noComments: 'لم يترك أي مسافر تعليقًا بعد.',
     routes: 'الخطوط',
+    via: 'عبر {{towns}}',
     allRoutes: 'عرض كل الخطوط',
     noRoutes: 'لا رحلات متاحة حاليًا.',
     offices: 'الهاتف والمكاتب',

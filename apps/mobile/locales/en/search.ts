@@ -36,6 +36,11 @@ export const search = {
     back: 'back to you',
     none: 'nothing to pay',
   },
+  details: {
+    forParty: 'for {{pax}}',
+    total: 'Total',
+    childFare: 'A child under 12 pays {{fare}}.',
+  },
   share: {
     day: 'Share these trips',
     trip: 'Share this trip',
@@ -53,7 +58,6 @@ export const search = {
     rating: 'Rating',
   },
   days: {
-    caption: 'fares from (MRU)',
     none: 'no direct trip with room',
     earlier: 'Earlier days',
     later: 'Later days',
@@ -94,7 +98,10 @@ export const search = {
     someGone: 'A trip that you picked is no longer on sale.',
     allGone: 'These trips are no longer on sale',
     backToList: 'Back to the trips',
+    kg: '{{kg}} kg',
     rows: {
+      stops: 'Stops',
+      childFare: 'Child under 12',
       departure: 'Departure',
       arrival: 'Arrival',
       duration: 'Duration',
@@ -122,6 +129,7 @@ export const search = {
     reviews: 'Travellers’ reviews',
     noComments: 'No traveller has left a comment yet.',
     routes: 'Routes',
+    via: 'Via {{towns}}',
     allRoutes: 'See all routes',
     noRoutes: 'No trip is on sale at present.',
     offices: 'Phone and offices',

@@ -38,6 +38,11 @@ export const search: French<typeof english> = {
     back: 'à vous rembourser',
     none: 'rien à payer',
   },
+  details: {
+    forParty: 'pour {{pax}}',
+    total: 'Total',
+    childFare: 'Un enfant de moins de 12 ans paie {{fare}}.',
+  },
   share: {
     day: 'Partager ces trajets',
     trip: 'Partager ce trajet',
@@ -55,7 +60,6 @@ export const search: French<typeof english> = {
     rating: 'Note',
   },
   days: {
-    caption: 'prix dès (MRU)',
     none: 'aucune place en direct',
     earlier: 'Jours précédents',
     later: 'Jours suivants',
@@ -97,7 +101,10 @@ export const search: French<typeof english> = {
     someGone: 'Un trajet choisi n’est plus en vente.',
     allGone: 'Ces trajets ne sont plus en vente',
     backToList: 'Retour aux trajets',
+    kg: '{{kg}} kg',
     rows: {
+      stops: 'Arrêts',
+      childFare: 'Enfant de moins de 12 ans',
       departure: 'Départ',
       arrival: 'Arrivée',
       duration: 'Durée',
@@ -125,6 +132,7 @@ export const search: French<typeof english> = {
     reviews: 'Avis des voyageurs',
     noComments: 'Aucun voyageur n’a encore laissé de commentaire.',
     routes: 'Lignes',
+    via: 'Par {{towns}}',
     allRoutes: 'Voir toutes les lignes',
     noRoutes: 'Aucun trajet en vente pour le moment.',
     offices: 'Téléphone et agences',

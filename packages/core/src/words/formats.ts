@@ -51,6 +51,8 @@ export interface CommonFormat {
   office: (company: WithOffices, townId: string) => string | undefined;
   /** A departure point, a stop's place or an office's address. */
   place: (company: WithOffices, place: string) => string;
+  /** Where a coach stops, in the reader's script if the carrier gave both. */
+  stopPlace: (place: string, placeAr: string) => string;
   /** "Nouakchott → Atar" */
   route: (originId: string, destId: string) => string;
   /** A seat, a ticket code or a reference, which keeps its order inside Arabic text. */
@@ -115,6 +117,7 @@ export function createFormat(language: Language, t: Translate): CommonFormat {
     company: (company) => companyName(company, language),
     office: (company, townId) => addressIn(company, townId, language),
     place: (company, place) => placeName(company, place, language),
+    stopPlace: (place, placeAr) => (language === 'ar' ? placeAr || place : place || placeAr),
     route: (originId, destId) => `${town(originId)} ${marks.arrow} ${town(destId)}`,
     code,
     seats: (codes) => code(codes.join(', ')),

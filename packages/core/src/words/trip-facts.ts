@@ -1,5 +1,6 @@
 import type { TripOffer } from '../contract/transport';
 import { hasRoom } from '../rules/transport';
+import { FEATURES, hasFeature, type Feature } from '../rules/transport/offers';
 import type { commonWords } from './en/common';
 import type { tripWords } from './en/trips';
 import type { CommonFormat } from './formats';
@@ -13,21 +14,30 @@ export interface Wording {
   format: CommonFormat;
 }
 
-type Feature = TripOffer['amenities'][number] | 'pickup';
+function sayFeature({ luggageKg: kg, pickupFeeMRU: fee }: TripOffer, feature: Feature, { t, format }: Wording): string {
+  if (feature === 'luggage' && kg) return t('search.trip.luggage', { kg });
+  if (feature === 'pickup' && fee)
+    return fee === '0' ? t('search.trip.freePickup') : t('search.trip.pickup', { fee: format.money(fee) });
+  return t(`search.features.${feature}`);
+}
 
 /** What comes with a seat on this trip, in words. */
-export function sayFeatures(trip: TripOffer, { t, format }: Wording): { feature: Feature; words: string }[] {
-  const { amenities, pickupFeeMRU: fee } = trip;
-  const features = amenities.map((feature): { feature: Feature; words: string } => ({
+export function sayFeatures(trip: TripOffer, wording: Wording): { feature: Feature; words: string }[] {
+  return FEATURES.filter((feature) => hasFeature(trip, feature)).map((feature) => ({
     feature,
-    words: t(`search.features.${feature}`),
+    words: sayFeature(trip, feature, wording),
   }));
-  if (fee !== null)
-    features.push({
-      feature: 'pickup',
-      words: fee === '0' ? t('search.trip.freePickup') : t('search.trip.pickup', { fee: format.money(fee) }),
-    });
-  return features;
+}
+
+export function sayStops({ stopCount: count }: Pick<TripOffer, 'stopCount'>, t: Wording['t']): string {
+  return count === 0 ? t('search.trip.direct') : t('search.trip.stops', { count });
+}
+
+/** Empty for a trip that is on time. */
+export function sayDelay({ delayMin, departAt }: TripOffer, { t, format }: Wording): string {
+  return delayMin > 0
+    ? t('search.trip.late', { duration: format.duration(delayMin), time: format.time(departAt) })
+    : '';
 }
 
 export function saySeatsLeft(trip: Pick<TripOffer, 'seatsLeft'>, pax: number, t: Wording['t']): string {

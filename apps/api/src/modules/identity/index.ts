@@ -9,7 +9,7 @@ export { identityModules } from './modules';
 export type { Notice } from './notifications/notice';
 export { notify, wordNotification } from './notifications/notify.service';
 export { asSms, sayAmount, sayWhen } from './notifications/wording';
-export { isSelling, organizationJson, staffName } from './organizations/organization-sql';
+export { isSelling, organizationJson, organizationRatingJson, staffName } from './organizations/organization-sql';
 export {
   areSelling,
   assertSelling,

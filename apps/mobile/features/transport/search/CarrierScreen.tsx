@@ -20,9 +20,9 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { RatingBreakdown, RecordFigures } from './CarrierFigures';
 import { useDayName } from './day-name';
-import { openResults, type Travellers } from './links';
+import { openResults } from './links';
 import { useCarrier, useCarrierReviews } from './queries';
-import { readFlow, readParty } from './trip-search';
+import { readTravellers, type Travellers } from './trip-search';
 
 const ROUTES_AT_FIRST = 4;
 
@@ -51,12 +51,15 @@ function Routes({ carrier: { routes }, travellers }: Props): ReactNode {
     <Card gap="sm">
       {routes
         .slice(0, isWhole ? undefined : ROUTES_AT_FIRST)
-        .map(({ originCity, destCity, nextDepartAt, lowestFareMRU }) => (
+        .map(({ originCity, destCity, via, nextDepartAt, lowestFareMRU }) => (
           <Row
             flat
             key={originCity + destCity}
             title={format.route(originCity, destCity)}
-            subtitle={`${dayName(dayOf(nextDepartAt))} ${format.time(nextDepartAt)} · ${t('search.fromFare', { fare: format.money(lowestFareMRU) })}`}
+            subtitle={[
+              `${dayName(dayOf(nextDepartAt))} ${format.time(nextDepartAt)} · ${t('search.fromFare', { fare: format.money(lowestFareMRU) })}`,
+              ...(via.length > 0 ? [t('search.carrier.via', { towns: format.list(via.map(format.town)) })] : []),
+            ].join('\n')}
             onPress={() =>
               openResults({ ...travellers, origin: originCity, dest: destCity, date: dayOf(nextDepartAt) })
             }
@@ -113,8 +116,8 @@ function Carrier({ carrier, travellers }: Props): ReactNode {
 
 export function CarrierScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
+  const travellers = readTravellers(params);
   const query = useCarrier(params.id);
-  const travellers = { ...readParty(params), ...readFlow(params) };
   return (
     <Screen onRefresh={reloadScreen}>
       <QueryView query={query}>{(carrier) => <Carrier carrier={carrier} travellers={travellers} />}</QueryView>

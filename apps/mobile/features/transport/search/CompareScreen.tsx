@@ -1,8 +1,9 @@
 import { compareTrips, type ComparedTrip } from '@intercity/core/contract/transport/search';
+import { expectedDeparture } from '@intercity/core/rules/transport/stops';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
 import { useLocalSearchParams } from 'expo-router';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
@@ -17,18 +18,20 @@ import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
 import { useComparisonRows } from './comparison-rows';
-import { openCarrier, openSeats, type Travellers } from './links';
+import { openCarrier, openSeats } from './links';
 import { useComparedTrips } from './queries';
-import { readFlow, readParty } from './trip-search';
+import { readTravellers, type Travellers } from './trip-search';
+import { TripDetailsSheet } from './TripDetailsSheet';
 
-function Head({ trip: { carrier, departAt } }: { trip: ComparedTrip }): ReactNode {
+function Head({ trip }: { trip: ComparedTrip }): ReactNode {
+  const { carrier } = trip;
   const format = useFormat();
   return (
     <>
       <Inline gap="xs" wrap justify="center">
         <Logo of={carrier} size={32} />
         <Text variant="strong" color="surface">
-          {format.time(departAt)}
+          {format.time(expectedDeparture(trip))}
         </Text>
       </Inline>
       <Text variant="label" weight="semibold" color="surface" align="center" numberOfLines={2}>
@@ -48,7 +51,7 @@ function BookButtons({ trips, travellers }: { trips: ComparedTrip[]; travellers:
         <Stack
           key={trip.id}
           role="group"
-          aria-label={`${format.company(trip.carrier)} ${format.time(trip.departAt)}`}
+          aria-label={`${format.company(trip.carrier)} ${format.time(expectedDeparture(trip))}`}
           grow
         >
           <Button
@@ -68,11 +71,12 @@ export function CompareScreen(): ReactNode {
   const format = useFormat();
   const params = useLocalSearchParams<Record<string, string>>();
   // A mangled link names no trip.
-  const { ids = [], ...asked } = compareTrips.query.safeParse(params).data ?? {};
-  const travellers = { ...asked, ...readParty(params), ...readFlow(params) };
+  const { ids = [] } = compareTrips.query.safeParse(params).data ?? {};
+  const travellers = readTravellers(params);
   const query = useComparedTrips(ids, travellers);
   const trips = query.data?.items ?? [];
-  const rows = useComparisonRows(trips, travellers);
+  const [detailed, setDetailed] = useState<ComparedTrip | null>(null);
+  const rows = useComparisonRows(trips, travellers, setDetailed);
   const [first] = trips;
   const empty = (
     <Empty
@@ -105,6 +109,14 @@ export function CompareScreen(): ReactNode {
             />
           )}
         </QueryView>
+      )}
+      {detailed && (
+        <TripDetailsSheet
+          trip={detailed}
+          travellers={travellers}
+          onChoose={() => openSeats(detailed.id, travellers)}
+          onClose={() => setDetailed(null)}
+        />
       )}
     </Screen>
   );

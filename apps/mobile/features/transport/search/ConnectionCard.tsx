@@ -1,5 +1,6 @@
 import type { Connection, TripLeg } from '@intercity/core/contract/transport/search';
 import { dayOf } from '@intercity/core/rules/time';
+import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import type { TripBadge } from '@intercity/core/rules/transport/trip-ranking';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
@@ -19,17 +20,21 @@ import { openSeats } from './links';
 import { usePartyName } from './party-name';
 import type { TripSearch } from './trip-search';
 import { TripBadges } from './TripBadges';
+import { Delay, DeparturePoint } from './TripFacts';
 
 function Leg({ leg }: { leg: TripLeg }): ReactNode {
   const format = useFormat();
+  const [departAt, arriveAt] = expectedTimes(leg);
   return (
     <Inline gap="md" align="flex-start">
       <IconTile of={VEHICLE_GLYPHS[leg.vehicleKind]} size={36} />
       <Stack gap="none" grow>
         <Text variant="strong">{format.route(leg.originCity, leg.destCity)}</Text>
         <Text variant="label" color="mutedOnTint">
-          {format.day(leg.departAt)} · {format.timeRange(leg.departAt, leg.arriveAt)}
+          {format.day(departAt)} · {format.timeRange(departAt, arriveAt)}
         </Text>
+        <Delay trip={leg} />
+        <DeparturePoint trip={leg} />
         <Inline justify="space-between">
           <Text variant="label" color="muted">
             {format.company(leg.carrier)}
@@ -55,14 +60,15 @@ export function ConnectionCard({ connection, search, badges }: Props): ReactNode
   const isOnline = useOnline();
   const passengers = usePartyName(search);
   const { first, second, gapMin, durationMin, totalMRU } = connection;
-  const isOvernight = dayOf(first.arriveAt) !== dayOf(second.departAt);
+  const [[start, waitStart], [waitEnd, end]] = [expectedTimes(first), expectedTimes(second)];
+  const isOvernight = dayOf(waitStart) !== dayOf(waitEnd);
   const wait = { duration: format.duration(gapMin), town: format.town(first.destCity) };
   return (
     <Card>
       <Stack gap="xs">
         <TripBadges badges={badges} />
         <Inline wrap justify="space-between">
-          <Text variant="title">{format.timeRange(first.departAt, second.arriveAt)}</Text>
+          <Text variant="title">{format.timeRange(start, end)}</Text>
           <Fare amount={totalMRU} />
         </Inline>
         <Inline wrap justify="space-between">

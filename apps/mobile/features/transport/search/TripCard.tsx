@@ -1,4 +1,6 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
+import { isWhole } from '@intercity/core/rules/money';
+import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { hasRoom, type TripBadge } from '@intercity/core/rules/transport/trip-ranking';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -16,30 +18,50 @@ import { differenceKey, Fare, fareFigure } from './Fare';
 import { openCarrier } from './links';
 import type { TripSearch } from './trip-search';
 import { TripBadges } from './TripBadges';
-import { Features, Punctuality, SeatsLeft } from './TripFacts';
+import { Delay, DeparturePoint, Features, Punctuality, SeatsLeft, StopCount } from './TripFacts';
 
 interface Props {
   trip: TripOffer;
   search: TripSearch;
   onChoose: () => void;
+  onDetails: () => void;
   badges?: readonly TripBadge[];
   onTimePercent: number | null;
   /** Given, the card can be ticked for the side-by-side view. */
   picks?: ComparePicks;
 }
 
+function FareNote({ trip, search: { pax, children, credit } }: Pick<Props, 'trip' | 'search'>): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const say = (): string => {
+    if (credit) return t(differenceKey(trip.totalMRU, credit));
+    if (pax === 1) return t('search.trip.perSeat');
+    const hasOneFare = isWhole(trip.fareMRU) && (!children || trip.childPercent === 100);
+    return hasOneFare
+      ? format.code(`${pax} × ${fareFigure(trip.fareMRU, format)}`)
+      : t('search.details.forParty', { pax });
+  };
+  return (
+    <Text variant="label" color="muted" align="end">
+      {say()}
+    </Text>
+  );
+}
+
 /** A tap anywhere chooses the trip. For a keyboard or a screen reader, its times and price are that button. */
-export function TripCard({ trip, search, onChoose, badges, onTimePercent, picks }: Props): ReactNode {
+export function TripCard({ trip, search, onChoose, onDetails, badges, onTimePercent, picks }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const { carrier } = trip;
   const { pax, credit } = search;
+  const [departAt, arriveAt] = expectedTimes(trip);
   const fits = hasRoom(trip, pax);
   const canChoose = useOnline() && fits;
   return (
     <Pressable
       role="group"
-      aria-label={`${format.company(carrier)} ${format.time(trip.departAt)}`}
+      aria-label={`${format.company(carrier)} ${format.time(departAt)}`}
       accessible={false}
       tabIndex={-1}
       onPress={canChoose ? onChoose : undefined}
@@ -54,25 +76,23 @@ export function TripCard({ trip, search, onChoose, badges, onTimePercent, picks 
           <TripBadges badges={badges} />
           <Inline wrap style={{ rowGap: 0 }}>
             <Text variant="title" color={fits ? 'ink' : 'muted'}>
-              {format.timeRange(trip.departAt, trip.arriveAt)}
+              {format.timeRange(departAt, arriveAt)}
             </Text>
             <Fare amount={trip.totalMRU} credit={credit} muted={!fits} />
           </Inline>
         </Touchable>
-        <Inline wrap style={{ rowGap: 0 }}>
-          <Text variant="label" color="mutedOnTint">
-            {format.duration(trip.durationMin)}
-          </Text>
-          <Text variant="label" color="muted" align="end" style={styles.note}>
-            {credit
-              ? t(differenceKey(trip.totalMRU, credit))
-              : pax > 1
-                ? format.code(`${pax} × ${fareFigure(trip.fareMRU, format)}`)
-                : t('search.trip.perSeat')}
-          </Text>
-        </Inline>
-        <Inline>
-          <SeatsLeft trip={trip} pax={pax} />
+        <Delay trip={trip} />
+        <Inline align="flex-start">
+          <Stack gap="none" grow>
+            <Text variant="label" color="mutedOnTint">
+              {format.duration(trip.durationMin)} · <SeatsLeft trip={trip} pax={pax} />
+            </Text>
+            <DeparturePoint trip={trip} />
+          </Stack>
+          <Touchable role="link" aria-haspopup="dialog" onPress={onDetails} style={styles.details}>
+            <FareNote trip={trip} search={search} />
+            <StopCount trip={trip} />
+          </Touchable>
         </Inline>
         <Features trip={trip} />
       </Stack>
@@ -102,7 +122,7 @@ const styles = StyleSheet.create({
   offer: { paddingHorizontal: space.md - EDGE, paddingBottom: 6 },
   headline: { paddingTop: space.sm, justifyContent: 'flex-end' },
   readable: { opacity: 1 },
-  note: { flexGrow: 1 },
+  details: { maxWidth: '45%', alignItems: 'flex-end', justifyContent: 'flex-start' },
   foot: { paddingHorizontal: space.md - EDGE },
   carrier: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

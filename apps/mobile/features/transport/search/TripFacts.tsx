@@ -1,6 +1,8 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
-import { FEW_SEATS, sayFeatures, saySeatsLeft } from '@intercity/core/words/trip-facts';
+import { FEW_SEATS, sayDelay, sayFeatures, saySeatsLeft, sayStops } from '@intercity/core/words/trip-facts';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
@@ -38,17 +40,40 @@ export function Features({ trip }: { trip: TripOffer }): ReactNode {
   );
 }
 
+export function DeparturePoint({ trip }: { trip: TripOffer }): ReactNode {
+  const place = useFormat().stopPlace(trip.departurePoint, trip.departurePointAr);
+  return place !== '' && <Fact icon={MapPin} words={place} />;
+}
+
+export function Delay({ trip }: { trip: TripOffer }): ReactNode {
+  const words = sayDelay(trip, { t: useT(), format: useFormat() });
+  return (
+    words !== '' && (
+      <Text variant="label" weight="semibold" tone="warning">
+        {words}
+      </Text>
+    )
+  );
+}
+
+/** The face of the link that opens a trip's timeline. */
+export function StopCount({ trip }: { trip: TripOffer }): ReactNode {
+  const t = useT();
+  return (
+    <Inline gap="none">
+      <Text variant="label" weight="semibold" color="action">
+        {sayStops(trip, t)}
+      </Text>
+      <Icon of={ChevronDown} size={16} color="action" />
+    </Inline>
+  );
+}
+
 export function SeatsLeft({ trip, pax }: { trip: TripOffer; pax: number }): ReactNode {
   const t = useT();
   const isShort = trip.seatsLeft <= FEW_SEATS || !hasRoom(trip, pax);
   return (
-    <Text
-      variant="label"
-      color={isShort ? 'danger' : 'muted'}
-      weight={isShort ? 'semibold' : 'regular'}
-      align="end"
-      style={styles.seats}
-    >
+    <Text variant="label" color={isShort ? 'danger' : 'muted'} weight={isShort ? 'semibold' : 'regular'}>
       {saySeatsLeft(trip, pax, t)}
     </Text>
   );
@@ -67,5 +92,4 @@ export function Punctuality({ percent }: { percent: number }): ReactNode {
 
 const styles = StyleSheet.create({
   fact: { maxWidth: '100%', minHeight: 19 },
-  seats: { flexGrow: 1, flexShrink: 0 },
 });

@@ -1,6 +1,7 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
-import { AMENITIES, VEHICLE_KINDS } from '@intercity/core/contract/transport/trips';
+import { VEHICLE_KINDS } from '@intercity/core/contract/transport/trips';
 import { compareAmounts } from '@intercity/core/rules/money';
+import { FEATURES } from '@intercity/core/rules/transport/offers';
 import {
   chosenFilters,
   countWith,
@@ -18,6 +19,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -42,13 +44,14 @@ export function useFilterOptions(trips: readonly TripOffer[], filters: TripFilte
   const ceilings = [...new Set([...fareCeilings(trips), ...filters.maxFare])].sort(compareAmounts);
   return [
     ...(Object.keys(DAY_PARTS) as DayPart[]).map((value): NamedFilter => {
-      const label = format.code(DAY_PARTS[value].join('–'));
+      const label = format.hours(DAY_PARTS[value][0], DAY_PARTS[value][1]);
       return { group: 'dayPart', value, label, icon: DAY_PART_GLYPHS[value] };
     }),
     ...ceilings.map((value): NamedFilter => {
       return { group: 'maxFare', value, label: t('search.filters.upTo', { fare: format.money(value) }) };
     }),
-    ...[...AMENITIES, 'pickup' as const].map((value): NamedFilter => {
+    { group: 'feature', value: 'nonStop', label: t('search.trip.direct'), icon: Zap },
+    ...FEATURES.map((value): NamedFilter => {
       return { group: 'feature', value, label: t(`search.features.${value}`), icon: FEATURE_GLYPHS[value] };
     }),
     ...VEHICLE_KINDS.map((value): NamedFilter => {

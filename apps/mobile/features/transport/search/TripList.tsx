@@ -21,6 +21,7 @@ import { useT } from '@/lib/i18n/language';
 import { useOnTimePercents } from './queries';
 import type { TripSearch } from './trip-search';
 import { TripCard } from './TripCard';
+import { TripDetailsSheet } from './TripDetailsSheet';
 import { TripFilterSheet, useFilterOptions } from './TripFilterSheet';
 
 const CARDS_IN_VIEW = 4;
@@ -43,6 +44,8 @@ interface Props {
 export function TripList({ trips, search, view, onViewChange, picks, onChoose }: Props): ReactNode {
   const t = useT();
   const [isFiltering, setFiltering] = useState(false);
+  const [detailedId, setDetailedId] = useState<string | null>(null);
+  const detailed = trips.find(({ id }) => id === detailedId);
   // A carrier chosen on another day may not run on this one, where it could not be unticked.
   const carrier = view.filters.carrier.filter((id) => trips.some((trip) => trip.carrier.id === id));
   const filters = { ...view.filters, carrier };
@@ -105,9 +108,18 @@ export function TripList({ trips, search, view, onViewChange, picks, onChoose }:
             onTimePercent={onTimePercents.get(trip.carrier.id) ?? null}
             picks={trips.length > 1 ? picks : undefined}
             onChoose={() => onChoose(trip)}
+            onDetails={() => setDetailedId(trip.id)}
           />
         ))}
       </Stack>
+      {detailed && (
+        <TripDetailsSheet
+          trip={detailed}
+          travellers={search}
+          onChoose={() => onChoose(detailed)}
+          onClose={() => setDetailedId(null)}
+        />
+      )}
       {isFiltering && (
         <TripFilterSheet trips={trips} filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />
       )}

@@ -1,4 +1,5 @@
 import type { TripOffer, TripQuery } from '@intercity/core/contract/transport/search';
+import { expectedDeparture } from '@intercity/core/rules/transport/stops';
 import { NO_TRIP_FILTERS } from '@intercity/core/rules/transport/trip-filters';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -51,7 +52,7 @@ export function TripResults({ search, onChange, header, OtherWay, onChoose }: Pr
   const [isEditing, setEditing] = useState(false);
 
   const results = useTrips(search);
-  const trips = results.data?.items.filter(({ departAt }) => departAt > now) ?? [];
+  const trips = results.data?.items.filter((trip) => expectedDeparture(trip) > now) ?? [];
   const picks = useComparePicks(trips);
   const hasSeats = trips.some((trip) => hasRoom(trip, search.pax));
   const otherWay = OtherWay && !search.replaces && <OtherWay search={search} trips={trips} from={search.from} />;

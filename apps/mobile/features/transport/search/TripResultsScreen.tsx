@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/lib/clock';
-import { readFlow, readParty } from './trip-search';
+import { readTravellers } from './trip-search';
 import { TripResults, type ResultsSlots } from './TripResults';
 import { TripSearchForm } from './TripSearchForm';
 
@@ -18,7 +18,7 @@ export function TripResultsScreen(slots: ResultsSlots): ReactNode {
         <TripSearchForm />
       </Screen>
     );
-  const search = { ...query, date: query.date > today ? query.date : today, ...readParty(params), ...readFlow(params) };
+  const search = { ...query, date: query.date > today ? query.date : today, ...readTravellers(params) };
   return (
     <TripResults
       key={query.origin + query.dest}

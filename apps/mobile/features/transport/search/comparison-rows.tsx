@@ -1,22 +1,32 @@
 import type { ComparedTrip } from '@intercity/core/contract/transport/search';
 import { daysApart } from '@intercity/core/rules/time';
+import { faresOf } from '@intercity/core/rules/transport/fares';
+import { expectedTimes, includesLuggage } from '@intercity/core/rules/transport/offers';
 import { bestOn, type Criterion } from '@intercity/core/rules/transport/trip-comparison';
+import { sayDelay } from '@intercity/core/words/trip-facts';
 import type { ReactNode } from 'react';
 import { CellText, type SideBySideRow } from '@/components/SideBySide';
+import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { differenceKey, fareFigure } from './Fare';
-import type { Travellers } from './links';
 import { usePartyName } from './party-name';
+import type { Travellers } from './trip-search';
+import { StopCount } from './TripFacts';
 
 type Row = SideBySideRow<ComparedTrip>;
 
-export function useComparisonRows(trips: readonly ComparedTrip[], travellers: Travellers): Row[] {
+export function useComparisonRows(
+  trips: readonly ComparedTrip[],
+  travellers: Travellers,
+  onDetails: (trip: ComparedTrip) => void,
+): Row[] {
   const t = useT();
   const format = useFormat();
   const passengers = usePartyName(travellers);
   const { pax, credit } = travellers;
   const no = <CellText note={t('search.compare.no')} />;
+  const price = (amount: string): string => (amount === '0' ? t('search.trip.free') : format.money(amount));
   const share = (percent: number | null, count: number): ReactNode =>
     percent === null ? (
       <CellText note={t('search.record.tooFew')} />
@@ -40,24 +50,34 @@ export function useComparisonRows(trips: readonly ComparedTrip[], travellers: Tr
         />
       ),
     },
-    row('departure', ({ departAt }) => <CellText figure={format.time(departAt)} />),
-    row('arrival', ({ departAt, arriveAt }) => {
+    row('departure', (trip) => (
+      <CellText figure={format.time(expectedTimes(trip)[0])} note={sayDelay(trip, { t, format }) || undefined} />
+    )),
+    row('arrival', (trip) => {
+      const [departAt, arriveAt] = expectedTimes(trip);
       const count = daysApart(departAt, arriveAt);
       return (
         <CellText figure={format.time(arriveAt)} note={count > 0 ? t('search.trip.daysLater', { count }) : undefined} />
       );
     }),
     row('duration', ({ durationMin }) => <CellText figure={format.duration(durationMin)} />),
+    row('stops', (trip) => (
+      <Touchable role="link" aria-haspopup="dialog" onPress={() => onDetails(trip)}>
+        <StopCount trip={trip} />
+      </Touchable>
+    )),
     {
       label: t('search.compare.rows.departurePoint'),
-      cell: ({ departurePoint }) => <CellText note={departurePoint || '—'} />,
+      cell: ({ departurePoint, departurePointAr }) => (
+        <CellText note={format.stopPlace(departurePoint, departurePointAr) || '—'} />
+      ),
     },
-    row('luggage', ({ amenities }) =>
-      amenities.includes('luggage') ? <CellText words={t('search.compare.yes')} /> : no,
-    ),
-    row('pickup', ({ pickupFeeMRU: fee }) =>
-      fee === null ? no : <CellText figure={fee === '0' ? t('search.trip.free') : format.money(fee)} />,
-    ),
+    row('luggage', (trip) => {
+      if (trip.luggageKg) return <CellText figure={t('search.compare.kg', { kg: trip.luggageKg })} />;
+      return includesLuggage(trip) ? <CellText words={t('search.compare.yes')} /> : no;
+    }),
+    row('childFare', (trip) => <CellText figure={price(faresOf(trip).childFareMRU)} />),
+    row('pickup', ({ pickupFeeMRU: fee }) => (fee === null ? no : <CellText figure={price(fee)} />)),
     row('rating', ({ carrier: { ratingAvg, ratingCount: count } }) =>
       count > 0 ? (
         <CellText figure={format.number(ratingAvg, 1)} note={t('common.reviews', { count })} />

@@ -1,6 +1,7 @@
 import { amount } from '@intercity/core/contract/fields';
 import { partyQuery, type Party } from '@intercity/core/contract/transport/party';
 import type { TripQuery } from '@intercity/core/contract/transport/search';
+import { stretchInput } from '@intercity/core/contract/transport/trips';
 import type { Amount } from '@intercity/core/rules/money';
 import { headcountOf, partyOf } from '@intercity/core/rules/transport/party';
 import type { Plan } from '@/features/sales';
@@ -15,16 +16,22 @@ export interface Flow {
   credit?: Amount;
 }
 
-export type TripSearch = TripQuery & Party & Flow;
-export type RouteParams = Partial<Record<string, string>>;
+export type TripSearch = TripQuery & Flow;
+/** A search's party and flow. Without its towns, a trip is taken from end to end. */
+export type Travellers = Party & Partial<TripSearch>;
+type RouteParams = Partial<Record<string, string>>;
 
-export function readFlow({ from, replaces, credit }: RouteParams): Flow {
+function readFlow({ from, replaces, credit }: RouteParams): Flow {
   return { from, replaces, credit: amount.safeParse(credit).data };
 }
 
 /** A mangled link gives one adult. */
-export function readParty(params: RouteParams): Party {
+function readParty(params: RouteParams): Party {
   return partyOf(headcountOf(partyQuery.safeParse(params).data ?? { pax: 1 }));
+}
+
+export function readTravellers(params: RouteParams): Travellers {
+  return { ...stretchInput.safeParse(params).data, ...readParty(params), ...readFlow(params) };
 }
 
 /** The Rent form shares the party's size and may shrink it, which must leave an adult. */

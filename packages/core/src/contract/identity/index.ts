@@ -1,3 +1,3 @@
 export { identityErrors } from './errors';
-export { COMPANY_STAFF, organization, organizationRating } from './organizations';
+export { COMPANY_STAFF, organization, organizationBadge, organizationRating } from './organizations';
 export { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from './photos';

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { amount, byId, commaListInput, id, idInput, instant, pageOf, pageQuery } from '../fields';
 import { organization } from '../identity';
+import { stretchInput } from './trips';
 
 /** Counted over the last 90 days. A share is null while it rests on fewer than ten trips. */
 export const trackRecord = z.object({
@@ -19,9 +20,15 @@ const carrierPage = organization.extend({
   /** How many reviews give one, two, three, four and five stars. */
   starCounts: z.array(z.int()),
   record: trackRecord,
-  /** Those with a trip on sale, busiest first, each with the lowest fare of its next day of service. */
+  /** The one asked for, then its lines from end to end, busiest first. The fare is the lowest of their next day of service. */
   routes: z.array(
-    z.object({ originCity: z.string(), destCity: z.string(), nextDepartAt: instant, lowestFareMRU: amount }),
+    z.object({
+      originCity: z.string(),
+      destCity: z.string(),
+      via: z.array(z.string()),
+      nextDepartAt: instant,
+      lowestFareMRU: amount,
+    }),
   ),
 });
 export type CarrierPage = z.output<typeof carrierPage>;
@@ -32,6 +39,7 @@ export const getCarrier = defineCall({
   path: '/carriers/:id',
   access: 'public',
   params: byId,
+  query: stretchInput,
   response: carrierPage,
 });
 

@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { MAX_SEATS_PER_BOOKING } from '../../rules/transport/seats';
 import { defineCall } from '../call';
 import { trackRecord } from './carriers';
-import { amount, choiceInput, commaListInput, dayInput, idInput, pageOf, townInput, wholeNumberInput } from '../fields';
-import { organizationRating } from '../identity';
-import { trip } from './trips';
+import { amount, choiceInput, commaListInput, dayInput, idInput, pageOf, townInput } from '../fields';
+import { organizationBadge, organizationRating } from '../identity';
+import { partyQuery } from './party';
+import { stretchInput, trip } from './trips';
 
 export const TRIP_SORTS = ['departure', 'price', 'duration', 'rating'] as const;
 export type TripSort = (typeof TRIP_SORTS)[number];
@@ -12,6 +12,7 @@ export const STRIP_DAYS = 7;
 export const MOST_COMPARED = 3;
 export const MOST_RECENT_ROUTES = 3;
 
+/** A trip between the passenger's own stops. Its times are the published ones, to which `delayMin` adds. */
 export const tripOffer = trip
   .pick({
     id: true,
@@ -21,10 +22,17 @@ export const tripOffer = trip
     fareMRU: true,
     vehicleKind: true,
     amenities: true,
+    delayMin: true,
+    childPercent: true,
+    luggageKg: true,
+    departurePoint: true,
+    departurePointAr: true,
   })
   .extend({
-    carrier: organizationRating,
-    /** For the whole party. */
+    carrier: organizationRating.extend(organizationBadge.shape),
+    /** How many times it stops between the two. */
+    stopCount: z.int(),
+    /** For the whole party, with children at the carrier's child fare. */
     totalMRU: amount,
     seatsLeft: z.int(),
     /** Null where there is no home pick-up. */
@@ -34,12 +42,14 @@ export type TripOffer = z.output<typeof tripOffer>;
 
 const towns = { originCity: z.string(), destCity: z.string() };
 
-const tripLeg = tripOffer.extend(towns);
+const tripLeg = tripOffer.extend({
+  ...towns,
+  /** The towns where it stops between the two. */
+  via: z.array(z.string()),
+});
 export type TripLeg = z.output<typeof tripLeg>;
 
-const pax = wholeNumberInput(1, MAX_SEATS_PER_BOOKING).default(1);
-
-export const tripQuery = z.object({ origin: townInput, dest: townInput, date: dayInput, pax });
+export const tripQuery = z.object({ origin: townInput, dest: townInput, date: dayInput, ...partyQuery.shape });
 export type TripQuery = z.output<typeof tripQuery>;
 
 export const searchTrips = defineCall({
@@ -53,7 +63,7 @@ export const searchTrips = defineCall({
 
 const dayFare = z.object({
   date: z.iso.date(),
-  /** Among the trips with room for the party; null when there is none. */
+  /** An adult's, among the trips with room for the party; null when there is none. */
   lowestFareMRU: amount.nullable(),
 });
 export type DayFare = z.output<typeof dayFare>;
@@ -70,7 +80,7 @@ export const listDayFares = defineCall({
 const connection = z.object({
   first: tripLeg,
   second: tripLeg,
-  /** The wait between the two. */
+  /** The wait between the two, at their expected times. */
   gapMin: z.int(),
   durationMin: z.int(),
   /** Both tickets, for the whole party. */
@@ -87,15 +97,19 @@ export const getAlternatives = defineCall({
   response: z.object({ days: z.array(dayFare), connections: z.array(connection) }),
 });
 
-const comparedTrip = tripLeg.extend({ departurePoint: z.string(), record: trackRecord });
+const comparedTrip = tripLeg.extend({ record: trackRecord });
 export type ComparedTrip = z.output<typeof comparedTrip>;
 
 export const compareTrips = defineCall({
-  summary: 'Those of up to three trips that are still on sale, with their carriers’ punctuality',
+  summary: 'Those of up to three trips that are still on sale between two stops, with their carriers’ punctuality',
   method: 'GET',
   path: '/trips/compare',
   access: 'optional',
-  query: z.object({ ids: commaListInput(idInput).pipe(z.array(z.string()).min(1).max(MOST_COMPARED)), pax }),
+  query: z.object({
+    ids: commaListInput(idInput).pipe(z.array(z.string()).min(1).max(MOST_COMPARED)),
+    ...stretchInput.shape,
+    ...partyQuery.shape,
+  }),
   response: pageOf(comparedTrip),
 });
 

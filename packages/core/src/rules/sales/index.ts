@@ -1,2 +1,2 @@
 export { pointsFor } from './loyalty';
-export { priceLine } from './pricing';
+export { priceLine, sumLines } from './pricing';

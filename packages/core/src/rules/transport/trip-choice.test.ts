@@ -28,7 +28,7 @@ const BEST_RATED_FIRST = ['many reviews', 'one review', 'poor', 'unrated'];
 const FARES = ['90', '700', '700.5', '1200'];
 const HOURS = { early: [0, 8], morning: [8, 12], afternoon: [12, 18], evening: [18, 24] } as const;
 const PARTS = ['early', 'morning', 'afternoon', 'evening'] as const;
-const FEATURES = [...AMENITIES, 'pickup'] as const;
+const FEATURES = [...AMENITIES, 'pickup', 'nonStop'] as const;
 
 const anyTrip = fc
   .record({
@@ -41,10 +41,14 @@ const anyTrip = fc
     vehicleKind: fc.constantFrom(...VEHICLE_KINDS),
     amenities: fc.subarray([...AMENITIES]),
     pickupFeeMRU: fc.constantFrom(null, '0', '100'),
+    totalMRU: fc.constantFrom('180', '1050', '1400'),
+    luggageKg: fc.constantFrom(null, 0, 20),
+    stopCount: fc.constantFrom(0, 3),
+    delayMin: fc.constantFrom(0, 0, 1, 120),
   })
   .map(({ minute, ...trip }): TripOffer => {
     const departAt = plusMinutes(MIDNIGHT, minute);
-    return { ...trip, departAt, arriveAt: plusMinutes(departAt, trip.durationMin), totalMRU: trip.fareMRU };
+    return { ...trip, departAt, arriveAt: plusMinutes(departAt, trip.durationMin) };
   });
 const anyTrips = fc.uniqueArray(anyTrip, { selector: ({ id }) => id, maxLength: 12 });
 const anyParty = fc.integer({ min: 1, max: 5 });
@@ -63,16 +67,23 @@ const OPTIONS: FilterOption[] = [
   ...FEATURES.map((value) => ({ group: 'feature', value }) as const),
 ];
 
+const minuteOf = (trip: TripOffer, time: 'departAt' | 'arriveAt') => Date.parse(trip[time]) / 60_000 + trip.delayMin;
+
 const MEASURES = {
-  departure: (trip: TripOffer) => Date.parse(trip.departAt),
-  price: (trip: TripOffer) => Number(trip.fareMRU),
+  departure: (trip: TripOffer) => minuteOf(trip, 'departAt'),
+  price: (trip: TripOffer) => Number(trip.totalMRU),
   duration: (trip: TripOffer) => trip.durationMin,
   rating: (trip: TripOffer) => BEST_RATED_FIRST.indexOf(trip.carrier.id),
 };
 
 function passes(trip: TripOffer, { dayPart, carrier, maxFare, vehicleKind, feature }: TripFilters) {
-  const hour = new Date(trip.departAt).getUTCHours();
-  const offered = [...trip.amenities, trip.pickupFeeMRU === null ? '' : 'pickup'];
+  const hour = (minuteOf(trip, 'departAt') / 60) % 24;
+  const offered = [
+    ...trip.amenities.filter((amenity) => amenity !== 'luggage' || trip.luggageKg !== 0),
+    trip.luggageKg && 'luggage',
+    trip.pickupFeeMRU && 'pickup',
+    trip.stopCount === 0 && 'nonStop',
+  ];
   if (dayPart.length > 0 && !dayPart.some((part) => hour >= HOURS[part][0] && hour < HOURS[part][1])) return false;
   if (carrier.length > 0 && !carrier.includes(trip.carrier.id)) return false;
   if (Number(trip.fareMRU) > Number(maxFare[0] ?? Infinity)) return false;
@@ -87,7 +98,7 @@ it('sorts as a naive key does, whatever order the trips came in', () => {
         [
           Number(trip.seatsLeft < pax),
           MEASURES[sort](trip).toFixed(2).padStart(20, '0'),
-          trip.departAt,
+          MEASURES.departure(trip),
           trip.id,
         ].join();
       const expected = trips.map(key).sort();
@@ -133,16 +144,18 @@ it('badges the best trips that have room, and never ranks one five-star review a
 it('offers only changes with a safe gap, and always the quickest of them', () => {
   const leg =
     (originCity: string, destCity: string) =>
-    (trip: TripOffer): TripLeg => ({ ...trip, originCity, destCity });
+    (trip: TripOffer): TripLeg => ({ ...trip, originCity, destCity, via: [] });
   fc.assert(
     fc.property(anyTrips, anyTrips, (early, late) => {
       const [firsts, seconds] = [early.map(leg('nouadhibou', 'nouakchott')), late.map(leg('nouakchott', 'kiffa'))];
-      const isSafe = (first: TripLeg, second: TripLeg) =>
-        second.departAt >= plusMinutes(first.arriveAt, Math.max(90, first.durationMin / 4));
+      const isSafe = (first: TripLeg, second: TripLeg) => {
+        const gap = minuteOf(second, 'departAt') - minuteOf(first, 'arriveAt');
+        return gap >= Math.max(90, first.durationMin / 4) && gap <= 1440;
+      };
       const durations = firsts.flatMap((first) =>
         seconds
           .filter((second) => isSafe(first, second))
-          .map((second) => (Date.parse(second.arriveAt) - Date.parse(first.departAt)) / 60_000),
+          .map((second) => minuteOf(second, 'arriveAt') - minuteOf(first, 'departAt')),
       );
       const connections = bestConnections(firsts, seconds);
       expect(connections[0]?.durationMin ?? Infinity).toBe(Math.min(...durations));
@@ -157,8 +170,9 @@ it('offers only changes with a safe gap, and always the quickest of them', () =>
 });
 
 it('changes only in towns that are roughly on the way', () => {
-  expect(changeTowns('nouadhibou', 'kiffa')).toContain('nouakchott');
-  expect(changeTowns('rosso', 'aleg')).not.toContain('nema');
+  expect(changeTowns('nouadhibou', 'kiffa', false)).toContain('nouakchott');
+  expect(changeTowns('aleg', 'guerou', true)).toEqual(['magta-lahjar', 'sangrava']);
+  expect(changeTowns('rosso', 'aleg', false)).not.toContain('nema');
 });
 
 it('withholds a share under ten trips, and never rounds one lapse away', () => {
@@ -173,8 +187,8 @@ it('withholds a share under ten trips, and never rounds one lapse away', () => {
 });
 
 it('side by side, a withheld figure or a trip without room never wins', () => {
-  const compared = (id: string, cancelledPercent: number | null, fareMRU: string, seatsLeft: number) =>
-    ({ id, fareMRU, seatsLeft, record: { cancelledPercent } }) as ComparedTrip;
+  const compared = (id: string, cancelledPercent: number | null, totalMRU: string, seatsLeft: number) =>
+    ({ id, totalMRU, seatsLeft, record: { cancelledPercent } }) as ComparedTrip;
   const trips = [compared('new', null, '600', 9), compared('good', 1, '700', 9), compared('poor', 8, '500', 2)];
   expect(bestOn('cancellations', trips, 1)).toEqual(['good']);
   expect(bestOn('total', trips, 1)).toEqual(['poor']);

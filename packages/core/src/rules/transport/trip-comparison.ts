@@ -1,6 +1,8 @@
 import type { ComparedTrip } from '../../contract/transport/search';
 import { compareAmounts } from '../money';
 import { byText, winners, type Ranking } from '../ranking';
+import { faresOf } from './fares';
+import { expectedTimes, includesLuggage } from './offers';
 import { hasRoom, TRIP_RANKINGS } from './trip-ranking';
 
 const more =
@@ -14,13 +16,16 @@ const byPickup: Ranking<ComparedTrip> = ({ pickupFeeMRU: first }, { pickupFeeMRU
 const RANKINGS = {
   total: TRIP_RANKINGS.price,
   departure: TRIP_RANKINGS.departure,
-  arrival: (first, second) => byText(first.arriveAt, second.arriveAt),
+  arrival: (first, second) => byText(expectedTimes(first)[1], expectedTimes(second)[1]),
   duration: TRIP_RANKINGS.duration,
+  stops: more(({ stopCount }) => -stopCount),
   rating: TRIP_RANKINGS.rating,
   punctuality: more(({ record }) => record.onTimePercent ?? 0),
   cancellations: more(({ record }) => -(record.cancelledPercent ?? 0)),
   amenities: more(({ amenities }) => amenities.filter((amenity) => amenity !== 'luggage').length),
-  luggage: more(({ amenities }) => Number(amenities.includes('luggage'))),
+  // Luggage of no stated weight beats only none.
+  luggage: more((trip) => trip.luggageKg ?? Number(includesLuggage(trip))),
+  childFare: (first, second) => compareAmounts(faresOf(first).childFareMRU, faresOf(second).childFareMRU),
   pickup: byPickup,
   seatsLeft: more(({ seatsLeft }) => seatsLeft),
 } satisfies Record<string, Ranking<ComparedTrip>>;

@@ -1,6 +1,7 @@
 import type { TripOffer } from '../../contract/transport/search';
 import { compareAmounts, type Amount } from '../money';
 import { timeOf, type Instant } from '../time';
+import { expectedTimes, hasFeature, type Feature } from './offers';
 
 /** Each runs from its first time up to its second. */
 export const DAY_PARTS = {
@@ -17,7 +18,7 @@ export interface TripFilters {
   /** A ceiling on the fare: one at most. */
   maxFare: Amount[];
   vehicleKind: TripOffer['vehicleKind'][];
-  feature: (TripOffer['amenities'][number] | 'pickup')[];
+  feature: (Feature | 'nonStop')[];
 }
 export type FilterGroup = keyof TripFilters;
 export type FilterOption = { [Group in FilterGroup]: { group: Group; value: TripFilters[Group][number] } }[FilterGroup];
@@ -37,13 +38,11 @@ function anyOf<Value>(chosen: readonly Value[], fits: (value: Value) => boolean)
 export function filterTrips<Offer extends TripOffer>(trips: readonly Offer[], filters: TripFilters): Offer[] {
   return trips.filter(
     (trip) =>
-      anyOf(filters.dayPart, (part) => isInDayPart(trip.departAt, part)) &&
+      anyOf(filters.dayPart, (part) => isInDayPart(expectedTimes(trip)[0], part)) &&
       anyOf(filters.carrier, (id) => id === trip.carrier.id) &&
       anyOf(filters.maxFare, (ceiling) => compareAmounts(trip.fareMRU, ceiling) <= 0) &&
       anyOf(filters.vehicleKind, (kind) => kind === trip.vehicleKind) &&
-      filters.feature.every((feature) =>
-        feature === 'pickup' ? trip.pickupFeeMRU !== null : trip.amenities.includes(feature),
-      ),
+      filters.feature.every((feature) => (feature === 'nonStop' ? trip.stopCount === 0 : hasFeature(trip, feature))),
   );
 }
 

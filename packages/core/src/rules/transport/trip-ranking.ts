@@ -1,14 +1,15 @@
 import type { TripOffer, TripSort } from '../../contract/transport/search';
 import { compareAmounts } from '../money';
 import { byText, trustedRating, winners, type Ranking } from '../ranking';
+import { expectedTimes } from './offers';
 
 export function hasRoom({ seatsLeft }: Pick<TripOffer, 'seatsLeft'>, partySize: number): boolean {
   return seatsLeft >= partySize;
 }
 
 export const TRIP_RANKINGS: Record<TripSort, Ranking<TripOffer>> = {
-  departure: (first, second) => byText(first.departAt, second.departAt),
-  price: (first, second) => compareAmounts(first.fareMRU, second.fareMRU),
+  departure: (first, second) => byText(expectedTimes(first)[0], expectedTimes(second)[0]),
+  price: (first, second) => compareAmounts(first.totalMRU, second.totalMRU),
   duration: (first, second) => first.durationMin - second.durationMin,
   rating: (first, second) => trustedRating(second.carrier) - trustedRating(first.carrier),
 };

@@ -6,7 +6,7 @@ import { readTrackRecords } from './track-record.service';
 
 export const carriersModule: Module = {
   routes: [
-    route(getCarrier, (context, { params }) => readCarrierPage(context, params.id)),
+    route(getCarrier, (context, { params, query }) => readCarrierPage(context, params.id, query)),
     route(listCarrierReviews, (context, { params, query }) => readCarrierReviews(context, params.id, query)),
     route(listTrackRecords, async (context, { query }) => ({
       items: await readTrackRecords(context, query.carriers),

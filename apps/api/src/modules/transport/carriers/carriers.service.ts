@@ -1,11 +1,13 @@
 import type { ResponseOf } from '@intercity/core/contract/call';
 import type { CarrierPage, listCarrierReviews } from '@intercity/core/contract/transport/carriers';
 import type { Organization } from '@intercity/core/contract/identity/organizations';
+import type { StretchInput } from '@intercity/core/contract/transport/trips';
 import type { Scope } from '../../../context';
 import type { PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import { organizationJson } from '../../identity';
 import { commentsOn } from '../../sales';
+import { readRoutes } from './carrier-routes.service';
 import { readTrackRecord } from './track-record.service';
 
 type CarrierReviews = ResponseOf<typeof listCarrierReviews>;
@@ -19,7 +21,7 @@ async function readCarrier({ db }: Scope, carrierId: string): Promise<Organizati
   ).carrier;
 }
 
-export async function readCarrierPage(scope: Scope, carrierId: string): Promise<CarrierPage> {
+export async function readCarrierPage(scope: Scope, carrierId: string, asked: StretchInput): Promise<CarrierPage> {
   const [carrier, record, stars, routes] = await Promise.all([
     readCarrier(scope, carrierId),
     readTrackRecord(scope, carrierId),
@@ -27,13 +29,7 @@ export async function readCarrierPage(scope: Scope, carrierId: string): Promise<
       `SELECT stars, count(*) FROM reviews WHERE target_id = $1 GROUP BY stars`,
       [carrierId],
     ),
-    scope.db.many<CarrierPage['routes'][number]>(
-      `SELECT origin_city, dest_city, min(depart_at) AS next_depart_at,
-              (array_agg(fare_mru ORDER BY (depart_at AT TIME ZONE 'UTC')::date, fare_mru))[1] AS lowest_fare_mru
-       FROM trips WHERE carrier_id = $1 AND depart_at > $2 AND status IN ('scheduled', 'boarding')
-       GROUP BY 1, 2 ORDER BY count(*) DESC, least(origin_city, dest_city), greatest(origin_city, dest_city), origin_city`,
-      [carrierId, scope.now()],
-    ),
+    readRoutes(scope, carrierId, asked),
   ]);
   const starCounts = [1, 2, 3, 4, 5].map((given) => stars.find((row) => row.stars === given)?.count ?? 0);
   return { ...carrier, starCounts, record, routes };

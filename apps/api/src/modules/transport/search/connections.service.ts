@@ -1,28 +1,38 @@
 import type { Connection, TripLeg, TripQuery } from '@intercity/core/contract/transport/search';
 import { bestConnections, changeTowns } from '@intercity/core/rules/transport/connections';
 import { dayOf, instantAt, MINUTES_PER_DAY, plusDays, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
 import type { Scope } from '../../../context';
-import { IS_ON_SALE, OFFER_COLUMNS, priced, nowAndCaller, TRIPS_WITH_CARRIERS, type OfferRow } from './offer-sql';
+import {
+  leavesBetween,
+  LEG_COLUMNS,
+  nowAndCaller,
+  ON_SALE,
+  selectOffers,
+  toOffers,
+  type OfferRow,
+} from './stretch-sql';
 
 /** More than anyone is asked to wait for a second leg. */
 const LOOK_AHEAD_MINUTES = MINUTES_PER_DAY + 1;
+/** A direct coach within this many days is worth waiting for, rather than going a long way round. */
+const THROUGH_COACH_DAYS = 3;
 
 export async function findConnections(
   scope: Scope,
-  { origin, dest, date, pax }: TripQuery,
+  { origin, dest, date, ...party }: TripQuery,
   userId?: string,
 ): Promise<Connection[]> {
   async function legs(origins: string[], dests: string[], from: Instant, until: Instant): Promise<TripLeg[]> {
     const rows = await scope.db.many<OfferRow<TripLeg>>(
-      `SELECT ${OFFER_COLUMNS}, t.origin_city, t.dest_city FROM ${TRIPS_WITH_CARRIERS}
-       WHERE t.origin_city = ANY($3) AND t.dest_city = ANY($4) AND t.depart_at >= $5 AND t.depart_at < $6 AND ${IS_ON_SALE}`,
+      `${selectOffers(LEG_COLUMNS)} WHERE s.origin_city = ANY($3) AND s.dest_city = ANY($4) AND ${leavesBetween('$5', '$6')}`,
       [...nowAndCaller(scope, userId), origins, dests, from, until],
     );
-    return priced(rows, pax).filter((leg) => hasRoom(leg, pax));
+    return toOffers(rows, party, scope.now()).filter((leg) => hasRoom(leg, party.pax));
   }
   async function legsAfter(firstLegs: TripLeg[]): Promise<TripLeg[]> {
-    const arrivals = firstLegs.map(({ arriveAt }) => arriveAt).sort();
+    const arrivals = firstLegs.map((leg) => expectedTimes(leg)[1]).sort();
     const [earliest, latest] = [arrivals[0], arrivals.at(-1)];
     const reached = [...new Set(firstLegs.map(({ destCity }) => destCity))];
     return earliest && latest ? legs(reached, [dest], earliest, plusMinutes(latest, LOOK_AHEAD_MINUTES)) : [];
@@ -30,7 +40,11 @@ export async function findConnections(
 
   const today = dayOf(scope.now());
   const firstDay = date > today ? date : today;
-  const towns = changeTowns(origin, dest);
+  const throughCoach = await scope.db.maybe(
+    `SELECT t.id FROM ${ON_SALE} WHERE s.origin_city = $2 AND s.dest_city = $3 AND ${leavesBetween('$4', '$5')} LIMIT 1`,
+    [scope.now(), origin, dest, instantAt(firstDay), instantAt(plusDays(firstDay, THROUGH_COACH_DAYS))],
+  );
+  const towns = changeTowns(origin, dest, throughCoach !== undefined);
   // Late in the day nothing is left to start with, so the next day is searched too.
   for (const day of [firstDay, plusDays(firstDay, 1)]) {
     const firstLegs = await legs([origin], towns, instantAt(day), instantAt(plusDays(day, 1)));

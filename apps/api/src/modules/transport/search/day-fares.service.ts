@@ -1,28 +1,27 @@
 import { STRIP_DAYS, type DayFare, type TripQuery } from '@intercity/core/contract/transport/search';
 import { instantAt, minutesBetween, plusDays, type Day } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
-import { IS_ON_SALE, LEGS, SEATS_LEFT, nowAndCaller } from './offer-sql';
+import { leavesBetween, nowAndCaller, ON_SALE, SEATS_LEFT } from './stretch-sql';
 
 const NEAREST_DAYS = 3;
 /** How many departures are read on each side of a day, to find its neighbours however far they lie. */
 const NEAREST_TRIPS = 40;
 
-/** SQL for the trips between two towns that are on sale. */
 function onRoute(origin: string, dest: string): string {
-  return `t.origin_city = ${origin} AND t.dest_city = ${dest} AND ${IS_ON_SALE}`;
+  return `${ON_SALE} WHERE s.origin_city = ${origin} AND s.dest_city = ${dest}`;
 }
 
-/** SQL for the trips between two towns that a party of $3 can book. */
+/** SQL, after FROM, for the stretches between two towns that a party of $3 can book. */
 export function bookable(origin: string, dest: string): string {
   return `${onRoute(origin, dest)} AND ${SEATS_LEFT} >= $3`;
 }
 
 /** SQL for a day's lowest fare for a party of $3. Seats are counted cheapest trip first, until one has room. */
 export function lowestFare(origin: string, dest: string, day: string): string {
-  return `(SELECT t.fare_mru FROM (SELECT t.id, t.fare_mru, t.seat_count, t.from_stop, t.to_stop FROM ${LEGS} t
-             WHERE ${onRoute(origin, dest)} AND t.depart_at >= ${day} AND t.depart_at < ${day} + 1
-             ORDER BY t.fare_mru OFFSET 0) t
-           WHERE ${SEATS_LEFT} >= $3 ORDER BY t.fare_mru LIMIT 1)`;
+  return `(SELECT s.fare_mru
+           FROM (SELECT s.*, t.seat_count FROM ${onRoute(origin, dest)} AND ${leavesBetween(day, `${day} + 1`)}
+                 ORDER BY s.fare_mru OFFSET 0) s, LATERAL (SELECT s.seat_count) t
+           WHERE ${SEATS_LEFT} >= $3 ORDER BY s.fare_mru LIMIT 1)`;
 }
 
 function faresOn(scope: Scope, { origin, dest, pax }: TripQuery, days: Day[], userId?: string): Promise<DayFare[]> {
@@ -41,10 +40,10 @@ export function findWeekOfFares(scope: Scope, query: TripQuery, userId?: string)
 export async function findNearestDays(scope: Scope, query: TripQuery, userId?: string): Promise<DayFare[]> {
   const { origin, dest, date, pax } = query;
   const side = (where: string, order: string): string =>
-    `(SELECT t.depart_at::date AS day FROM ${LEGS} t WHERE ${bookable('$4', '$5')} AND ${where}
-      ORDER BY t.depart_at ${order} LIMIT ${NEAREST_TRIPS})`;
+    `(SELECT s.depart_at::date AS day FROM ${bookable('$4', '$5')} AND ${where}
+      ORDER BY s.depart_at ${order} LIMIT ${NEAREST_TRIPS})`;
   const rows = await scope.db.many<{ day: Day }>(
-    `${side('t.depart_at < $6', 'DESC')} UNION ${side('t.depart_at >= $7', 'ASC')} ORDER BY day DESC`,
+    `${side('s.depart_at < $6', 'DESC')} UNION ${side('s.depart_at >= $7', 'ASC')} ORDER BY day DESC`,
     [...nowAndCaller(scope, userId), pax, origin, dest, instantAt(date), instantAt(plusDays(date, 1))],
   );
   const distance = (day: Day): number => Math.abs(minutesBetween(instantAt(date), instantAt(day)));

@@ -3,7 +3,7 @@ import { MOST_RECENT_ROUTES, type SuggestedRoute, type suggestRoutes } from '@in
 import { instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
 import { bookable, lowestFare } from './day-fares.service';
-import { IS_ON_SALE, LEGS, nowAndCaller } from './offer-sql';
+import { nowAndCaller, ON_SALE } from './stretch-sql';
 
 const MOST_POPULAR_ROUTES = 4;
 const POPULARITY_DAYS = 7;
@@ -19,10 +19,12 @@ function bookedRoutes({ db }: Scope, userId: string | undefined): Promise<Towns[
   );
 }
 
+/** Every coach passes the first village on its road, so the towns where coaches end come first. */
 function busiestRoutes({ db, now }: Scope, origin: string): Promise<Towns[]> {
   return db.many<Towns>(
-    `SELECT origin_city, dest_city FROM ${LEGS} t WHERE ${IS_ON_SALE} AND t.depart_at < $2 AND origin_city = $3
-     GROUP BY 1, 2 ORDER BY count(*) DESC, dest_city LIMIT ${MOST_POPULAR_ROUTES + MOST_RECENT_ROUTES}`,
+    `SELECT s.origin_city, s.dest_city FROM ${ON_SALE} WHERE s.origin_city = $3 AND s.depart_at < $2
+     GROUP BY 1, 2 ORDER BY count(*) FILTER (WHERE s.dest_city = t.dest_city) DESC, count(*) DESC, s.dest_city
+     LIMIT ${MOST_POPULAR_ROUTES + MOST_RECENT_ROUTES}`,
     [now(), plusMinutes(now(), POPULARITY_DAYS * MINUTES_PER_DAY), origin],
   );
 }
@@ -45,8 +47,8 @@ export async function findSuggestedRoutes(
   const suggested = await scope.db.many<SuggestedRoute>(
     `SELECT r.origin AS origin_city, r.dest AS dest_city, next.date, ${lowestFare('r.origin', 'r.dest', 'next.date')} AS lowest_fare_mru
      FROM unnest($4::text[], $5::text[]) WITH ORDINALITY r (origin, dest, place)
-     LEFT JOIN LATERAL (SELECT t.depart_at::date AS date FROM ${LEGS} t WHERE ${bookable('r.origin', 'r.dest')} AND t.depart_at >= $6
-                        ORDER BY t.depart_at LIMIT 1) next ON true
+     LEFT JOIN LATERAL (SELECT s.depart_at::date AS date FROM ${bookable('r.origin', 'r.dest')} AND s.depart_at >= $6
+                        ORDER BY s.depart_at LIMIT 1) next ON true
      ORDER BY r.place`,
     [
       ...nowAndCaller(scope, userId),

@@ -1,23 +1,27 @@
-import type { ComparedTrip, TripOffer, TripQuery, TripSort } from '@intercity/core/contract/transport/search';
+import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type {
+  ComparedTrip,
+  compareTrips,
+  TripOffer,
+  TripQuery,
+  TripSort,
+} from '@intercity/core/contract/transport/search';
 import { instantAt, plusDays, type Instant } from '@intercity/core/rules/time';
 import { sortTrips } from '@intercity/core/rules/transport/trip-ranking';
 import type { Scope } from '../../../context';
 import { readTrackRecord } from '../carriers/track-record.service';
-import { IS_ON_SALE, OFFER_COLUMNS, priced, nowAndCaller, TRIPS_WITH_CARRIERS, type OfferRow } from './offer-sql';
+import { leavesBetween, LEG_COLUMNS, nowAndCaller, selectOffers, toOffers, type OfferRow } from './stretch-sql';
 
-const TRIPS_BETWEEN = `SELECT ${OFFER_COLUMNS} FROM ${TRIPS_WITH_CARRIERS}
-  WHERE t.origin_city = $3 AND t.dest_city = $4 AND t.depart_at >= $5 AND t.depart_at < $6 AND ${IS_ON_SALE}`;
+const TRIPS_BETWEEN = `${selectOffers()} WHERE s.origin_city = $3 AND s.dest_city = $4 AND ${leavesBetween('$5', '$6')}`;
 
 /** Those that leave from one time until another, in no order. One query, whatever it finds. */
 export async function findTripsBetween(
   scope: Scope,
-  { origin, dest, pax, from, until }: Omit<TripQuery, 'date'> & { from: Instant; until: Instant },
+  { origin, dest, from, until, ...party }: Omit<TripQuery, 'date'> & { from: Instant; until: Instant },
   userId?: string,
 ): Promise<TripOffer[]> {
-  return priced(
-    await scope.db.many<OfferRow>(TRIPS_BETWEEN, [...nowAndCaller(scope, userId), origin, dest, from, until]),
-    pax,
-  );
+  const [now, caller] = nowAndCaller(scope, userId);
+  return toOffers(await scope.db.many<OfferRow>(TRIPS_BETWEEN, [now, caller, origin, dest, from, until]), party, now);
 }
 
 export async function findTrips(
@@ -32,15 +36,19 @@ export async function findTrips(
 /** In the order of their ids. */
 export async function findComparedTrips(
   scope: Scope,
-  { ids, pax }: { ids: string[]; pax: number },
+  { ids, origin, dest, ...party }: ParsedRequestOf<typeof compareTrips>['query'],
   userId?: string,
 ): Promise<ComparedTrip[]> {
   const rows = await scope.db.many<Omit<OfferRow<ComparedTrip>, 'record'>>(
-    `SELECT ${OFFER_COLUMNS}, t.origin_city, t.dest_city, t.departure_point FROM ${TRIPS_WITH_CARRIERS}
-     WHERE t.id = ANY($3::uuid[]) AND ${IS_ON_SALE} ORDER BY array_position($3::uuid[], t.id)`,
-    [...nowAndCaller(scope, userId), ids],
+    `${selectOffers(LEG_COLUMNS)}
+     WHERE s.trip_id = ANY($3::uuid[]) AND s.origin_city = coalesce($4, t.origin_city) AND s.dest_city = coalesce($5, t.dest_city)
+     ORDER BY array_position($3::uuid[], t.id)`,
+    [...nowAndCaller(scope, userId), ids, origin ?? null, dest ?? null],
   );
   return Promise.all(
-    priced(rows, pax).map(async (trip) => ({ ...trip, record: await readTrackRecord(scope, trip.carrier.id) })),
+    toOffers(rows, party, scope.now()).map(async (trip) => ({
+      ...trip,
+      record: await readTrackRecord(scope, trip.carrier.id),
+    })),
   );
 }

@@ -36,7 +36,7 @@ it('sorts as asked, totals the party, and puts trips without room last', async (
   expect((await search('price', 3))[0]).toMatchObject({ totalMRU: '602', arriveAt: instantAt(day(3), '01:00') });
 });
 
-it('case 9: held seats count for their holder alone, until the hold lapses', async () => {
+it('held seats count for their holder alone, until the hold lapses', async () => {
   const trip = await publish('atar', 'ouadane', 2, '07:00', { layout: seats(5) });
   const holder = await api.traveller();
   await holder.call(holdSeats, { body: { tripId: trip.id, seats: ['1A', '2A', '3A', '4A', '5A'] } });
