@@ -1,17 +1,29 @@
 import { getBooking } from '@intercity/core/contract/transport/bookings';
+import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import { ticketQr } from './support/buying';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 12 and case 21: a ticket and its receipt, never opened before, open after a cold start with no network', async ({
+test('acceptance 12: the next of 12 tickets and its receipt, never opened before, open with no network, even once the session has expired', async ({
   demo,
   open,
 }) => {
   const account = await demo.account();
-  const { id } = await bookSeats(account.api, (await publishTrip((await demo.account('20000001')).api)).id, ['3A']);
-  const payment = await payOrder(account.api, { id, kind: 'booking' });
-  await demo.advance(1);
+  const carrier = await demo.account('20000001');
+  async function buy(inDays: number) {
+    const trip = await publishTrip(carrier.api, {
+      originCity: 'aleg',
+      destCity: 'boghe',
+      inMinutes: inDays * MINUTES_PER_DAY,
+    });
+    const paid = await payOrder(account.api, await bookSeats(account.api, trip.id, ['3A']));
+    await demo.advance(1);
+    return paid;
+  }
+  const payment = await buy(3);
+  for (let later = 1; later < 12; later++) await buy(3 + later);
+  const id = payment.targetId;
   const { code } = await account.api.call(getBooking, { params: { id } });
 
   const visit = await open({ as: account, serviceWorkers: 'allow' });
@@ -22,7 +34,12 @@ test('acceptance 12 and case 21: a ticket and its receipt, never opened before, 
     payment.id,
   );
   await page.context().setOffline(true);
-  await page.goto(`/app/traveller/ticket/${id}`);
+  // Where a home screen's icon leads.
+  await page.goto('/app/');
+  await page
+    .getByRole('button', { name: format.route('aleg', 'boghe') })
+    .first()
+    .click();
   await expect(ticketQr(visit)).toBeVisible();
   await expect(page.getByText(groupTicketCode(code ?? ''))).toBeVisible();
   await expect(page.getByText(t('common.offline'))).toBeVisible();
@@ -40,4 +57,14 @@ test('acceptance 12 and case 21: a ticket and its receipt, never opened before, 
   await expect(ticketQr(visit)).toBeVisible();
   await expect(page.getByText(t('common.offline'))).toBeHidden();
   await expect(page.getByText(t('common.offline'))).toBeVisible({ timeout: 30_000 });
+
+  await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  await page.evaluate(() =>
+    localStorage.setItem('intercity.tokens', '{"accessToken":"expired","refreshToken":"expired"}'),
+  );
+  await page.reload();
+  await expect(page.getByText(t('onboarding.expired'))).toBeVisible();
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(ticketQr(visit)).toBeVisible();
 });

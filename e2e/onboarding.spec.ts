@@ -1,17 +1,9 @@
 import { getMe } from '@intercity/core/contract/identity/accounts';
-import { DEMO_CODE, expect, test, type Visit } from './support/fixtures';
+import { DEMO_CODE, expect, test } from './support/fixtures';
 import { accessFlaws, textFlaws } from './support/inspection';
+import { askForCode, typeCode } from './support/signing-in';
 
-async function askForCode({ page, t }: Visit, phone: string) {
-  await page.getByRole('textbox', { name: t('onboarding.phone.label') }).fill(phone);
-  await page.getByRole('button', { name: t('onboarding.phone.submit') }).click();
-}
-
-function typeCode({ page, t }: Visit, code: string) {
-  return page.getByRole('textbox', { name: t('onboarding.code.label') }).fill(code);
-}
-
-test('acceptance 1, cases 16 and 17: a fresh install signs in in Arabic, right to left, with 0 points', async ({
+test('acceptance 1: a fresh install signs in in Arabic, right to left, with 0 points', async ({
   demo,
   openSignedOut,
 }) => {

@@ -7,6 +7,7 @@ import { startRealWalletApi } from '../testing/real-wallets';
 const wallets = await startRealWalletApi();
 const { url } = wallets.api;
 const regulars = await signInRegulars(wallets);
+const isOpen = ({ access }) => access === 'public' || access === 'optional';
 
 it('each id that any call takes has an example on a real record, in testing/every-call', async () => {
   const isGiven: Record<string, boolean> = {};
@@ -26,9 +27,8 @@ it.concurrent.each(EXAMPLES)('%s serves those with a right to it, and no one els
   const [first, ...coOwners] = rightfulCallers(example);
   const scene = await newScene(wallets, regulars);
   const request = await example.request(scene);
-  const isOpen = call.access === 'public' || call.access === 'optional';
 
-  if (!isOpen) expect((await send(url, undefined, call, request)).code).toBe('unauthenticated');
+  if (!isOpen(call)) expect((await send(url, undefined, call, request)).code).toBe('unauthenticated');
   if (call.access !== 'public') expect((await send(url, 'forged', call, request)).code).toBe('unauthenticated');
   for (const persona of PERSONAS) {
     if (admits(call, persona) && (owners === 'anyone' || owners.includes(persona))) continue;
@@ -39,7 +39,7 @@ it.concurrent.each(EXAMPLES)('%s serves those with a right to it, and no one els
   }
 
   // The very same request now succeeds, so it was the caller who was refused, and the refusals changed nothing.
-  const served = await send(url, isOpen ? undefined : scene[first!].accessToken, call, request);
+  const served = await send(url, isOpen(call) ? undefined : scene[first!].accessToken, call, request);
   expect(served.code, served.text).toBeUndefined();
   if (example.hadNoEffect) expect(await example.hadNoEffect(scene)).toBe(false);
   for (const persona of coOwners) {
@@ -51,7 +51,7 @@ it.concurrent.each(EXAMPLES)('%s serves those with a right to it, and no one els
   }
 });
 
-it('no read by another traveller or organisation shows a traveller’s records or number', async () => {
+it('no read by a visitor, another traveller or another organisation shows a traveller’s records or number', async () => {
   const scene = await newScene(wallets, regulars);
   const [ticket, payment, rental, thread] = [
     await scene.ticket(),
@@ -60,6 +60,8 @@ it('no read by another traveller or organisation shows a traveller’s records o
     await scene.thread(),
   ];
   const secrets = [ticket.id, ticket.code, payment.id, rental.id, thread.id, scene.traveller.id, scene.traveller.phone];
+  const accounts = PERSONAS.flatMap((persona) => [scene[persona].id, scene[persona].phone]);
+  const personal = [...accounts, payment.walletPhone, '"passengers":', '"mine":true', '"hold":{'];
   const leaks: string[] = [];
   for (const [name, example] of EXAMPLES.filter(
     ([, { call, owners }]) => call.method === 'GET' && owners === 'anyone',
@@ -69,6 +71,11 @@ it('no read by another traveller or organisation shows a traveller’s records o
       const { text } = await send(url, scene[persona].accessToken, example.call, request);
       if (secrets.some((secret) => text.includes(String(secret)))) leaks.push(`${name} to ${persona}`);
     }
+  }
+  for (const [name, example] of EXAMPLES.filter(([, { call }]) => call.method === 'GET' && isOpen(call))) {
+    const { text } = await send(url, undefined, example.call, await example.request(scene));
+    for (const secret of [...secrets, ...personal])
+      if (text.includes(String(secret))) leaks.push(`${name} shows a visitor ${secret}`);
   }
   expect(leaks).toEqual([]);
 });

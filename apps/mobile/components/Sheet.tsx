@@ -10,22 +10,22 @@ import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 import { colors, radius, sizes, space } from './tokens';
 
-interface Props {
-  visible: boolean;
+interface WindowProps {
   title: string;
   onClose: () => void;
-  /** Fixed under the title, such as a search field. */
-  header?: ReactNode;
-  footer?: ReactNode;
   /** Keeps its full height, so that it does not jump as its content changes. */
   tall?: boolean;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, header, footer, tall, children }: Props): ReactNode {
-  const t = useT();
+interface BodyProps extends Omit<WindowProps, 'tall'> {
+  /** Fixed under the title, such as a search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function SheetWindow({ title, onClose, tall, children }: WindowProps): ReactNode {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <Modal
       transparent
@@ -45,27 +45,45 @@ export function Sheet({ visible, title, onClose, header, footer, tall, children 
         <Direction style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}>
           <OffInk>
             <View style={styles.handle} />
-            <Stack gap="sm" style={styles.gutter}>
-              <Inline>
-                <Text role="heading" variant="heading" grow>
-                  {title}
-                </Text>
-                <IconButton icon={X} variant="tint" label={t('common.close')} onPress={onClose} />
-              </Inline>
-              {header}
-            </Stack>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.gutter, styles.content]}>
-              {children}
-            </ScrollView>
-            {Boolean(footer) && (
-              <Stack gap="sm" style={[styles.gutter, styles.footer]}>
-                {footer}
-              </Stack>
-            )}
+            {children}
           </OffInk>
         </Direction>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+export function SheetBody({ title, onClose, header, footer, children }: BodyProps): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <Stack gap="sm" style={styles.gutter}>
+        <Inline>
+          <Text role="heading" variant="heading" grow>
+            {title}
+          </Text>
+          <IconButton icon={X} variant="tint" label={t('common.close')} onPress={onClose} />
+        </Inline>
+        {header}
+      </Stack>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.gutter, styles.content]}>
+        {children}
+      </ScrollView>
+      {Boolean(footer) && (
+        <Stack gap="sm" style={[styles.gutter, styles.footer]}>
+          {footer}
+        </Stack>
+      )}
+    </>
+  );
+}
+
+export function Sheet({ visible, tall, ...body }: WindowProps & BodyProps & { visible: boolean }): ReactNode {
+  if (!visible) return null;
+  return (
+    <SheetWindow title={body.title} tall={tall} onClose={body.onClose}>
+      <SheetBody {...body} />
+    </SheetWindow>
   );
 }
 

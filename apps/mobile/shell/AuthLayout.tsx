@@ -1,5 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSession } from '@/lib/session/store';
 import { homeOf } from '@/features/identity';
 import { useAskedLink } from './asked-link';
@@ -7,6 +7,7 @@ import { useAskedLink } from './asked-link';
 export function AuthLayout(): ReactNode {
   const { user } = useSession();
   const { href } = useAskedLink();
+  useEffect(() => () => useAskedLink.setState({ href: null }), []);
   if (user?.name) return <Redirect href={href ?? homeOf(user)} />;
   return (
     <Stack screenOptions={{ headerShown: false }}>

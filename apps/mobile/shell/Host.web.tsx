@@ -15,6 +15,15 @@ async function takeWaitingVersion(workers: ServiceWorkerContainer): Promise<void
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
+/** A screen's file is missing: if a release has replaced this page's files, the same address opens in that release. */
+async function reloadIfReplaced(): Promise<void> {
+  const scriptOf = (page: Document): unknown => page.querySelector('script[src^="/app/"]')?.getAttribute('src');
+  const latest = scriptOf(new DOMParser().parseFromString(await (await fetch('/app/')).text(), 'text/html'));
+  if (latest && latest !== scriptOf(document)) window.location.reload();
+}
+
+window.addEventListener('vite:preloadError', () => void reloadIfReplaced().catch(() => undefined));
+
 function keepAppOffline(): (() => void) | undefined {
   // Browsers offer service workers only over HTTPS and on localhost. Without one, the app needs a network to start.
   if (__DEV__ || !('serviceWorker' in navigator)) return undefined;

@@ -8,11 +8,14 @@ import { Direction } from '@/components/Direction';
 import { ToastHost } from '@/components/Toast';
 import { colors } from '@/components/tokens';
 import { DemoBanner } from '@/features/identity';
+import { SignInHost } from '@/features/identity/onboarding/SignInHost';
+import { useVisit } from '@/features/identity/onboarding/look-around';
 import { queryClient } from '@/lib/api/cache';
 import { startCrashReports } from '@/lib/crash-reports';
 import { restoreLanguage, useDirection } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
 import { restoreSession } from '@/lib/account/lifecycle';
+import { ExpiredBanner } from './ExpiredBanner';
 import { Host } from './Host';
 import { OfflineBanner } from './OfflineBanner';
 import { PlainStack } from './PlainStack';
@@ -23,7 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 function useRestored(): boolean {
   const [isRestored, setRestored] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage(), useVisit.persist.rehydrate()]).then(() => {
       setRestored(true);
       void SplashScreen.hideAsync();
     });
@@ -46,7 +49,9 @@ export function RootLayout(): ReactNode {
             <Direction style={styles.page}>
               <DemoBanner />
               <OfflineBanner />
+              <ExpiredBanner />
               <PlainStack />
+              <SignInHost />
               <ToastHost />
             </Direction>
           </KeyboardAvoidingView>

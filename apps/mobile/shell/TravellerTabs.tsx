@@ -11,7 +11,9 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, radius, sizes, space, tones } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
+import { VisitorTab } from '@/features/identity/onboarding/VisitorTab';
 import { useT } from '@/lib/i18n/language';
+import { useUserIfAny } from '@/lib/session/user';
 
 const TABS = [
   { name: 'index', label: 'home', icon: House },
@@ -52,10 +54,16 @@ function TabBar({ active, onChoose }: { active?: string; onChoose: (name: string
   );
 }
 
+function Guard({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const tab = TABS.find((each) => each.name === name);
+  return useUserIfAny() || !tab || tab.name === 'index' ? children : <VisitorTab tab={tab.name} icon={tab.icon} />;
+}
+
 export function TravellerTabs(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <Guard name={route.name}>{children}</Guard>}
       tabBar={({ state, navigation }) => (
         <TabBar active={state.routes[state.index]?.name} onChoose={(name) => navigation.navigate(name)} />
       )}

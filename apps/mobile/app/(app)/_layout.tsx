@@ -1,1 +1,1 @@
-export { SignedInLayout as default } from '@/shell/SignedInLayout';
+export { AppLayout as default } from '@/shell/AppLayout';

@@ -3,6 +3,7 @@ export { DemoBanner } from './demo/DemoBanner';
 export { NotificationBell } from './notifications/NotificationBell';
 export { NotificationRunner } from './notifications/NotificationRunner';
 export { scheduleAlerts } from './notifications/push-gateway';
+export { VisitorHeader } from './onboarding/VisitorHeader';
 export { PhotoPicker } from './photos/PhotoPicker';
 export { ProfileScreen } from './profile/ProfileScreen';
 export { StaffHeader, TravellerHeader } from './roles/RoleHeader';

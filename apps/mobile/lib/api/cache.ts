@@ -1,8 +1,6 @@
 import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
-import type { Instant } from '@intercity/core/rules/time';
 import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { lastServerTime } from '../clock';
 import type { Keep } from '../kept/kept-calls';
 import { useConnection } from '../online';
 import { ApiError } from './api-error';
@@ -39,17 +37,9 @@ export async function invalidate(...calls: Call[]): Promise<void> {
   await Promise.all(calls.map((call) => queryClient.invalidateQueries({ queryKey: [call.path] })));
 }
 
-let reloadedAt: Instant = '';
-
 /** Reloads whatever is on screen: for pull to refresh, and never after a write. */
 export function reloadScreen(): Promise<void> {
-  reloadedAt = lastServerTime();
   return queryClient.invalidateQueries();
-}
-
-/** For a change on the server, which a reload since then has already fetched. */
-export async function reloadScreenFor(changedAt: Instant): Promise<void> {
-  if (changedAt >= reloadedAt) await reloadScreen();
 }
 
 export function cachedAnswer<C extends Call>(call: C, request: RequestOf<C>): ResponseOf<C> | undefined {

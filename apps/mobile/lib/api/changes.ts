@@ -1,5 +1,7 @@
 import type { Call } from '@intercity/core/contract/call';
+import type { Instant } from '@intercity/core/rules/time';
 import type { Query } from '@tanstack/react-query';
+import { lastServerTime } from '../clock';
 import { queryClient } from './cache';
 
 /**
@@ -8,7 +10,8 @@ import { queryClient } from './cache';
  * - `payments`: money has moved, so there is a ticket or a receipt to keep on the phone.
  * - `points`: the loyalty balance has changed.
  */
-export type Topic = 'orders' | 'payments' | 'points';
+export type Topic = (typeof TOPICS)[number];
+const TOPICS = ['orders', 'payments', 'points'] as const;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -29,7 +32,10 @@ function isTouched({ queryKey, meta }: Query, { invalidates = [], changes = [] }
   );
 }
 
+const markedAt = new Map<Topic, Instant>();
+
 export function markStale(effects: Effects): void {
+  for (const topic of effects.changes ?? []) markedAt.set(topic, lastServerTime());
   void queryClient.invalidateQueries({ predicate: (query) => isTouched(query, effects), refetchType: 'none' });
 }
 
@@ -45,4 +51,9 @@ export function reloadStale(effects: Effects): Promise<void> {
 export function announce(...changes: Topic[]): Promise<void> {
   markStale({ changes });
   return reloadStale({ changes });
+}
+
+/** A notification may mean any change, but one that the app has acted on since needs no second reload. */
+export function announceNews(sentAt: Instant): Promise<void> {
+  return announce(...TOPICS.filter((topic) => sentAt >= (markedAt.get(topic) ?? '')));
 }

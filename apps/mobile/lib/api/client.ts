@@ -1,7 +1,9 @@
 import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import { updateMe } from '@intercity/core/contract/identity/accounts';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { checkConnection, markOnline } from '../online';
 import { refreshTokens } from './refresh';
+import { askToSignIn } from '../session/sign-in-request';
 import { useSession } from '../session/store';
 import { API_URL } from './address';
 import { ApiError, hasCode } from './api-error';
@@ -58,12 +60,20 @@ async function sendAsUser(call: Call, parts: Parts, config: AxiosRequestConfig):
   }
 }
 
-/** Makes a call of the contract. It fails with an `ApiError`. */
+function isVisitorsWrite(call: Call): boolean {
+  const { user, endedBy } = useSession.getState();
+  const needsAccount = call.access !== 'public' && call.access !== 'optional';
+  // Giving a name is itself the last step of signing in.
+  return call.method !== 'GET' && needsAccount && call !== updateMe && !user?.name && !endedBy;
+}
+
+/** Makes a call of the contract. It fails with an `ApiError`. A visitor's write first waits for them to sign in. */
 export async function api<C extends Call>(
   call: C,
   request: RequestOf<C>,
   options: CallOptions = {},
 ): Promise<ResponseOf<C>> {
+  if (isVisitorsWrite(call) && !(await askToSignIn())) throw new ApiError('unauthenticated', 401);
   const parts = request as Parts;
   const url = `${useSession.getState().user?.id} ${pathOf(call, parts)}`;
   const remembered = options.conditional ? lastAnswers.get(call.path) : undefined;

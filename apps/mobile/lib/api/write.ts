@@ -13,9 +13,13 @@ export interface WriteEffects<C extends Call> extends Effects {
 /** The writes that the server may or may not have made, by what the user meant. */
 const unanswered = new Map<string, { idempotencyKey: string; request: unknown }>();
 
+useSession.subscribe(({ user }, before) => {
+  if (before.user && !user) unanswered.clear();
+});
+
 /** A field named `expected…` quotes the screen, and the write itself may since have changed what the screen shows. */
 function intentOf({ method, path }: Call, request: unknown): string {
-  return JSON.stringify([useSession.getState().user?.id, method, path, request], (name, value: unknown) =>
+  return JSON.stringify([method, path, request], (name, value: unknown) =>
     name.startsWith('expected') ? undefined : value,
   );
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@intercity/core/contract/fields';
 import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
 import * as z from 'zod';
 import { createStored } from '../stored';
 import { LANGUAGES, loadLanguage, translator, type Translate } from '@/locales/translator';
@@ -22,8 +23,13 @@ export function currentLanguage(): Language {
   return useLanguageChoice.getState().chosen ?? phoneLanguage;
 }
 
+/** Someone who has chosen none yet gets that of the link that brought them. */
 export async function restoreLanguage(): Promise<void> {
   await useLanguageChoice.persist.rehydrate();
+  if (!useLanguageChoice.getState().chosen) {
+    const [, linked] = /[?&]lang=(\w+)/.exec((await Linking.getInitialURL()) ?? '') ?? [];
+    useLanguageChoice.setState({ chosen: LANGUAGES.find((language) => language === linked) ?? null });
+  }
   await loadLanguage(currentLanguage());
 }
 

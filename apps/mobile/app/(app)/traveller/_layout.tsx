@@ -1,1 +1,1 @@
-export { PlainStack as default } from '@/shell/PlainStack';
+export { GuardedStack as default } from '@/shell/AppLayout';

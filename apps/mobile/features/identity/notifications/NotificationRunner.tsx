@@ -1,7 +1,7 @@
 import { listNotifications, markNotificationsRead } from '@intercity/core/contract/identity/notifications';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { reloadScreenFor } from '@/lib/api/cache';
+import { announceNews } from '@/lib/api/changes';
 import { useApiMutation } from '@/lib/api/hooks';
 import { useUser } from '@/lib/session/user';
 import { linkHref, useTap } from './links';
@@ -13,8 +13,7 @@ export function NotificationRunner(): ReactNode {
   const { mutate: markRead } = useApiMutation(markNotificationsRead, { invalidates: [listNotifications] });
 
   useEffect(() => {
-    // News means that a booking, a payment or a thread has changed.
-    pushGateway.onMessage(({ sentAt }) => void reloadScreenFor(sentAt));
+    pushGateway.onMessage(({ sentAt }) => void announceNews(sentAt));
     void pushGateway.register(userId);
     return () => void pushGateway.unregister();
   }, [userId]);

@@ -21,6 +21,7 @@ import { useFormat } from '@/lib/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { signIn } from '@/lib/account/lifecycle';
 import { sendCode, useCodeRequest } from './code-request';
+import type { StepFrame } from './step-frame';
 
 interface Props {
   phone: string;
@@ -58,7 +59,12 @@ function Resend({ phone, resendAt }: Props): ReactNode {
   );
 }
 
-function CodeForm({ phone, resendAt }: Props): ReactNode {
+export function CodeStep({
+  Frame,
+  phone,
+  resendAt,
+  children,
+}: Props & { Frame: StepFrame; children?: ReactNode }): ReactNode {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -71,7 +77,7 @@ function CodeForm({ phone, resendAt }: Props): ReactNode {
     onSubmit: async (body) => signIn(await api(verifyCode, { body }).catch(tellLock)),
   });
   return (
-    <Screen
+    <Frame
       title={t('onboarding.code.title')}
       subtitle={t('onboarding.code.subtitle', { phone: format.phone(phone) })}
       footer={<Button label={t('onboarding.code.submit')} busy={busy} onPress={submit} />}
@@ -91,13 +97,14 @@ function CodeForm({ phone, resendAt }: Props): ReactNode {
       <ErrorBanner error={error} />
       {demo && <Banner message={t('onboarding.code.demo', { code: demo.code })} />}
       <Resend phone={phone} resendAt={resendAt} />
-    </Screen>
+      {children}
+    </Frame>
   );
 }
 
 export function CodeScreen(): ReactNode {
   const { sent } = useCodeRequest();
-  return sent ? <CodeForm {...sent} /> : <Redirect href="/" />;
+  return sent ? <CodeStep Frame={Screen} {...sent} /> : <Redirect href="/" />;
 }
 
 const styles = StyleSheet.create({

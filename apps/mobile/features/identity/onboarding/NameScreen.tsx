@@ -10,8 +10,9 @@ import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
 import { signOut } from '@/lib/account/lifecycle';
 import { saveUser } from '@/lib/session/store';
+import type { StepFrame, StepFrameProps } from './step-frame';
 
-export function NameScreen(): ReactNode {
+export function NameStep({ Frame }: { Frame: StepFrame }): ReactNode {
   const t = useT();
   const { control, submit, busy, error } = useCheckedForm({
     schema: updateMe.body,
@@ -23,10 +24,9 @@ export function NameScreen(): ReactNode {
     },
   });
   return (
-    <Screen
+    <Frame
       title={t('onboarding.name.title')}
       subtitle={t('onboarding.name.subtitle')}
-      back={() => void signOut()}
       footer={<Button label={t('common.continue')} busy={busy} onPress={submit} />}
     >
       <FormField
@@ -39,6 +39,14 @@ export function NameScreen(): ReactNode {
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
-    </Screen>
+    </Frame>
   );
+}
+
+function NameFrame(step: StepFrameProps): ReactNode {
+  return <Screen {...step} back={() => void signOut()} />;
+}
+
+export function NameScreen(): ReactNode {
+  return <NameStep Frame={NameFrame} />;
 }

@@ -11,25 +11,32 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useSession } from '@/lib/session/store';
 import { sendCode } from './code-request';
+import { lookAround } from './look-around';
+import type { StepFrame, StepFrameProps } from './step-frame';
 
-export function PhoneScreen(): ReactNode {
+interface Props {
+  Frame: StepFrame;
+  onSent: () => void;
+  children: ReactNode;
+}
+
+export function PhoneStep({ Frame, onSent, children }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { endedBy } = useSession();
+  const { user, endedBy } = useSession();
   const { control, submit, busy, error } = useCheckedForm({
     schema: requestCode.body,
-    defaultValues: { phone: '' },
+    defaultValues: { phone: user?.phone ?? '' },
     errorFields: { phone_locked: 'phone', rate_limited: 'phone' },
     onSubmit: async ({ phone }) => {
       await sendCode(phone);
-      router.push('/code');
+      onSent();
     },
   });
   return (
-    <Screen
+    <Frame
       title={t('onboarding.phone.title')}
       subtitle={t('onboarding.phone.subtitle')}
-      back={() => router.dismissTo('/language')}
       footer={<Button label={t('onboarding.phone.submit')} busy={busy} onPress={submit} />}
     >
       {endedBy !== null && endedBy !== 'user' && <Banner message={t(`onboarding.ended.${endedBy}`)} />}
@@ -41,7 +48,26 @@ export function PhoneScreen(): ReactNode {
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
+      {children}
+    </Frame>
+  );
+}
+
+function PhoneFrame({ footer, ...step }: StepFrameProps): ReactNode {
+  const t = useT();
+  const actions = (
+    <>
+      {footer}
+      <Button variant="link" label={t('onboarding.lookAround')} onPress={lookAround} />
+    </>
+  );
+  return <Screen {...step} back={() => router.dismissTo('/language')} footer={actions} />;
+}
+
+export function PhoneScreen(): ReactNode {
+  return (
+    <PhoneStep Frame={PhoneFrame} onSent={() => router.push('/code')}>
       <DemoAccounts />
-    </Screen>
+    </PhoneStep>
   );
 }

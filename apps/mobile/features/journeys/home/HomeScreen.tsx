@@ -1,3 +1,4 @@
+import type { User } from '@intercity/core/contract/identity/accounts';
 import { pointsWorth } from '@intercity/core/rules/sales/loyalty';
 import { timeOf } from '@intercity/core/rules/time';
 import { DAY_PARTS } from '@intercity/core/rules/transport/trip-filters';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { changePlan, usePlan, useResumedPayment } from '@/features/sales';
-import { NotificationBell, TravellerHeader } from '@/features/identity';
+import { NotificationBell, TravellerHeader, VisitorHeader } from '@/features/identity';
 import { UpcomingOrders } from '../agenda/UpcomingOrders';
 import { VehicleSearchForm } from '@/features/rental';
 import { TripSearchForm } from '@/features/transport';
@@ -20,19 +21,15 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { useUser } from '@/lib/session/user';
+import { useUserIfAny } from '@/lib/session/user';
 import { NeededNow } from './NeededNow';
 
-export function HomeScreen(): ReactNode {
+function AccountHeader({ user: { id, name } }: { user: User }): ReactNode {
   const t = useT();
-  const format = useFormat();
-  const { id, name, loyaltyPoints } = useUser();
   useResumedPayment(id);
-  const { mode } = usePlan();
   const isEvening = timeOf(useNow()) >= DAY_PARTS.evening[0];
-  const worth = pointsWorth(loyaltyPoints);
   return (
-    <Screen back={false} onRefresh={reloadScreen}>
+    <>
       <Inline>
         <Stack gap="none" grow>
           <Text variant="label" color="muted">
@@ -46,6 +43,32 @@ export function HomeScreen(): ReactNode {
       </Inline>
       <TravellerHeader />
       <NeededNow />
+    </>
+  );
+}
+
+function PointsRow({ user: { loyaltyPoints } }: { user: User }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const worth = pointsWorth(loyaltyPoints);
+  return (
+    <Row
+      icon={Gift}
+      tone="success"
+      title={t('common.points', { count: loyaltyPoints })}
+      subtitle={worth === '0' ? t('home.pointsHint') : t('home.pointsWorth', { amount: format.money(worth) })}
+      onPress={() => router.push('/traveller/loyalty')}
+    />
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const t = useT();
+  const user = useUserIfAny();
+  const { mode } = usePlan();
+  return (
+    <Screen back={false} onRefresh={reloadScreen}>
+      {user ? <AccountHeader user={user} /> : <VisitorHeader />}
       <Segmented
         label={t('home.mode')}
         options={[
@@ -56,14 +79,8 @@ export function HomeScreen(): ReactNode {
         onChange={(chosen) => changePlan({ mode: chosen })}
       />
       {mode === 'travel' ? <TripSearchForm /> : <VehicleSearchForm />}
-      <Row
-        icon={Gift}
-        tone="success"
-        title={t('common.points', { count: loyaltyPoints })}
-        subtitle={worth === '0' ? t('home.pointsHint') : t('home.pointsWorth', { amount: format.money(worth) })}
-        onPress={() => router.push('/traveller/loyalty')}
-      />
-      <UpcomingOrders />
+      {user && <PointsRow user={user} />}
+      {user && <UpcomingOrders />}
     </Screen>
   );
 }

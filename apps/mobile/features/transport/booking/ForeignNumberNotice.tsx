@@ -7,13 +7,14 @@ import { Stack } from '@/components/Layout';
 import { CallRow } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { useUser } from '@/lib/session/user';
+import { useUserIfAny } from '@/lib/session/user';
 
-/** A visitor may have no Mauritanian wallet, and should learn it before the countdown starts. */
+/** A foreigner may have no Mauritanian wallet, and should learn it before the countdown starts. */
 export function ForeignNumberNotice({ trip: { carrier, originCity } }: { trip: Trip }): ReactNode {
   const t = useT();
   const format = useFormat();
-  if (isMauritanian(useUser().phone)) return null;
+  const user = useUserIfAny();
+  if (!user || isMauritanian(user.phone)) return null;
   const office = carrier.offices.find(({ city }) => city === originCity) ?? carrier.offices[0];
   const where = office ? format.list([office.address, format.town(office.city)]) : format.town(carrier.city);
   return (

@@ -1,17 +1,12 @@
 import { getMe, updateMe, type User } from '@intercity/core/contract/identity/accounts';
-import { useUnstableGlobalHref, type Href } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
-import { CarrierWork } from '@/features/transport';
+import { useEffect, type ReactNode } from 'react';
 import { NotificationRunner } from '@/features/identity';
 import { DepartureReminders, OfflineOrdersRunner } from '@/features/journeys';
+import { CarrierWork } from '@/features/transport';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useLanguage } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { saveUser, useSession } from '@/lib/session/store';
-import { UserContext } from '@/lib/session/user';
-import { useAskedLink } from './asked-link';
-import { PlainStack } from './PlainStack';
-import { StartScreen } from './StartScreen';
+import { saveUser } from '@/lib/session/store';
 
 /** Keeps the stored user as the server has it, and the server's idea of their language as the phone has it. */
 function useAccountSync(user: User): void {
@@ -27,29 +22,15 @@ function useAccountSync(user: User): void {
   }, [isOnline, language, update, user.language]);
 }
 
-function SignedIn({ user }: { user: User }): ReactNode {
+/** What goes on behind every screen while someone is signed in. */
+export function AccountWork({ user }: { user: User }): ReactNode {
   useAccountSync(user);
-  useEffect(() => useAskedLink.setState({ href: null }), []);
   return (
-    <UserContext value={user}>
-      <PlainStack />
+    <>
       <NotificationRunner />
       <DepartureReminders />
       <OfflineOrdersRunner />
       {user.roles.includes('carrier_staff') && <CarrierWork />}
-    </UserContext>
+    </>
   );
-}
-
-function SignInFirst(): ReactNode {
-  const [href] = useState(useUnstableGlobalHref() as Href);
-  useEffect(() => {
-    if (useSession.getState().endedBy === null) useAskedLink.setState({ href });
-  }, [href]);
-  return <StartScreen />;
-}
-
-export function SignedInLayout(): ReactNode {
-  const user = useSession((session) => session.user);
-  return user?.name ? <SignedIn key={user.id} user={user} /> : <SignInFirst />;
 }

@@ -1,0 +1,51 @@
+import { listOrders } from '@intercity/core/contract/journeys/journeys';
+import { periodIn } from '../apps/api/testing/rentals';
+import { publishVehicle } from '../apps/api/testing/vehicles';
+import { expect, test } from './support/fixtures';
+import { askForCode, giveName, typeCode } from './support/signing-in';
+
+test('a visitor goes past sign-in, finds a trip, and keeps looking after closing sign-in at a seat', async ({
+  openSignedOut,
+}) => {
+  const { page, t, format } = await openSignedOut();
+  await page.getByRole('button', { name: 'Français' }).click();
+  await page.getByRole('button', { name: t('onboarding.lookAround') }).click();
+  await expect(page.getByRole('heading', { name: t('onboarding.visitor.welcome') })).toBeVisible();
+  await page.goto('/app/');
+  await page.getByRole('tab', { name: t('common.tabs.bookings') }).click();
+  await expect(page.getByText(t('onboarding.visitor.bookings'))).toBeVisible();
+  await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+
+  await page
+    .getByRole('button', { name: format.town('nouadhibou') })
+    .first()
+    .click();
+  const trips = page.getByRole('group', { name: /\d\d:\d\d$/ });
+  await trips.first().getByRole('button').first().click();
+  await page
+    .getByRole('checkbox', { name: t('booking.seat.free') })
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: t('onboarding.phone.title') })).toBeVisible();
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await expect(page.getByText(t('errors.unauthenticated'))).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+});
+
+test('a visitor’s rental request is sent as it was, once they have signed in', async ({ demo, openSignedOut }) => {
+  const agency = await demo.account('30000002');
+  const vehicle = await publishVehicle(agency.api, { city: 'tintane' });
+  const period = await periodIn(agency.api);
+  const visit = await openSignedOut({
+    path: `/traveller/vehicles/${vehicle.id}/request?${new URLSearchParams({ ...period, lang: 'fr' })}`,
+  });
+  const phone = demo.freshPhone();
+  await visit.page.getByRole('button', { name: visit.t('rental.request.send') }).click();
+  await askForCode(visit, phone);
+  await typeCode(visit);
+  await giveName(visit, 'Visiteuse Fictive');
+
+  await expect(visit.page).toHaveURL(/traveller\/rentals\//);
+  const { api } = await demo.account(phone);
+  expect((await api.call(listOrders, { query: {} })).items).toMatchObject([{ vehicleId: vehicle.id, ...period }]);
+});
