@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { rowChecks } from './apps/api/testing/row-checks';
 
 export default defineConfig({
   test: {
@@ -13,6 +14,7 @@ export default defineConfig({
       },
       {
         extends: true,
+        plugins: [rowChecks()],
         test: { name: 'api', include: ['apps/api/**/*.test.ts'], globalSetup: 'apps/api/testing/global-setup.ts' },
       },
       { extends: true, test: { name: 'native', include: ['apps/mobile/native/*.test.ts'] } },
