@@ -14,6 +14,9 @@ function moneyStateOf(order: Order): Order['moneyState'] {
   return order.paymentId === null ? 'unpaid' : 'unconfirmed';
 }
 
+const unitPriceOf = ({ lines }: Order, wanted: string): string =>
+  lines.find(({ kind }) => kind === wanted)?.unitMRU ?? '0';
+
 const refundsOf = ({ refunds }: Payment): string => sumAmounts(refunds.map(({ amountMRU }) => amountMRU));
 
 /**
@@ -51,7 +54,19 @@ export const ADDED_FIELDS: Record<string, (old: never, owner: never) => unknown>
   delayReason: () => '',
   stopsPassed: ({ status }: Booking['trip']) => (status === 'en_route' || status === 'arrived' ? 1 : 0),
   kind: () => 'adult',
-  fareMRU: (_passenger, { lines }: Booking) => lines.find(({ kind }) => kind === 'seats')?.unitMRU ?? '0',
+  fareMRU: (_passenger, booking: Order) => unitPriceOf(booking, 'seats'),
   discountMRU: () => '0',
   cancelledPassengers: () => [],
+
+  // Rental
+  description: () => '',
+  dayRateMRU: (_vehicle, rental: Order) => unitPriceOf(rental, 'days'),
+  driverDayRateMRU: (_vehicle, rental: Order) => unitPriceOf(rental, 'driver'),
+  weekPercent: () => 0,
+  monthPercent: () => 0,
+  terms: () => ({}),
+  note: () => '',
+  extras: () => [],
+  extensions: () => [],
+  cashBackMRU: () => '0',
 };

@@ -37,11 +37,9 @@ export function defineCall<const Definition extends Call>(call: Definition): Def
 
 type Part = 'params' | 'query' | 'body';
 
-/** Beside a record's id, a query whose every field is optional may be left out. */
-type OptionalPart<C extends Call> = C extends { params: unknown; query: infer Query }
-  ? object extends z.input<Query>
-    ? 'query'
-    : never
+/** Beside a record's id, a query or a body whose every field is optional may be left out. */
+type OptionalPart<C extends Call> = C extends { params: unknown }
+  ? { [P in Part & keyof C]: object extends z.input<C[P]> ? P : never }[Part & keyof C]
   : never;
 
 /** What a client sends. */

@@ -1,22 +1,25 @@
-import type { Message, Thread } from '@intercity/core/contract/support/threads';
+import { getThreadPhoto, type Message, type Thread } from '@intercity/core/contract/support/threads';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { Stack } from '@/components/Layout';
 import { QueryView, type Loadable } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { PrivatePhoto } from './PrivatePhoto';
 import { ThreadStatusPill, threadTopic } from './ThreadCard';
 
 function Bubble({ message, author, isOwn }: { message: Message; author: string; isOwn: boolean }): ReactNode {
+  const t = useT();
   const format = useFormat();
   return (
     <Stack gap="xs" style={[styles.bubble, isOwn && styles.own]}>
-      {message.photoId !== null && <PrivatePhoto id={message.photoId} />}
+      {message.photoId !== null && (
+        <PrivatePhoto call={getThreadPhoto} params={{ id: message.photoId }} label={t('support.thread.photo')} />
+      )}
       {message.text !== '' && (
         <Text userText selectable color={isOwn ? 'surface' : 'ink'}>
           {message.text}

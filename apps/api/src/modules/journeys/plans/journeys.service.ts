@@ -8,8 +8,8 @@ import { found } from '../../../refusal';
 import { presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
 import { presentRentals, SELECT_RENTALS, type StoredRental } from '../../rental';
 
-/** SQL for orders `o` with their links `l`. */
-export const LINKED_ORDERS = `orders o LEFT JOIN journey_links l ON l.order_id = o.id`;
+/** SQL for orders `o` with their links `l`. An extension shows within its rental. */
+export const LINKED_ORDERS = `(SELECT * FROM orders WHERE part_of IS NULL) o LEFT JOIN journey_links l ON l.order_id = o.id`;
 export const JOURNEY_ID = `coalesce(l.journey_id, o.id)`;
 
 interface Step {

@@ -35,12 +35,21 @@ export async function refundCancelledPart(
   });
 }
 
-/** Cancels a locked order and refunds this much, by default all that it is still worth. */
+/**
+ * Cancels a locked order and refunds this much, by default all that it is still worth. The orders that add to it end with
+ * it, and are refunded only if it is refunded in full.
+ */
 export async function cancelOrder(tx: Tx, order: StoredOrder, by: Canceller, refundMRU?: Amount): Promise<StoredOrder> {
   const ended = await endOrder(tx, order, 'cancelled', by);
-  return ended.paidAt
-    ? refundCancelledPart(tx, ended, by, { ...worthOf(ended), subject: ended.subject }, refundMRU)
-    : ended;
+  if (!ended.paidAt) return ended;
+  const worth = worthOf(ended);
+  const isInFull = excessOf(worth.amountMRU, refundMRU ?? worth.amountMRU) === '0';
+  const cancelled = await refundCancelledPart(tx, ended, by, { ...worth, subject: ended.subject }, refundMRU);
+  const parts = await tx.db.many<StoredOrder>(`SELECT * FROM orders WHERE part_of = $1 AND ended_by IS NULL`, [
+    order.id,
+  ]);
+  for (const part of parts) await cancelOrder(tx, part, by, isInFull ? undefined : '0');
+  return cancelled;
 }
 
 /** With the refund that the traveller was shown, refuses a cancellation whose refund is now another. */
