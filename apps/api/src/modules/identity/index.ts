@@ -23,3 +23,4 @@ export {
 } from './organizations/organizations.service';
 export { assertOwnPhotos, eraseUserPhotos, readPhoto, storePhoto } from './photos/photos.service';
 export { ABROAD, OTHER, setSmsBudget, smsUsage } from './sms/budgets.service';
+export { sendNews } from './sms/sending.service';

@@ -1,5 +1,5 @@
 export { presentBookings } from './bookings/booking-views.service';
-export { tellCounterBuyer } from './bookings/passenger-news.service';
+export { tellBuyer } from './bookings/passenger-news.service';
 export { SELECT_BOOKINGS, type StoredBooking } from './bookings/stored-booking';
 export { transportModules } from './modules';
 export { findTripsBetween } from './search/trip-search.service';

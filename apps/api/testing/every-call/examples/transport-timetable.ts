@@ -1,4 +1,12 @@
-import { cancelTrip, editTrip, repeatTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
+import {
+  cancelTrip,
+  delayTrip,
+  editTrip,
+  getCarrierTrip,
+  previewTripEdit,
+  repeatTrip,
+  setTripStatus,
+} from '@intercity/core/contract/transport/timetable';
 import { createTrip } from '@intercity/core/contract/transport/trips';
 import { dayOf, MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { example, onRecord, type Example } from '../example';
@@ -18,8 +26,15 @@ export const TIMETABLE_EXAMPLES: Example[] = [
       pickupZone: ZONE,
     },
   })),
+  ...onRecord('trip', ['carrier'], [getCarrierTrip]),
   ...onRecord('trip', ['carrier'], [cancelTrip]),
-  ...onRecord('trip', ['carrier'], [editTrip], { fareMRU: 600, layout, pickupZone: ZONE }),
+  ...onRecord('trip', ['carrier'], [delayTrip], { minutes: 30, reason: 'breakdown', expectedMinutes: 0 }),
+  ...onRecord('trip', ['carrier'], [previewTripEdit, editTrip], {
+    following: true,
+    fareMRU: 600,
+    layout,
+    pickupZone: ZONE,
+  }),
   ...onRecord('trip', ['carrier'], [setTripStatus], { status: 'boarding' }),
   example(repeatTrip, ['carrier'], async (scene) => ({
     params: { id: (await scene.trip()).id },

@@ -1,8 +1,10 @@
 import type { transportErrors } from '@intercity/core/contract/transport/errors';
 
 export const transportErrorTexts: Record<keyof typeof transportErrors, string> = {
-  towns_locked: 'لا يمكن تغيير المدينتين بعد بيع المقاعد. ألغِ هذه الرحلة وأنشئ أخرى.',
-  seat_in_use: 'يجب أن يُبقي المخطط على المقاعد المبيعة أو المحجوزة: {{seats}}.',
+  towns_locked: 'هناك تذاكر مبيعة أو محجوزة لمدينة تريد حذفها. أبقِ عليها أو ألغِ الرحلة.',
+  seat_in_use: 'هذه المركبة لا تتسع للركاب. اختر من يُرد إليهم الثمن.',
+  trip_changed: 'تغيّرت هذه الرحلة أو ركابها للتو. لم يُنفَّذ شيء: راجع الجديد ثم أعد المحاولة.',
+  series_too_long: 'لا تتجاوز السلسلة 366 رحلة قادمة. اختر يومًا أقرب.',
   seat_taken: 'حُجز هذا المقعد للتو. اختر مقعدًا آخر.',
   sales_closed: 'انتهى بيع تذاكر هذه الرحلة. اختر رحلة أخرى.',
   too_many_unpaid: 'لديك حجوزات كثيرة غير مدفوعة. ادفع أحدها أو ألغِه أولًا.',

@@ -1,8 +1,10 @@
 import type { transportErrors } from '@intercity/core/contract/transport/errors';
 
 export const transportErrorTexts: Record<keyof typeof transportErrors, string> = {
-  towns_locked: 'The towns cannot change once seats are sold. Cancel this trip and create another.',
-  seat_in_use: 'The layout must keep the seats that are sold or held: {{seats}}.',
+  towns_locked: 'Tickets are sold or held from or to a town that this would remove. Keep it, or cancel the trip.',
+  seat_in_use: 'This vehicle is too small for the passengers. Choose whom to refund.',
+  trip_changed: 'This trip or its passengers have just changed. Nothing was done: check what is new, then try again.',
+  series_too_long: 'A series has at most 366 trips to come. Choose an earlier day.',
   seat_taken: 'Seat just taken. Choose another.',
   sales_closed: 'This trip is no longer on sale. Choose another departure.',
   too_many_unpaid: 'You have too many unpaid bookings. Pay for or cancel one first.',

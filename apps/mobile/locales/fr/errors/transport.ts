@@ -1,8 +1,10 @@
 import type { transportErrors } from '@intercity/core/contract/transport/errors';
 
 export const transportErrorTexts: Record<keyof typeof transportErrors, string> = {
-  towns_locked: 'Les villes ne changent plus une fois des places vendues. Annulez ce trajet et créez-en un autre.',
-  seat_in_use: 'Le plan doit garder les places vendues ou retenues : {{seats}}.',
+  towns_locked: 'Des billets sont vendus ou retenus pour une ville que vous retirez. Gardez-la, ou annulez le trajet.',
+  seat_in_use: 'Ce véhicule est trop petit pour les passagers. Choisissez qui rembourser.',
+  trip_changed: 'Ce trajet ou ses passagers viennent de changer. Rien n’a été fait : vérifiez, puis recommencez.',
+  series_too_long: 'Une série compte au plus 366 trajets à venir. Choisissez un jour plus proche.',
   seat_taken: 'Cette place vient d’être prise. Choisissez-en une autre.',
   sales_closed: 'Ce trajet n’est plus en vente. Choisissez un autre départ.',
   too_many_unpaid: 'Vous avez trop de réservations non payées. Payez-en ou annulez-en une d’abord.',

@@ -1,6 +1,8 @@
 export const transportErrors = {
-  towns_locked: [409, 'The towns cannot change once seats are sold.'],
-  seat_in_use: [409, 'The layout must keep every sold or held seat.'],
+  towns_locked: [409, 'A trip must keep the towns of every sold or held ticket, in their order; see details.'],
+  seat_in_use: [409, 'The vehicle is too small for the passengers: name some in `refund`.'],
+  trip_changed: [409, 'The trip or its passengers have changed since they were shown.'],
+  series_too_long: [422, 'A series has 366 trips to come at most.'],
   seat_taken: [409, 'A seat was just taken.'],
   sales_closed: [409, 'This trip is no longer on sale.'],
   too_many_unpaid: [409, 'Pay for or drop one of your unpaid bookings first.'],

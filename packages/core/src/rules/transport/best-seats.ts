@@ -3,13 +3,13 @@ import { compareSeats, seatPosition } from './seats';
 /** A row behind is further than the next seat, and than the seat across an aisle. */
 const ROW_GAP = 2.5;
 
-function gap(first: string, second: string): number {
+export function seatGap(first: string, second: string): number {
   const [one, other] = [seatPosition(first), seatPosition(second)];
   return Math.abs(one.row - other.row) * ROW_GAP + Math.abs(one.col - other.col);
 }
 
 const spread = (seats: string[]): number =>
-  seats.reduce((sum, seat) => seats.reduce((total, other) => total + gap(seat, other), sum), 0);
+  seats.reduce((sum, seat) => seats.reduce((total, other) => total + seatGap(seat, other), sum), 0);
 
 /**
  * The free seats that keep a party closest together, as far forward as can be. Empty when there are too few.
@@ -25,7 +25,7 @@ export function bestSeatsTogether(
   const rank = (seat: string): number => (soldElsewhere.includes(seat) ? 0 : 1);
   const groups = frontFirst.map((anchor) =>
     [...frontFirst]
-      .sort((first, second) => rank(first) - rank(second) || gap(anchor, first) - gap(anchor, second))
+      .sort((first, second) => rank(first) - rank(second) || seatGap(anchor, first) - seatGap(anchor, second))
       .slice(0, count),
   );
   return groups.reduce((best, group) => (spread(group) < spread(best) ? group : best)).sort(compareSeats);

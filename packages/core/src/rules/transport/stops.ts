@@ -79,6 +79,10 @@ export function expectedDeparture({ departAt, delayMin }: Pick<Trip, 'departAt' 
   return plusMinutes(departAt, delayMin);
 }
 
+export function expectedArrival({ arriveAt, delayMin }: Pick<Trip, 'arriveAt' | 'delayMin'>): Instant {
+  return plusMinutes(arriveAt, delayMin);
+}
+
 type Progress = Pick<Trip, 'status' | 'stopsPassed'>;
 
 /** Whether the coach has yet to leave the first stop of a trip, or of a part of one. */

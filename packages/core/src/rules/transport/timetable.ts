@@ -5,7 +5,10 @@ import { dayOf, instantAt, MINUTES_PER_DAY, plusDays, plusMinutes, type Day, typ
 
 /** A trip that nobody marked as arrived closes this long after it should have. */
 export const FORGOTTEN_AFTER_MINUTES = 6 * 60;
+export const MAX_DELAY_MINUTES = 72 * 60;
 const MAX_REPEAT_DAYS = 180;
+/** Of one series, yet to leave. They can all be changed in one transaction. */
+export const MAX_SERIES_TRIPS = 366;
 
 export const TRIP_STEPS = ['scheduled', 'boarding', 'en_route', 'arrived'] as const;
 
@@ -44,6 +47,12 @@ const HIGHEST_USUAL_FARE = { base: 300, perKm: 5 };
 export function isUnusualFare(fareMRU: Amount, originCity: string, destCity: string): boolean {
   const highest = HIGHEST_USUAL_FARE.base + HIGHEST_USUAL_FARE.perKm * roadBetween(originCity, destCity).km;
   return compareAmounts(fareMRU, String(highest)) > 0;
+}
+
+/** Under two thirds of the road's usual time, as when hours are typed for minutes, or over three times it. */
+export function isUnusualDuration(durationMin: number, originCity: string, destCity: string): boolean {
+  const { minutes } = roadBetween(originCity, destCity);
+  return durationMin < (minutes * 2) / 3 || durationMin > minutes * 3;
 }
 
 const OLD_OUGUIYA_PER_NEW = 10;

@@ -18,7 +18,7 @@ import {
   type StoredOrder,
   type StoredPayment,
 } from '../../sales';
-import { tellCounterBuyer } from '../../transport';
+import { tellBuyer } from '../../transport';
 import { CLOSABLE } from './order-files.service';
 import { paymentRejected } from '../support.notices';
 
@@ -123,8 +123,7 @@ export async function closeByAgent(
   if (order.userId === null || (await lockAccount(tx, order.userId)))
     await tx.db.run(`INSERT INTO order_closures VALUES ($1, $2)`, [orderId, reason]);
   const { subject, startsAt } = order;
-  if (order.userId === null) await tellCounterBuyer(tx, orderId);
-  else await notify(tx, order.userId, orderClosed, { subject, startsAt }, { screen: order.kind, id: orderId });
+  await tellBuyer(tx, order, orderClosed, { subject, startsAt });
   await recordStaffAction(tx, agentId, 'order.close', orderId, { refundMRU });
   return orderId;
 }

@@ -3,7 +3,7 @@ import type { PriceLine } from '@intercity/core/contract/sales/orders';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Amount } from '@intercity/core/rules/money';
 import { bookingCharges, faresOf, ticketFares, type Fares } from '@intercity/core/rules/transport/fares';
-import { expectedDeparture } from '@intercity/core/rules/transport/stops';
+import { expectedArrival, expectedDeparture } from '@intercity/core/rules/transport/stops';
 import type { Tx } from '../../../context';
 import { insertRows, updateRow } from '../../../db/rows';
 import { Refusal } from '../../../refusal';
@@ -38,7 +38,7 @@ function goodsOf(leg: Trip, contents: Contents, fares: Fares, pickupFeeMRU = leg
   return {
     subject: subjectOf(leg, contents.tickets),
     startsAt: leg.departAt,
-    endsAt: leg.arriveAt,
+    endsAt: expectedArrival(leg),
     charges: chargesFor(contents, fares, pickupFeeMRU),
   };
 }

@@ -1,10 +1,9 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { holdSeats } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
-import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { minutesBetween } from '@intercity/core/rules/time';
 import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
-import { HOLD_MINUTES } from '@intercity/core/rules/transport/seats';
-import { expectedDeparture, isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
+import { isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
 import type { Tx } from '../../../context';
 import { found, Refusal } from '../../../refusal';
 import {
@@ -18,6 +17,7 @@ import {
   unpaidOrdersOf,
   type StoredOrder,
 } from '../../sales';
+import { holdEnds } from '../trips/order-times';
 import { askedStretch, readTrip } from '../trips/trips.service';
 import { openBooking, reviseBooking } from './bookings.service';
 import { carriedOver, seatPassengers, type Selection } from './seating';
@@ -33,11 +33,6 @@ export interface Buyer {
 const MAX_UNPAID_BOOKINGS = 4;
 /** Unticking the only seat and ticking another within this time is a swap, which keeps the booking and its countdown. */
 const SWAP_MINUTES = 2;
-
-function holdEnds(leg: Trip, since: Instant): Instant {
-  const deadline = plusMinutes(since, HOLD_MINUTES);
-  return deadline < expectedDeparture(leg) ? deadline : expectedDeparture(leg);
-}
 
 async function resumeSwap(tx: Tx, leg: Trip, last: StoredOrder | undefined): Promise<StoredOrder | undefined> {
   if (!last?.isDropped || !last.endedAt || minutesBetween(last.endedAt, tx.now()) > SWAP_MINUTES) return undefined;

@@ -1,35 +1,39 @@
 import type { Language } from '@intercity/core/contract/fields';
+import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import type { Context, Tx } from '../../../context';
-import { asSms, notify, type Notice } from '../../identity';
-import { orderClosed, type StoredOrder } from '../../sales';
-import { tripCancelled, tripMoved, type TripNews } from './trip-news.notices';
+import { pruning } from '../../../pruning';
+import { asSms, notify, sendNews, wordNotification, type Notice } from '../../identity';
+import type { StoredOrder } from '../../sales';
+import type { TripNews } from './trip-news.notices';
 
 export const COUNTER_SMS_JOB = 'counter-sale-sms';
 
-function newsOf({ subject, startsAt, isFreeToCancel, paidAt, userId }: StoredOrder): TripNews {
+export function newsOf({ subject, startsAt, isFreeToCancel, status, paidAt, userId }: StoredOrder): TripNews {
   const paidWith = userId === null ? 'cash' : 'wallet';
-  return { subject, startsAt, isFreeToCancel, paidWith: paidAt ? paidWith : null };
+  return { subject, startsAt, isFreeToCancel: isFreeToCancel && status !== 'used', paidWith: paidAt ? paidWith : null };
 }
 
-/** Someone who bought at the counter has no account, and gets only the SMS. */
-export function tellCounterBuyer(tx: Tx, saleId: string): Promise<void> {
-  return tx.jobs.send(tx.db, COUNTER_SMS_JOB, saleId);
-}
-
-export function tellPassenger(tx: Tx, order: StoredOrder, notice: Notice<TripNews>): Promise<void> {
-  if (order.userId === null) return tellCounterBuyer(tx, order.id);
-  return notify(tx, order.userId, notice, newsOf(order), { screen: 'booking', id: order.id });
-}
-
-/** A job holds only the sale's id, so it tells how things stand when it runs. */
-export async function sendCounterSms({ db, sms }: Context, saleId: string): Promise<void> {
-  const sale = await db.maybe<StoredOrder & { phone: string; language: Language }>(
-    `SELECT o.*, s.phone, s.language FROM counter_sales s JOIN orders o USING (id)
-     WHERE id = $1 AND s.phone IS NOT NULL AND NOT EXISTS (SELECT FROM payments WHERE id = o.payment_id AND status = 'refunded')`,
-    [saleId],
+/** Someone who bought at the counter has no account, and gets only the SMS, if they left a number. */
+export async function tellBuyer<Facts>(tx: Tx, order: StoredOrder, notice: Notice<Facts>, facts: Facts): Promise<void> {
+  if (order.userId !== null) return notify(tx, order.userId, notice, facts, { screen: order.kind, id: order.id });
+  const news = await tx.db.maybe<{ id: string }>(
+    `INSERT INTO counter_news (sale_id, key, facts, created_at)
+     SELECT id, $2, $3, $4 FROM counter_sales WHERE id = $1 AND phone IS NOT NULL RETURNING id`,
+    [order.id, notice.key, JSON.stringify(facts), tx.now()],
   );
-  if (!sale) return;
-  const ending = sale.endedBy === 'support' ? orderClosed : tripCancelled;
-  const notice = sale.endedBy ? ending : tripMoved;
-  await sms.send(sale.phone, asSms(notice.text[sale.language](newsOf(sale))));
+  if (news) await tx.jobs.send(tx.db, COUNTER_SMS_JOB, news.id);
 }
+
+/** A buyer who has had all their cash back meanwhile has heard it at the counter. */
+export async function sendCounterSms(context: Context, newsId: string): Promise<void> {
+  const news = await context.db.maybe<{ key: string; facts: unknown; phone: string; language: Language }>(
+    `SELECT n.key, n.facts, s.phone, s.language
+     FROM counter_news n JOIN counter_sales s ON s.id = n.sale_id JOIN orders o ON o.id = s.id
+     WHERE n.id = $1 AND s.phone IS NOT NULL AND NOT EXISTS (SELECT FROM payments WHERE id = o.payment_id AND status = 'refunded')`,
+    [newsId],
+  );
+  if (news) await sendNews(context, news.phone, asSms(wordNotification(context, news, news.language)));
+}
+
+/** A job is tried for about a day. */
+export const pruneCounterNews = pruning('counter_news', 'created_at < $1', 7 * MINUTES_PER_DAY);

@@ -1,83 +1,122 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { EditEffects, editTrip, TripEdit } from '@intercity/core/contract/transport/timetable';
 import type { Trip, TripFields } from '@intercity/core/contract/transport/trips';
 import { compareSeats, seatCodes } from '@intercity/core/rules/transport/seats';
-import { isYetToLeave } from '@intercity/core/rules/transport/timetable';
-import type { Tx } from '../../../context';
-import { invalidField, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Scope, Tx } from '../../../context';
+import { Refusal } from '../../../refusal';
 import { recordStaffAction } from '../../identity';
-import { liveOrdersOn } from '../../sales';
-import { lockOwnTrip } from '../trips/own-trips.service';
+import type { Staff } from '../../route';
+import { advanceOrder, cancelOrder } from '../../sales';
+import { newsOf, tellBuyer } from '../bookings/passenger-news.service';
+import { reissueTickets } from '../bookings/seat-inventory.service';
+import { readBooking } from '../bookings/stored-booking';
+import { seatsOf } from '../bookings/tickets.service';
+import { seatsWithdrawn, ticketChanged, tripMoved } from '../bookings/trip-news.notices';
+import { cancelPassengers } from '../changes/changes.service';
+import { isFarApart } from '../trips/order-times';
 import { rewriteTrip } from '../trips/trip-writes.service';
-import { itineraryProblem } from '@intercity/core/rules/transport/itinerary';
-import { tellPassenger } from '../bookings/passenger-news.service';
-import { tripMoved } from '../bookings/trip-news.notices';
+import { readTrip } from '../trips/trips.service';
+import { effectsOf } from './edit-effects';
+import { daysMoved, planEdit, planTrip, type BookingPlan, type TripPlan } from './edit-plan';
+import { liveBookingsOn, retimeBooking } from './live-bookings.service';
+import { lockChosenTrips, readChosenTrips, shiftSeriesDays } from './series.service';
 
-const FREE_CANCELLATION_MOVE = '1 hour';
-
-/** An ended order that had a payment counts too: its money may still come and buy the old journey. */
-async function refuseIfSold({ db }: Tx, tripId: string): Promise<void> {
-  const sold = await db.maybe(
-    `SELECT 1 FROM orders WHERE inventory_id = $1 AND (ended_by IS NULL OR payment_id IS NOT NULL) LIMIT 1`,
-    [tripId],
-  );
-  if (sold) throw new Refusal('towns_locked');
+export async function previewOwnEdit(
+  scope: Scope,
+  carrierId: string,
+  tripId: string,
+  edit: TripEdit,
+): Promise<EditEffects> {
+  const trips = await readChosenTrips(scope, carrierId, tripId, edit.following);
+  return effectsOf(planEdit(trips, await liveBookingsOn(scope, trips), edit, scope.now()));
 }
 
-async function refuseIfSeatsAreLost({ db }: Tx, tripId: string, layout: Trip['layout']): Promise<void> {
-  const lost = await db.many<{ seat: string }>(
-    `SELECT DISTINCT seat FROM tickets WHERE state IN ('held', 'sold') AND trip_id = $1 AND seat <> ALL($2)`,
-    [tripId, seatCodes(layout)],
-  );
-  if (lost.length > 0) throw new Refusal('seat_in_use', { seats: lost.map(({ seat }) => seat).sort(compareSeats) });
+function assertAllFit({ after, seats, bookings }: TripPlan): void {
+  if (seats.missingSeats === 0) return;
+  const kept = seatCodes(after.layout);
+  const lost = new Set(bookings.flatMap(({ tickets }) => seatsOf(tickets)).filter((seat) => !kept.includes(seat)));
+  throw new Refusal('seat_in_use', {
+    tripId: after.id,
+    seats: [...lost].sort(compareSeats),
+    missingSeats: seats.missingSeats,
+  });
 }
 
-/** A cancellation that a move has made free stays free, even if the trip is moved back. */
-async function moveOrders({ db }: Tx, { id, departAt, arriveAt }: Trip): Promise<void> {
-  await db.run(
-    `UPDATE bookings b SET sold_depart_at = o.starts_at FROM orders o
-     WHERE o.id = b.id AND o.inventory_id = $1 AND o.ended_by IS NULL AND o.starts_at <> $2 AND b.sold_depart_at IS NULL`,
-    [id, departAt],
-  );
-  await db.run(
-    `UPDATE orders o SET starts_at = $2, ends_at = $3, expires_at = CASE WHEN expires_at > $2 THEN $2 ELSE expires_at END,
-       is_free_to_cancel = is_free_to_cancel
-         OR coalesce(b.sold_depart_at - $2 NOT BETWEEN -$4::interval AND $4::interval, false)
-     FROM bookings b WHERE b.id = o.id AND o.inventory_id = $1 AND o.ended_by IS NULL`,
-    [id, departAt, arriveAt, FREE_CANCELLATION_MOVE],
-  );
-  await db.run(`UPDATE tickets SET expires_at = $2 WHERE state = 'held' AND trip_id = $1 AND expires_at > $2`, [
-    id,
-    departAt,
-  ]);
-}
-
-/** Orders keep their own prices, so a new fare or fee concerns later sales only. */
-export async function editOwnTrip(tx: Tx, staff: Staff, tripId: string, fields: Partial<TripFields>): Promise<Trip> {
-  const before = await lockOwnTrip(tx, staff.orgId, tripId);
-  if (!isYetToLeave(before)) throw new Refusal('wrong_status');
-  const changed = (Object.keys(fields) as (keyof TripFields)[]).filter(
-    (name) => !isDeepStrictEqual(fields[name], before[name]),
-  );
-  if (changed.length === 0) return before;
-
-  // A departure point in the old town gives way to the office in the new one, and a new layout tells its own kind.
-  const departurePoint = changed.includes('originCity') ? '' : before.departurePoint;
-  const vehicleKind = changed.includes('layout') ? undefined : before.vehicleKind;
-  const wanted = { ...before, departurePoint, vehicleKind, ...fields };
-  const problem = itineraryProblem(wanted);
-  if (problem) throw invalidField(problem.path, problem.code);
-  if (changed.includes('departAt') && wanted.departAt <= tx.now()) throw invalidField('departAt', 'in_the_past');
-  if (changed.includes('originCity') || changed.includes('destCity') || changed.includes('stops'))
-    await refuseIfSold(tx, tripId);
-  if (changed.includes('layout')) await refuseIfSeatsAreLost(tx, tripId, wanted.layout);
-
-  const after = await rewriteTrip(tx, before, wanted);
-  if (after.departAt !== before.departAt || after.arriveAt !== before.arriveAt) await moveOrders(tx, after);
-  if (after.departAt !== before.departAt) {
-    for (const order of await liveOrdersOn(tx, tripId)) await tellPassenger(tx, order, tripMoved);
+/** Cancels those who have no room, and gives the plan for the others as their bookings then stand. */
+async function withdrawSeats(tx: Tx, staff: Staff, plan: TripPlan): Promise<TripPlan> {
+  const { leaving } = plan.seats;
+  if (leaving.length === 0) return plan;
+  for (const bookingId of new Set(leaving.map(({ party }) => party))) {
+    const booking = await readBooking(tx, bookingId);
+    const seats = leaving.flatMap(({ party, seat }) => (party === bookingId ? seat : []));
+    await tellBuyer(tx, booking, seatsWithdrawn, { ...newsOf(booking), seats });
+    if (booking.paidAt) {
+      await cancelPassengers(tx, booking, seats, 'provider');
+      await recordStaffAction(tx, staff.id, 'ticket.withdraw', bookingId, { seats });
+    } else await cancelOrder(tx, booking, 'provider');
   }
-  const changes = Object.fromEntries(changed.map((name) => [name, { from: before[name], to: after[name] }]));
-  await recordStaffAction(tx, staff.id, 'trip.edit', tripId, changes);
-  return after;
+  return planTrip(plan.before, plan.changes, await liveBookingsOn(tx, [plan.before]), []);
+}
+
+/** In one statement, since a ticket may take a seat or a stop's number that another gives up. */
+async function moveTickets({ db }: Tx, bookings: BookingPlan[]): Promise<void> {
+  const moved = bookings.flatMap(({ booking, tickets }) =>
+    tickets.map(({ number, seat, fromStop, toStop }) => ({ id: booking.id, number, seat, fromStop, toStop })),
+  );
+  if (moved.length === 0) return;
+  await db.run(
+    `UPDATE tickets t SET seat = moved.seat, from_stop = "fromStop", to_stop = "toStop"
+     FROM json_to_recordset($1) AS moved (id uuid, number int, seat text, "fromStop" int, "toStop" int)
+     WHERE t.booking_id = moved.id AND t.number = moved.number`,
+    [JSON.stringify(moved)],
+  );
+}
+
+const hasNewTickets = ({ booking, tickets }: BookingPlan): boolean => !isDeepStrictEqual(tickets, booking.tickets);
+
+async function updateBooking(tx: Tx, trip: Trip, plan: BookingPlan): Promise<void> {
+  let { booking } = plan;
+  if (plan.losesBoarding) {
+    await tx.db.run(`DELETE FROM scans WHERE booking_id = $1`, [booking.id]);
+    await advanceOrder(tx, booking, 'confirmed');
+    booking = await readBooking(tx, booking.id);
+  }
+  if (hasNewTickets(plan)) booking = await reissueTickets(tx, booking, plan.tickets);
+  if (!plan.news) return;
+  const retimed = await retimeBooking(tx, booking, trip);
+  await tellBuyer(tx, retimed, plan.isRetimed ? tripMoved : ticketChanged, { ...newsOf(retimed), ...plan.news });
+}
+
+async function carryOut(tx: Tx, staff: Staff, firstPlan: TripPlan): Promise<void> {
+  const { before, after, changes, bookings } = await withdrawSeats(tx, staff, firstPlan);
+  const trip = await rewriteTrip(tx, before, {
+    ...changes,
+    delayMin: after.delayMin,
+    delayReason: after.delayReason,
+    status: isFarApart(before.departAt, after.departAt) ? 'scheduled' : before.status,
+  });
+  await moveTickets(tx, bookings.filter(hasNewTickets));
+  for (const plan of bookings) await updateBooking(tx, trip, plan);
+  const names = Object.keys(changes) as (keyof TripFields)[];
+  const record = Object.fromEntries(names.map((name) => [name, { from: before[name], to: trip[name] }]));
+  await recordStaffAction(tx, staff.id, 'trip.edit', trip.id, record);
+}
+
+/** All of the trips or none. Orders keep their own prices, so a new fare or fee concerns later sales only. */
+export async function editOwnTrips(
+  tx: Tx,
+  staff: Staff,
+  tripId: string,
+  { expectedFingerprint, ...edit }: ParsedRequestOf<typeof editTrip>['body'],
+): Promise<Trip> {
+  const trips = await lockChosenTrips(tx, staff.orgId, tripId, edit.following);
+  const plans = planEdit(trips, await liveBookingsOn(tx, trips), edit, tx.now());
+  if (plans.length === 0) return trips[0];
+  if (expectedFingerprint && expectedFingerprint !== effectsOf(plans).fingerprint) throw new Refusal('trip_changed');
+  plans.forEach(assertAllFit);
+  for (const plan of plans) await carryOut(tx, staff, plan);
+  const days = daysMoved(trips[0], edit);
+  if (trips.length > 1 && days !== 0) await shiftSeriesDays(tx, trips, days);
+  return readTrip(tx, tripId);
 }

@@ -1,62 +1,73 @@
+import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { cancelTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { plusMinutes } from '@intercity/core/rules/time';
-import { FORGOTTEN_AFTER_MINUTES, isClosed, isYetToLeave, TRIP_STEPS } from '@intercity/core/rules/transport/timetable';
+import { FORGOTTEN_AFTER_MINUTES, TRIP_STEPS } from '@intercity/core/rules/transport/timetable';
 import type { Context, Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
-import { cancelOrder, endOrder, liveOrdersOn } from '../../sales';
-import { forgetPositions } from '../tracking/tracking.service';
-import { takeOffSale, updateTrip } from '../trips/trip-writes.service';
-import { lockOwnTrip } from '../trips/own-trips.service';
-import { tellPassenger } from '../bookings/passenger-news.service';
+import { cancelOrder } from '../../sales';
+import { newsOf, tellBuyer } from '../bookings/passenger-news.service';
+import { readBooking } from '../bookings/stored-booking';
 import { tripCancelled } from '../bookings/trip-news.notices';
-
-async function recordStatus(tx: Tx, staff: Staff, trip: Trip, status: Trip['status']): Promise<Trip> {
-  const stopsPassed = Math.max(trip.stopsPassed, Number(status === 'en_route' || status === 'arrived'));
-  const times = {
-    ...(status === 'en_route' && { departedAt: tx.now() }),
-    ...(status === 'arrived' && { arrivedAt: tx.now() }),
-  };
-  const moved = await updateTrip(tx, trip, { status, stopsPassed }, times);
-  if (isClosed({ status })) await forgetPositions(tx, [trip.id]);
-  await recordStaffAction(tx, staff.id, status === 'cancelled' ? 'trip.cancel' : 'trip.status', trip.id, {
-    from: trip.status,
-    to: status,
-  });
-  return moved;
-}
+import { forgetPositions } from '../tracking/tracking.service';
+import { recordProgress } from '../trips/departures.service';
+import { lockOwnTrip } from '../trips/own-trips.service';
+import { takeOffSale, updateTrip } from '../trips/trip-writes.service';
+import { askedStretch, readTrip } from '../trips/trips.service';
+import { countPassengers, liveBookingsOn } from './live-bookings.service';
+import { lockChosenTrips } from './series.service';
 
 /** Repeating a step changes nothing. */
 export async function advanceTrip(
   tx: Tx,
   staff: Staff,
   tripId: string,
-  status: (typeof TRIP_STEPS)[number],
+  { status, leftCity }: ParsedRequestOf<typeof setTripStatus>['body'],
 ): Promise<Trip> {
   const trip = await lockOwnTrip(tx, staff.orgId, tripId);
-  if (trip.status === status) return trip;
+  const hasLeft = status === 'en_route' || status === 'arrived';
+  const stopsPassed = Math.max(trip.stopsPassed, askedStretch(trip, { origin: leftCity }).fromStop + 1);
+  if (trip.status === status && (status !== 'en_route' || stopsPassed === trip.stopsPassed)) return trip;
   if (trip.status === 'cancelled' || TRIP_STEPS.indexOf(status) < TRIP_STEPS.indexOf(trip.status))
     throw new Refusal('wrong_status');
-  if (!isYetToLeave({ status })) {
-    const unpaid = (await liveOrdersOn(tx, tripId)).filter(
-      ({ expiresAt, startsAt }) => expiresAt !== null && (status === 'arrived' || startsAt === trip.departAt),
-    );
-    for (const order of unpaid) await endOrder(tx, order, 'expired', 'deadline');
-  }
-  return recordStatus(tx, staff, trip, status);
+  if (status === 'arrived') await forgetPositions(tx, [tripId]);
+  await recordStaffAction(tx, staff.id, 'trip.status', tripId, { from: trip.status, to: status, leftCity });
+  return hasLeft ? recordProgress(tx, trip, { status, stopsPassed }) : updateTrip(tx, trip, { status });
 }
 
-/** A trip can be cancelled until it arrives, as after a breakdown; those on board are refunded too. */
-export async function cancelOwnTrip(tx: Tx, staff: Staff, tripId: string): Promise<Trip> {
-  const trip = await lockOwnTrip(tx, staff.orgId, tripId);
-  if (trip.status === 'cancelled') return trip;
-  if (trip.status === 'arrived') throw new Refusal('wrong_status');
-  for (const order of await liveOrdersOn(tx, tripId)) {
-    await tellPassenger(tx, order, tripCancelled);
-    await cancelOrder(tx, order, 'provider');
+/** A trip can be cancelled until it arrives, as after a breakdown. Those on board are refunded too, but not those set down. */
+export async function cancelOwnTrips(
+  tx: Tx,
+  staff: Staff,
+  tripId: string,
+  { following, expectedTrips, expectedPassengers }: ParsedRequestOf<typeof cancelTrip>['query'],
+): Promise<Trip> {
+  const chosen = await lockChosenTrips(tx, staff.orgId, tripId, following);
+  if (chosen[0].status === 'arrived') throw new Refusal('wrong_status');
+  const trips = chosen.filter(({ status }) => status !== 'cancelled');
+  if (trips.length === 0) return chosen[0];
+  const bookings = await liveBookingsOn(tx, trips);
+  const [tripCount, passengerCount] = [trips.length, countPassengers(bookings)];
+  if ((expectedTrips ?? tripCount) !== tripCount || (expectedPassengers ?? passengerCount) !== passengerCount)
+    throw new Refusal('trip_changed', { tripCount, passengerCount });
+
+  for (const { id } of bookings) {
+    // Cancelling one booking reprices any change that counts on it.
+    const booking = await readBooking(tx, id);
+    await tellBuyer(tx, booking, tripCancelled, newsOf(booking));
+    await cancelOrder(tx, booking, 'provider');
   }
-  return recordStatus(tx, staff, trip, 'cancelled');
+  for (const trip of trips) {
+    await updateTrip(tx, trip, { status: 'cancelled' });
+    await recordStaffAction(tx, staff.id, 'trip.cancel', trip.id, { from: trip.status, to: 'cancelled' });
+  }
+  await forgetPositions(
+    tx,
+    trips.map(({ id }) => id),
+  );
+  return readTrip(tx, tripId);
 }
 
 /** Records no departure or arrival time, since none is known. Every hold ran out at the departure time. */
@@ -64,7 +75,8 @@ export async function closeForgottenTrips(context: Context): Promise<void> {
   const closed = await context.db.many<{ id: string }>(
     `UPDATE trips SET status = 'arrived' WHERE id IN (
        SELECT id FROM trips WHERE status IN ('scheduled', 'boarding', 'en_route') AND depart_at <= $1
-         AND greatest(depart_at, departed_at) + make_interval(mins => duration_min) <= $1 FOR NO KEY UPDATE SKIP LOCKED)
+         AND greatest(depart_at + make_interval(mins => delay_min), departed_at) + make_interval(mins => duration_min) <= $1
+       FOR NO KEY UPDATE SKIP LOCKED)
      RETURNING id`,
     [plusMinutes(context.now(), -FORGOTTEN_AFTER_MINUTES)],
   );

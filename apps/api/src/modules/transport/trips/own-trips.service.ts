@@ -1,7 +1,7 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Scope, Tx } from '../../../context';
 import { found } from '../../../refusal';
-import { lockInventory } from '../../sales';
+import { lockInventories } from '../../sales';
 import { readTrip } from './trips.service';
 
 export async function readOwnTrip(scope: Scope, carrierId: string, tripId: string): Promise<Trip> {
@@ -9,9 +9,13 @@ export async function readOwnTrip(scope: Scope, carrierId: string, tripId: strin
   return found(trip.carrierId === carrierId && trip);
 }
 
-/** Also locks the row, since forgotten trips are closed in bulk, under their rows' locks alone. */
+/** Also locks the rows, since forgotten trips are closed in bulk, under their rows' locks alone. */
+export async function lockTrips(tx: Tx, tripIds: string[]): Promise<void> {
+  await lockInventories(tx, tripIds);
+  await tx.db.run(`SELECT FROM trips WHERE id = ANY($1) FOR NO KEY UPDATE`, [tripIds]);
+}
+
 export async function lockOwnTrip(tx: Tx, carrierId: string, tripId: string): Promise<Trip> {
-  await lockInventory(tx, tripId);
-  await tx.db.run(`SELECT FROM trips WHERE id = $1 FOR NO KEY UPDATE`, [tripId]);
+  await lockTrips(tx, [tripId]);
   return readOwnTrip(tx, carrierId, tripId);
 }

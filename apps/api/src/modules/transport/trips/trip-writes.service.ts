@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Organization } from '@intercity/core/contract/identity/organizations';
+import { isDeepStrictEqual } from 'node:util';
+import type { Office } from '@intercity/core/contract/identity/organizations';
 import type { Stop, Trip, TripFields } from '@intercity/core/contract/transport/trips';
 import { roadBetween } from '@intercity/core/rules/roads';
-import { plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { dayOf, MINUTES_PER_DAY, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { seatCodes } from '@intercity/core/rules/transport/seats';
 import { allStretches, fareBetween, salesCloseAt, stopsPassedSince } from '@intercity/core/rules/transport/stops';
 import type { Scope, Tx } from '../../../context';
@@ -11,31 +12,36 @@ import { insertRows, updateRow } from '../../../db/rows';
 type SharedFields = Omit<TripFields, 'departAt'>;
 type StoredTrip = Omit<Trip, 'carrier' | 'arriveAt'>;
 type Progress = Pick<Trip, 'status' | 'delayMin' | 'delayReason' | 'stopsPassed'>;
-type Service = Omit<StoredTrip, 'id' | 'departAt' | keyof Progress> & { seatCount: number };
+type Service = Pick<Trip, keyof SharedFields>;
 
 const MIN_COACH_SEATS = 25;
 const NOT_STARTED: Progress = { status: 'scheduled', delayMin: 0, delayReason: '', stopsPassed: 0 };
 
-/** Fills in what the carrier left out. A stop with no place is at the carrier's office in that town. */
-async function serviceOf({ db }: Tx, carrierId: string, fields: SharedFields): Promise<Service> {
-  const { originCity, destCity, durationMin, fareMRU, layout } = fields;
-  const { routeId, offices } = await db.one<{ routeId: string; offices: Organization['offices'] }>(
+async function routeOf({ db }: Tx, carrierId: string, { originCity, destCity }: SharedFields): Promise<string> {
+  const route = await db.one<{ id: string }>(
     `INSERT INTO routes (carrier_id, origin_city, dest_city, distance_km) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (carrier_id, origin_city, dest_city) DO UPDATE SET distance_km = routes.distance_km
-     RETURNING id AS route_id, (SELECT offices FROM organizations WHERE id = $1)`,
+     ON CONFLICT (carrier_id, origin_city, dest_city) DO UPDATE SET distance_km = routes.distance_km RETURNING id`,
     [carrierId, originCity, destCity, roadBetween(originCity, destCity).km],
   );
+  return route.id;
+}
+
+/** Fills in what the carrier left out. A stop with no place is at the carrier's office in that town. */
+export function completeService(fields: SharedFields, offices: readonly Office[]): Service {
+  const { originCity, destCity, durationMin, fareMRU, layout } = fields;
   function placeIn(city: string, place = '', placeAr = ''): Pick<Stop, 'place' | 'placeAr'> {
-    const office = offices.find((candidate) => candidate.city === city);
-    return place || placeAr || !office ? { place, placeAr } : { place: office.address, placeAr: '' };
+    const office = offices.find(
+      ({ city: town, address, addressAr }) =>
+        town === city && (place ? place === address : !placeAr || placeAr === addressAr),
+    );
+    return office ? { place: office.address, placeAr: placeAr || (office.addressAr ?? '') } : { place, placeAr };
   }
   const departure = placeIn(originCity, fields.departurePoint, fields.departurePointAr);
-  const seatCount = seatCodes(layout).length;
   return {
-    ...{ routeId, carrierId, originCity, destCity, durationMin, fareMRU, layout, seatCount },
+    ...{ originCity, destCity, durationMin, fareMRU, layout },
     pickupZone: fields.pickupZone ?? null,
     pickupFeeMRU: fields.pickupFeeMRU ?? '0',
-    vehicleKind: fields.vehicleKind ?? (seatCount >= MIN_COACH_SEATS ? 'coach' : 'minibus'),
+    vehicleKind: fields.vehicleKind ?? (seatCodes(layout).length >= MIN_COACH_SEATS ? 'coach' : 'minibus'),
     amenities: [...new Set(fields.amenities)],
     departurePoint: departure.place,
     departurePointAr: departure.placeAr,
@@ -66,9 +72,18 @@ export async function insertTrips(
   carrierId: string,
   fields: SharedFields,
   departures: Instant[],
+  seriesId: string | null = null,
 ): Promise<string[]> {
-  const service = await serviceOf(tx, carrierId, fields);
-  const trips = departures.map((departAt) => ({ ...service, ...NOT_STARTED, id: randomUUID(), departAt }));
+  const routeId = await routeOf(tx, carrierId, fields);
+  const { offices } = await tx.db.one<{ offices: Office[] }>(`SELECT offices FROM organizations WHERE id = $1`, [
+    carrierId,
+  ]);
+  const service = { ...completeService(fields, offices), seatCount: seatCodes(fields.layout).length };
+  const trips = departures.map((departAt) => ({
+    ...service,
+    ...NOT_STARTED,
+    ...{ id: randomUUID(), routeId, carrierId, departAt, seriesId, seriesDay: seriesId && dayOf(departAt) },
+  }));
   await insertRows(tx.db, 'trips', trips);
   await insertRows(tx.db, 'stretches', trips.flatMap(stretchesOnSale));
   return trips.map(({ id }) => id);
@@ -90,14 +105,22 @@ export async function updateTrip(
 ): Promise<Trip> {
   const changed = { ...trip, ...changes };
   await updateRow(tx.db, 'trips', trip.id, { ...changes, ...records });
-  await takeOffSale(tx, [trip.id]);
-  await insertRows(tx.db, 'stretches', stretchesOnSale(changed));
+  const stretches = stretchesOnSale(changed);
+  if (!isDeepStrictEqual(stretches, stretchesOnSale(trip))) {
+    await takeOffSale(tx, [trip.id]);
+    await insertRows(tx.db, 'stretches', stretches);
+  }
   return { ...changed, arriveAt: plusMinutes(changed.departAt, changed.durationMin) };
 }
 
-export async function rewriteTrip(tx: Tx, trip: Trip, fields: TripFields): Promise<Trip> {
-  const { seatCount, ...service } = await serviceOf(tx, trip.carrierId, fields);
-  return updateTrip(tx, trip, { ...service, departAt: fields.departAt }, { seatCount });
+/** A move within a day of departure leaves the time that was promised on record, for the carrier's punctuality. */
+export async function rewriteTrip(tx: Tx, trip: Trip, changes: Partial<StoredTrip>): Promise<Trip> {
+  const edited = { ...trip, ...changes };
+  const isSameRoute = edited.originCity === trip.originCity && edited.destCity === trip.destCity;
+  const routeId = isSameRoute ? trip.routeId : await routeOf(tx, trip.carrierId, edited);
+  if (edited.departAt !== trip.departAt && trip.departAt <= plusMinutes(tx.now(), MINUTES_PER_DAY))
+    await tx.db.run(`UPDATE trips SET promised_at = coalesce(promised_at, depart_at) WHERE id = $1`, [trip.id]);
+  return updateTrip(tx, trip, { ...changes, routeId }, { seatCount: seatCodes(edited.layout).length });
 }
 
 export async function takeOffSale({ db }: Scope, tripIds: string[]): Promise<void> {
