@@ -1,14 +1,12 @@
 #!/usr/bin/env node
-import { program, type Command } from 'commander';
+import { program } from 'commander';
 import { version } from '../../../package.json';
 import { createLogger } from './config/logger';
 import { StartupError } from './config/settings';
 import { DatabaseUnavailable } from './db/sql';
-import { asOperator, migrateProduction, type OperatorTx } from './production/database';
-import { addOrganization, describeOrganizations, editOrganization } from './production/organizations';
+import { migrateProduction } from './production/database';
+import { addOperatorCommands } from './production/operator-commands';
 import { movePhotosToBucket } from './production/photos';
-import { addStaff, describeStaff, removeStaff } from './production/staff';
-import { writeStatement } from './production/statement';
 import type { RunningServer } from './server';
 import { Unavailable } from './unavailable';
 
@@ -18,18 +16,6 @@ function runUntilSignalled(server: RunningServer, greeting: string): void {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => void (stopping ??= server.stop().then(() => process.exit())));
   console.log(server.metricsUrl ? `${greeting}\nMetrics are at ${server.metricsUrl}` : greeting);
-}
-
-function print(command: (tx: OperatorTx, options: unknown) => Promise<string>): (options: unknown) => Promise<void> {
-  return async (options) => console.log(await asOperator((tx) => command(tx, options)));
-}
-
-function withDetails(command: Command): Command {
-  return command
-    .option('--name <name>', 'as travellers see it')
-    .option('--city <town>', 'its home town')
-    .option('--phone <number>', 'the number that travellers call')
-    .option('--office <office...>', 'each of its offices, as "town: address"');
 }
 
 program.name('intercity').description('Bus seats and vehicle rental in Mauritania').version(version);
@@ -57,39 +43,7 @@ program
   .description('create or upgrade the production database')
   .action(async () => console.log(await migrateProduction()));
 
-const org = program.command('org').description('manage carriers and rental agencies');
-withDetails(org.command('add'))
-  .description('add one, and print its id')
-  .option('--kind <kind>', 'carrier or agency')
-  .action(print(addOrganization));
-withDetails(org.command('edit <name-or-id>'))
-  .description('change the details that are given')
-  .action((idOrName: string, options: unknown) => print((tx) => editOrganization(tx, idOrName, options))(options));
-org.command('list').description('list them').action(print(describeOrganizations));
-
-const staff = program.command('staff').description('give and take staff roles');
-staff
-  .command('add')
-  .description('let a phone number work for an organisation, or for support')
-  .option('--phone <number>', 'the mobile number that they sign in with')
-  .option('--org <name-or-id>', 'the carrier or agency')
-  .option('--support', 'make them a support agent')
-  .option('--name <name>', 'their name')
-  .action(print(addStaff));
-staff
-  .command('remove')
-  .description('take the role away at once; they stay a traveller')
-  .option('--phone <number>', 'their mobile number')
-  .action(print(removeStaff));
-staff.command('list').description('list them').action(print(describeStaff));
-
-program
-  .command('statement')
-  .description('print an organisation’s takings and refunds as CSV')
-  .option('--org <name-or-id>', 'the carrier or agency')
-  .option('--from <YYYY-MM-DD>', 'the first day')
-  .option('--to <YYYY-MM-DD>', 'the last day, included')
-  .action(print(writeStatement));
+addOperatorCommands(program);
 
 program
   .command('photos')

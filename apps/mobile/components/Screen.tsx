@@ -25,6 +25,8 @@ interface Props {
   action?: ReactNode;
   /** Puts the way back, the title and its action on one fixed line, where the content needs the height. */
   compact?: boolean;
+  /** Has room for two columns at a desk. */
+  wide?: boolean;
   /** The main action, fixed at the bottom. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -74,6 +76,7 @@ export function Screen({
   back: wayBack = true,
   action,
   compact,
+  wide,
   footer,
   onRefresh,
   scroll = true,
@@ -94,7 +97,15 @@ export function Screen({
   };
 
   const body = (
-    <Stack gap="lg" style={[styles.column, !back && styles.withoutBack, scroll ? styles.scrolled : styles.fill]}>
+    <Stack
+      gap="lg"
+      style={[
+        styles.column,
+        wide && !back && styles.wide,
+        !back && styles.withoutBack,
+        scroll ? styles.scrolled : styles.fill,
+      ]}
+    >
       {Boolean(title) && !compact && (
         <Inline>
           <Stack gap="none" grow>
@@ -143,6 +154,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.xl },
+  wide: { maxWidth: 2 * sizes.column },
   bar: { paddingHorizontal: space.xs, paddingVertical: space.xs },
   withoutBack: { paddingTop: space.lg },
   scrolled: { paddingBottom: space.xxl },

@@ -27,5 +27,5 @@ export function answer(call: Call, result: unknown, request: Request, response: 
     if (request.headers['if-none-match'] === tag) return void response.writeHead(304).end();
   }
   response.setHeader('Content-Type', call.mediaType ?? 'application/json; charset=utf-8');
-  response.end(call.mediaType ? body : packed(body, request, response));
+  response.end(call.mediaType?.startsWith('image/') ? body : packed(body, request, response));
 }

@@ -25,7 +25,7 @@ import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiMutation, useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
-import { useT } from '@/lib/i18n/language';
+import { useLanguage, useT } from '@/lib/i18n/language';
 import { linkHref } from './links';
 
 const ICONS = { trip: Bus, rental: CarFront, promo: Tag, support: LifeBuoy };
@@ -62,7 +62,7 @@ function NotificationCard({ notification, onRead }: { notification: Notification
 
 export function NotificationsScreen(): ReactNode {
   const t = useT();
-  const notifications = useApiPages(listNotifications, { query: {} }, { keep: true });
+  const notifications = useApiPages(listNotifications, { query: { lang: useLanguage() } }, { keep: true });
   const markRead = useApiMutation(markNotificationsRead, { invalidates: [listNotifications] });
   const readAll = Boolean(notifications.data?.unreadCount) && (
     <IconButton icon={CheckCheck} label={t('profile.inbox.readAll')} onPress={() => markRead.mutate({ body: {} })} />

@@ -3,6 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import * as z from 'zod';
 import { keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
+import { currentLanguage } from '@/lib/i18n/language';
 import { createStored } from '@/lib/stored';
 import type { PushGateway } from './push-gateway.types';
 
@@ -23,7 +24,8 @@ function takeNews(userId: string, latest: Notification[]): Notification[] {
 function watchInbox(userId: string, onNews: (notification: Notification) => void): () => void {
   const observer = new QueryObserver(queryClient, {
     queryKey: keyOf(listNotifications, LATEST),
-    queryFn: ({ signal }) => api(listNotifications, LATEST, { signal, conditional: true }),
+    queryFn: ({ signal }) =>
+      api(listNotifications, { query: { ...LATEST.query, lang: currentLanguage() } }, { signal, conditional: true }),
     refetchInterval: POLL_MS,
     notifyOnChangeProps: ['data'],
   });

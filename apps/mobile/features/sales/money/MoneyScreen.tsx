@@ -70,7 +70,7 @@ export function MoneyScreen(): ReactNode {
   const [period, setPeriod] = useState(presetsOn(useToday()).week);
   const { data, error, refetch, isPlaceholderData } = useMoney(period);
   return (
-    <Screen title={t('company.money.title')} onRefresh={reloadScreen}>
+    <Screen wide title={t('company.money.title')} onRefresh={reloadScreen}>
       {data && <Balance {...data} />}
       <PeriodPicker value={period} onChange={setPeriod} />
       <QueryView query={{ data: isPlaceholderData ? undefined : data, error, refetch }}>

@@ -13,6 +13,7 @@ export const reportPositions = defineCall({
   method: 'POST',
   path: '/positions',
   access: ['carrier_staff'],
+  level: 'driver',
   body: z.object({
     tripId: idInput,
     positions: z
@@ -43,6 +44,7 @@ export const getTracking = defineCall({
   method: 'GET',
   path: '/trips/:id/tracking',
   access: 'signed_in',
+  level: 'driver',
   params: byId,
   response: tracking,
 });
