@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { findPostgresBinaries } from '../apps/api/testing/cluster';
 import { hasKannel } from '../apps/api/testing/kannel';
+import { missingPrograms } from '../apps/api/testing/programs';
 import { findChromium } from './chromium';
 import { ROOT } from './toolbox.mjs';
 
@@ -57,6 +58,9 @@ const missing = [
     'Kannel is missing: the tests that send real SMS did not run. Install it with `apt install kannel kannel-extras`.',
   !hasChromium &&
     'Chromium is missing: the browser tests did not run. Install it with `apt install chromium`, or set CHROMIUM_PATH.',
+  ...missingPrograms().map(
+    ([name, howToGet]) => `${name} is missing: the tests that run it did not. Install it with \`${howToGet}\`.`,
+  ),
 ].filter((message) => message !== false);
 
 const building = hasChromium && succeeds(process.execPath, ['scripts/build.mjs']);

@@ -8,7 +8,7 @@ import { delimiter, join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 /** The programs that the tests of the manual run, and how to get each. */
-export const PROGRAMS = {
+const PROGRAMS = {
   nginx: 'apt install nginx',
   openssl: 'apt install openssl',
   pgbouncer: 'apt install pgbouncer',
@@ -16,15 +16,18 @@ export const PROGRAMS = {
   'systemd-analyze': 'apt install systemd',
   weed: '.ci/install-packages',
 };
-export type Program = keyof typeof PROGRAMS;
+type Program = keyof typeof PROGRAMS;
 
-export function findProgram(name: Program): string | undefined {
+function findProgram(name: string): string | undefined {
   return [...(process.env.PATH ?? '').split(delimiter), '/usr/sbin']
     .map((folder) => join(folder, name))
     .find(existsSync);
 }
 
 export const hasPrograms = (...names: Program[]): boolean => names.every(findProgram);
+
+export const missingPrograms = (): [name: string, howToGet: string][] =>
+  Object.entries(PROGRAMS).filter(([name]) => !findProgram(name));
 
 function accepts(port: number): Promise<boolean> {
   const socket = connect(port, '127.0.0.1');

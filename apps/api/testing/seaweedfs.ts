@@ -27,7 +27,10 @@ export async function startSeaweedFs(): Promise<{ settings: Record<string, strin
   });
   const url = `http://127.0.0.1:${ports['-s3.port']}/photos`;
   const admin = new AwsClient({ accessKeyId: ACCESS_KEY, secretAccessKey: SECRET_KEY, service: 's3' });
-  const made = await admin.fetch(url, { method: 'PUT' });
-  if (!made.ok) throw new Error(await made.text());
+  // A new server takes one object, and then holds back the next for about 20 s.
+  for (const name of ['', '/first', '/second']) {
+    const made = await admin.fetch(url + name, { method: 'PUT', body: name });
+    if (!made.ok) throw new Error(await made.text());
+  }
   return { settings: { S3_URL: url, S3_ACCESS_KEY_ID: ACCESS_KEY, S3_SECRET_ACCESS_KEY: SECRET_KEY }, stop };
 }

@@ -1,31 +1,39 @@
 import type { Call } from '@intercity/core/contract/call';
-import { errorEnvelope, ERRORS } from '@intercity/core/contract/errors';
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { version } from '../../../../package.json';
 import type { Module } from '../modules/module';
+import { errorResponsesOf } from './error-responses';
 
 type Description = { openapi: string };
 
 const BYTES = z.string().meta({ format: 'binary' });
-const IDEMPOTENCY_HEADER = z.object({ 'Idempotency-Key': z.string().optional() });
-const REFUSAL = {
-  id: 'Refusal',
-  description: [
-    'A refusal, with one of these codes:\n',
-    ...Object.entries(ERRORS).map(([code, [status, message]]) => `- \`${code}\` (${status}): ${message}`),
-  ].join('\n'),
-  content: { 'application/json': { schema: errorEnvelope } },
-};
+const IDEMPOTENCY_HEADER = z.object({
+  'Idempotency-Key': z
+    .string()
+    .min(1)
+    .max(200)
+    .optional()
+    .meta({
+      param: { id: 'IdempotencyKey', description: 'Sent again with the same key, the request gives its first result.' },
+    }),
+});
+
+/** `GET /trips/:id/seats` is `getTripsByIdSeats`. */
+function operationIdOf({ method, path }: Call): string {
+  const words = path.replaceAll(':', 'by-').replace(/\W+(\w)/g, (_, initial: string) => initial.toUpperCase());
+  return method.toLowerCase() + words;
+}
 
 function requestBodyOf({ upload, body }: Call): ZodOpenApiOperationObject['requestBody'] {
-  if (upload) return { content: { 'multipart/form-data': { schema: z.object({ [upload]: BYTES }) } } };
-  return body && { content: { 'application/json': { schema: body } } };
+  if (upload) return { required: true, content: { 'multipart/form-data': { schema: z.object({ [upload]: BYTES }) } } };
+  return body && { required: !body.safeParse({}).success, content: { 'application/json': { schema: body } } };
 }
 
 function operationOf(call: Call): ZodOpenApiOperationObject {
   const { access, mediaType } = call;
   return {
+    operationId: operationIdOf(call),
     summary: call.summary,
     description: typeof access === 'string' ? undefined : `Roles: ${access.join(', ')}.`,
     tags: call.path.split('/').slice(1, 2),
@@ -41,7 +49,7 @@ function operationOf(call: Call): ZodOpenApiOperationObject {
         description: 'Success',
         content: { [mediaType ?? 'application/json']: { schema: mediaType ? BYTES : call.response } },
       },
-      default: REFUSAL,
+      ...errorResponsesOf(call),
     },
   };
 }
@@ -55,6 +63,7 @@ function describe(modules: readonly Module[]): Description {
   return createDocument({
     openapi: '3.1.0',
     info: { title: 'Intercity', version },
+    servers: [{ url: '/', description: 'The server that gave this file.' }],
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   });

@@ -1,7 +1,11 @@
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { getOpenApi } from '@intercity/core/contract/system';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
 
+const REDOCLY = join(import.meta.dirname, '../../../../node_modules/.bin/redocly');
 const api = await startTestApi();
 
 it('the OpenAPI file describes every call, with its fields and who may make it', async () => {
@@ -10,10 +14,28 @@ it('the OpenAPI file describes every call, with its fields and who may make it',
     api.context.modules.flatMap((module) => module.routes).length,
   );
   expect(paths['/holds'].post).toMatchObject({
+    operationId: 'postHolds',
+    responses: { 409: { description: expect.stringContaining('`seat_taken`') } },
     security: [{ bearer: [] }],
     requestBody: { content: { 'application/json': { schema: { required: ['tripId', 'seats'] } } } },
   });
-  expect(paths['/trips/{id}/seats'].get.parameters).toMatchObject([{ in: 'path', name: 'id' }]);
+  expect(paths['/trips/{id}/seats'].get.parameters).toMatchObject([
+    { in: 'path', name: 'id' },
+    { name: 'origin' },
+    { name: 'dest' },
+  ]);
+  expect(JSON.stringify(paths['/rentals'].post.responses)).toMatch(/^(?!.*seat_taken).*vehicle_unavailable/);
+});
+
+it('Redocly’s linter finds nothing to say of the OpenAPI file', async () => {
+  const file = join(api.dataDir, 'openapi.json');
+  writeFileSync(file, JSON.stringify(await api.anonymous.call(getOpenApi)));
+  // The project states no licence.
+  const { stdout } = spawnSync(REDOCLY, ['lint', '--format=json', '--skip-rule=info-license', file], {
+    env: { ...process.env, REDOCLY_TELEMETRY: 'off', REDOCLY_SUPPRESS_UPDATE_NOTICE: 'true' },
+    encoding: 'utf8',
+  });
+  expect(JSON.parse(stdout).problems).toEqual([]);
 });
 
 it.each([
