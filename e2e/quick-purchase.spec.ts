@@ -8,7 +8,7 @@ test('a returning traveller gets from Home to a ticket in 5 taps, with no typing
   demo,
   open,
 }) => {
-  const trip = await publishTrip((await demo.account('20000001')).api, { originCity: 'guerou', destCity: 'tintane' });
+  const trip = await publishTrip((await demo.account('20000001')).api, { originCity: 'guerou', destCity: 'chami' });
   const account = await demo.account();
   await payOrder(account.api, await bookSeats(account.api, trip.id, ['2A']), '36987654');
   await demo.advance(1);
@@ -21,7 +21,7 @@ test('a returning traveller gets from Home to a ticket in 5 taps, with no typing
     for (const type of ['pointerdown', 'keydown']) document.addEventListener(type, () => inputs.push(type), true);
   });
   await page
-    .getByRole('button', { name: format.route('guerou', 'tintane') })
+    .getByRole('button', { name: format.route('guerou', 'chami') })
     .filter({ hasText: t('search.fromFare', { fare: format.money(500) }) })
     .click();
   await page

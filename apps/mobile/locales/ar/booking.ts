@@ -41,12 +41,15 @@ export const booking: Arabic<typeof english> = {
     message: 'يمكنك استعمال محفظة صديق أو فندقك. وإلا فاشترِ نقدًا من مكتب الناقل: {{office}}.',
   },
   passengers: {
-    title: 'أسماء الركاب',
-    optional: 'اختياري، لنقاط التفتيش',
+    title: 'الركاب',
+    optional: 'الأسماء اختيارية، لنقاط التفتيش',
     why: 'يسلّم السائق قائمة الركاب عند كل نقطة تفتيش. يمكنك تعبئتها حتى موعد الانطلاق.',
     seat: 'المقعد {{code}}',
     name: 'الاسم الكامل',
     idNumber: 'الرقم الوطني أو رقم الجواز',
+    child: 'دون 12 سنة',
+    infant: 'معه رضيع',
+    infantName: 'اسم الرضيع',
   },
   pickup: {
     title: 'الاصطحاب من المنزل',
@@ -76,4 +79,6 @@ export const booking: Arabic<typeof english> = {
   noSeatHint: 'لن يسافر إلا من له مقعد.',
   pickTheRest: 'أضِف مقاعد',
   continueWith: 'تابع بـ {{seats}} فقط',
+  retakeAll: 'احجز المقاعد نفسها من جديد',
+  orPickOthers: 'مقترحة. المس غيرها إن شئت.',
 };

@@ -7,8 +7,7 @@ export const checkout: Arabic<typeof english> = {
   pay: 'ادفع {{amount}}',
   payWith: 'ادفع بواسطة',
   walletPhone: 'رقم المحفظة',
-  anyonesWallet: 'يمكن أن يكون رقم شخص آخر.',
-  noWallet: 'لا تتوفر أي محفظة حاليًا. لم يُخصم شيء. حاول لاحقًا.',
+  noWallet: 'لا تتوفر أي محفظة حاليًا. حاول لاحقًا.',
   byHand: 'يؤكد فريقنا مدفوعات {{wallet}} يدويًا، وقد يتجاوز ذلك مهلة حجزك. إن فات الحجز يُعاد إليك المبلغ كاملًا.',
   freeUntil: 'الإلغاء مجاني حتى {{when}}.',
   noRefund: 'لا استرداد عند الإلغاء: بقي أقل من 24 ساعة.',
@@ -24,11 +23,15 @@ export const checkout: Arabic<typeof english> = {
     driver: 'السائق: {{times}}',
     discount: 'خصم الولاء',
     length_discount: 'خصم المدة الطويلة',
+    child_seats: 'دون 12 سنة: {{times}}',
+    subtotal: 'المجموع الفرعي',
   },
   points: {
     use: 'استخدم نقاطي',
-    used: '{{points}}، في حدود 30% من الطلب',
+    used: '{{points}}، في حدود 30% من المجموع',
     kept: 'تبقى محفوظة لمرة أخرى',
+    back: 'النقاط المعادة',
+    lost: 'النقاط المفقودة',
   },
   passcode: {
     title: 'احصل على رمز الدفع من بنكيلي',
@@ -48,8 +51,8 @@ export const checkout: Arabic<typeof english> = {
     notPaid: 'لم أدفع، غيّر المحفظة',
   },
   failed: {
-    refused: 'رفضت {{wallet}} الدفع ولم يُخصم شيء. تحقق من الرقم والرصيد، أو جرّب محفظة أخرى.',
-    wallet_unreachable: 'تعذّر الاتصال بـ{{wallet}} ولم يُخصم شيء. أعد المحاولة أو جرّب محفظة أخرى.',
+    refused: 'رفضت {{wallet}} الدفع. تحقق من الرقم والرصيد، أو جرّب محفظة أخرى.',
+    wallet_unreachable: 'تعذّر الاتصال بـ{{wallet}}. أعد المحاولة أو جرّب محفظة أخرى.',
     no_answer: 'لم تردّ {{wallet}}. يتحقق فريق الدعم وسيعيد أي مبلغ خُصم.',
   },
   waiting: {
@@ -63,6 +66,8 @@ export const checkout: Arabic<typeof english> = {
     closed: 'هذا الحجز مغلق',
     nothingTaken: 'لم يُخصم أي مبلغ.',
     otherSeats: 'اختر مقاعد أخرى',
+    partly: 'جزء من هذا الشراء لم يعد ينتظر الدفع',
+    payTheRest: 'تابع بالباقي',
   },
   status: {
     initiated: 'قيد التنفيذ',
@@ -89,6 +94,7 @@ export const checkout: Arabic<typeof english> = {
   history: {
     none: 'لا مدفوعات بعد',
     noneHint: 'ستجد هنا كل دفع واسترداد مع إيصاله.',
+    refund: 'المسترد: {{amount}}',
   },
   receipt: {
     title: 'الإيصال',
@@ -96,8 +102,10 @@ export const checkout: Arabic<typeof english> = {
     wallet: 'المحفظة',
     reference: 'المرجع',
     number: 'الرقم',
-    refund: 'استرداد',
     net: 'المدفوع بعد الاسترداد',
+    tookNothing: 'لم تخصم هذه المحاولة شيئًا من محفظتك.',
+    carried: 'نُقل إلى تذكرتك الجديدة',
+    ofWhichRefunded: 'المسترد منه',
   },
   loyalty: {
     title: 'برنامج الولاء',
@@ -121,6 +129,8 @@ export const checkout: Arabic<typeof english> = {
     ifDebited: 'إن خُصم منك المبلغ فستحصل على التذكرة أو يُعاد إليك.',
     refused: 'رُفض الدفع. إن خُصم منك المبلغ فستحصل على التذكرة أو يُعاد إليك.',
     follow: 'تابع الدفع',
+    refunded: 'تعذّر استعمال دفعة لهذا الحجز، وتُعاد إليك كاملة.',
+    goesOn: 'يتأكد حجزك فور رد المحفظة.',
   },
   other: {
     title: 'شخص آخر يدفع',
@@ -152,4 +162,19 @@ export const checkout: Arabic<typeof english> = {
     buyer: 'المشتري',
     print: 'اطبع أو احفظ',
   },
+  withItsRental: 'بعد الدفع لا يُلغى التمديد ولا يُسترد إلا مع الإيجار نفسه.',
+  remove: {
+    title: 'هل تحذف هذا من الدفع؟',
+    message: 'سيعود للبيع، ويبقى الباقي محجوزًا لك.',
+    confirm: 'احذف',
+  },
+  change: {
+    title: 'تغيير الحجز',
+    credit: 'مدفوع للتذكرة السابقة',
+    due: 'الباقي للدفع',
+    pointsCarried: 'النقاط المنقولة',
+    confirm: 'أكّد التغيير',
+    stands: 'تبقى تذكرتك الحالية صالحة حتى تأكيد الجديدة.',
+  },
+  finish: 'أكمل الشراء',
 };

@@ -31,12 +31,15 @@ export const booking = {
       'It can be anyone’s: a friend’s or your hotel’s. Without one, buy in cash at the carrier’s office: {{office}}.',
   },
   passengers: {
-    title: 'Passengers’ names',
-    optional: 'Optional, for checkpoints',
+    title: 'Passengers',
+    optional: 'Names are optional, for checkpoints',
     why: 'The driver hands a list to each checkpoint. You can fill this in until departure.',
     seat: 'Seat {{code}}',
     name: 'Full name',
     idNumber: 'ID or passport number',
+    child: 'Under 12',
+    infant: 'Infant on lap',
+    infantName: 'Infant’s name',
   },
   pickup: {
     title: 'Home pick-up',
@@ -62,4 +65,6 @@ export const booking = {
   noSeatHint: 'Only those with a seat can travel.',
   pickTheRest: 'Pick more seats',
   continueWith: 'Continue with {{seats}} only',
+  retakeAll: 'Take the same seats again',
+  orPickOthers: 'Suggested. Tap others if you prefer.',
 };

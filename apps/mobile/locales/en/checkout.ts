@@ -4,8 +4,7 @@ export const checkout = {
   pay: 'Pay {{amount}}',
   payWith: 'Pay with',
   walletPhone: 'Wallet number',
-  anyonesWallet: 'It can be someone else’s.',
-  noWallet: 'No wallet is on offer at present. Nothing was charged. Please try later.',
+  noWallet: 'No wallet is on offer at present. Please try later.',
   byHand:
     'Our team confirms {{wallet}} payments by hand, which can take longer than your hold. If the booking is gone by then, you are refunded in full.',
   freeUntil: 'Free cancellation until {{when}}.',
@@ -22,11 +21,15 @@ export const checkout = {
     driver: 'Driver: {{times}}',
     discount: 'Loyalty discount',
     length_discount: 'Long-rental discount',
+    child_seats: 'Under 12: {{times}}',
+    subtotal: 'Subtotal',
   },
   points: {
     use: 'Use my points',
-    used: '{{points}}, for up to 30% of the order',
+    used: '{{points}}, for up to 30% of the total',
     kept: 'They are kept for another time',
+    back: 'Points given back',
+    lost: 'Points lost',
   },
   passcode: {
     title: 'Get a passcode in Bankily',
@@ -47,9 +50,8 @@ export const checkout = {
     notPaid: 'I did not pay: change wallet',
   },
   failed: {
-    refused:
-      '{{wallet}} refused the payment. Nothing was charged. Check the number and the balance, or try another wallet.',
-    wallet_unreachable: '{{wallet}} could not be reached. Nothing was charged. Try again, or try another wallet.',
+    refused: '{{wallet}} refused the payment. Check the number and the balance, or try another wallet.',
+    wallet_unreachable: '{{wallet}} could not be reached. Try again, or try another wallet.',
     no_answer: '{{wallet}} never answered. Support is checking, and will refund anything that was charged.',
   },
   waiting: {
@@ -63,6 +65,8 @@ export const checkout = {
     closed: 'This booking is closed',
     nothingTaken: 'Nothing was charged.',
     otherSeats: 'Choose other seats',
+    partly: 'Part of this purchase is no longer waiting for payment',
+    payTheRest: 'Continue with the rest',
   },
   status: {
     initiated: 'Under way',
@@ -89,6 +93,7 @@ export const checkout = {
   history: {
     none: 'No payment yet',
     noneHint: 'Each payment and refund will be here, with its receipt.',
+    refund: 'Refund: {{amount}}',
   },
   receipt: {
     title: 'Receipt',
@@ -96,8 +101,10 @@ export const checkout = {
     wallet: 'Wallet',
     reference: 'Reference',
     number: 'Number',
-    refund: 'Refund',
     net: 'Paid, after refunds',
+    tookNothing: 'This attempt took nothing from your wallet.',
+    carried: 'Carried to your new ticket',
+    ofWhichRefunded: 'Of which refunded',
   },
   loyalty: {
     title: 'Loyalty',
@@ -122,6 +129,8 @@ export const checkout = {
     ifDebited: 'If you were debited, you will get the ticket or a refund.',
     refused: 'Refused. If you were debited, you will get the ticket or a refund.',
     follow: 'Follow the payment',
+    refunded: 'A payment could not be used for this booking, and is refunded in full.',
+    goesOn: 'Your booking is confirmed as soon as the wallet answers.',
   },
   other: {
     title: 'Someone else pays',
@@ -153,4 +162,19 @@ export const checkout = {
     buyer: 'Buyer',
     print: 'Print or save',
   },
+  withItsRental: 'Once paid, it is cancelled and refunded only with its rental.',
+  remove: {
+    title: 'Remove this from the payment?',
+    message: 'It goes back on sale. The rest stays held for you.',
+    confirm: 'Remove',
+  },
+  change: {
+    title: 'Your change',
+    credit: 'Already paid for the old ticket',
+    due: 'Left to pay',
+    pointsCarried: 'Points carried over',
+    confirm: 'Confirm the change',
+    stands: 'Your present ticket stays valid until this one is confirmed.',
+  },
+  finish: 'Finish the purchase',
 };

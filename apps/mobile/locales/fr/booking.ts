@@ -34,12 +34,15 @@ export const booking: French<typeof english> = {
       'Celui d’un ami ou de votre hôtel convient. Sinon, achetez en espèces au bureau du transporteur : {{office}}.',
   },
   passengers: {
-    title: 'Noms des passagers',
-    optional: 'Facultatif, pour les contrôles',
+    title: 'Passagers',
+    optional: 'Noms facultatifs, pour les contrôles',
     why: 'Le chauffeur remet une liste à chaque poste de contrôle. Vous pouvez la remplir jusqu’au départ.',
     seat: 'Place {{code}}',
     name: 'Nom complet',
     idNumber: 'NNI ou numéro de passeport',
+    child: 'Moins de 12 ans',
+    infant: 'Bébé sur les genoux',
+    infantName: 'Nom du bébé',
   },
   pickup: {
     title: 'Prise en charge à domicile',
@@ -65,4 +68,6 @@ export const booking: French<typeof english> = {
   noSeatHint: 'Seuls ceux qui ont une place pourront voyager.',
   pickTheRest: 'Ajouter des places',
   continueWith: 'Continuer avec {{seats}} seulement',
+  retakeAll: 'Reprendre les mêmes places',
+  orPickOthers: 'Proposées. Touchez-en d’autres au besoin.',
 };

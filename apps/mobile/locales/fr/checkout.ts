@@ -7,8 +7,7 @@ export const checkout: French<typeof english> = {
   pay: 'Payer {{amount}}',
   payWith: 'Payer avec',
   walletPhone: 'Numéro du portefeuille',
-  anyonesWallet: 'Il peut être celui d’un proche.',
-  noWallet: 'Aucun portefeuille n’est disponible pour le moment. Rien n’a été débité. Réessayez plus tard.',
+  noWallet: 'Aucun portefeuille n’est disponible pour le moment. Réessayez plus tard.',
   byHand:
     'Notre équipe confirme les paiements {{wallet}} à la main, ce qui peut dépasser votre délai. Si la réservation n’est plus disponible, vous êtes remboursé en entier.',
   freeUntil: 'Annulation gratuite jusqu’au {{when}}.',
@@ -25,11 +24,15 @@ export const checkout: French<typeof english> = {
     driver: 'Chauffeur : {{times}}',
     discount: 'Remise fidélité',
     length_discount: 'Remise longue durée',
+    child_seats: 'Moins de 12 ans : {{times}}',
+    subtotal: 'Sous-total',
   },
   points: {
     use: 'Utiliser mes points',
-    used: '{{points}}, dans la limite de 30 %',
+    used: '{{points}}, dans la limite de 30 % du total',
     kept: 'Ils restent pour une autre fois',
+    back: 'Points rendus',
+    lost: 'Points perdus',
   },
   passcode: {
     title: 'Obtenez un passcode dans Bankily',
@@ -50,9 +53,8 @@ export const checkout: French<typeof english> = {
     notPaid: 'Je n’ai pas payé : changer',
   },
   failed: {
-    refused:
-      '{{wallet}} a refusé le paiement. Rien n’a été débité. Vérifiez le numéro et le solde, ou changez de portefeuille.',
-    wallet_unreachable: '{{wallet}} est injoignable. Rien n’a été débité. Réessayez, ou changez de portefeuille.',
+    refused: '{{wallet}} a refusé le paiement. Vérifiez le numéro et le solde, ou changez de portefeuille.',
+    wallet_unreachable: '{{wallet}} est injoignable. Réessayez, ou changez de portefeuille.',
     no_answer: '{{wallet}} n’a pas répondu. L’assistance vérifie et remboursera tout montant débité.',
   },
   waiting: {
@@ -66,6 +68,8 @@ export const checkout: French<typeof english> = {
     closed: 'Cette réservation est close',
     nothingTaken: 'Rien n’a été débité.',
     otherSeats: 'Choisir d’autres places',
+    partly: 'Une partie de cet achat n’attend plus de paiement',
+    payTheRest: 'Continuer avec le reste',
   },
   status: {
     initiated: 'En cours',
@@ -92,6 +96,7 @@ export const checkout: French<typeof english> = {
   history: {
     none: 'Aucun paiement',
     noneHint: 'Chaque paiement et remboursement sera ici, avec son reçu.',
+    refund: 'Remboursement : {{amount}}',
   },
   receipt: {
     title: 'Reçu',
@@ -99,8 +104,10 @@ export const checkout: French<typeof english> = {
     wallet: 'Portefeuille',
     reference: 'Référence',
     number: 'Numéro',
-    refund: 'Remboursement',
     net: 'Payé, après remboursements',
+    tookNothing: 'Cet essai n’a rien débité de votre portefeuille.',
+    carried: 'Reporté sur votre nouveau billet',
+    ofWhichRefunded: 'Dont remboursé',
   },
   loyalty: {
     title: 'Fidélité',
@@ -125,6 +132,8 @@ export const checkout: French<typeof english> = {
     ifDebited: 'Si vous avez été débité, vous recevrez le billet ou un remboursement.',
     refused: 'Refusé. Si vous avez été débité, vous recevrez le billet ou un remboursement.',
     follow: 'Suivre le paiement',
+    refunded: 'Un paiement n’a pas pu servir à cette réservation : il est remboursé en entier.',
+    goesOn: 'Votre réservation sera confirmée dès que le portefeuille répondra.',
   },
   other: {
     title: 'Quelqu’un d’autre paie',
@@ -156,4 +165,19 @@ export const checkout: French<typeof english> = {
     buyer: 'Client',
     print: 'Imprimer ou enregistrer',
   },
+  withItsRental: 'Une fois payée, elle ne s’annule et ne se rembourse qu’avec sa location.',
+  remove: {
+    title: 'Retirer ceci du paiement ?',
+    message: 'Il sera remis en vente. Le reste vous est toujours gardé.',
+    confirm: 'Retirer',
+  },
+  change: {
+    title: 'Votre changement',
+    credit: 'Déjà payé pour l’ancien billet',
+    due: 'Reste à payer',
+    pointsCarried: 'Points reportés',
+    confirm: 'Confirmer le changement',
+    stands: 'Votre billet actuel reste valable jusqu’à la confirmation de celui-ci.',
+  },
+  finish: 'Terminer l’achat',
 };

@@ -3,7 +3,7 @@ import { listOrders } from '@intercity/core/contract/journeys/journeys';
 import { getPayment, listPayments } from '@intercity/core/contract/sales/payments';
 import { useQuery } from '@tanstack/react-query';
 import { keepOrders, refreshAgenda } from '../plans/agenda';
-import { PAST_ORDERS, RECENT_PAYMENTS } from '@/features/sales';
+import { keepReceipts, PAST_ORDERS, RECENT_PAYMENTS } from '@/features/sales';
 import { keepEach, keepFirstPage } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 
@@ -15,6 +15,11 @@ async function fetchFirstPage<C extends Call>(call: C, request: RequestOf<C>): P
   const page = await api(call, request, { conditional: true });
   keepFirstPage(call, request, page);
   return page;
+}
+
+async function keepAgenda(): Promise<null> {
+  await keepReceipts((await refreshAgenda()).upcoming);
+  return null;
 }
 
 async function keepHistory(): Promise<null> {
@@ -32,7 +37,7 @@ async function keepHistory(): Promise<null> {
 export function OfflineOrdersRunner(): null {
   useQuery({
     queryKey: ['kept agenda'],
-    queryFn: refreshAgenda,
+    queryFn: keepAgenda,
     refetchInterval: AGENDA_POLL_MS,
     meta: { follows: ['payments'] },
   });

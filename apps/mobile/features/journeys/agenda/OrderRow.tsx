@@ -1,4 +1,5 @@
 import type { AnyOrder } from '@intercity/core/contract/journeys/journeys';
+import { expectedDeparture } from '@intercity/core/rules/transport/stops';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { colors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { ORDER_ICONS, orderHref, OrderStatusPill, subjectTitle } from '@/features/sales';
+import { ORDER_ICONS, orderHref, OrderPill, sellerName, subjectTitle } from '@/features/sales';
 
 /** A calendar's leaf. */
 function DayLeaf({ when, isFaded }: { when: string; isFaded: boolean }): ReactNode {
@@ -49,14 +50,20 @@ export function OrderRow({ order, isPast = false }: { order: AnyOrder; isPast?: 
           </Text>
         </Stack>
         <Inline wrap>
-          <OrderStatusPill status={order.status} />
+          <OrderPill order={order} />
+          {order.kind === 'booking' && order.trip.delayMin > 0 && !isPast && (
+            <Pill
+              tone="warning"
+              label={t('ticket.delay.expected', { time: format.time(expectedDeparture(order.trip)) })}
+            />
+          )}
           {order.kind === 'booking' && order.soldDepartAt && !isPast && (
             <Pill tone="warning" label={t('journey.moved')} />
           )}
           <Inline gap="xs" style={styles.provider}>
             <Icon of={ORDER_ICONS[order.kind]} color="muted" size={14} />
             <Text variant="caption" color="muted">
-              {subject.provider}
+              {sellerName(subject, format)}
             </Text>
           </Inline>
         </Inline>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { tones } from '@/components/tokens';
+import { PayButton, useSentPayment, withSentPayment } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -15,7 +16,9 @@ import { pressingContent } from './need-content';
 
 /** Something that needs the traveller now, with the way to deal with it. */
 export function PressingCard({ pressing }: { pressing: Pressing }): ReactNode {
-  const { tone, icon, lead, title, detail, actions } = pressingContent(pressing, useNow(), useT(), useFormat());
+  const sent = useSentPayment();
+  const known = pressing.need === 'pay' ? { ...pressing, order: withSentPayment(pressing.order, sent) } : pressing;
+  const { tone, icon, lead, title, detail, actions } = pressingContent(known, useNow(), useT(), useFormat());
   return (
     <Card style={{ backgroundColor: tones[tone].background }}>
       <Stack gap="xs">
@@ -34,6 +37,7 @@ export function PressingCard({ pressing }: { pressing: Pressing }): ReactNode {
         </Stack>
       </Stack>
       <Inline align="stretch">
+        {pressing.need === 'pay' && <PayButton small grow order={pressing.order} />}
         {actions.map(({ label, href }, index) => (
           <Button
             key={label}

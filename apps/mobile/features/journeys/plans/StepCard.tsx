@@ -16,7 +16,7 @@ import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { orderHref, OrderStatusPill, subjectTitle } from '@/features/sales';
+import { orderHref, OrderPill, subjectTitle } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { nextLegHref } from './hrefs';
@@ -112,7 +112,7 @@ export function StepCard({ order, effect }: { order: AnyOrder; effect: Effect | 
       {effect && <Pill tone="warning" icon={TriangleAlert} label={t(`journey.effect.${effect.kind}`)} />}
       <Divider />
       <Inline justify="space-between" wrap>
-        <OrderStatusPill status={order.status} />
+        <OrderPill order={order} />
         <Text variant={isRefunded ? 'label' : 'strong'} color={isRefunded ? 'muted' : 'ink'}>
           {isRefunded ? t('journey.refund', { amount: format.money(order.refundedMRU) }) : format.money(order.totalMRU)}
         </Text>

@@ -13,6 +13,8 @@ import { useIsFocused } from 'expo-router';
 import { keepEach, KEPT, keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 
+const PAYING_POLL_MS = 3000;
+
 export function keepOrders(orders: AnyOrder[], askedAt: number): void {
   keepEach(getBooking, orders.filter(isBooking), askedAt);
   keepEach(
@@ -44,7 +46,12 @@ export function refreshAgenda(): Promise<Agenda> {
 
 /** Reloads when its screen comes into view. A `passive` reader only follows what others load. */
 export function useAgenda({ passive = false } = {}): UseQueryResult<Agenda> {
-  return useQuery({ ...AGENDA, enabled: useIsFocused() && !passive });
+  return useQuery({
+    ...AGENDA,
+    enabled: useIsFocused() && !passive,
+    refetchInterval: ({ state }) =>
+      state.data?.upcoming.some((order) => order.paymentUnderWay) === true && PAYING_POLL_MS,
+  });
 }
 
 export function useJourneyOf(orderId: string): Journey | undefined {

@@ -1,6 +1,8 @@
 import { whyUntracked } from '@intercity/core/rules/transport/tracking';
 import type { Pressing } from '@intercity/core/rules/journeys/urgent-needs';
-import { minutesBetween, type Instant } from '@intercity/core/rules/time';
+import { mayHaveLeft } from '@intercity/core/rules/sales/money-state';
+import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
+import { expectedDeparture } from '@intercity/core/rules/transport/stops';
 import type { Href } from 'expo-router';
 import Bus from 'lucide-react-native/icons/bus';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,7 +14,8 @@ import type { Glyph } from '@/components/Icon';
 import type { Tone } from '@/components/tokens';
 import { journeyHref, nextLegHref } from './hrefs';
 import { adviceTitle } from './wording';
-import { checkoutHref, orderHref, orderPeriod, subjectTitle, trackingHref } from '@/features/sales';
+import { orderHref, orderPeriod, subjectTitle, trackingHref } from '@/features/sales';
+import { departurePlace, sayDelay } from '@/features/transport';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
 
@@ -55,12 +58,8 @@ export function pressingContent(pressing: Pressing, now: Instant, t: Translate, 
   const title = subjectTitle(pressing.order.subject, format);
   if (pressing.need === 'pay') {
     const { order } = pressing;
-    const label = order.paymentUnderWay
-      ? t('home.now.followPayment')
-      : t('checkout.pay', { amount: format.money(order.totalMRU) });
-    const lead = t(order.paymentUnderWay ? 'home.now.paying' : `home.now.pay.${order.kind}`);
-    const actions = [{ label, href: checkoutHref(order.id) }];
-    return { tone: 'warning', icon: Timer, lead, title, detail: orderPeriod(order, format), actions };
+    const lead = t(mayHaveLeft(order.moneyState) ? `checkout.money.${order.moneyState}` : `home.now.pay.${order.kind}`);
+    return { tone: 'warning', icon: Timer, lead, title, detail: orderPeriod(order, format), actions: [] };
   }
   const { order, need } = pressing;
   if (order.kind === 'rental') {
@@ -82,20 +81,20 @@ export function pressingContent(pressing: Pressing, now: Instant, t: Translate, 
   const ticket = { label: t('home.now.ticket'), href: orderHref(order) };
   const tracking = whyUntracked(trip, now) ? [] : [{ label: t('journey.track'), href: trackingHref(trip.id) }];
   if (need === 'track') {
-    const detail = t('home.now.arrives', { time: format.time(trip.arriveAt) });
+    const detail = t('home.now.arrives', { time: format.time(plusMinutes(trip.arriveAt, trip.delayMin)) });
     const lead = t(trip.status === 'en_route' ? 'home.now.track' : 'home.now.aboard');
     return { tone: 'progress', icon: Radio, lead, title, detail, actions: [...tracking, ticket] };
   }
-  const minutes = Math.ceil(minutesBetween(now, trip.departAt));
+  const minutes = Math.ceil(minutesBetween(now, expectedDeparture(trip)));
   const meeting = pickupPoint
     ? t('ticket.beReady', { time: format.time(pickupPoint.readyAt) })
-    : `${format.time(trip.departAt)} · ${trip.departurePoint || trip.carrier.name}`;
+    : `${format.time(expectedDeparture(trip))} · ${departurePlace(order, format)}`;
   return {
     tone: 'success',
     icon: Bus,
     lead: minutes > 0 ? t('home.now.board', { duration: format.duration(minutes) }) : t('home.now.boardNow'),
     title,
-    detail: `${meeting} · ${format.seats(order.seats)}`,
+    detail: [`${meeting} · ${format.seats(order.seats)}`, sayDelay(trip, t, format)].filter(Boolean).join('\n'),
     actions: [ticket, ...tracking],
   };
 }

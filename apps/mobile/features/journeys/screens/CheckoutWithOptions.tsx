@@ -1,11 +1,23 @@
+import { cancelRental, getRental } from '@intercity/core/contract/rental/rentals';
 import type { ReactNode } from 'react';
-import { CheckoutScreen, type CheckoutSlots } from '@/features/sales';
-import { BookingOptions, keepTicket, RetakeSeats } from '@/features/transport';
+import { CheckoutScreen, orderHref, type CheckoutSlots } from '@/features/sales';
+import { BookingOptions, dropHold, keepTicket, RetakeSeats } from '@/features/transport';
+import { cacheAnswer } from '@/lib/api/cache';
+import { api } from '@/lib/api/client';
+import { write } from '@/lib/api/write';
+
+async function keepReservation(id: string): Promise<void> {
+  const request = { params: { id } };
+  cacheAnswer(getRental, request, await api(getRental, request), { keep: true });
+}
 
 const SLOTS: CheckoutSlots = {
   Options: ({ order }) => order.kind === 'booking' && <BookingOptions bookingId={order.id} />,
-  Retake: ({ order }) => <RetakeSeats bookingId={order.id} />,
-  keepOrder: (order) => (order.kind === 'booking' ? keepTicket(order.id) : Promise.resolve()),
+  Retake: RetakeSeats,
+  dropOrder: ({ kind, id }) =>
+    kind === 'booking' ? dropHold(id) : write(cancelRental, { params: { id }, body: { expectedRefundMRU: '0' } }),
+  keepOrder: ({ kind, id }) => (kind === 'booking' ? keepTicket(id) : keepReservation(id)),
+  paidHref: orderHref,
 };
 
 export function CheckoutWithOptions(): ReactNode {

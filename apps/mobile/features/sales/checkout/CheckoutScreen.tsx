@@ -1,119 +1,88 @@
-import { getOrder, type Order } from '@intercity/core/contract/sales/orders';
-import { getPayment, listWallets, type Payment } from '@intercity/core/contract/sales/payments';
+import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { QueryView, type Loadable } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SkeletonCards } from '@/components/Skeleton';
-import { orderHref } from '../orders/subject';
-import { invalidate, reloadScreen } from '@/lib/api/cache';
-import type { CheckoutSlots } from './checkout-slots';
-import { useApiQuery } from '@/lib/api/hooks';
+import { announce } from '@/lib/api/changes';
 import { useSecondsLeft } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { OrderEnded } from './OrderEnded';
+import { MoneyBanner } from '../money/MoneyNotice';
+import { forgetPayment } from '../money/sent-payment';
+import type { CheckoutSlots } from './checkout-slots';
+import { CheckoutEnded } from './CheckoutEnded';
+import { ConfirmChange } from './ConfirmChange';
+import { useFollowedCheckout, type FollowedCheckout } from './followed-checkout';
 import { PaymentForm } from './PaymentForm';
 import { PaymentWait } from './PaymentWait';
-import { forgetPayment } from './pending-payment';
-
-const ORDER_POLL_MS = 5000;
-const PAYMENT_POLL_MS = 1000;
-
-/** The order has nothing to pay here: it is paid, or still waits for the agency. */
-function belongsElsewhere(order: Order): boolean {
-  return order.endedBy === null && order.status !== 'pending_payment';
-}
-
-/** Money that came too late, or twice, succeeds too, but with a refund. */
-function hasConfirmed(payment: Payment | undefined): boolean {
-  return payment?.status === 'succeeded' && payment.refunds.length === 0;
-}
+import { useWallets } from './queries';
 
 /** The seat map and the search are left behind, so that Back from the ticket leads Home. */
-async function openOrder(
-  { id, kind }: Pick<Order, 'id' | 'kind'>,
-  keepOrder: CheckoutSlots['keepOrder'],
-): Promise<void> {
-  // The ticket is stored before it is shown, so that a network lost now cannot take it away.
-  await keepOrder({ id, kind }).catch(() => undefined);
-  forgetPayment(id);
+async function leave(checkout: Checkout, { keepOrder, paidHref }: CheckoutSlots): Promise<void> {
+  // Tickets are stored before they are shown, so that a network lost now cannot take them away.
+  await Promise.allSettled(checkout.orders.map(keepOrder));
+  const [first] = checkout.orders;
   router.dismissTo('/traveller');
-  router.push(orderHref({ id, kind }));
-  void reloadScreen();
+  if (first) router.push(paidHref(first, checkout));
+  forgetPayment(checkout.id);
+  void announce('orders', 'payments', 'points');
 }
 
-function Loading({ query, children }: { query: Loadable<unknown>; children?: ReactNode }): ReactNode {
+function Loading({ query }: { query: Loadable<unknown> }): ReactNode {
   const t = useT();
   return (
     <Screen title={t('checkout.title')}>
-      <QueryView query={query}>{() => children ?? <SkeletonCards />}</QueryView>
+      <QueryView query={query}>{() => <SkeletonCards />}</QueryView>
     </Screen>
   );
 }
 
-/** Polls the order's latest payment, and moves on to the ticket or the reservation once it is paid. */
-function useFollowedPayment(order: Order, keepOrder: CheckoutSlots['keepOrder']): Loadable<Payment> {
-  const { id, kind, paymentId } = order;
-  const isInView = useIsFocused();
-  const query = useApiQuery(
-    getPayment,
-    { params: { id: paymentId ?? '' } },
-    {
-      enabled: paymentId !== null,
-      keep: paymentId !== null,
-      poll: (payment) =>
-        (payment?.status ?? 'initiated') === 'initiated' && (payment?.abandoned ? ORDER_POLL_MS : PAYMENT_POLL_MS),
-    },
-  );
-  const status = query.data?.status;
-  const isPaid = hasConfirmed(query.data);
-  const isDone = isPaid || belongsElsewhere(order);
-  useEffect(() => {
-    if (isDone && isInView) void openOrder({ id, kind }, keepOrder);
-  }, [id, isDone, isInView, keepOrder, kind]);
-  useEffect(() => {
-    if (status === undefined || status === 'initiated' || isPaid) return;
-    forgetPayment(id);
-    void invalidate(getOrder);
-  }, [id, isPaid, status]);
-  return query;
+interface Props {
+  checkout: Checkout;
+  followed: FollowedCheckout;
+  slots: CheckoutSlots;
 }
 
-function Checkout({ order, ...slots }: CheckoutSlots & { order: Order }): ReactNode {
+function CheckoutStep({ checkout, followed, slots }: Props): ReactNode {
   const t = useT();
-  const wallets = useApiQuery(listWallets, {});
-  const paymentQuery = useFollowedPayment(order, slots.keepOrder);
-  const hasTime = useSecondsLeft(order.expiresAt) > 0;
-  const payment = paymentQuery.data;
+  const wallets = useWallets();
+  const isInView = useIsFocused();
+  const hasTime = useSecondsLeft(checkout.expiresAt) > 0;
+  const { payment, isPaid, isUnanswered } = followed;
+  const isDone = isPaid || checkout.orders.every(({ status }) => status === 'requested');
+  const moveOn = useEffectEvent(() => void leave(checkout, slots));
+  useEffect(() => {
+    if (isDone && isInView) moveOn();
+  }, [isDone, isInView]);
 
-  if (order.paymentId && !payment) return <Loading query={paymentQuery} />;
-  const isUnderWay = payment?.status === 'initiated' ? !payment.abandoned : hasConfirmed(payment);
-  if (payment && isUnderWay) return <PaymentWait order={order} payment={payment} />;
-  if (belongsElsewhere(order)) return <Loading query={wallets} />;
-  if (!order.expiresAt || !hasTime) return <OrderEnded {...slots} order={order} payment={payment} />;
+  if (checkout.moneyState === 'under_way') return <PaymentWait checkout={checkout} payment={payment} />;
+  if (isDone) return <Loading query={followed} />;
+  if (!hasTime) return <CheckoutEnded checkout={checkout} payment={payment} Retake={slots.Retake} />;
+  if (checkout.dueMRU === '0') return <ConfirmChange checkout={checkout} slots={slots} />;
   const firstOffer = wallets.data?.items[0];
   if (!wallets.data || !firstOffer)
     return (
-      <Loading query={wallets}>
-        <Banner tone="warning" message={t('checkout.noWallet')} />
-      </Loading>
+      <Screen title={t('checkout.title')}>
+        <MoneyBanner state={checkout.moneyState} />
+        <QueryView query={wallets}>{() => <Banner tone="warning" message={t('checkout.noWallet')} />}</QueryView>
+      </Screen>
     );
   return (
     <PaymentForm
-      {...slots}
-      order={order}
-      deadline={order.expiresAt}
+      checkout={checkout}
+      slots={slots}
       wallets={wallets.data}
       firstOffer={firstOffer}
       earlier={payment}
+      isUnanswered={isUnanswered}
     />
   );
 }
 
-/** The one checkout, for a booking or a rental. All its state is the server's, so reopening it resumes it. */
+/** The one checkout, for up to five bookings and rentals. Its state is the server's, so reopening it resumes it. */
 export function CheckoutScreen(slots: CheckoutSlots): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const order = useApiQuery(getOrder, { params: { id } }, { poll: ORDER_POLL_MS });
-  return order.data ? <Checkout key={id} order={order.data} {...slots} /> : <Loading query={order} />;
+  const followed = useFollowedCheckout(useLocalSearchParams<{ id: string }>().id);
+  if (!followed.data) return <Loading query={followed} />;
+  return <CheckoutStep checkout={followed.data} followed={followed} slots={slots} />;
 }

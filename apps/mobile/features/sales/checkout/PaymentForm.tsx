@@ -1,136 +1,132 @@
 import type { ResponseOf } from '@intercity/core/contract/call';
-import { getOrder, type Order } from '@intercity/core/contract/sales/orders';
 import {
-  getPayment,
   PASSCODE_LENGTH,
   startPayment,
   type listWallets,
   type Payment,
   type WalletOffer,
 } from '@intercity/core/contract/sales/payments';
-import { freeCancellationEnds } from '@intercity/core/rules/sales/cancellation';
 import { isMauritanian, localPhone } from '@intercity/core/rules/phone';
+import { useIsMutating } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Banner, ErrorBanner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { Inline } from '@/components/Layout';
 import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { OrderHeading } from '../orders/OrderHeading';
-import { cacheAnswer, invalidate } from '@/lib/api/cache';
-import { useApiMutation } from '@/lib/api/hooks';
-import { useNow } from '@/lib/clock';
+import { useDraft } from '@/lib/drafts';
 import { useCheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { useUser } from '@/lib/session/user';
-import type { CheckoutSlots } from './checkout-slots';
+import { MoneyBanner } from '../money/MoneyNotice';
 import { DeadlineLine } from '../orders/DeadlineLine';
-import { OrderPrice } from './OrderPrice';
-import { expectPayment } from './pending-payment';
+import { Basket, type BasketProps } from './Basket';
+import { CancellationLine } from './CancellationLine';
+import { EarlierAttempts } from './EarlierAttempts';
+import { payCheckout } from './queries';
+import { SomeoneElsePays } from './SomeoneElsePays';
 import { WalletChoice } from './WalletChoice';
 import { WalletInstructions } from './WalletInstructions';
 
-interface Props extends Pick<CheckoutSlots, 'Options'> {
-  order: Order;
-  deadline: string;
+interface Props extends BasketProps {
   wallets: ResponseOf<typeof listWallets>;
   firstOffer: WalletOffer;
   /** The attempt before this one, which failed or was left. */
   earlier: Payment | undefined;
+  isUnanswered: boolean;
 }
 
-export function PaymentForm({ order, deadline, wallets, firstOffer, earlier, Options }: Props): ReactNode {
+export function PaymentForm({ checkout, slots, wallets, firstOffer, earlier, isUnanswered }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const user = useUser();
-  const now = useNow();
   const isOnline = useOnline();
+  // The points, a passenger or an added vehicle: Pay waits for the total that results.
+  const isChanging = useIsMutating() > 0;
+  const [isSomeoneElse, setSomeoneElse] = useState(false);
+  const [chosenWallet, typedPhone] = [useDraft('wallet'), useDraft('wallet phone')];
   const offerOf = (wallet: string | undefined): WalletOffer =>
     wallets.items.find(({ id }) => id === wallet) ?? firstOffer;
   const remembered = earlier ?? wallets.lastUsed;
-  const knownPhone = remembered?.walletPhone ?? (isMauritanian(user.phone) ? user.phone : '');
+  const knownPhone = localPhone(remembered?.walletPhone ?? (isMauritanian(user.phone) ? user.phone : ''));
 
-  const pay = useApiMutation(startPayment, {
-    onSuccess(payment) {
-      cacheAnswer(getPayment, { params: { id: payment.id } }, payment, { keep: true });
-      cacheAnswer(
-        getOrder,
-        { params: { id: order.id } },
-        { ...order, paymentId: payment.id, paymentUnderWay: payment.status !== 'failed' },
-      );
-    },
-    // A lost answer may hide a payment that did start.
-    onError: () => void invalidate(getOrder),
-  });
   const form = useCheckedForm({
     schema: startPayment.body,
-    defaultValues: { wallet: offerOf(remembered?.wallet).id, walletPhone: localPhone(knownPhone), passcode: '' },
+    defaultValues: {
+      wallet: offerOf(chosenWallet.text || remembered?.wallet).id,
+      walletPhone: typedPhone.text || knownPhone,
+      passcode: '',
+    },
     toInput: ({ passcode, ...values }) => ({
       ...values,
       passcode: offerOf(values.wallet).asksFor === 'passcode' ? passcode : undefined,
-      targetType: order.kind,
-      targetId: order.id,
-      expectedTotalMRU: order.totalMRU,
+      targetType: checkout.orders.find(({ id }) => id === checkout.id)?.kind ?? 'checkout',
+      targetId: checkout.id,
+      expectedTotalMRU: checkout.dueMRU,
     }),
-    async onSubmit(body) {
-      expectPayment(user.id, order.id);
-      await pay.mutateAsync({ body });
-    },
+    onSubmit: (body) => payCheckout(checkout, { body }),
   });
   const [wallet, walletPhone] = useWatch({ control: form.control, name: ['wallet', 'walletPhone'] });
   const offer = offerOf(wallet);
-  const freeUntil = freeCancellationEnds(order.startsAt, false);
+  const isInDoubt = isUnanswered && !form.busy;
+
+  const choosePayer = (isOther: boolean): void => {
+    setSomeoneElse(isOther);
+    if (isOther && walletPhone === localPhone(user.phone)) form.setValue('walletPhone', '');
+    if (!isOther && walletPhone === '') form.setValue('walletPhone', knownPhone);
+  };
 
   const footer = (
     <>
-      <ErrorBanner error={form.error} />
-      {!form.error && earlier?.failureReason && (
-        <Banner
-          tone="danger"
-          message={t(`checkout.failed.${earlier.failureReason}`, { wallet: t(`checkout.wallet.${earlier.wallet}`) })}
-        />
-      )}
+      {isInDoubt && <MoneyBanner state="unconfirmed" />}
+      {!isUnanswered && <ErrorBanner error={form.error} />}
+      {!isUnanswered && <EarlierAttempts state={checkout.moneyState} latest={form.error ? undefined : earlier} />}
       {/* The wallet's fields may be scrolled out of view, and no one should pay without seeing from where. */}
       <Inline justify="space-between" wrap>
         <Text variant="label" color="mutedOnTint">
-          {t(`checkout.wallet.${offer.id}`)} · {format.code(walletPhone)}
+          {t(`checkout.wallet.${offer.id}`)}
+          {walletPhone.trim() && ` · ${format.code(walletPhone)}`}
         </Text>
-        <DeadlineLine until={deadline} />
+        {checkout.expiresAt && <DeadlineLine until={checkout.expiresAt} />}
       </Inline>
       <Button
         icon={Lock}
-        label={t('checkout.pay', { amount: format.money(order.totalMRU) })}
-        busy={form.busy}
-        disabled={!isOnline}
+        label={t('checkout.pay', { amount: format.money(checkout.dueMRU) })}
+        busy={form.busy || isChanging}
+        disabled={!isOnline || isInDoubt}
         onPress={form.submit}
       />
+      <CancellationLine checkout={checkout} />
     </>
   );
   return (
-    <Screen title={t('checkout.title')} footer={footer}>
-      <Card gap="sm">
-        <OrderHeading order={order} />
-        <Options order={order} />
-      </Card>
-      <OrderPrice order={order} />
+    <Screen compact title={t('checkout.title')} footer={footer}>
+      <Basket checkout={checkout} slots={slots} />
       <Section title={t('checkout.payWith')}>
-        <WalletChoice offers={wallets.items} value={offer.id} onChange={(chosen) => form.setValue('wallet', chosen)} />
+        <WalletChoice
+          offers={wallets.items}
+          value={offer.id}
+          onChange={(chosen) => {
+            form.setValue('wallet', chosen);
+            chosenWallet.keep(chosen);
+          }}
+        />
       </Section>
+      <SomeoneElsePays checkout={checkout} offer={offer} value={isSomeoneElse} onChange={choosePayer} />
       <PhoneField
         control={form.control}
         name="walletPhone"
-        label={t('checkout.walletPhone')}
-        hint={t('checkout.anyonesWallet')}
+        label={t(isSomeoneElse ? 'checkout.other.phone' : 'checkout.walletPhone')}
+        onChangeText={typedPhone.keep}
       />
-      <WalletInstructions offer={offer} totalMRU={order.totalMRU} />
+      <WalletInstructions offer={offer} totalMRU={checkout.dueMRU} isOwn={!isSomeoneElse} />
       {offer.asksFor === 'passcode' && (
         <FormField
           control={form.control}
@@ -141,9 +137,6 @@ export function PaymentForm({ order, deadline, wallets, firstOffer, earlier, Opt
           autoComplete="off"
         />
       )}
-      <Text variant="label" color="muted">
-        {now < freeUntil ? t('checkout.freeUntil', { when: format.dayTime(freeUntil) }) : t('checkout.noRefund')}
-      </Text>
     </Screen>
   );
 }

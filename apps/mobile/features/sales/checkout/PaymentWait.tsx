@@ -1,10 +1,8 @@
-import { getOrder, type Order } from '@intercity/core/contract/sales/orders';
-import { abandonPayment, getPayment, type Payment } from '@intercity/core/contract/sales/payments';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { Checkout } from '@intercity/core/contract/sales/checkouts';
+import type { Payment } from '@intercity/core/contract/sales/payments';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Linking } from 'react-native';
-import { Banner, ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { ActivityIndicator } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Countdown } from '@/components/Countdown';
 import { Hero } from '@/components/Hero';
@@ -12,65 +10,53 @@ import { Stack } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { colors } from '@/components/tokens';
-import { OrderHeading } from '../orders/OrderHeading';
 import { absoluteUrl } from '@/lib/api/client';
-import { useApiMutation } from '@/lib/api/hooks';
 import { useSecondsLeft } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { OrderHeading } from '../orders/OrderHeading';
+import { HostedPage } from './HostedPage';
 
-export function PaymentWait({ order, payment }: { order: Order; payment: Payment }): ReactNode {
+/** The payment may not have loaded, when another phone made it. */
+export function PaymentWait({ checkout, payment }: { checkout: Checkout; payment: Payment | undefined }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const isOverdue = useSecondsLeft(payment.expiresAt) === 0;
-  const abandon = useApiMutation(abandonPayment, { invalidates: [getOrder, getPayment] });
-  const { actionUrl, needsReview, walletPhone } = payment;
-  const wallet = t(`checkout.wallet.${payment.wallet}`);
-
-  const footer = actionUrl && !needsReview && (
-    <>
-      <ErrorBanner error={abandon.error} />
-      {!isOverdue && (
-        <Button
-          icon={ExternalLink}
-          label={t('checkout.page.open', { wallet })}
-          onPress={() => void Linking.openURL(absoluteUrl(actionUrl))}
-        />
-      )}
-      <Button
-        variant="secondary"
-        label={t('checkout.page.leave')}
-        busy={abandon.isPending}
-        onPress={() => abandon.mutate({ params: { id: payment.id } })}
-      />
-    </>
+  const deadline = (payment ?? checkout).expiresAt;
+  const isOverdue = useSecondsLeft(deadline) === 0;
+  const footer = payment?.actionUrl && !payment.needsReview && (
+    <HostedPage checkout={checkout} payment={payment} url={absoluteUrl(payment.actionUrl)} isOverdue={isOverdue} />
   );
   return (
-    <Screen title={t('checkout.title')} footer={footer}>
+    <Screen compact title={t('checkout.money.under_way')} footer={checkout.expiresAt && footer}>
       <Hero>
         <Stack align="center" gap="sm">
           <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-          <Text role="status" variant="heading" color="surface" align="center">
-            {t('checkout.waiting.title', { wallet })}
-          </Text>
-          <Text color="mutedOnInk" align="center">
-            {format.money(payment.amountMRU)}
-          </Text>
-          {walletPhone && (
-            <Text color="mutedOnInk" align="center">
-              {format.phone(walletPhone)}
+          {payment && (
+            <Text role="status" variant="heading" color="surface" align="center">
+              {t('checkout.waiting.title', { wallet: t(`checkout.wallet.${payment.wallet}`) })}
             </Text>
           )}
-          {!isOverdue && <Countdown variant="amount" weight="bold" color="surface" until={payment.expiresAt} />}
+          <Text color="mutedOnInk" align="center">
+            {format.money(checkout.dueMRU)}
+          </Text>
+          {payment?.walletPhone && (
+            <Text color="mutedOnInk" align="center">
+              {format.phone(payment.walletPhone)}
+            </Text>
+          )}
+          {deadline && !isOverdue && <Countdown variant="amount" weight="bold" color="surface" until={deadline} />}
         </Stack>
       </Hero>
-      {needsReview && <Banner tone="warning" message={t('checkout.waiting.review')} />}
-      <Banner
-        tone={isOverdue ? 'warning' : 'info'}
-        message={t(isOverdue ? 'checkout.waiting.late' : 'checkout.waiting.safe')}
-      />
+      {payment?.needsReview && <Banner tone="warning" message={t('checkout.waiting.review')} />}
+      {isOverdue ? (
+        <Banner tone="warning" title={t('checkout.money.cannotConfirm')} message={t('checkout.waiting.late')} />
+      ) : (
+        <Banner message={t('checkout.waiting.safe')} />
+      )}
       <Card>
-        <OrderHeading order={order} />
+        {checkout.orders.map((order) => (
+          <OrderHeading key={order.id} order={order} />
+        ))}
       </Card>
     </Screen>
   );

@@ -8,8 +8,15 @@ import { useT } from '@/lib/i18n/language';
 
 const PASSCODE_STEPS = ['open', 'merchant', 'amount', 'copy'] as const;
 
+interface Props {
+  offer: WalletOffer;
+  totalMRU: Amount;
+  /** Someone else who pays gets their steps in a message. */
+  isOwn: boolean;
+}
+
 /** What the chosen wallet needs the payer to know or do. */
-export function WalletInstructions({ offer, totalMRU }: { offer: WalletOffer; totalMRU: Amount }): ReactNode {
+export function WalletInstructions({ offer, totalMRU, isOwn }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const values = {
@@ -19,14 +26,14 @@ export function WalletInstructions({ offer, totalMRU }: { offer: WalletOffer; to
   };
   return (
     <>
-      {offer.asksFor === 'passcode' && (
+      {isOwn && offer.asksFor === 'passcode' && (
         <Banner title={t('checkout.passcode.title')}>
           {PASSCODE_STEPS.map((step, index) => (
             <Text key={step} tone="info" selectable>{`${index + 1}. ${t(`checkout.passcode.${step}`, values)}`}</Text>
           ))}
         </Banner>
       )}
-      {offer.asksFor === 'page' && <Banner message={t('checkout.page.before', values)} />}
+      {isOwn && offer.asksFor === 'page' && <Banner message={t('checkout.page.before', values)} />}
       {!offer.confirmsItself && <Banner tone="warning" message={t('checkout.byHand', values)} />}
     </>
   );

@@ -1,13 +1,13 @@
-import type { Order } from '@intercity/core/contract/sales/orders';
 import type { ReactNode } from 'react';
 import { IconTile } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
-import { ORDER_ICONS, orderPeriod, subjectTitle } from './subject';
+import { ORDER_ICONS } from './subject';
+import { orderPeriod, subjectDetail, subjectTitle, type OrderSummary } from './wording';
 
 /** What, when and with whom, for either kind of order. */
-export function OrderHeading({ order }: { order: Pick<Order, 'subject' | 'startsAt' | 'endsAt'> }): ReactNode {
+export function OrderHeading({ order, action }: { order: OrderSummary; action?: ReactNode }): ReactNode {
   const format = useFormat();
   const { subject } = order;
   return (
@@ -21,9 +21,10 @@ export function OrderHeading({ order }: { order: Pick<Order, 'subject' | 'starts
           {orderPeriod(order, format)}
         </Text>
         <Text variant="label" color="muted">
-          {subject.kind === 'booking' ? format.seats(subject.seats) : format.town(subject.city)} · {subject.provider}
+          {subjectDetail(subject, format)}
         </Text>
       </Stack>
+      {action}
     </Inline>
   );
 }

@@ -5,16 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
 import { colors } from '@/components/tokens';
-import { useFormat, type Format } from '@/lib/format';
-import { useT, type Translate } from '@/lib/i18n/language';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { lineLabel } from './wording';
 
-export function lineLabel({ kind, quantity: count, unitMRU }: PriceLine, t: Translate, format: Format): string {
-  if (kind === 'pickup' || kind === 'discount') return t(`checkout.line.${kind}`);
-  const times = `${t(kind === 'seats' ? 'common.seats' : 'common.days', { count })} × ${format.money(unitMRU)}`;
-  return kind === 'driver' ? t('checkout.line.driver', { times }) : times;
-}
-
-export function PriceLines({ lines, totalMRU }: { lines: readonly PriceLine[]; totalMRU: Amount }): ReactNode {
+/** Without a total, they are a part of a longer list. */
+export function PriceLines({ lines, totalMRU }: { lines: readonly PriceLine[]; totalMRU?: Amount }): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
@@ -23,12 +19,16 @@ export function PriceLines({ lines, totalMRU }: { lines: readonly PriceLine[]; t
         <KeyValue
           key={line.kind}
           label={lineLabel(line, t, format)}
-          value={format.money(line.amountMRU)}
-          tone={line.kind === 'discount' ? 'success' : undefined}
+          value={line.amountMRU === '0' ? t('checkout.free') : format.money(line.amountMRU)}
+          tone={line.amountMRU.startsWith('-') ? 'success' : undefined}
         />
       ))}
-      <View style={styles.rule} />
-      <KeyValue strong label={t('common.total')} value={format.money(totalMRU)} />
+      {totalMRU !== undefined && (
+        <>
+          {lines.length > 0 && <View style={styles.rule} />}
+          <KeyValue strong label={t('common.total')} value={format.money(totalMRU)} />
+        </>
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { getPayment, listPayments, type Payment } from '@intercity/core/contract/sales/payments';
+import { getPayment, type Payment } from '@intercity/core/contract/sales/payments';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
@@ -9,28 +9,31 @@ import { Inline, Stack } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { RECENT_PAYMENTS } from '../orders/history';
-import { ORDER_ICONS, subjectTitle } from '../orders/subject';
-import { cacheAnswer, cachedAnswer, reloadScreen } from '@/lib/api/cache';
-import { useApiPages } from '@/lib/api/hooks';
+import { cachedAnswer, reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { ORDER_ICONS, receiptHref } from '../orders/subject';
+import { subjectTitle } from '../orders/wording';
 import { PaymentStatusPill } from './PaymentStatusPill';
+import { cachePayment, usePayments } from './queries';
 
 function PaymentCard({ payment }: { payment: Payment }): ReactNode {
   const t = useT();
   const format = useFormat();
   const open = (): void => {
-    const params = { id: payment.id };
-    if (!cachedAnswer(getPayment, { params })) cacheAnswer(getPayment, { params }, payment, { keep: true });
-    router.push({ pathname: '/traveller/receipt/[id]', params });
+    if (!cachedAnswer(getPayment, { params: { id: payment.id } })) cachePayment(payment);
+    router.push(receiptHref(payment.id));
   };
   return (
     <Card onPress={open}>
       <Inline gap="md">
         <IconTile of={ORDER_ICONS[payment.receipt.subject.kind]} />
         <Stack gap="xs" grow>
-          <Text variant="strong">{subjectTitle(payment.receipt.subject, format)}</Text>
+          {payment.parts.map(({ orderId, subject }) => (
+            <Text key={orderId} variant="strong">
+              {subjectTitle(subject, format)}
+            </Text>
+          ))}
           <Text variant="label" color="muted">
             {format.dayTime(payment.createdAt)} · {t(`checkout.wallet.${payment.wallet}`)}
           </Text>
@@ -40,6 +43,11 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
               {format.money(payment.amountMRU)}
             </Text>
           </Inline>
+          {payment.refundedMRU !== '0' && (
+            <Text variant="label" weight="semibold" tone="info" align="end">
+              {t('checkout.history.refund', { amount: format.money(payment.refundedMRU) })}
+            </Text>
+          )}
         </Stack>
       </Inline>
     </Card>
@@ -48,7 +56,7 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
 
 export function PaymentsScreen(): ReactNode {
   const t = useT();
-  const payments = useApiPages(listPayments, RECENT_PAYMENTS, { keep: true });
+  const payments = usePayments();
   const empty = (
     <Empty
       icon={ReceiptText}

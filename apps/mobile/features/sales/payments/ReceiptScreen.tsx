@@ -1,4 +1,5 @@
-import { getPayment, type Payment } from '@intercity/core/contract/sales/payments';
+import type { Payment } from '@intercity/core/contract/sales/payments';
+import { moneyStateOf } from '@intercity/core/rules/sales/money-state';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -9,76 +10,73 @@ import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { shareText } from '@/components/share';
 import { Text } from '@/components/Text';
-import { lineLabel, PriceLines } from '../orders/PriceLines';
-import { OrderHeading } from '../orders/OrderHeading';
-import { orderHref, orderPeriod, subjectTitle } from '../orders/subject';
-import { HelpAction } from '../orders/HelpAction';
-import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat, type Format } from '@/lib/format';
 import { useT, type Translate } from '@/lib/i18n/language';
-import { shareText } from '@/components/share';
+import { MoneyBanner } from '../money/MoneyNotice';
+import { HelpAction } from '../orders/HelpAction';
+import { OrderHeading } from '../orders/OrderHeading';
+import { orderHref } from '../orders/subject';
+import { InvoiceRow } from './InvoiceRow';
 import { paymentState, PaymentStatusPill } from './PaymentStatusPill';
+import { usePayment } from './queries';
+import { partEntries, paymentEntries, receiptBlocks, totalEntries, type Entry } from './receipt';
 import { RefundNotices } from './RefundNotices';
 
-const POLL_MS = 3000;
-
-function factsOf(
-  { createdAt, wallet, walletPhone, providerRef }: Payment,
-  t: Translate,
-  format: Format,
-): [label: string, value: string][] {
-  const facts: [string, string | null][] = [
-    [t('checkout.receipt.date'), format.list([format.date(createdAt), format.time(createdAt)])],
-    [t('checkout.receipt.wallet'), t(`checkout.wallet.${wallet}`)],
-    [t('checkout.walletPhone'), walletPhone && format.phone(walletPhone)],
-    [t('checkout.receipt.reference'), providerRef && format.code(providerRef)],
-  ];
-  return facts.filter((fact): fact is [string, string] => fact[1] !== null);
+function receiptText(payment: Payment, t: Translate, format: Format): string {
+  const title = [t('common.appName'), t('checkout.receipt.title'), t(`checkout.status.${paymentState(payment)}`)];
+  const blocks = receiptBlocks(payment, t, format).map(({ heading, entries }) =>
+    [...heading, ...entries.map(({ label, value }) => `${label}: ${value}`)].join('\n'),
+  );
+  return [title.join(' · '), ...blocks].join('\n\n');
 }
 
-function receiptText(payment: Payment, t: Translate, format: Format): string {
-  const { receipt, refunds } = payment;
-  return [
-    `Intercity · ${t('checkout.receipt.title')} · ${t(`checkout.status.${paymentState(payment)}`)}`,
-    `${subjectTitle(receipt.subject, format)} · ${receipt.subject.provider}`,
-    orderPeriod(receipt, format),
-    ...receipt.lines.map((line) => `${lineLabel(line, t, format)}: ${format.money(line.amountMRU)}`),
-    `${t('common.total')}: ${format.money(payment.amountMRU)}`,
-    ...factsOf(payment, t, format).map((fact) => fact.join(': ')),
-    ...refunds.map(({ status, amountMRU }) => t(`checkout.refund.${status}`, { amount: format.money(amountMRU) })),
-  ].join('\n');
+function Entries({ entries }: { entries: Entry[] }): ReactNode {
+  return (
+    <Stack gap="sm">
+      {entries.map((entry) => (
+        <KeyValue key={entry.label} {...entry} />
+      ))}
+    </Stack>
+  );
+}
+
+/** What became of an attempt whose money has not arrived. */
+function Outcome({ payment }: { payment: Payment }): ReactNode {
+  const t = useT();
+  if (payment.needsReview) return <Banner tone="warning" message={t('checkout.waiting.review')} />;
+  if (payment.status === 'succeeded' || payment.status === 'refunded') return null;
+  const state = moneyStateOf([payment]);
+  if (state === 'unpaid') return <Banner tone="neutral" message={t('checkout.receipt.tookNothing')} />;
+  return <MoneyBanner state={state} />;
 }
 
 function Receipt({ payment }: { payment: Payment }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { failureReason, needsReview } = payment;
   return (
     <>
       <Stack gap="xs" align="center">
         <Text variant="amount">{format.money(payment.amountMRU)}</Text>
         <PaymentStatusPill payment={payment} />
       </Stack>
-      {needsReview && <Banner tone="warning" message={t('checkout.waiting.review')} />}
-      {failureReason && !needsReview && <Banner tone="neutral" message={t('checkout.ended.nothingTaken')} />}
+      <Outcome payment={payment} />
       <RefundNotices refunds={payment.refunds} />
-      <Card
-        gap="lg"
-        onPress={() =>
-          router.push(
-            orderHref({ kind: payment.receipt.subject.kind, id: payment.parts[0]?.orderId ?? payment.targetId }),
-          )
-        }
-      >
-        <OrderHeading order={payment.receipt} />
-        <PriceLines lines={payment.receipt.lines} totalMRU={payment.amountMRU} />
+      {payment.parts.map((part) => (
+        <Card
+          key={part.orderId}
+          gap="lg"
+          onPress={() => router.push(orderHref({ kind: part.subject.kind, id: part.orderId }))}
+        >
+          <OrderHeading order={part} />
+          <Entries entries={partEntries(part, payment, t, format)} />
+        </Card>
+      ))}
+      <Card>
+        <Entries entries={[...totalEntries(payment, t, format), ...paymentEntries(payment, t, format)]} />
       </Card>
-      <Card gap="sm">
-        {factsOf(payment, t, format).map(([label, value]) => (
-          <KeyValue key={label} label={label} value={value} />
-        ))}
-      </Card>
+      {payment.number !== null && <InvoiceRow payment={payment} number={payment.number} />}
       <HelpAction paymentId={payment.id} />
     </>
   );
@@ -87,12 +85,7 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
 export function ReceiptScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(
-    getPayment,
-    { params: { id } },
-    { keep: true, poll: (payment) => payment?.status === 'initiated' && POLL_MS },
-  );
+  const query = usePayment(useLocalSearchParams<{ id: string }>().id);
   const { data } = query;
   const share = data && (
     <IconButton icon={Share2} label={t('common.share')} onPress={() => void shareText(receiptText(data, t, format))} />

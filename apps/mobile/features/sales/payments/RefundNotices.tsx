@@ -4,22 +4,14 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { refundLines } from './receipt';
 
 export function RefundNotices({ refunds }: Pick<Payment, 'refunds'>): ReactNode {
   const t = useT();
   const format = useFormat();
-  return refunds.map(({ id, status, amountMRU, reason, paidAt, reference }) => (
-    <Banner
-      key={id}
-      icon={Undo2}
-      tone={status === 'paid' ? 'success' : 'warning'}
-      title={t(`checkout.refund.${status}`, { amount: format.money(amountMRU) })}
-      message={[
-        t(`checkout.refund.reason.${reason}`),
-        paidAt && `${format.dayTime(paidAt)} · ${format.code(reference ?? '')}`,
-      ]
-        .filter(Boolean)
-        .join('\n')}
-    />
-  ));
+  return refunds.map((refund) => {
+    const [title, ...details] = refundLines(refund, t, format);
+    const tone = refund.status === 'paid' ? 'success' : 'warning';
+    return <Banner key={refund.id} icon={Undo2} tone={tone} title={title} message={details.join('\n')} />;
+  });
 }

@@ -1,5 +1,5 @@
 import type { Booking } from '@intercity/core/contract/transport/bookings';
-import { plusMinutes } from '@intercity/core/rules/time';
+import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
@@ -8,13 +8,14 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { PassengersRow } from './PassengersRow';
-import { useBooking, useTrip } from './queries';
+import { legOf, useBooking, useTrip } from './queries';
 
-function PickupRow({ booking: { id, tripId, pickupPoint } }: { booking: Booking }): ReactNode {
+function PickupRow({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
-  const trip = useTrip(tripId).data;
+  const { id, pickupPoint } = booking;
+  const trip = useTrip(legOf(booking)).data;
   const open = (): void => router.push({ pathname: '/traveller/pickup/[id]', params: { id } });
   if (pickupPoint) {
     const ready = t('booking.pickup.added', { time: format.time(pickupPoint.readyAt) });
@@ -24,7 +25,7 @@ function PickupRow({ booking: { id, tripId, pickupPoint } }: { booking: Booking 
     );
   }
   if (!trip?.pickupZone) return null;
-  const readyAt = plusMinutes(trip.departAt, -45);
+  const readyAt = pickupTime(trip);
   if (readyAt <= now) return null;
   const fee = trip.pickupFeeMRU === '0' ? t('checkout.free') : format.money(trip.pickupFeeMRU);
   const subtitle = t('booking.pickup.offer', { fee, time: format.time(readyAt) });

@@ -1,4 +1,4 @@
-import { getBooking, priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
+import { priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import { getTrip, type Trip } from '@intercity/core/contract/transport/trips';
 import { isInsideZone, type Point } from '@intercity/core/rules/geo';
 import { NOUAKCHOTT_DISTRICTS } from '@intercity/core/rules/towns';
@@ -23,7 +23,7 @@ import { useLanguage, useT } from '@/lib/i18n/language';
 import { currentPosition } from '@/lib/location';
 import { goBack } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
-import { cacheBooking } from './cache-booking';
+import { REVISED, useBooking } from './queries';
 
 const NOTE_LENGTH = 200;
 const LEAST_MAP_HEIGHT = 280;
@@ -42,12 +42,7 @@ function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zon
   const [windowHeight] = useState(() => Dimensions.get('window').height);
   const isInside = pin !== null && isInsideZone(pin, zone);
   const nearby = useNearestLandmark(isInside ? pin : null);
-  const save = useApiMutation(priceBooking, {
-    onSuccess(priced) {
-      cacheBooking(priced);
-      goBack();
-    },
-  });
+  const save = useApiMutation(priceBooking, { ...REVISED, onSuccess: goBack });
   const show = (point: Point): void => {
     if (isInsideZone(point, zone)) setFocus(point);
   };
@@ -71,7 +66,9 @@ function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zon
       <ErrorBanner error={save.error} />
       {booking.expiresAt && <DeadlineLine until={booking.expiresAt} />}
       <Button
-        label={t('booking.pickup.confirm', { fee: format.money(trip.pickupFeeMRU) })}
+        label={t(trip.pickupFeeMRU === '0' ? 'booking.pickup.confirmFree' : 'booking.pickup.confirm', {
+          fee: format.money(trip.pickupFeeMRU),
+        })}
         busy={save.isPending}
         disabled={!pin || !isOnline}
         onPress={() =>
@@ -143,7 +140,7 @@ function PickupForm({ booking, trip, zone }: { booking: Booking; trip: Trip; zon
 export function PickupScreen(): ReactNode {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const booking = useApiQuery(getBooking, { params: { id } }, { keep: true });
+  const booking = useBooking(id);
   const trip = useApiQuery(getTrip, { params: { id: booking.data?.tripId ?? '' } }, { enabled: booking.isSuccess });
   if (booking.data && trip.data?.pickupZone)
     return <PickupForm booking={booking.data} trip={trip.data} zone={trip.data.pickupZone} />;

@@ -1,50 +1,57 @@
-import { getBooking, holdSeats, priceBooking } from '@intercity/core/contract/transport/bookings';
+import type { Order } from '@intercity/core/contract/sales/orders';
+import { bookedParty } from '@intercity/core/rules/transport/changes';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { api } from '@/lib/api/client';
-import { useApiQuery } from '@/lib/api/hooks';
+import { gatherCheckout, showCheckout } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { cacheBooking } from './cache-booking';
+import { paramsOf } from '../search/trip-search';
+import { legOf, retakeSeats, useBooking } from './queries';
 
-/** Holds an expired booking's seats again, with its names and its pick-up. */
-export function RetakeSeats({ bookingId }: { bookingId: string }): ReactNode {
+function OtherSeats({ bookingId }: { bookingId: string }): ReactNode {
+  const t = useT();
+  const expired = useBooking(bookingId).data;
+  if (!expired) return null;
+  const flow = { from: bookingId, replaces: expired.replacesId ?? undefined };
+  const params = { id: expired.tripId, ...paramsOf({ ...legOf(expired), ...bookedParty(expired), ...flow }) };
+  return (
+    <Button
+      variant="secondary"
+      label={t('checkout.ended.otherSeats')}
+      onPress={() => router.dismissTo({ pathname: '/traveller/trips/[id]/seats', params })}
+    />
+  );
+}
+
+/** Holds the seats of a checkout's expired bookings again, and puts them with what it still holds. */
+export function RetakeSeats({ lapsed, rest }: { lapsed: Order[]; rest: Order[] }): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const expired = useApiQuery(getBooking, { params: { id: bookingId } }, { keep: true }).data;
   const retake = useMutation({
     async mutationFn() {
-      if (!expired) return;
-      const { tripId, seats, passengers, pickupPoint, usePoints } = expired;
-      const hold = await api(holdSeats, { body: { tripId, seats, fromOrderId: bookingId } });
-      const booking = await api(priceBooking, {
-        body: { bookingId: hold.bookingId ?? '', passengers, pickupPoint, usePoints: usePoints ?? true },
-      });
-      cacheBooking(booking);
-      router.replace({ pathname: '/traveller/checkout/[id]', params: { id: booking.id } });
+      const orders = [...rest];
+      for (const { id } of lapsed) orders.push(await retakeSeats(id));
+      return gatherCheckout(orders);
     },
+    onSuccess: showCheckout,
   });
-  if (!expired) return null;
-  const chooseOthers = (): void =>
-    router.dismissTo({
-      pathname: '/traveller/trips/[id]/seats',
-      params: { id: expired.tripId, pax: expired.seats.length, from: bookingId },
-    });
+  const seats = lapsed.flatMap(({ subject }) => (subject.kind === 'booking' ? subject.seats : []));
+  const only = lapsed.length === 1 ? lapsed[0] : undefined;
   return (
     <>
       <ErrorBanner error={retake.error} />
       <Button
-        label={t('booking.retake', { seats: format.seats(expired.seats) })}
+        label={only ? t('booking.retake', { seats: format.seats(seats) }) : t('booking.retakeAll')}
         busy={retake.isPending}
         disabled={!isOnline}
         onPress={retake.mutate}
       />
-      <Button variant="secondary" label={t('checkout.ended.otherSeats')} onPress={chooseOthers} />
+      {only && <OtherSeats bookingId={only.id} />}
     </>
   );
 }

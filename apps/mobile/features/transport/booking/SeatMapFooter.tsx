@@ -1,38 +1,58 @@
 import { priceBooking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
-import { lineAmount } from '@intercity/core/rules/money';
+import { isWhole, type Amount } from '@intercity/core/rules/money';
+import { sumLines } from '@intercity/core/rules/sales/pricing';
+import { bookingCharges, faresOf } from '@intercity/core/rules/transport/fares';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Countdown } from '@/components/Countdown';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useJourneyLink } from '@/features/sales';
+import { FollowPayment, goToCheckout, useJourneyLink } from '@/features/sales';
 import { hasCode } from '@/lib/api/api-error';
-import { api } from '@/lib/api/client';
+import { write } from '@/lib/api/write';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { cacheBooking } from './cache-booking';
-import type { SeatSelection } from './seat-selection';
+import { differenceKey, Fare } from '../search/Fare';
+import { REVISED } from './queries';
+import type { SeatSelection, SeatWish } from './seat-selection';
 
-export function SeatMapFooter({ trip, selection }: { trip: Trip; selection: SeatSelection }): ReactNode {
+/** The first seat is an adult's, and the next ones are the children's, as the hold gives them out. */
+function fareOf(trip: Trip, seats: number, { children: wanted = 0 }: SeatWish): Amount {
+  const children = Math.min(wanted, seats - 1);
+  return sumLines(bookingCharges(faresOf(trip), { adults: seats - children, children }, null));
+}
+
+interface Props {
+  trip: Trip;
+  wish: SeatWish;
+  selection: SeatSelection;
+}
+
+export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const { chosen, hold, lapsed, refusal, select, whenHeld } = selection;
+  const { chosen, suggested, hold, lapsed, refusal, checkoutBeingPaid, select, whenHeld } = selection;
   const link = useJourneyLink();
+  const [isAsking, setAsking] = useState(false);
+  // Whoever changes a trip came for another time, and need not pick seats again.
+  const takesSuggested = wish.replaces !== undefined && chosen.length === 0 && suggested.length > 0;
+  const seats = takesSuggested ? suggested : chosen;
   const proceed = useMutation({
     async mutationFn() {
-      const bookingId = await whenHeld();
-      if (!bookingId) return;
-      cacheBooking(await api(priceBooking, { body: { bookingId, ...link } }));
-      router.push({ pathname: '/traveller/checkout/[id]', params: { id: bookingId } });
+      setAsking(false);
+      const bookingId = await whenHeld(seats);
+      if (bookingId) goToCheckout(await write(priceBooking, { body: { bookingId, ...link } }, REVISED));
     },
   });
 
+  if (checkoutBeingPaid) return <FollowPayment checkoutId={checkoutBeingPaid} />;
   if (lapsed.length > 0) {
     return (
       <>
@@ -46,10 +66,12 @@ export function SeatMapFooter({ trip, selection }: { trip: Trip; selection: Seat
       </>
     );
   }
+  const fare = seats.length > 0 && fareOf(trip, seats.length, wish);
+  const unseated = wish.pax - seats.length;
   return (
     <>
       <ErrorBanner error={refusal ?? proceed.error} />
-      {hasCode(refusal, 'too_many_unpaid') && (
+      {hasCode(refusal, 'too_many_unpaid', 'payment_in_progress') && (
         <Button
           variant="secondary"
           label={t('common.tabs.bookings')}
@@ -59,8 +81,8 @@ export function SeatMapFooter({ trip, selection }: { trip: Trip; selection: Seat
       <Inline>
         <Stack gap="none" grow>
           <Text variant="strong" aria-live="polite">
-            {chosen.length > 0
-              ? `${t('common.seats', { count: chosen.length })} · ${format.seats(chosen)}`
+            {seats.length > 0
+              ? `${t('common.seats', { count: seats.length })} · ${format.seats(seats)}`
               : t('booking.pickSeat')}
           </Text>
           {hold ? (
@@ -72,17 +94,37 @@ export function SeatMapFooter({ trip, selection }: { trip: Trip; selection: Seat
             />
           ) : (
             <Text variant="label" color="muted">
-              {t('booking.perSeat', { fare: format.money(trip.fareMRU) })}
+              {takesSuggested
+                ? t('booking.orPickOthers')
+                : isWhole(trip.fareMRU) && t('booking.perSeat', { fare: format.money(trip.fareMRU) })}
             </Text>
           )}
         </Stack>
-        {chosen.length > 0 && <Text variant="title">{format.money(lineAmount(trip.fareMRU, chosen.length))}</Text>}
+        {fare && (
+          <Stack gap="none">
+            <Fare amount={fare} credit={wish.credit} />
+            {wish.credit && (
+              <Text variant="caption" color="muted" align="end">
+                {t(differenceKey(fare, wish.credit))}
+              </Text>
+            )}
+          </Stack>
+        )}
       </Inline>
       <Button
         label={t('common.continue')}
         busy={proceed.isPending}
-        disabled={chosen.length === 0 || !isOnline}
-        onPress={proceed.mutate}
+        disabled={seats.length === 0 || !isOnline}
+        onPress={() => (unseated > 0 ? setAsking(true) : proceed.mutate())}
+      />
+      <ConfirmSheet
+        visible={isAsking && unseated > 0}
+        title={t('booking.noSeat', { count: unseated })}
+        message={t('booking.noSeatHint')}
+        confirmLabel={t('booking.continueWith', { seats: format.seats(seats) })}
+        cancelLabel={t('booking.pickTheRest')}
+        onConfirm={proceed.mutate}
+        onClose={() => setAsking(false)}
       />
     </>
   );

@@ -1,24 +1,25 @@
 import type { SeatMap } from '@intercity/core/contract/transport/bookings';
-import { listWallets } from '@intercity/core/contract/sales/payments';
-import { getTrip } from '@intercity/core/contract/transport/trips';
-import { bestSeatsTogether } from '@intercity/core/rules/transport/best-seats';
-import { MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
+import { seatPosition } from '@intercity/core/rules/transport/seats';
 import { useLocalSearchParams } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { SeatGrid } from '../seats/SeatGrid';
-import { SeatLegend } from '../seats/SeatLegend';
-import type { SeatLook } from '../seats/SeatShape';
-import { useApiQuery } from '@/lib/api/hooks';
+import { useWallets } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { readTravellers } from '../search/trip-search';
+import { SEAT_ROW_HEIGHT, SeatGrid } from '../seats/SeatGrid';
+import { SeatLegend } from '../seats/SeatLegend';
+import type { SeatLook } from '../seats/SeatShape';
+import { DelayNotice } from './DelayNotice';
 import { ForeignNumberNotice } from './ForeignNumberNotice';
-import { useSeatSelection, type SeatSelection } from './seat-selection';
+import { useTrip } from './queries';
+import { useSeatSelection, type SeatSelection, type SeatWish } from './seat-selection';
 import { SeatMapFooter } from './SeatMapFooter';
 
 const ignore = (): void => undefined;
@@ -29,68 +30,79 @@ function lookOf({ code, state, mine }: SeatMap['seats'][number], chosen: string[
   return state === 'taken' ? 'owned' : 'free';
 }
 
-function Cabin({
-  map,
-  partySize,
-  selection: { chosen, select, toggle },
-}: {
+interface CabinProps {
   map: SeatMap;
   partySize: number;
   selection: SeatSelection;
-}): ReactNode {
+  scroller: RefObject<ScrollView | null>;
+}
+
+function Cabin({ map, partySize, selection, scroller }: CabinProps): ReactNode {
   const t = useT();
-  const isOnline = useOnline();
+  const { chosen, suggested, checkoutBeingPaid, select, toggle } = selection;
+  const canChoose = useOnline() && !checkoutBeingPaid;
+  const gridTop = useRef(0);
   const looks = new Map(map.seats.map((seat) => [seat.code, lookOf(seat, chosen)]));
-  const available = [...looks].filter(([, look]) => look === 'free' || look === 'chosen').map(([code]) => code);
+  const available = [...looks.values()].filter((look) => look === 'free' || look === 'chosen').length;
   const ownsSeats = [...looks.values()].includes('owned');
+
+  const takeSuggested = (): void => {
+    select(suggested);
+    const row = Math.min(...suggested.map((seat) => seatPosition(seat).row));
+    scroller.current?.scrollTo({ y: gridTop.current + (row - 1) * SEAT_ROW_HEIGHT });
+  };
   return (
     <>
-      {available.length < partySize && (
-        <Banner tone="warning" message={t('booking.seatsLeft', { count: available.length })} />
-      )}
-      {partySize > 1 && available.length >= partySize && (
+      {available < partySize && <Banner tone="warning" message={t('booking.seatsLeft', { count: available })} />}
+      {suggested.length > 0 && (partySize > 1 || suggested.some((seat) => map.usedElsewhere.includes(seat))) && (
         <Button
           small
           variant="secondary"
           icon={Sparkles}
           label={t('booking.together', { count: partySize })}
-          disabled={!isOnline}
-          onPress={() => select(bestSeatsTogether(available, partySize))}
+          disabled={!canChoose}
+          onPress={takeSuggested}
         />
       )}
       <SeatLegend looks={ownsSeats ? ['free', 'chosen', 'held', 'taken', 'owned'] : undefined} />
-      <SeatGrid
-        layout={map.layout}
-        lookOf={(code) => looks.get(code) ?? 'taken'}
-        onPress={isOnline ? toggle : ignore}
-      />
+      <View onLayout={({ nativeEvent }) => (gridTop.current = nativeEvent.layout.y)}>
+        <SeatGrid
+          layout={map.layout}
+          lookOf={(code) => looks.get(code) ?? 'taken'}
+          onPress={canChoose ? toggle : ignore}
+        />
+      </View>
     </>
   );
 }
 
-function SeatPicker({ tripId, partySize }: { tripId: string; partySize: number }): ReactNode {
+function SeatPicker({ wish }: { wish: SeatWish }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const tripQuery = useApiQuery(getTrip, { params: { id: tripId } });
-  const selection = useSeatSelection(tripId);
+  const tripQuery = useTrip(wish);
+  const selection = useSeatSelection(wish);
+  const scroller = useRef<ScrollView>(null);
   // Loaded while the traveller chooses, so that the checkout opens complete.
-  useApiQuery(listWallets, {});
+  useWallets();
   const trip = tripQuery.data;
   return (
     <Screen
+      compact
+      scrollRef={scroller}
       title={trip ? format.route(trip.originCity, trip.destCity) : t('booking.pickSeat')}
       subtitle={
         trip &&
-        `${format.day(trip.departAt)} · ${format.timeRange(trip.departAt, trip.arriveAt)} · ${trip.carrier.name}`
+        `${format.day(trip.departAt)} · ${format.timeRange(trip.departAt, trip.arriveAt)} · ${format.company(trip.carrier)}`
       }
-      footer={trip && <SeatMapFooter trip={trip} selection={selection} />}
+      footer={trip && <SeatMapFooter trip={trip} wish={wish} selection={selection} />}
     >
       <QueryView query={tripQuery}>
         {(loaded) => (
           <>
-            <ForeignNumberNotice trip={loaded} />
+            <DelayNotice trip={loaded} />
+            {!wish.replaces && <ForeignNumberNotice trip={loaded} />}
             <QueryView query={selection.map}>
-              {(map) => <Cabin map={map} partySize={partySize} selection={selection} />}
+              {(map) => <Cabin map={map} partySize={wish.pax} selection={selection} scroller={scroller} />}
             </QueryView>
           </>
         )}
@@ -100,7 +112,7 @@ function SeatPicker({ tripId, partySize }: { tripId: string; partySize: number }
 }
 
 export function SeatMapScreen(): ReactNode {
-  const { id, pax } = useLocalSearchParams<{ id: string; pax?: string }>();
-  const partySize = Math.min(Math.max(Math.trunc(Number(pax)) || 1, 1), MAX_SEATS_PER_BOOKING);
-  return <SeatPicker key={id} tripId={id} partySize={partySize} />;
+  const params = useLocalSearchParams<{ id: string } & Record<string, string>>();
+  const wish = { tripId: params.id, ...readTravellers(params) };
+  return <SeatPicker key={JSON.stringify(wish)} wish={wish} />;
 }

@@ -1,6 +1,5 @@
 import { holdSeats } from '@intercity/core/contract/transport/bookings';
-import type { ResponseOf } from '@intercity/core/contract/call';
-import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
+import type { RequestOf, ResponseOf } from '@intercity/core/contract/call';
 import { ApiError, hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 
@@ -16,6 +15,7 @@ interface Listener {
 export interface HoldSender {
   wanted: () => string[] | null;
   select: (seats: string[]) => void;
+  hasSent: () => boolean;
   /** Resolves once the latest selection is answered: true if nothing was refused on the way. */
   settled: () => Promise<boolean>;
 }
@@ -28,11 +28,11 @@ export function seatsLostIn(error: unknown): string[] {
 
 /** Keeps one request in flight, always with the latest selection. A hold names its whole selection, so repeating it is safe. */
 export function createHoldSender(
-  target: JourneyLink & { tripId: string },
+  target: Omit<RequestOf<typeof holdSeats>['body'], 'seats'>,
   { onWanted, onHeld, onRefused }: Listener,
 ): HoldSender {
   let wanted: string[] | null = null;
-  let sending = Promise.resolve(true);
+  let sending: Promise<boolean> | undefined;
 
   function want(seats: string[] | null): void {
     wanted = seats;
@@ -64,7 +64,8 @@ export function createHoldSender(
 
   return {
     wanted: () => wanted,
-    settled: () => (wanted ? sending : Promise.resolve(true)),
+    hasSent: () => sending !== undefined,
+    settled: () => (wanted && sending) ?? Promise.resolve(true),
     select(seats) {
       const isIdle = wanted === null;
       want(seats);

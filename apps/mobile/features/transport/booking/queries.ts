@@ -1,19 +1,49 @@
+import type { Order } from '@intercity/core/contract/sales/orders';
 import {
   getBooking,
   getSeatMap,
+  holdSeats,
   listCompanions,
   namePassengers,
   priceBooking,
+  type Booking,
 } from '@intercity/core/contract/transport/bookings';
 import { getTrip } from '@intercity/core/contract/transport/trips';
+import { followRevision } from '@/features/sales';
+import { cacheAnswer, cachedAnswer } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { useApiMutation, useApiQuery, type Read, type Write } from '@/lib/api/hooks';
-import { cacheBooking } from './cache-booking';
+import { write, type WriteEffects } from '@/lib/api/write';
+import { legRequest, type Leg } from '../seats/leg';
 
 const SEAT_MAP_POLL_MS = 5000;
+const TICKET_POLL_MS = 15_000;
+const PAYING_POLL_MS = 2000;
 const TRIP_FRESH_MS = 60_000;
 
-export function useBooking(id: string, poll?: number): Read<typeof getBooking> {
+export function legOf({ tripId, trip }: Booking): Required<Leg> {
+  return { tripId, origin: trip.originCity, dest: trip.destCity };
+}
+
+/** A write's answer is the whole booking, so the next screen needs no request of its own. */
+export function cacheBooking(booking: Booking): void {
+  cacheAnswer(getBooking, { params: { id: booking.id } }, booking, { keep: true });
+}
+
+export const REVISED = {
+  updates(booking) {
+    cacheBooking(booking);
+    if (booking.expiresAt) followRevision(booking);
+  },
+  changes: ['orders', 'points'],
+} satisfies WriteEffects<typeof priceBooking>;
+
+export function useBooking(id: string): Read<typeof getBooking> {
+  return useApiQuery(getBooking, { params: { id } }, { keep: true, follows: ['orders'] });
+}
+
+export function useTicket(id: string): Read<typeof getBooking> {
+  const poll = (booking?: Booking): number => (booking?.paymentUnderWay ? PAYING_POLL_MS : TICKET_POLL_MS);
   return useApiQuery(getBooking, { params: { id } }, { keep: true, follows: ['orders'], poll });
 }
 
@@ -21,22 +51,36 @@ export async function keepTicket(id: string): Promise<void> {
   cacheBooking(await api(getBooking, { params: { id } }));
 }
 
-export function useTrip(id: string): Read<typeof getTrip> {
-  return useApiQuery(getTrip, { params: { id } }, { staleTime: TRIP_FRESH_MS });
+export function useTrip(leg: Leg): Read<typeof getTrip> {
+  return useApiQuery(getTrip, legRequest(leg), { staleTime: TRIP_FRESH_MS });
 }
 
-export function useSeatMap(id: string): Read<typeof getSeatMap> {
-  return useApiQuery(getSeatMap, { params: { id } }, { poll: SEAT_MAP_POLL_MS });
+export function useSeatMap(leg: Leg): Read<typeof getSeatMap> {
+  return useApiQuery(getSeatMap, legRequest(leg), { poll: SEAT_MAP_POLL_MS });
 }
 
 export function useCompanions(): Read<typeof listCompanions> {
   return useApiQuery(listCompanions, {});
 }
 
-export function usePriceBooking(): Write<typeof priceBooking> {
-  return useApiMutation(priceBooking, { updates: cacheBooking, changes: ['orders', 'points'] });
+export function useNamePassengers(): Write<typeof namePassengers> {
+  return useApiMutation(namePassengers, REVISED);
 }
 
-export function useNamePassengers(): Write<typeof namePassengers> {
-  return useApiMutation(namePassengers, { updates: cacheBooking, changes: ['orders'] });
+async function readBooking(id: string): Promise<Booking> {
+  return cachedAnswer(getBooking, { params: { id } }) ?? api(getBooking, { params: { id } });
+}
+
+/** Unlike a cancelled booking, a dropped hold appears in no list. */
+export async function dropHold(bookingId: string): Promise<void> {
+  const { tripId } = await readBooking(bookingId);
+  await write(holdSeats, { body: { tripId, seats: [] } }, { invalidates: [getSeatMap] });
+}
+
+/** Holds an expired booking's seats again, each for the same passenger. Its pick-up and its points carry over. */
+export async function retakeSeats(bookingId: string): Promise<Order> {
+  const expired = await readBooking(bookingId);
+  const { seats, passengers, replacesId: replaces } = expired;
+  const hold = await write(holdSeats, { body: { ...legOf(expired), seats, replaces, fromOrderId: bookingId } });
+  return write(priceBooking, { body: { bookingId: hold.bookingId ?? '', passengers } }, { updates: cacheBooking });
 }

@@ -1,29 +1,40 @@
 import { getSeatMap, type SeatMap } from '@intercity/core/contract/transport/bookings';
+import { bestSeatsTogether } from '@intercity/core/rules/transport/best-seats';
 import { compareSeats, MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { toast } from '@/components/Toast';
-import { useJourneyLink } from '@/features/sales';
+import { useJourneyLink, useSentPayment } from '@/features/sales';
+import { hasCode } from '@/lib/api/api-error';
 import { errorMessage } from '@/lib/api/error-message';
 import { cacheAnswer, cachedAnswer, invalidate, keyOf, queryClient } from '@/lib/api/cache';
 import { announce } from '@/lib/api/changes';
 import { useNow } from '@/lib/clock';
 import { currentLanguage, translator } from '@/lib/i18n/language';
+import type { Travellers } from '../search/trip-search';
+import { legRequest, type Leg } from '../seats/leg';
 import { createHoldSender, seatsLostIn, type Hold } from './hold-sender';
 import { useSeatMap } from './queries';
+
+/** Who wants seats, between which stops, and in place of which booking. */
+export type SeatWish = Leg & Travellers;
 
 export interface SeatSelection {
   map: UseQueryResult<SeatMap>;
   /** What the traveller has tapped, ahead of the server's answer. */
   chosen: string[];
+  /** The best seats for the party. Empty when too few are free. */
+  suggested: string[];
   hold: SeatMap['hold'];
+  /** The hold cannot change while this checkout's payment is awaited. */
+  checkoutBeingPaid: string | null;
   /** The seats of a hold that has run out. */
   lapsed: string[];
   refusal: unknown;
   select: (seats: string[]) => void;
   toggle: (seat: string) => void;
-  /** The booking's id once the whole selection is held, or null if part of it was refused. */
-  whenHeld: () => Promise<string | null>;
+  /** The booking's id once these seats are held, or null if any was refused. */
+  whenHeld: (seats: string[]) => Promise<string | null>;
 }
 
 const heldSeats = (map: SeatMap | undefined): string[] =>
@@ -46,15 +57,24 @@ function withLost(map: SeatMap, lost: string[]): SeatMap {
 }
 
 /** Shows at once what a write has told us. A poll that began before it would undo that, and is dropped. */
-function amendMap(tripId: string, amend: (map: SeatMap) => SeatMap): void {
-  const request = { params: { id: tripId } };
+function amendMap(leg: Leg, amend: (map: SeatMap) => SeatMap): void {
+  const request = legRequest(leg);
   void queryClient.cancelQueries({ queryKey: keyOf(getSeatMap, request) }, { revert: false, silent: true });
   const map = cachedAnswer(getSeatMap, request);
   if (map) cacheAnswer(getSeatMap, request, amend(map));
 }
 
-export function useSeatSelection(tripId: string): SeatSelection {
-  const map = useSeatMap(tripId);
+function suggestedSeats({ seats, usedElsewhere }: SeatMap, count: number): string[] {
+  const free = seats.flatMap(({ code, state, mine }) => (state === (mine ? 'held' : 'free') ? code : []));
+  return bestSeatsTogether(free, count, usedElsewhere);
+}
+
+/** The wish is read once: key the screen by it. */
+export function useSeatSelection(asked: SeatWish): SeatSelection {
+  const [wish] = useState(asked);
+  const { tripId, origin, dest, pax, children, infants, replaces = null } = wish;
+  const map = useSeatMap(wish);
+  const sent = useSentPayment();
   const now = useNow(1000);
   const [wanted, setWanted] = useState<string[] | null>(null);
   const [refusal, setRefusal] = useState<unknown>(null);
@@ -62,19 +82,20 @@ export function useSeatSelection(tripId: string): SeatSelection {
   const link = useJourneyLink();
   const [sender] = useState(() =>
     createHoldSender(
-      { tripId, ...link },
+      { tripId, origin, dest, children, infants, replaces, ...link },
       {
         onWanted: setWanted,
         onHeld(hold) {
           setLastHold(hold);
-          amendMap(tripId, (cached) => withHold(cached, hold));
+          amendMap(wish, (cached) => withHold(cached, hold));
           void announce('orders');
         },
         onRefused(error) {
           const lost = seatsLostIn(error);
           if (lost.length > 0) toast(errorMessage(error, translator(currentLanguage())), 'warning');
-          else setRefusal(error);
-          amendMap(tripId, (cached) => withLost(cached, lost));
+          // A visitor who closes the sign-in has only changed their mind.
+          else if (!hasCode(error, 'unauthenticated')) setRefusal(error);
+          amendMap(wish, (cached) => withLost(cached, lost));
           void invalidate(getSeatMap);
         },
       },
@@ -98,13 +119,14 @@ export function useSeatSelection(tripId: string): SeatSelection {
   );
   const toggle = useCallback(
     (seat: string) => {
-      const seats = sender.wanted() ?? heldSeats(cachedAnswer(getSeatMap, { params: { id: tripId } }));
+      const seats = sender.wanted() ?? heldSeats(cachedAnswer(getSeatMap, legRequest(wish)));
       if (seats.includes(seat)) select(seats.filter((other) => other !== seat));
       else if (seats.length < MAX_SEATS_PER_BOOKING) select([...seats, seat]);
       else toast(translator(currentLanguage())('booking.tooMany', { most: MAX_SEATS_PER_BOOKING }), 'warning');
     },
-    [select, sender, tripId],
+    [select, sender, wish],
   );
+  const suggested = useMemo(() => (map.data ? suggestedSeats(map.data, pax) : []), [map.data, pax]);
 
   return {
     map,
@@ -114,7 +136,12 @@ export function useSeatSelection(tripId: string): SeatSelection {
     toggle,
     chosen: wanted ?? (hold ? heldSeats(map.data) : []),
     lapsed: hasLapsed ? (lastHold?.seats ?? []) : [],
-    whenHeld: async () =>
-      (await sender.settled()) ? (cachedAnswer(getSeatMap, { params: { id: tripId } })?.hold?.bookingId ?? null) : null,
+    suggested,
+    checkoutBeingPaid: sent?.orders.some(({ id }) => id === lastHold?.bookingId) ? sent.orderId : null,
+    async whenHeld(seats) {
+      // A hold from an earlier visit may be between other stops, or for another purpose.
+      if (!sender.wanted() && !(hold && sender.hasSent())) select(seats);
+      return (await sender.settled()) ? (cachedAnswer(getSeatMap, legRequest(wish))?.hold?.bookingId ?? null) : null;
+    },
   };
 }

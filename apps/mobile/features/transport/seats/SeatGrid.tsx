@@ -12,6 +12,8 @@ import { useT } from '@/lib/i18n/language';
 import { SeatShape, type SeatLook } from './SeatShape';
 import { AnimatedScale } from './AnimatedScale';
 
+export const SEAT_ROW_HEIGHT = 52;
+
 interface Props {
   layout: Layout;
   lookOf: (code: string) => SeatLook;
@@ -155,7 +157,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   cab: { justifyContent: 'space-between', paddingHorizontal: space.md },
-  cell: { width: 54, height: 52, alignItems: 'center', justifyContent: 'center' },
+  cell: { width: 54, height: SEAT_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   opaque: { opacity: 1 },
   vacant: {
     width: 40,

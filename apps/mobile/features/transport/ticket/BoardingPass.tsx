@@ -1,4 +1,5 @@
-import type { Booking } from '@intercity/core/contract/transport/bookings';
+import type { BookedPassenger, Booking } from '@intercity/core/contract/transport/bookings';
+import { plusMinutes } from '@intercity/core/rules/time';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -9,17 +10,30 @@ import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { OrderStatusPill } from '@/features/sales';
+import { OrderPill } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 
 const QR_SIZE = 208;
 const NOTCH = 24;
 
-function Stop({ town, at, align }: { town: string; at: string; align: 'start' | 'end' }): ReactNode {
+interface StopProps {
+  town: string;
+  published: string;
+  delayMin: number;
+  align: 'start' | 'end';
+}
+
+function Stop({ town, published, delayMin, align }: StopProps): ReactNode {
   const format = useFormat();
+  const at = plusMinutes(published, delayMin);
   return (
     <Stack gap="none" grow>
+      {delayMin > 0 && (
+        <Text aria-hidden variant="strong" color="mutedOnInk" align={align} style={styles.struck}>
+          {format.time(published)}
+        </Text>
+      )}
       <Text variant="hero" color="surface" align={align} maxFontSizeMultiplier={1.1}>
         {format.time(at)}
       </Text>
@@ -53,28 +67,58 @@ function Scannable({ token, code }: { token: string; code: string }): ReactNode 
   );
 }
 
+function Passenger({ passenger, number }: { passenger: BookedPassenger; number: number }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { seat, name, idNumber, kind, infantName } = passenger;
+  const details = [
+    kind === 'child' && t('booking.passengers.child'),
+    idNumber && format.code(idNumber),
+    infantName !== null && [t('booking.passengers.infant'), infantName].filter(Boolean).join(' · '),
+  ].flatMap((detail) => detail || []);
+  return (
+    <Inline gap="md">
+      <Stack gap="none" grow>
+        <Text variant="strong" userText={name !== ''}>
+          {name || t('ticket.passenger', { number })}
+        </Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="label" color="muted">
+            {detail}
+          </Text>
+        ))}
+      </Stack>
+      <Text variant="label" color="muted">
+        {t('ticket.seat')}
+      </Text>
+      <Text variant="heading">{format.code(seat)}</Text>
+    </Inline>
+  );
+}
+
 export function BoardingPass({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { trip, qrToken, code, passengers } = booking;
+  const cancelled = booking.cancelledPassengers.map(({ seat, name }) => `${format.code(seat)} ${name}`.trim());
   return (
     <View style={styles.pass}>
       <Stack style={styles.head}>
         <Inline>
           <Text variant="strong" color="mutedOnInk" userText grow>
-            {trip.carrier.name}
+            {format.company(trip.carrier)}
           </Text>
-          <OrderStatusPill status={booking.status} />
+          <OrderPill order={booking} />
         </Inline>
         <Inline>
-          <Stop town={trip.originCity} at={trip.departAt} align="start" />
+          <Stop town={trip.originCity} published={trip.departAt} delayMin={trip.delayMin} align="start" />
           <Stack gap="none" align="center">
             <Icon of={ArrowRight} color="accent" mirror />
             <Text variant="caption" color="mutedOnInk" maxFontSizeMultiplier={1.1}>
               {format.duration(trip.durationMin)}
             </Text>
           </Stack>
-          <Stop town={trip.destCity} at={trip.arriveAt} align="end" />
+          <Stop town={trip.destCity} published={trip.arriveAt} delayMin={trip.delayMin} align="end" />
         </Inline>
       </Stack>
       {qrToken && code && booking.endedBy === null && (
@@ -90,24 +134,14 @@ export function BoardingPass({ booking }: { booking: Booking }): ReactNode {
         </>
       )}
       <Stack gap="sm" style={styles.seats}>
-        {passengers.map(({ seat, name, idNumber }, index) => (
-          <Inline key={seat} gap="md">
-            <Stack gap="none" grow>
-              <Text variant="strong" userText={name !== ''}>
-                {name || t('ticket.passenger', { number: index + 1 })}
-              </Text>
-              {idNumber && (
-                <Text variant="label" color="muted">
-                  {format.code(idNumber)}
-                </Text>
-              )}
-            </Stack>
-            <Text variant="label" color="muted">
-              {t('ticket.seat')}
-            </Text>
-            <Text variant="heading">{format.code(seat)}</Text>
-          </Inline>
+        {passengers.map((passenger, index) => (
+          <Passenger key={passenger.seat} passenger={passenger} number={index + 1} />
         ))}
+        {cancelled.length > 0 && (
+          <Text variant="label" color="muted">
+            {t('ticket.change.cancelled', { seats: format.list(cancelled) })}
+          </Text>
+        )}
       </Stack>
     </View>
   );
@@ -116,6 +150,7 @@ export function BoardingPass({ booking }: { booking: Booking }): ReactNode {
 const styles = StyleSheet.create({
   pass: { overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.surface },
   head: { padding: space.xl, paddingVertical: space.lg, backgroundColor: colors.ink },
+  struck: { textDecorationLine: 'line-through' },
   stub: { paddingTop: space.xl, paddingHorizontal: space.xl },
   tear: { marginHorizontal: -NOTCH / 2, marginBottom: -space.md, marginTop: space.xs },
   notch: { width: NOTCH, height: NOTCH, borderRadius: radius.pill, backgroundColor: colors.canvas },

@@ -1,89 +1,42 @@
-import { cancelBooking, getBooking, type Booking } from '@intercity/core/contract/transport/bookings';
-import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
-import { router, useLocalSearchParams } from 'expo-router';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { cancelBooking, type Booking } from '@intercity/core/contract/transport/bookings';
+import { isCounterTicket, isLiveTicket } from '@intercity/core/rules/transport/changes';
+import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { PassengersRow } from '../booking/PassengersRow';
-import {
-  CallRow,
-  CancelOrder,
-  HelpAction,
-  orderPeriod,
-  PayOrder,
-  ReviewAction,
-  subjectTitle,
-  type OrderSlots,
-} from '@/features/sales';
-import { TrackAction } from '../tracking/TrackAction';
-import { useApiQuery } from '@/lib/api/hooks';
-import { useNow } from '@/lib/clock';
-import { useFormat, type Format } from '@/lib/format';
-import { useT, type Translate } from '@/lib/i18n/language';
 import { shareText } from '@/components/share';
+import { CancelOrder, HelpAction, MoneyNotice, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
+import { useNow } from '@/lib/clock';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { DelayNotice } from '../booking/DelayNotice';
+import { useTicket } from '../booking/queries';
+import { ChangeOrCancel } from '../changes/ChangeOrCancel';
+import { TrackAction } from '../tracking/TrackAction';
 import { BoardingPass } from './BoardingPass';
+import { TicketDetails } from './TicketDetails';
 import { TicketNotice } from './TicketNotice';
-
-const POLL_MS = 15_000;
-
-function meetingOf({ pickupPoint, trip }: Booking, t: Translate, format: Format): { title: string; subtitle: string } {
-  if (pickupPoint)
-    return {
-      title: t('ticket.beReady', { time: format.time(pickupPoint.readyAt) }),
-      subtitle: pickupPoint.note || t('ticket.atYourPin'),
-    };
-  return { title: t('ticket.departurePoint'), subtitle: trip.departurePoint || format.town(trip.originCity) };
-}
-
-/** Enough to board with, for a traveller whose ticket someone else bought. */
-function ticketText(booking: Booking, code: string, t: Translate, format: Format): string {
-  const { title, subtitle } = meetingOf(booking, t, format);
-  return [
-    `Intercity · ${subjectTitle(booking.subject, format)}`,
-    orderPeriod(booking, format),
-    ...booking.passengers.map(({ seat, name }) => `${t('ticket.seat')} ${format.code(seat)} ${name}`.trim()),
-    t('ticket.share.code', { code: format.code(groupTicketCode(code)) }),
-    `${title} · ${subtitle}`,
-    `${booking.trip.carrier.name} · ${format.phone(booking.trip.carrier.phone)}`,
-  ].join('\n');
-}
+import { ticketText } from './wording';
 
 function Ticket({ booking, Notice, Related }: OrderSlots<Booking> & { booking: Booking }): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const now = useNow();
-  const { trip, paymentId } = booking;
+  const isLive = isLiveTicket(booking, useNow());
+  const isOwn = !isCounterTicket(booking);
   return (
     <>
       <TicketNotice booking={booking} />
+      <MoneyNotice order={booking} />
+      {isLive && <DelayNotice trip={booking.trip} />}
       <Notice orderId={booking.id} />
       <BoardingPass booking={booking} />
       <TrackAction booking={booking} />
-      <ReviewAction order={booking} />
-      <Card gap="sm">
-        <Row flat icon={booking.pickupPoint ? House : MapPin} {...meetingOf(booking, t, format)} />
-        {booking.endedBy === null && now < trip.departAt && <PassengersRow booking={booking} />}
-        <CallRow flat name={trip.carrier.name} phone={trip.carrier.phone} />
-        {paymentId && (
-          <Row
-            flat
-            icon={ReceiptText}
-            title={t('checkout.receipt.title')}
-            subtitle={format.money(booking.totalMRU)}
-            onPress={() => router.push({ pathname: '/traveller/receipt/[id]', params: { id: paymentId } })}
-          />
-        )}
-      </Card>
-      <Related order={booking} />
-      <HelpAction orderId={booking.id} />
-      <CancelOrder call={cancelBooking} order={booking} />
+      {isLive && <ChangeOrCancel booking={booking} />}
+      {isOwn && <ReviewAction order={booking} />}
+      <TicketDetails booking={booking} />
+      {isOwn && <Related order={booking} />}
+      <HelpAction orderId={isOwn ? booking.id : undefined} />
+      {booking.expiresAt && <CancelOrder call={cancelBooking} order={booking} />}
     </>
   );
 }
@@ -91,23 +44,23 @@ function Ticket({ booking, Notice, Related }: OrderSlots<Booking> & { booking: B
 export function TicketScreen(slots: OrderSlots<Booking>): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getBooking, { params: { id } }, { keep: true, poll: POLL_MS });
+  const query = useTicket(useLocalSearchParams<{ id: string }>().id);
   const booking = query.data;
   const code = booking?.endedBy === null && booking.code;
   const share = code && (
     <IconButton
       icon={Share2}
+      variant="plain"
       label={t('common.share')}
       onPress={() => void shareText(ticketText(booking, code, t, format))}
     />
   );
-  const footer = booking?.expiresAt && <PayOrder order={booking} />;
   return (
     <Screen
+      compact
       title={t(booking && !code ? 'ticket.booking' : 'ticket.title')}
       action={share}
-      footer={footer}
+      footer={booking?.expiresAt && <PayOrder order={booking} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(loaded) => <Ticket booking={loaded} {...slots} />}</QueryView>

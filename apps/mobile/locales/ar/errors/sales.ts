@@ -3,8 +3,8 @@ import type { salesErrors } from '@intercity/core/contract/sales/errors';
 export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   payment_in_progress: 'هناك عملية دفع جارية. انتظر نتيجتها قبل أي تعديل.',
   already_paid: 'تم الدفع من قبل، ولم يُخصم منك شيء مرة أخرى.',
-  not_payable: 'هذا الطلب لا ينتظر الدفع. لم يُخصم منك شيء.',
-  price_changed: 'تغيّر المجموع ولم يُخصم منك شيء. راجعه ثم أعد المحاولة.',
+  not_payable: 'هذا الطلب لا ينتظر الدفع.',
+  price_changed: 'تغيّر المجموع. راجعه ثم ادفع.',
   not_cancellable: 'لم يعد الإلغاء ممكنًا.',
   refund_changed: 'تغيّر المبلغ المسترد ولم يُلغَ شيء. راجع المبلغ الجديد.',
   hold_expired: 'انتهت مهلة الدفع وأُلغي الحجز المؤقت.',

@@ -3,8 +3,8 @@ import type { salesErrors } from '@intercity/core/contract/sales/errors';
 export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   payment_in_progress: 'A payment is under way. Wait for its result before changing anything.',
   already_paid: 'This is already paid. You were not charged again.',
-  not_payable: 'This order is not waiting for a payment. Nothing was charged.',
-  price_changed: 'The total has changed. Nothing was charged: check it and try again.',
+  not_payable: 'This order is not waiting for a payment.',
+  price_changed: 'The total has changed. Check it, then pay.',
   not_cancellable: 'This can no longer be cancelled.',
   refund_changed: 'The refund has changed. Nothing was cancelled: check the new amount.',
   hold_expired: 'The time to pay has run out, and the hold was released.',

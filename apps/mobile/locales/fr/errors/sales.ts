@@ -3,8 +3,8 @@ import type { salesErrors } from '@intercity/core/contract/sales/errors';
 export const salesErrorTexts: Record<keyof typeof salesErrors, string> = {
   payment_in_progress: 'Un paiement est en cours. Attendez son résultat avant toute modification.',
   already_paid: 'C’est déjà payé. Vous n’avez pas été débité à nouveau.',
-  not_payable: 'Cette commande n’attend pas de paiement. Rien n’a été débité.',
-  price_changed: 'Le total a changé. Rien n’a été débité : vérifiez-le, puis réessayez.',
+  not_payable: 'Cette commande n’attend pas de paiement.',
+  price_changed: 'Le total a changé. Vérifiez-le, puis payez.',
   not_cancellable: 'L’annulation n’est plus possible.',
   refund_changed: 'Le remboursement a changé. Rien n’a été annulé : vérifiez le nouveau montant.',
   hold_expired: 'Le délai de paiement est écoulé et la réservation a été libérée.',

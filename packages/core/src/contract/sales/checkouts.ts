@@ -5,7 +5,7 @@ import { order, ORDER_KINDS } from './orders';
 
 export const MAX_CHECKOUT_ORDERS = 5;
 
-const checkout = z.object({
+export const checkout = z.object({
   /** Any order's id also names the checkout of that order alone. */
   id,
   /** Earliest first. */

@@ -37,16 +37,17 @@ export const priceLine = z.object({
 });
 export type PriceLine = z.output<typeof priceLine>;
 
+const seller = z.object({ provider: z.string(), providerAr: z.string().optional() });
+
 /** What was ordered, in the few words that a checkout, a receipt or a notification needs. */
 export const orderSubject = z.discriminatedUnion('kind', [
-  z.object({
+  seller.extend({
     kind: z.literal('booking'),
-    provider: z.string(),
     originCity: z.string(),
     destCity: z.string(),
     seats: z.array(z.string()),
   }),
-  z.object({ kind: z.literal('rental'), provider: z.string(), city: z.string(), vehicle: z.string() }),
+  seller.extend({ kind: z.literal('rental'), city: z.string(), vehicle: z.string() }),
 ]);
 export type OrderSubject = z.output<typeof orderSubject>;
 
@@ -85,6 +86,8 @@ export const order = z.object({
   dueMRU: amount,
   /** The order that it was changed for. */
   replacedById: id.nullable(),
+  /** The order that this one adds to. Once paid, it is cancelled only with that one. */
+  partOf: id.nullable(),
   /** What cancelling now would refund, and until when that holds. `points` return with the money, or are lost. */
   cancellation: z.object({ refundMRU: amount, points: z.int(), freeUntil: instant }).nullable(),
   createdAt: instant,

@@ -1,3 +1,4 @@
+import type { Order } from '../../contract/sales/orders';
 import type { Instant } from '../time';
 
 interface Deadlined {
@@ -12,4 +13,13 @@ export function isOverdue({ expiresAt }: Deadlined, now: Instant): boolean {
 /** Null once any of them no longer waits. */
 export function earliestDeadline(orders: readonly Deadlined[]): Instant | null {
   return orders.map(({ expiresAt }) => expiresAt ?? '').sort()[0] || null;
+}
+
+/** Its deadline ended it, or is about to be found to have. */
+export function hasRunOut(order: Pick<Order, 'expiresAt' | 'endedBy'>, now: Instant): boolean {
+  return order.endedBy === 'deadline' || isOverdue(order, now);
+}
+
+export function isPayable(order: Pick<Order, 'expiresAt' | 'status'>, now: Instant): boolean {
+  return order.status === 'pending_payment' && !isOverdue(order, now);
 }

@@ -1,2 +1,2 @@
-export { pointsFor } from './loyalty';
+export { pointsFor, pointsWorth } from './loyalty';
 export { priceLine, sumLines } from './pricing';

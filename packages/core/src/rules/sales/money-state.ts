@@ -31,3 +31,8 @@ function stateOf({ status, abandoned, needsReview, stillChecked }: Attempt): Mon
 export function moneyStateOf(attempts: readonly Attempt[]): MoneyState {
   return jointMoneyState(attempts.map(stateOf));
 }
+
+/** Whether the money may have left the wallet with no answer yet, so that no screen should ask for it again. */
+export function mayHaveLeft(state: MoneyState): state is 'under_way' | 'unconfirmed' {
+  return state === 'under_way' || state === 'unconfirmed';
+}

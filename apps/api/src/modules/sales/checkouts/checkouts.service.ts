@@ -2,9 +2,8 @@ import { hash } from 'node:crypto';
 import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import type { OrderKind } from '@intercity/core/contract/sales/orders';
 import { spreadAmount, sumAmounts } from '@intercity/core/rules/money';
-import { earliestDeadline } from '@intercity/core/rules/sales/deadlines';
+import { checkoutOf } from '@intercity/core/rules/sales/checkout';
 import { loyaltyDiscount } from '@intercity/core/rules/sales/loyalty';
-import { jointMoneyState } from '@intercity/core/rules/sales/money-state';
 import { chargesOf, sumLines } from '@intercity/core/rules/sales/pricing';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
@@ -121,19 +120,8 @@ export async function gatherCheckout(
 }
 
 export function presentCheckout(stored: StoredOrder[], now: Instant): Checkout {
-  const orders = stored.map((order) => presentOrder(order, now));
-  const sum = (field: 'totalMRU' | 'discountMRU' | 'dueMRU'): string => sumAmounts(orders.map((order) => order[field]));
-  const moneyState = jointMoneyState(orders.map((order) => order.moneyState));
-  return {
-    id: checkoutIdOf(orders),
-    orders,
-    totalMRU: sum('totalMRU'),
-    discountMRU: sum('discountMRU'),
-    pointsUsed: orders.reduce((points, { pointsUsed }) => points + pointsUsed, 0),
-    usePoints: orders.every(({ usePoints }) => usePoints === true),
-    dueMRU: sum('dueMRU'),
-    expiresAt: earliestDeadline(orders),
-    moneyState,
-    paymentId: orders.find((order) => order.moneyState === moneyState && order.paymentId)?.paymentId ?? null,
-  };
+  return checkoutOf(
+    checkoutIdOf(stored),
+    stored.map((order) => presentOrder(order, now)),
+  );
 }

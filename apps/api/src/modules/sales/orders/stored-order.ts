@@ -14,7 +14,6 @@ export interface StoredOrder extends Omit<
   organizationId: string;
   inventoryId: string;
   checkoutId: string | null;
-  partOf: string | null;
   units: number;
   pointsHeld: number;
   revision: number;
@@ -102,6 +101,7 @@ export function presentOrder(stored: StoredOrder, now: Instant): Order {
     creditPoints: order.creditPoints,
     dueMRU: amountDue(order),
     replacedById: order.replacedById,
+    partOf: order.partOf,
     cancellation: cancellationTerms(order, now),
     createdAt: order.createdAt,
   };

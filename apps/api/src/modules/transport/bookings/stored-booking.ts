@@ -1,6 +1,7 @@
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Point } from '@intercity/core/rules/geo';
+import { sellerOf } from '@intercity/core/rules/sales/seller';
 import { minutesBetween, type Instant } from '@intercity/core/rules/time';
 import type { Fares } from '@intercity/core/rules/transport/fares';
 import { findStretch, tripBetween, type Stretch } from '@intercity/core/rules/transport/stops';
@@ -74,5 +75,5 @@ export function legOf(booking: StoredBooking, trip: Trip): Trip {
 
 /** What lists, receipts and notifications say of these tickets. */
 export function subjectOf({ carrier, originCity, destCity }: Trip, tickets: readonly Ticket[]): OrderSubject {
-  return { kind: 'booking', provider: carrier.name, originCity, destCity, seats: seatsOf(tickets) };
+  return { kind: 'booking', ...sellerOf(carrier), originCity, destCity, seats: seatsOf(tickets) };
 }

@@ -1,0 +1,1 @@
+export { MoveSeatsScreen as default } from '@/features/transport/changes/MoveSeatsScreen';

@@ -1,0 +1,41 @@
+import type { Amount } from '@intercity/core/rules/money';
+import type { Instant } from '@intercity/core/rules/time';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { KeyValue } from '@/components/KeyValue';
+import { Stack } from '@/components/Layout';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+
+interface Props {
+  /** What the thing to be cancelled cost. */
+  paid: { amountMRU: Amount; points: number };
+  refundMRU: Amount;
+  freeUntil: Instant;
+}
+
+/** What cancelling gives back or loses. The words follow from the amounts, so the two cannot disagree. */
+export function RefundTerms({ paid, refundMRU, freeUntil }: Props): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const isFree = refundMRU !== '0' || paid.amountMRU === '0';
+  return (
+    <Stack gap="sm">
+      <KeyValue label={t('ticket.cancel.paid')} value={format.money(paid.amountMRU)} />
+      {paid.points > 0 && (
+        <KeyValue
+          label={t(isFree ? 'checkout.points.back' : 'checkout.points.lost')}
+          value={t('common.points', { count: paid.points })}
+          tone={isFree ? 'success' : 'danger'}
+        />
+      )}
+      <KeyValue strong label={t('ticket.cancel.refund')} value={format.money(refundMRU)} />
+      {paid.amountMRU !== '0' && (
+        <Banner
+          tone={isFree ? 'success' : 'warning'}
+          message={t(isFree ? 'ticket.cancel.free' : 'ticket.cancel.late', { when: format.dayTime(freeUntil) })}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Order, OrderSubject, PriceLine } from '@intercity/core/contract/sales/orders';
+import { isWhole } from '@intercity/core/rules/money';
+import { sellerNames } from '@intercity/core/rules/sales/seller';
+import type { Format } from '@/lib/format';
+import type { Translate } from '@/lib/i18n/language';
+
+export type OrderSummary = Pick<Order, 'subject' | 'startsAt' | 'endsAt'>;
+
+/** "Nouakchott → Atar", or the vehicle's name. */
+export function subjectTitle(subject: OrderSubject, format: Format): string {
+  return subject.kind === 'booking' ? format.route(subject.originCity, subject.destCity) : subject.vehicle;
+}
+
+export function sellerName(subject: OrderSubject, format: Format): string {
+  return format.company(sellerNames(subject));
+}
+
+/** The seats or the town, and the seller. */
+export function subjectDetail(subject: OrderSubject, format: Format): string {
+  const what = subject.kind === 'booking' ? format.seats(subject.seats) : format.town(subject.city);
+  return `${what} · ${sellerName(subject, format)}`;
+}
+
+export function orderPeriod({ subject, startsAt, endsAt }: OrderSummary, format: Format): string {
+  return subject.kind === 'booking'
+    ? `${format.day(startsAt)} · ${format.timeRange(startsAt, endsAt)}`
+    : `${format.dayTime(startsAt)} – ${format.dayTime(endsAt)}`;
+}
+
+export function lineLabel({ kind, quantity: count, unitMRU }: PriceLine, t: Translate, format: Format): string {
+  if (kind === 'pickup' || kind === 'discount' || kind === 'length_discount') return t(`checkout.line.${kind}`);
+  const units = t(kind === 'days' || kind === 'driver' ? 'common.days' : 'common.seats', { count });
+  const times = isWhole(unitMRU) && unitMRU !== '0' ? `${units} × ${format.money(unitMRU)}` : units;
+  return kind === 'driver' || kind === 'child_seats' ? t(`checkout.line.${kind}`, { times }) : times;
+}

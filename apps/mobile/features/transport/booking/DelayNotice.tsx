@@ -1,0 +1,28 @@
+import type { Booking } from '@intercity/core/contract/transport/bookings';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/lib/format';
+import { useT } from '@/lib/i18n/language';
+import { sayDelay } from './delay';
+
+export function DelayNotice({ trip }: Pick<Booking, 'trip'>): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  if (trip.delayMin === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Clock}
+      title={t('ticket.delay.late', { duration: format.duration(trip.delayMin) })}
+      message={sayDelay(trip, t, format)}
+    >
+      {trip.delayReason !== '' && (
+        <Text tone="warning" userText>
+          {trip.delayReason}
+        </Text>
+      )}
+    </Banner>
+  );
+}
