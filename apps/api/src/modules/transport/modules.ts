@@ -1,6 +1,7 @@
 import type { Module } from '../module';
 import { tripsModule } from './trips/trips.routes';
 import { tripSearchModule } from './search/trip-search.routes';
+import { sharedPagesModule } from './shared-pages/shared-pages.routes';
 import { carriersModule } from './carriers/carriers.routes';
 import { bookingsModule } from './bookings/bookings.routes';
 import { changesModule } from './changes/changes.routes';
@@ -12,6 +13,7 @@ import { trackingModule } from './tracking/tracking.routes';
 export const transportModules: readonly Module[] = [
   tripsModule,
   tripSearchModule,
+  sharedPagesModule,
   carriersModule,
   bookingsModule,
   changesModule,
