@@ -25,7 +25,7 @@ test('an agency lists a vehicle with a photo, blocks dates, changes its price an
     await (await chooser).setFiles({ name: 'car.jpg', mimeType: 'image/jpeg', buffer });
   };
 
-  await page.getByRole('button', { name: t('fleet.subtitle') }).click();
+  await button(page, t('fleet.title')).click();
   await button(page, t('fleet.add')).click();
   await page.getByRole('button', { name: t('fleet.field.city') }).click();
   await page.getByRole('button', { name: format.town('oualata') }).click();

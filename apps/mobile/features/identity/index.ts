@@ -7,5 +7,4 @@ export { VisitorHeader } from './onboarding/VisitorHeader';
 export { PhotoPicker } from './photos/PhotoPicker';
 export { ProfileScreen } from './profile/ProfileScreen';
 export { StaffHeader, TravellerHeader } from './roles/RoleHeader';
-export { RoleSwitch } from './roles/RoleSwitch';
 export { homeOf } from './roles/role-homes';

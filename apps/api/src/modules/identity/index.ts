@@ -9,7 +9,13 @@ export { identityModules } from './modules';
 export type { Notice } from './notifications/notice';
 export { notify, wordNotification } from './notifications/notify.service';
 export { asSms, sayAmount, sayWhen } from './notifications/wording';
-export { isSelling, organizationJson, organizationRatingJson, staffName } from './organizations/organization-sql';
+export {
+  isSelling,
+  organizationBadgeJson,
+  organizationJson,
+  organizationRatingJson,
+  staffName,
+} from './organizations/organization-sql';
 export {
   areSelling,
   assertSelling,
@@ -21,6 +27,6 @@ export {
   updateOrganization,
   type StoredOrganization,
 } from './organizations/organizations.service';
-export { assertOwnPhotos, eraseUserPhotos, readPhoto, storePhoto } from './photos/photos.service';
+export { assertOwnPhotos, eraseUserPhotos, makePhotosPrivate, readPhoto, storePhoto } from './photos/photos.service';
 export { ABROAD, OTHER, setSmsBudget, smsUsage } from './sms/budgets.service';
 export { sendNews } from './sms/sending.service';

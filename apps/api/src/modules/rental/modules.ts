@@ -1,6 +1,14 @@
 import type { Module } from '../module';
-import { vehiclesModule } from './search/vehicles.routes';
-import { rentalsModule } from './rentals/rentals.routes';
+import { agencyModule } from './agency/agency.routes';
 import { fleetModule } from './fleet/fleet.routes';
+import { handoverModule } from './handover/handover.routes';
+import { rentalsModule } from './rentals/rentals.routes';
+import { vehicleSearchModule } from './search/search.routes';
 
-export const rentalModules: readonly Module[] = [vehiclesModule, rentalsModule, fleetModule];
+export const rentalModules: readonly Module[] = [
+  vehicleSearchModule,
+  rentalsModule,
+  agencyModule,
+  handoverModule,
+  fleetModule,
+];

@@ -24,7 +24,14 @@ export {
   type NewOrder,
   type Revision,
 } from './orders/orders.service';
-export { cancellationTerms, moneyKept, presentOrder, worthOf, type StoredOrder } from './orders/stored-order';
+export {
+  cancellationTerms,
+  cancelsFree,
+  moneyKept,
+  presentOrder,
+  worthOf,
+  type StoredOrder,
+} from './orders/stored-order';
 export { refuseIfOrdersStayUnpaid, unpaidOrdersOf } from './orders/unpaid-orders.service';
 export { saySubject } from './orders/wording';
 export { lockReference } from './payments/attempt-limits.service';

@@ -1,15 +1,24 @@
+import type { Call, RequestOf } from '@intercity/core/contract/call';
 import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/identity/photos';
+import { rentAtCounter } from '@intercity/core/contract/rental/agency';
+import { getHandover, getHandoverPhoto, uploadHandoverPhoto } from '@intercity/core/contract/rental/handover';
 import * as rentals from '@intercity/core/contract/rental/rentals';
 import { getVehicle, listVehicleReviews, searchVehicles } from '@intercity/core/contract/rental/search';
 import * as vehicles from '@intercity/core/contract/rental/vehicles';
+import { closeOrder } from '@intercity/core/contract/support/desk';
+import { shiftPeriod } from '@intercity/core/rules/rental/rental';
 import { periodIn } from '../../rentals';
 import { USUAL_VEHICLE } from '../../vehicles';
 import { example, onRecord, type Example } from '../example';
-import { PHOTO } from '../scene';
+import { PHOTO, type Scene } from '../scene';
 
 const RENTER_EXAMPLES = [
   example(searchVehicles, 'anyone', async (scene) => ({
-    query: { city: (await scene.vehicle()).city, ...(await periodIn(scene.traveller)) },
+    query: {
+      city: (await scene.vehicle()).city,
+      except: (await scene.vehicle()).id,
+      ...(await periodIn(scene.traveller)),
+    },
   })),
   ...onRecord('vehicle', 'anyone', [getVehicle, listVehicleReviews]),
   ...onRecord('vehiclePhoto', 'anyone', [getVehiclePhoto]),
@@ -22,7 +31,34 @@ const RENTER_EXAMPLES = [
     },
   })),
   ...onRecord('request', ['traveller', 'agency'], [rentals.getRental, rentals.cancelRental]),
+  example(rentals.extendRental, ['traveller'], async (scene) => ({
+    params: { id: (await scene.paidRental()).id },
+    body: { end: shiftPeriod(await scene.request(), 1).end },
+  })),
+  ...onRecord('activeRental', ['traveller', 'agency', 'agent'], [getHandover]),
+  example(getHandoverPhoto, ['traveller', 'agency', 'agent'], async (scene) => {
+    const [{ id }, photo] = [await scene.paidRental(), await scene.agency.call(uploadHandoverPhoto, { file: PHOTO })];
+    await scene.agency.call(rentals.pickUpRental, { params: { id }, body: { photos: [photo.id] } });
+    return { params: { id, photoId: photo.id } };
+  }),
 ];
+
+async function walkIn(scene: Scene): Promise<RequestOf<typeof rentAtCounter>> {
+  return {
+    body: { vehicleId: (await scene.vehicle()).id, end: scene.inMinutes(600), withDriver: false, name: 'Walk-in' },
+  };
+}
+
+function handover(call: Call, record: 'paidRental' | 'activeRental'): Example {
+  return {
+    call,
+    owners: ['agency'],
+    request: async (scene) => ({
+      params: { id: (await scene[record]()).id },
+      body: { odometerKm: 100, fuelEighths: 8, note: 'Clean', photos: [(await scene.vehiclePhoto()).id] },
+    }),
+  };
+}
 
 const AGENCY_EXAMPLES = [
   example(uploadVehiclePhoto, 'anyone', () => ({ file: PHOTO })),
@@ -47,8 +83,22 @@ const AGENCY_EXAMPLES = [
     return { params: { ...params, blockId: block.id } };
   }),
   ...onRecord('request', ['agency'], [rentals.acceptRental, rentals.declineRental]),
-  ...onRecord('paidRental', ['agency'], [rentals.pickUpRental, rentals.assignDriver], { driverName: 'Driver' }),
-  ...onRecord('activeRental', ['agency'], [rentals.returnRental]),
+  ...onRecord('paidRental', ['agency'], [rentals.assignDriver], { driverName: 'Driver', driverPhone: '36123456' }),
+  handover(rentals.pickUpRental, 'paidRental'),
+  handover(rentals.returnRental, 'activeRental'),
+  ...onRecord('activeRental', ['agency'], [rentals.undoPickUp]),
+  example(uploadHandoverPhoto, 'anyone', () => ({ file: PHOTO })),
+  example(vehicles.editUsualTerms, 'anyone', () => ({ body: { terms: { kmPerDay: 200, offRoad: true } } })),
+  example(vehicles.getFleetCalendar, 'anyone', (scene) => ({ query: { from: scene.inMinutes(0).slice(0, 10) } })),
+  example(rentAtCounter, ['agency'], walkIn),
+  example(rentals.markNoShow, ['agency'], async (scene) => ({
+    params: { id: (await scene.agency.call(rentAtCounter, await walkIn(scene))).id },
+  })),
+  example(rentals.recordCashBack, ['agency'], async (scene) => {
+    const params = { id: (await scene.agency.call(rentAtCounter, await walkIn(scene))).id };
+    await scene.agent.call(closeOrder, { params, body: { reason: 'The vehicle would not start' } });
+    return { params };
+  }),
 ];
 
 export const RENTAL_EXAMPLES: Example[] = [...RENTER_EXAMPLES, ...AGENCY_EXAMPLES];

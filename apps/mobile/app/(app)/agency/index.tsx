@@ -1,1 +1,1 @@
-export { AgencyHomeScreen as default } from '@/features/rental/fleet/AgencyHomeScreen';
+export { AgencyHomeScreen as default } from '@/features/rental/agency/AgencyHomeScreen';

@@ -2,45 +2,14 @@ import { foldSpelling } from '@intercity/core/rules/text';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
-import { FieldNote } from '@/components/FieldNote';
 import { FormField } from '@/components/FormField';
-import { Inline, Stack, Strip } from '@/components/Layout';
-import { Text } from '@/components/Text';
+import { Stack, Strip } from '@/components/Layout';
 import { useT } from '@/lib/i18n/language';
 import type { VehicleDraft } from './vehicle-draft';
 
 interface Bound<Name> {
   control: Control<VehicleDraft>;
   name: Name;
-}
-
-interface ChoiceProps<Choice> extends Bound<'type' | 'transmission' | 'fuel' | 'driverOption'> {
-  choices: readonly Choice[];
-  labelOf: (choice: Choice) => string;
-}
-
-export function ChoiceField<Choice extends string>({ choices, labelOf, ...bound }: ChoiceProps<Choice>): ReactNode {
-  const t = useT();
-  const { field, fieldState } = useController(bound);
-  const label = t(`fleet.field.${bound.name}`);
-  return (
-    <Stack gap="xs" role="group" aria-label={label}>
-      <Text variant="label" weight="semibold" color="mutedOnTint">
-        {label}
-      </Text>
-      <Inline wrap style={{ rowGap: 0 }}>
-        {choices.map((choice) => (
-          <Chip
-            key={choice}
-            label={labelOf(choice)}
-            selected={choice === field.value}
-            onPress={() => field.onChange(choice)}
-          />
-        ))}
-      </Inline>
-      <FieldNote error={fieldState.error?.message} />
-    </Stack>
-  );
 }
 
 /** Free text, above the common names that begin with what is typed. */

@@ -1,4 +1,4 @@
-import { editVehicle, getFleetVehicle, listFleet, type Vehicle } from '@intercity/core/contract/rental/vehicles';
+import { editVehicle, type FleetVehicle } from '@intercity/core/contract/rental/vehicles';
 import { vehicleTitle } from '@intercity/core/rules/rental/rental';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,22 +12,34 @@ import { KeyValue } from '@/components/KeyValue';
 import { Photo } from '@/components/Photo';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { radius } from '@/components/tokens';
+import { StaffHistory } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
-import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { useMay } from '@/lib/session/may';
+import { unitPrice } from '../terms/term-words';
+import { TermsCard } from '../terms/TermsCard';
+import { useEditVehicle, useFleetVehicle } from './queries';
 import { VehicleBlocks } from './VehicleBlocks';
 
-function Terms({ vehicle }: { vehicle: Vehicle }): ReactNode {
+function Prices({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
     <Card gap="sm">
-      <KeyValue label={t('fleet.field.dayRateMRU')} value={format.money(vehicle.dayRateMRU)} />
+      {vehicle.plate !== null && <KeyValue label={t('rental.reservation.plate')} value={format.code(vehicle.plate)} />}
+      <KeyValue label={t('fleet.field.dayRateMRU')} value={unitPrice(vehicle.dayRateMRU, t, format)} />
       <KeyValue label={t('fleet.field.driverOption')} value={t(`rental.driverOption.${vehicle.driverOption}`)} />
       {vehicle.driverOption !== 'self' && (
-        <KeyValue label={t('fleet.field.driverDayRateMRU')} value={format.money(vehicle.driverDayRateMRU)} />
+        <KeyValue label={t('fleet.field.driverDayRateMRU')} value={unitPrice(vehicle.driverDayRateMRU, t, format)} />
+      )}
+      {(['weekPercent', 'monthPercent'] as const).map(
+        (name) =>
+          vehicle[name] > 0 && (
+            <KeyValue key={name} label={t(`fleet.field.${name}`)} value={format.code(`${vehicle[name]}\u00a0%`)} />
+          ),
       )}
       <KeyValue label={t('fleet.field.depositMRU')} value={format.money(vehicle.depositMRU)} />
       <KeyValue label={t('rental.instant')} value={t(vehicle.instantBooking ? 'fleet.yes' : 'fleet.no')} />
@@ -35,11 +47,11 @@ function Terms({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
-function Retirement({ vehicle: { id, retired } }: { vehicle: Vehicle }): ReactNode {
+function Retirement({ vehicle: { id, retired } }: { vehicle: FleetVehicle }): ReactNode {
   const t = useT();
   const [isAsking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const edit = useApiMutation(editVehicle, { invalidates: [listFleet, getFleetVehicle], onSuccess: close });
+  const edit = useEditVehicle();
   const step = retired ? 'restore' : 'retire';
   const label = t(`fleet.${step}.action`);
   return (
@@ -53,7 +65,7 @@ function Retirement({ vehicle: { id, retired } }: { vehicle: Vehicle }): ReactNo
         confirmLabel={label}
         busy={edit.isPending}
         error={edit.error}
-        onConfirm={() => edit.mutate({ params: { id }, body: { retired: !retired } })}
+        onConfirm={() => edit.mutate({ params: { id }, body: { retired: !retired } }, { onSuccess: close })}
         onClose={close}
       />
     </>
@@ -64,7 +76,8 @@ export function FleetVehicleScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getFleetVehicle, { params: { id } });
+  const query = useFleetVehicle(id);
+  const mayEdit = useMay()(editVehicle);
   const { data } = query;
   return (
     <Screen
@@ -72,7 +85,8 @@ export function FleetVehicleScreen(): ReactNode {
       subtitle={data && `${format.town(data.city)} · ${data.year} · ${t('common.seats', { count: data.seats })}`}
       onRefresh={reloadScreen}
       footer={
-        data && (
+        data &&
+        mayEdit && (
           <Button
             icon={Pencil}
             label={t('fleet.edit')}
@@ -86,9 +100,13 @@ export function FleetVehicleScreen(): ReactNode {
           <>
             {vehicle.retired && <Banner tone="warning" message={t('fleet.retired.notice')} />}
             <Photo id={vehicle.photos[0]} style={styles.cover} />
-            <Terms vehicle={vehicle} />
+            <Prices vehicle={vehicle} />
             <VehicleBlocks vehicleId={id} blocks={vehicle.blocks} />
-            <Retirement vehicle={vehicle} />
+            <Section title={t('rental.terms.title')}>
+              <TermsCard vehicle={vehicle} withDriver={vehicle.driverOption === 'driver'} />
+            </Section>
+            <StaffHistory id={id} />
+            {mayEdit && <Retirement vehicle={vehicle} />}
           </>
         )}
       </QueryView>

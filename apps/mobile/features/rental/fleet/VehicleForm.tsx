@@ -10,24 +10,26 @@ import {
   type VehicleFields,
 } from '@intercity/core/contract/rental/vehicles';
 import { COMMON_MAKES, commonModelsOf } from '@intercity/core/rules/rental/vehicle-names';
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
-import { ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { FieldNote } from '@/components/FieldNote';
+import { useState, type ReactNode } from 'react';
+import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { FormField } from '@/components/FormField';
 import { Inline, Stack } from '@/components/Layout';
-import { LeaveGuard } from '@/components/LeaveGuard';
-import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { toast } from '@/components/Toast';
 import { Toggle } from '@/components/Toggle';
 import { TownField } from '@/components/TownField';
 import { PhotoPicker } from '@/features/identity';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
-import { AmountField, ChoiceField, NameField } from './DraftFields';
-import { changedFields, inputOf, type VehicleDraft } from './vehicle-draft';
+import type { TextKey } from '@/locales/translator';
+import { ChoiceField } from './ChoiceField';
+import { AmountField, NameField } from './DraftFields';
+import { FormScreen } from './FormScreen';
+import { changedTerms } from './terms-draft';
+import { TermsFields } from './TermsFields';
+import { inputOf, type VehicleDraft } from './vehicle-draft';
+
+const CHOICES = { type: VEHICLE_TYPES, transmission: TRANSMISSIONS, fuel: FUELS, driverOption: DRIVER_OPTIONS };
 
 interface Props {
   title: string;
@@ -41,34 +43,51 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
   const [isUploading, setUploading] = useState(false);
   const [opened] = useState(initial);
   const [savedId, setSavedId] = useState<string>();
-  const { control, submit, busy, error, formState } = useCheckedForm({
+  const form = useCheckedForm({
     schema: vehicleFormFields,
     defaultValues: opened,
     toInput: inputOf,
     errorFields: { vehicle_has_rentals: 'city' },
-    onSubmit: async (fields, draft) => {
-      setSavedId((await save(fields, changedFields(fields, draft, opened))).id);
+    onSubmit: async (fields, draft, changed) => {
+      const terms = changedTerms(fields.terms, draft.terms, opened.terms);
+      setSavedId((await save(fields, { ...changed(), terms })).id);
       toast(t('common.saved'));
     },
   });
+  const { control } = form;
   const [make, driverOption] = useWatch({ control, name: ['make', 'driverOption'] });
-  // In an effect, so that the guard has stood down by then.
-  useEffect(() => {
-    if (savedId) router.dismissTo(`/agency/vehicles/${savedId}`);
-  }, [savedId]);
-
-  const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <FieldNote
-        error={Object.keys(formState.errors).length > 0 ? t('fleet.form.hasErrors') : undefined}
-        hint={isUploading ? t('fleet.form.waitForPhotos') : undefined}
-      />
-      <Button label={t('common.save')} busy={busy} disabled={isUploading} onPress={submit} />
-    </>
+  const choice = (name: keyof typeof CHOICES): ReactNode => (
+    <ChoiceField
+      control={control}
+      name={name}
+      label={t(`fleet.field.${name}`)}
+      choices={CHOICES[name]}
+      labelOf={(value) => t(`rental.${name}.${value}` as TextKey)}
+    />
   );
+  const pair = (names: ('year' | 'seats' | 'weekPercent' | 'monthPercent')[], suffix?: string): ReactNode => (
+    <Inline gap="md" align="flex-start">
+      {names.map((name) => (
+        <Stack key={name} grow>
+          <FormField
+            control={control}
+            name={name}
+            label={t(`fleet.field.${name}`)}
+            inputMode="numeric"
+            suffix={suffix}
+          />
+        </Stack>
+      ))}
+    </Inline>
+  );
+
   return (
-    <Screen title={title} footer={footer}>
+    <FormScreen
+      title={title}
+      form={form}
+      isUploading={isUploading}
+      next={savedId === undefined ? undefined : `/agency/vehicles/${savedId}`}
+    >
       <Controller
         control={control}
         name="photos"
@@ -97,32 +116,29 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
           />
         )}
       />
-      <ChoiceField control={control} name="type" choices={VEHICLE_TYPES} labelOf={(type) => t(`rental.type.${type}`)} />
+      {choice('type')}
       <NameField control={control} name="make" common={COMMON_MAKES} />
       <NameField control={control} name="model" common={commonModelsOf(make)} />
-      <Inline gap="md" align="flex-start">
-        {(['year', 'seats'] as const).map((name) => (
-          <Stack key={name} grow>
-            <FormField control={control} name={name} label={t(`fleet.field.${name}`)} inputMode="numeric" />
-          </Stack>
-        ))}
-      </Inline>
-      <ChoiceField
+      {pair(['year', 'seats'])}
+      <FormField
+        ltr
         control={control}
-        name="transmission"
-        choices={TRANSMISSIONS}
-        labelOf={(transmission) => t(`rental.transmission.${transmission}`)}
+        name="plate"
+        label={t('rental.reservation.plate')}
+        hint={t('fleet.form.plateHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
-      <ChoiceField control={control} name="fuel" choices={FUELS} labelOf={(fuel) => t(`rental.fuel.${fuel}`)} />
+      {choice('transmission')}
+      {choice('fuel')}
       <FormField control={control} name="description" label={t('fleet.field.description')} multiline />
-      <ChoiceField
-        control={control}
-        name="driverOption"
-        choices={DRIVER_OPTIONS}
-        labelOf={(option) => t(`rental.driverOption.${option}`)}
-      />
+      <Section title={t('rental.vehicle.price')} />
+      {choice('driverOption')}
       <AmountField control={control} name="dayRateMRU" hint={t('fleet.form.priceHint')} />
-      {driverOption !== 'self' && <AmountField control={control} name="driverDayRateMRU" />}
+      {driverOption !== 'self' && (
+        <AmountField control={control} name="driverDayRateMRU" hint={t('fleet.form.driverHint')} />
+      )}
+      {pair(['weekPercent', 'monthPercent'], '%')}
       <AmountField control={control} name="depositMRU" hint={t('fleet.form.depositHint')} />
       <Controller
         control={control}
@@ -136,7 +152,10 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
           />
         )}
       />
-      <LeaveGuard when={(formState.isDirty || isUploading) && !savedId} />
-    </Screen>
+      <Section title={t('rental.terms.title')} />
+      <FormProvider {...form}>
+        <TermsFields />
+      </FormProvider>
+    </FormScreen>
   );
 }

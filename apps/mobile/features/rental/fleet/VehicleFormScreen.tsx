@@ -1,40 +1,35 @@
-import { createVehicle, editVehicle, getFleetVehicle, listFleet } from '@intercity/core/contract/rental/vehicles';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
-import { BLANK_VEHICLE, draftOf } from './vehicle-draft';
+import { LoadingForm } from './FormScreen';
+import { useCreateVehicle, useEditVehicle, useFleetVehicle, useUsualTerms } from './queries';
+import { blankDraft, draftOf } from './vehicle-draft';
 import { VehicleForm } from './VehicleForm';
 
 function NewVehicle(): ReactNode {
-  const t = useT();
-  const create = useApiMutation(createVehicle, { invalidates: [listFleet] });
-  return <VehicleForm title={t('fleet.add')} initial={BLANK_VEHICLE} save={(body) => create.mutateAsync({ body })} />;
-}
-
-function EditVehicle({ id }: { id: string }): ReactNode {
-  const t = useT();
-  const vehicle = useApiQuery(getFleetVehicle, { params: { id } });
-  const edit = useApiMutation(editVehicle, { invalidates: [listFleet, getFleetVehicle] });
-  const title = t('fleet.edit');
-  if (vehicle.data)
-    return (
-      <VehicleForm
-        title={title}
-        initial={draftOf(vehicle.data)}
-        save={(_all, changed) => edit.mutateAsync({ params: { id }, body: changed })}
-      />
-    );
+  const title = useT()('fleet.add');
+  const usual = useUsualTerms();
+  const create = useCreateVehicle();
+  if (!usual.data) return <LoadingForm title={title} query={usual} />;
   return (
-    <Screen title={title}>
-      <QueryView query={vehicle}>{() => null}</QueryView>
-    </Screen>
+    <VehicleForm title={title} initial={blankDraft(usual.data.terms)} save={(body) => create.mutateAsync({ body })} />
   );
 }
 
-/** One route for both, since the web build puts whatever two routes share into the first screen. */
+function EditVehicle({ id }: { id: string }): ReactNode {
+  const title = useT()('fleet.edit');
+  const vehicle = useFleetVehicle(id);
+  const edit = useEditVehicle();
+  if (!vehicle.data) return <LoadingForm title={title} query={vehicle} />;
+  return (
+    <VehicleForm
+      title={title}
+      initial={draftOf(vehicle.data)}
+      save={(_all, changed) => edit.mutateAsync({ params: { id }, body: changed })}
+    />
+  );
+}
+
 export function VehicleFormScreen(): ReactNode {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   return vehicleId === undefined ? <NewVehicle /> : <EditVehicle id={vehicleId} />;

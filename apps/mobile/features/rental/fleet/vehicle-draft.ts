@@ -1,33 +1,19 @@
-import { vehicleFields, type Vehicle, type VehicleFields } from '@intercity/core/contract/rental/vehicles';
+import type { Terms } from '@intercity/core/contract/rental/terms';
+import type { FleetVehicle, VehicleFields } from '@intercity/core/contract/rental/vehicles';
+import { termsDraftOf, termsInputOf, type TermsDraft } from './terms-draft';
 
-export interface VehicleDraft extends Pick<
-  Vehicle,
-  | 'photos'
-  | 'city'
-  | 'make'
-  | 'model'
-  | 'description'
-  | 'driverOption'
-  | 'dayRateMRU'
-  | 'driverDayRateMRU'
-  | 'depositMRU'
-  | 'instantBooking'
-> {
-  type: string;
-  transmission: string;
-  fuel: string;
-  year: string;
-  seats: string;
-}
+type Typed = Exclude<keyof VehicleFields, 'photos' | 'instantBooking' | 'terms'>;
+export type VehicleDraft = Record<Typed, string> &
+  Pick<FleetVehicle, 'photos' | 'instantBooking'> & { terms: TermsDraft };
 
-export const BLANK_VEHICLE: VehicleDraft = {
-  photos: [],
+const BLANK_TEXTS: Record<Typed, string> = {
   city: '',
   type: '',
   make: '',
   model: '',
   year: '',
   seats: '',
+  plate: '',
   transmission: '',
   fuel: '',
   description: '',
@@ -35,11 +21,23 @@ export const BLANK_VEHICLE: VehicleDraft = {
   dayRateMRU: '',
   driverDayRateMRU: '',
   depositMRU: '',
-  instantBooking: false,
+  weekPercent: '',
+  monthPercent: '',
 };
 
-export function draftOf(vehicle: Vehicle): VehicleDraft {
-  return { ...vehicleFields.parse(vehicle), year: String(vehicle.year), seats: String(vehicle.seats) };
+export function blankDraft(usualTerms: Terms): VehicleDraft {
+  return { ...BLANK_TEXTS, photos: [], instantBooking: false, terms: termsDraftOf(usualTerms) };
+}
+
+export function draftOf(vehicle: FleetVehicle): VehicleDraft {
+  const { photos, instantBooking, terms, driverOption, driverDayRateMRU } = vehicle;
+  const texts = (Object.keys(BLANK_TEXTS) as Typed[]).map((name) => [name, String(vehicle[name] || '')] as const);
+  return {
+    ...{ ...BLANK_TEXTS, ...Object.fromEntries(texts), photos, instantBooking },
+    // So that a vehicle which gains a driver is asked for the rate, and does not offer one for nothing.
+    driverDayRateMRU: driverOption === 'self' ? '' : driverDayRateMRU,
+    terms: termsDraftOf(terms),
+  };
 }
 
 export function inputOf(draft: VehicleDraft): unknown {
@@ -47,14 +45,8 @@ export function inputOf(draft: VehicleDraft): unknown {
     ...draft,
     driverDayRateMRU: draft.driverOption === 'self' ? undefined : draft.driverDayRateMRU,
     depositMRU: draft.depositMRU.trim() || undefined,
+    weekPercent: draft.weekPercent.trim() || undefined,
+    monthPercent: draft.monthPercent.trim() || undefined,
+    terms: termsInputOf(draft.terms),
   };
-}
-
-export function changedFields(
-  fields: VehicleFields,
-  draft: VehicleDraft,
-  opened: VehicleDraft,
-): Partial<VehicleFields> {
-  const isChanged = (name: keyof VehicleDraft): boolean => String(draft[name]) !== String(opened[name]);
-  return Object.fromEntries(Object.entries(fields).filter(([name]) => isChanged(name as keyof VehicleDraft)));
 }

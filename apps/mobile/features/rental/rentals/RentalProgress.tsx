@@ -1,6 +1,7 @@
 import type { OrderStatus } from '@intercity/core/contract/sales/orders';
 import type { Rental } from '@intercity/core/contract/rental/rentals';
-import { compareAmounts } from '@intercity/core/rules/money';
+import { lateHourPrice } from '@intercity/core/rules/rental/extras';
+import { isOut, isReturnOverdue } from '@intercity/core/rules/rental/steps';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -9,8 +10,11 @@ import { Hero } from '@/components/Hero';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius } from '@/components/tokens';
+import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { unitPrice } from '../terms/term-words';
+import { RentalEnding } from './RentalEnding';
 
 /** Each step, with the status that a rental has once the step is done. */
 const STEPS = [
@@ -21,31 +25,23 @@ const STEPS = [
   { name: 'returned', status: 'returned' },
 ] as const satisfies { name: string; status: OrderStatus }[];
 
-function Ended({ rental: { status, endedBy, paymentId, refundedMRU } }: { rental: Rental }): ReactNode {
+/** The vehicle is overdue, or still out after its rental was closed. */
+function BringItBack({ rental }: { rental: Rental }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const refusal = endedBy === 'deadline' ? 'unanswered' : 'declined';
-  const cause = status === 'declined' ? refusal : (endedBy ?? 'support');
-  const money =
-    compareAmounts(refundedMRU, '0') > 0
-      ? t('rental.reservation.refunded', { amount: format.money(refundedMRU) })
-      : t(paymentId ? 'rental.reservation.seeReceipt' : 'rental.reservation.nothingCharged');
-  return (
-    <Banner
-      tone={cause === 'traveller' ? 'neutral' : 'danger'}
-      title={t(`rental.reservation.ended.${cause}`)}
-      message={money}
-    />
-  );
+  const amount = unitPrice(lateHourPrice(rental.vehicle, rental.withDriver), t, format);
+  if (!isReturnOverdue(rental, useNow()))
+    return rental.ending && <Banner tone="warning" message={t('rental.reservation.stillOut')} />;
+  const message = t('rental.reservation.overdueHint', { when: format.dayTime(rental.end), amount });
+  return <Banner tone="danger" title={t('rental.reservation.overdue')} message={message} />;
 }
 
-/** Where a rental stands, and what comes next. */
-export function RentalProgress({ rental }: { rental: Rental }): ReactNode {
+function Steps({ rental }: { rental: Rental }): ReactNode {
   const t = useT();
   const format = useFormat();
   const reached = STEPS.findIndex(({ status }) => status === rental.status);
   const step = STEPS[reached];
-  if (!step) return <Ended rental={rental} />;
+  if (!step) return <RentalEnding side="renter" rental={rental} />;
   const when = format.dayTime(step.status === 'active' ? rental.end : rental.start);
   return (
     <Hero>
@@ -83,6 +79,16 @@ export function RentalProgress({ rental }: { rental: Rental }): ReactNode {
         ))}
       </Inline>
     </Hero>
+  );
+}
+
+/** Where a rental stands, and what comes next. */
+export function RentalProgress({ rental }: { rental: Rental }): ReactNode {
+  return (
+    <>
+      {isOut(rental) && <BringItBack rental={rental} />}
+      <Steps rental={rental} />
+    </>
   );
 }
 

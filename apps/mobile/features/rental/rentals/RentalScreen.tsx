@@ -1,6 +1,6 @@
-import { cancelRental, getRental, type Rental } from '@intercity/core/contract/rental/rentals';
-import { router, useLocalSearchParams } from 'expo-router';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { cancelRental, type Rental } from '@intercity/core/contract/rental/rentals';
+import { isOut, waitingExtension } from '@intercity/core/rules/rental/steps';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -8,48 +8,64 @@ import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { CancelOrder, HelpAction, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
-import { useApiQuery } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { Section } from '@/components/Section';
+import { CallRow, CancelOrder, HelpAction, orderHref, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
-import { AgencyCard } from '../search/AgencyCard';
-import { RentalPrice } from '../search/RentalPrice';
+import { HandoverRecord } from '../handover/HandoverRecord';
+import { OutingNote } from '../terms/Destination';
+import { TermsCard } from '../terms/TermsCard';
+import { AgencyCard } from '../vehicle/AgencyCard';
+import { wishParams } from '../vehicle/choice';
+import { RentalPrice } from '../vehicle/RentalPrice';
+import { ExtendAction, LatestExtension, PaidExtensions } from './Extensions';
+import { useRental } from './queries';
 import { RentalProgress } from './RentalProgress';
 import { RentalSummary } from './RentalSummary';
 
-const WAITING_POLL_MS = 5000;
-const POLL_MS = 30_000;
+function Driver({ rental: { driverName, driverPhone } }: { rental: Rental }): ReactNode {
+  const t = useT();
+  if (driverName === null) return <Row flat icon={UserRound} title={t('rental.reservation.driverToCome')} />;
+  return (
+    <>
+      <Row flat icon={UserRound} title={driverName} subtitle={t('rental.reservation.driver')} />
+      {driverPhone !== null && <CallRow flat name={driverName} phone={driverPhone} />}
+    </>
+  );
+}
 
 function Reservation({ rental, Notice, Related }: OrderSlots<Rental> & { rental: Rental }): ReactNode {
   const t = useT();
-  const format = useFormat();
-  const { vehicle, city, withDriver, driverName, paymentId } = rental;
+  const { vehicle, city, withDriver } = rental;
+  const firstBought = { start: rental.start, end: rental.extensions[0]?.startsAt ?? rental.end };
   return (
     <>
       <Notice orderId={rental.id} />
       <RentalProgress rental={rental} />
+      <LatestExtension rental={rental} />
+      {rental.returned && <HandoverRecord rentalId={rental.id} handover={rental} />}
       <ReviewAction order={rental} />
-      <RentalSummary vehicle={vehicle} city={city} withDriver={withDriver} period={rental} />
+      <RentalSummary vehicle={vehicle} city={city} withDriver={withDriver} period={rental} plate={vehicle.plate}>
+        <ExtendAction rental={rental} />
+      </RentalSummary>
       <AgencyCard agency={vehicle.agency} city={city}>
-        {withDriver && rental.endedBy === null && (
-          <Row
-            flat
-            icon={UserRound}
-            title={driverName ?? t('rental.reservation.driverToCome')}
-            subtitle={driverName ? t('rental.reservation.driver') : undefined}
-          />
-        )}
+        {withDriver && rental.endedBy === null && <Driver rental={rental} />}
       </AgencyCard>
-      <RentalPrice price={rental} period={rental} depositMRU={rental.depositMRU} />
+      {isOut(rental) && <HandoverRecord rentalId={rental.id} handover={rental} />}
+      <Section title={t('rental.terms.title')}>
+        <OutingNote {...rental} terms={vehicle.terms} />
+        <TermsCard vehicle={vehicle} withDriver={withDriver} />
+      </Section>
+      <Section title={t('rental.vehicle.price')}>
+        <RentalPrice price={rental} period={firstBought} depositMRU={rental.depositMRU} />
+        <PaidExtensions rental={rental} />
+      </Section>
       <Card gap="sm">
-        {paymentId && (
+        {rental.paymentId && (
           <Row
             flat
-            icon={ReceiptText}
             title={t('checkout.receipt.title')}
-            subtitle={format.money(rental.totalMRU)}
-            onPress={() => router.push({ pathname: '/traveller/receipt/[id]', params: { id: paymentId } })}
+            onPress={() => router.push(`/traveller/receipt/${String(rental.paymentId)}`)}
           />
         )}
         <HelpAction flat orderId={rental.id} />
@@ -60,10 +76,14 @@ function Reservation({ rental, Notice, Related }: OrderSlots<Rental> & { rental:
   );
 }
 
-function FindAnother({ rental: { id, city, start, end, withDriver } }: { rental: Rental }): ReactNode {
+/** The same search, without a vehicle that its agency would not or could not give. */
+function FindAnother({ rental }: { rental: Rental }): ReactNode {
   const t = useT();
   const isOnline = useOnline();
-  const params = { city, start, end, withDriver: String(withDriver), from: id };
+  const { id, city, withDriver, destination, ending } = rental;
+  const isRefused = ending === 'declined' || ending === 'unanswered' || ending === 'agency_cancelled';
+  const wish = wishParams({ period: rental, withDriver, destination: destination ?? undefined, from: id });
+  const params = { city, ...wish, ...(isRefused && { except: rental.vehicleId }) };
   return (
     <Button
       label={t('rental.reservation.findAnother')}
@@ -73,23 +93,19 @@ function FindAnother({ rental: { id, city, start, end, withDriver } }: { rental:
   );
 }
 
+function nextStep(rental: Rental): ReactNode {
+  const toPay = [rental, waitingExtension(rental)].find((order) => order?.status === 'pending_payment');
+  if (toPay) return <PayOrder order={toPay} />;
+  return rental.ending && !isOut(rental) && <FindAnother rental={rental} />;
+}
+
 export function RentalScreen(slots: OrderSlots<Rental>): ReactNode {
   const t = useT();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(
-    getRental,
-    { params: { id } },
-    { keep: true, poll: (answer) => (answer?.expiresAt ? WAITING_POLL_MS : POLL_MS) },
-  );
+  const query = useRental(useLocalSearchParams<{ id: string }>().id);
   const rental = query.data;
-  const nextStep =
-    rental?.status === 'pending_payment' ? (
-      <PayOrder order={rental} />
-    ) : (
-      rental?.endedBy && <FindAnother rental={rental} />
-    );
+  if (rental?.extendsId) return <Redirect href={orderHref({ kind: 'rental', id: rental.extendsId })} />;
   return (
-    <Screen title={t('rental.reservation.title')} footer={nextStep} onRefresh={query.refetch}>
+    <Screen title={t('rental.reservation.title')} footer={rental && nextStep(rental)} onRefresh={query.refetch}>
       <QueryView query={query}>{(loaded) => <Reservation rental={loaded} {...slots} />}</QueryView>
     </Screen>
   );

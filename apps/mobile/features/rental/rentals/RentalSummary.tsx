@@ -1,20 +1,28 @@
-import type { Rental } from '@intercity/core/contract/rental/rentals';
+import type { RentedVehicle } from '@intercity/core/contract/rental/rentals';
 import { titleWithYear, type Period } from '@intercity/core/rules/rental/rental';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
+import { KeyValue } from '@/components/KeyValue';
 import { Divider, Inline, Stack } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { radius } from '@/components/tokens';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { PeriodEnds } from '../search/PeriodEnds';
+import { PeriodEnds } from '../period/PeriodEnds';
 
-type Props = Pick<Rental, 'vehicle' | 'city' | 'withDriver'> & { period: Period };
+interface Props {
+  vehicle: Omit<RentedVehicle, 'plate'>;
+  city: string;
+  withDriver: boolean;
+  period: Period;
+  plate?: string | null;
+  children?: ReactNode;
+}
 
 /** What, where and when. */
-export function RentalSummary({ vehicle, city, withDriver, period }: Props): ReactNode {
+export function RentalSummary({ vehicle, city, withDriver, period, plate, children }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
@@ -29,12 +37,14 @@ export function RentalSummary({ vehicle, city, withDriver, period }: Props): Rea
             {format.town(city)} · {t(withDriver ? 'rental.withDriver' : 'rental.withoutDriver')}
           </Text>
           <Text variant="label" color="muted">
-            {vehicle.agency.name}
+            {format.company(vehicle.agency)}
           </Text>
         </Stack>
       </Inline>
+      {plate && <KeyValue label={t('rental.reservation.plate')} value={format.code(plate)} />}
       <Divider />
       <PeriodEnds period={period} />
+      {children}
     </Card>
   );
 }

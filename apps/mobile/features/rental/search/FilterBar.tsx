@@ -1,8 +1,10 @@
 import { VEHICLE_SORTS, type VehicleResults } from '@intercity/core/contract/rental/search';
 import { VEHICLE_TYPES } from '@intercity/core/contract/rental/vehicles';
+import { outingTo } from '@intercity/core/rules/rental/destination';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Flag from 'lucide-react-native/icons/flag';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
@@ -14,10 +16,12 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { roundTrip } from '../terms/Destination';
 import { FilterSheet } from './FilterSheet';
 import { activeLabel } from './option-label';
 import { activeFilters, clearFilters, toggleFilter, type RouteSearch } from './route-search';
-import { TYPE_ICONS } from './vehicle-icons';
+import { TERM_FILTERS } from './TermFilters';
+import { TYPE_ICONS } from '../vehicle/vehicle-icons';
 
 interface Props {
   search: RouteSearch;
@@ -27,6 +31,7 @@ interface Props {
 const SHORTCUTS = [
   ...VEHICLE_TYPES.map((type) => ({ name: 'type' as const, value: type, icon: TYPE_ICONS[type] })),
   { name: 'withDriver' as const, value: 'true', icon: UserRound },
+  ...TERM_FILTERS,
 ];
 
 /** The active filters, each removable, and then the usual ones that are still a tap away. */
@@ -48,6 +53,21 @@ function FilterChips({ search: { chosen }, query }: Props): ReactNode {
   ));
 }
 
+function DestinationChip({ city, destination }: RouteSearch): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const outing = outingTo(destination, { city, terms: {} }, 1);
+  if (!outing) return null;
+  return (
+    <Chip
+      removable
+      icon={Flag}
+      label={roundTrip(outing, t, format)}
+      onPress={() => router.setParams({ destination: undefined })}
+    />
+  );
+}
+
 export function FilterBar({ search, query }: Props): ReactNode {
   const t = useT();
   const [sheet, setSheet] = useState<'filters' | 'sort' | null>(null);
@@ -62,6 +82,7 @@ export function FilterBar({ search, query }: Props): ReactNode {
           count={activeCount || undefined}
           onPress={() => setSheet('filters')}
         />
+        <DestinationChip {...search} />
         <FilterChips search={search} query={query} />
       </Strip>
       <Inline wrap justify="space-between" style={{ rowGap: 0 }}>
@@ -77,7 +98,7 @@ export function FilterBar({ search, query }: Props): ReactNode {
           onPress={() => setSheet('sort')}
         />
       </Inline>
-      {sheet === 'filters' && <FilterSheet chosen={search.chosen} query={query} onClose={close} />}
+      {sheet === 'filters' && <FilterSheet search={search} query={query} onClose={close} />}
       <Sheet visible={sheet === 'sort'} title={t('rental.sort.title')} onClose={close}>
         <Stack gap="xs" role="radiogroup" aria-label={t('rental.sort.title')}>
           {VEHICLE_SORTS.map((sort) => (

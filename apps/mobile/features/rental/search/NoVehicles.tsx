@@ -1,11 +1,17 @@
 import type { VehicleResults } from '@intercity/core/contract/rental/search';
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Empty } from '@/components/Empty';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { space } from '@/components/tokens';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { kilometres } from '../terms/term-words';
 import { activeLabel } from './option-label';
 import { activeFilters, clearFilters, setFilters, type Chosen } from './route-search';
 
@@ -15,8 +21,23 @@ interface Props {
   onChangeSearch: () => void;
 }
 
+function NearbyTown({ city, km, count, passFilters }: VehicleResults['nearbyTowns'][number]): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const facts = [
+    kilometres(km, t, format),
+    t('rental.vehicles', { count }),
+    ...(passFilters ? [] : [t('rental.empty.unfiltered')]),
+  ];
+  const open = (): void => {
+    if (!passFilters) clearFilters();
+    router.setParams({ city });
+  };
+  return <Row icon={MapPin} title={format.town(city)} subtitle={facts.join(' · ')} onPress={open} />;
+}
+
 /** Names the one change that brings the most back, and makes it in one tap. */
-export function NoVehicles({ results: { relaxation, facets }, chosen, onChangeSearch }: Props): ReactNode {
+export function NoVehicles({ results: { relaxation, facets, nearbyTowns }, chosen, onChangeSearch }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const look = { icon: SearchX, title: t('rental.empty.title') };
@@ -46,17 +67,24 @@ export function NoVehicles({ results: { relaxation, facets }, chosen, onChangeSe
       />
     );
   }
-  return activeFilters(chosen).length > 0 ? (
-    <Empty
-      {...look}
-      message={t('rental.empty.filtered')}
-      action={{ label: t('rental.filters.clear'), onPress: clearFilters }}
-    />
-  ) : (
-    <Empty
-      {...look}
-      message={t('rental.empty.town')}
-      action={{ label: t('rental.search.change'), onPress: onChangeSearch }}
-    />
+  // A town with vehicles has makes to offer, whatever the filters.
+  const wayOut =
+    activeFilters(chosen).length > 0 && facets.make.length > 0
+      ? { message: t('rental.empty.filtered'), action: { label: t('rental.filters.clear'), onPress: clearFilters } }
+      : {
+          message: t(facets.make.length > 0 ? 'rental.empty.town' : 'rental.empty.noAgency'),
+          action: { label: t('rental.search.change'), onPress: onChangeSearch },
+        };
+  return (
+    <ScrollView contentContainerStyle={{ paddingBottom: space.xxl }}>
+      <Empty {...look} {...wayOut} />
+      {nearbyTowns.length > 0 && (
+        <Section title={t('rental.empty.nearby')}>
+          {nearbyTowns.map((town) => (
+            <NearbyTown key={town.city} {...town} />
+          ))}
+        </Section>
+      )}
+    </ScrollView>
   );
 }

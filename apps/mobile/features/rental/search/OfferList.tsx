@@ -1,15 +1,16 @@
-import { getVehicle, type VehicleOffer, type VehicleResults } from '@intercity/core/contract/rental/search';
+import type { VehicleOffer, VehicleResults } from '@intercity/core/contract/rental/search';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import type { ComparePicks } from '@/components/ComparePicks';
 import { Stack } from '@/components/Layout';
 import { opacity, space } from '@/components/tokens';
-import { prefetch } from '@/lib/api/hooks';
 import { useT } from '@/lib/i18n/language';
+import { openVehicle } from '../vehicle/choice';
 import { OfferCard } from './OfferCard';
 import type { RouteSearch } from './route-search';
 
@@ -17,9 +18,10 @@ interface Props {
   query: UseInfiniteQueryResult<VehicleResults>;
   results: VehicleResults;
   search: RouteSearch;
+  picks: ComparePicks;
 }
 
-export function OfferList({ query, results, search }: Props): ReactNode {
+export function OfferList({ query, results, search, picks }: Props): ReactNode {
   const t = useT();
   const list = useRef<FlashListRef<VehicleOffer>>(null);
   const isFocused = useIsFocused();
@@ -29,11 +31,7 @@ export function OfferList({ query, results, search }: Props): ReactNode {
 
   const open = ({ id, withDriver }: VehicleOffer): void => {
     setOpenedId(id);
-    prefetch(getVehicle, { params: { id } });
-    router.push({
-      pathname: '/traveller/vehicles/[id]',
-      params: { id, ...search.period, withDriver: String(withDriver), ...(search.from && { from: search.from }) },
-    });
+    openVehicle(id, { ...search, withDriver });
   };
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   const footer = query.hasNextPage && (
@@ -53,7 +51,15 @@ export function OfferList({ query, results, search }: Props): ReactNode {
         data={results.items}
         initialScrollIndex={openedAt > 0 ? openedAt : undefined}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <OfferCard offer={item} days={results.days} onPress={() => open(item)} />}
+        renderItem={({ item }) => (
+          <OfferCard
+            offer={item}
+            days={results.days}
+            destination={search.destination}
+            picks={picks}
+            onPress={() => open(item)}
+          />
+        )}
         // A new order starts at the top, instead of following the card that was in view.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={query.hasNextPage && !query.isError ? loadMore : undefined}

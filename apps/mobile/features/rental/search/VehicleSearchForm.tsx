@@ -1,8 +1,7 @@
-import { periodProblem, type Period } from '@intercity/core/rules/rental/rental';
+import { periodProblem } from '@intercity/core/rules/rental/rental';
 import { MAX_PARTY_SIZE } from '@intercity/core/rules/party';
-import { dayOf, timeOf } from '@intercity/core/rules/time';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { Stepper } from '@/components/Stepper';
@@ -12,8 +11,8 @@ import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { openVehicles } from './open-vehicles';
-import { usePlannedPeriod } from './period';
-import { PeriodFields } from './PeriodFields';
+import { planPeriod, usePlannedPeriod } from '../period/period';
+import { PeriodFields } from '../period/PeriodFields';
 import { usePlannedTown } from './town';
 
 export function VehicleSearchForm(): ReactNode {
@@ -22,17 +21,7 @@ export function VehicleSearchForm(): ReactNode {
   const isOnline = useOnline();
   const { origin, partySize } = usePlan();
   const city = usePlannedTown();
-  const [times, setTimes] = useState<Partial<Period>>({});
-  const period = usePlannedPeriod(times);
-
-  const changePeriod = ({ start, end }: Period): void => {
-    // A time that was never touched keeps following the day.
-    setTimes({
-      start: timeOf(start) === timeOf(period.start) ? times.start : timeOf(start),
-      end: timeOf(end) === timeOf(period.end) ? times.end : timeOf(end),
-    });
-    changePlan({ day: dayOf(start), returnDay: dayOf(end) });
-  };
+  const period = usePlannedPeriod();
   const search = (): void => openVehicles({ city, ...period, ...(partySize > 1 && { minSeats: partySize }) });
 
   return (
@@ -42,7 +31,7 @@ export function VehicleSearchForm(): ReactNode {
         value={city}
         onChange={(town) => changePlan({ destination: town === origin ? null : town })}
       />
-      <PeriodFields value={period} onChange={changePeriod} />
+      <PeriodFields value={period} onChange={(chosen) => planPeriod(period, chosen)} />
       <Stepper
         label={t('rental.search.party')}
         value={partySize}

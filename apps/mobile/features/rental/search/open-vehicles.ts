@@ -1,7 +1,6 @@
-import { searchVehicles } from '@intercity/core/contract/rental/search';
 import type { Period } from '@intercity/core/rules/rental/rental';
 import { router } from 'expo-router';
-import { prefetchPages } from '@/lib/api/hooks';
+import { prefetchVehicleSearch } from './queries';
 
 interface Wanted extends Period {
   city: string;
@@ -13,6 +12,6 @@ interface Wanted extends Period {
 
 export function openVehicles({ from, minSeats, ...wanted }: Wanted): void {
   const search = { ...wanted, ...(minSeats && { minSeats: String(minSeats) }) };
-  prefetchPages(searchVehicles, { query: { ...search, sort: 'total' } });
+  prefetchVehicleSearch({ ...search, sort: 'total' });
   router.push({ pathname: '/traveller/vehicles', params: { ...search, ...(from && { from }) } });
 }

@@ -6,7 +6,7 @@ import type { TextKey } from '@/locales/translator';
 type Option = Omit<FacetOption, 'count'>;
 
 /** An option in the filter sheet, under its filter's name. */
-export function optionLabel(name: FilterName, { value, label }: Option, t: Translate, format: Format): string {
+export function optionLabel(name: FilterName, { value, label, labelAr }: Option, t: Translate, format: Format): string {
   switch (name) {
     case 'type':
     case 'transmission':
@@ -14,13 +14,25 @@ export function optionLabel(name: FilterName, { value, label }: Option, t: Trans
       return t(`rental.${name}.${value}` as TextKey);
     case 'make':
     case 'model':
-      return value;
+      return label ?? value;
+    case 'outOfTown':
+    case 'offRoad':
+    case 'unlimitedKm':
+      return t(`rental.filters.${name}.${value === 'true'}`);
+    case 'insurance':
+    case 'fuelPolicy':
+      return t(`rental.terms.${name}.${value}` as TextKey);
+    case 'renterAge':
+      return t('rental.terms.age', { age: value });
+    case 'maxDeposit':
+      return value === '0' ? t('rental.deposit.none') : format.money(value);
     case 'agency':
-      return label ?? t('rental.filters.name.agency');
+      return format.company({ name: label ?? t('rental.filters.name.agency'), nameAr: labelAr });
     case 'withDriver':
       return t(value === 'true' ? 'rental.withDriver' : 'rental.withoutDriver');
     case 'instantBooking':
       return t(value === 'true' ? 'rental.instant' : 'rental.filters.onRequest');
+    case 'minKmPerDay':
     case 'minSeats':
     case 'minYear':
       return format.code(`${value}+`);
@@ -47,6 +59,14 @@ export function activeLabel(
     case 'minPrice':
     case 'maxPrice':
       return t('rental.perDay', { amount: t(`rental.filters.${name}`, { amount: format.money(value) }) });
+    case 'minKmPerDay':
+    case 'renterAge':
+    case 'fuelPolicy':
+    case 'maxDeposit':
+      return t('rental.filters.named', {
+        name: t(`rental.filters.name.${name}`),
+        value: optionLabel(name, { value }, t, format),
+      });
     default:
       return optionLabel(name, facets?.[name].find((option) => option.value === value) ?? { value }, t, format);
   }

@@ -1,3 +1,4 @@
+import { idInput } from '@intercity/core/contract/fields';
 import {
   FILTER_NAMES,
   VEHICLE_SORTS,
@@ -6,28 +7,35 @@ import {
   type FilterName,
   type VehicleSort,
 } from '@intercity/core/contract/rental/search';
-import type { Period } from '@intercity/core/rules/rental/rental';
 import { readTown } from '@intercity/core/rules/towns';
-import { readMake, readModel } from '@intercity/core/rules/rental/vehicle-names';
+import { asFilterValue, readMake, readModel } from '@intercity/core/rules/rental/vehicle-names';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRoutePeriod } from './period';
+import { useWish, type Wish } from '../vehicle/choice';
 import { usePlannedTown } from './town';
 
 // The search lives in the route's parameters and nowhere else, so Back and links keep it.
 
 export type Chosen = Record<FilterName, string[]>;
-type Params = Partial<Record<FilterName | 'city' | 'start' | 'end' | 'sort' | 'from', string>>;
+type Params = Partial<Record<FilterName | 'city' | 'sort' | 'except', string>>;
 
-export interface RouteSearch {
+export interface RouteSearch extends Wish {
   city: string;
-  period: Period;
   sort: VehicleSort;
   chosen: Chosen;
-  /** The order that this rental continues. */
-  from?: string;
+  /** A vehicle to leave out. */
+  except?: string;
 }
 
-const TAKE_SEVERAL: readonly FilterName[] = ['type', 'make', 'model', 'transmission', 'fuel', 'agency'];
+const TAKE_SEVERAL: readonly FilterName[] = [
+  'type',
+  'make',
+  'model',
+  'transmission',
+  'fuel',
+  'agency',
+  'insurance',
+  'fuelPolicy',
+];
 
 /** A link's values as the server's options spell them. Those that cannot be read are left out. */
 export function readValues(name: FilterName, param: string | string[] = ''): string[] {
@@ -35,7 +43,7 @@ export function readValues(name: FilterName, param: string | string[] = ''): str
   const values = typed.flatMap((value) => {
     const read = String(vehicleFilters.shape[name].safeParse(value).data ?? '');
     if (read === '') return [];
-    return name === 'make' ? readMake(value).name : name === 'model' ? readModel(value).name : read;
+    return asFilterValue(name === 'make' ? readMake(value).name : name === 'model' ? readModel(value).name : read);
   });
   return [...new Set(values)];
 }
@@ -44,11 +52,11 @@ export function useRouteSearch(): RouteSearch {
   const params: Params = useLocalSearchParams();
   const plannedTown = usePlannedTown();
   return {
+    ...useWish(),
     city: readTown(String(params.city)) ?? plannedTown,
-    period: useRoutePeriod(params),
     sort: VEHICLE_SORTS.find((sort) => sort === params.sort) ?? 'total',
     chosen: Object.fromEntries(FILTER_NAMES.map((name) => [name, readValues(name, params[name])])) as Chosen,
-    from: params.from,
+    except: idInput.safeParse(params.except).data,
   };
 }
 

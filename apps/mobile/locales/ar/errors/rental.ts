@@ -10,4 +10,12 @@ export const rentalErrorTexts: Record<keyof typeof rentalErrors, string> = {
   rental_without_driver: 'هذا الحجز من دون سائق.',
   vehicle_unavailable: 'هذه المركبة غير متاحة في جزء من هذه الفترة. اختر تواريخ أخرى.',
   vehicle_has_rentals: 'لهذه المركبة حجوزات قادمة، فلا يمكن تغيير مدينتها الآن.',
+  pickup_too_early: 'يبدأ التسليم قبل 24 ساعة من بداية الإيجار.',
+  pickup_too_late: 'انتهت مدة هذا الإيجار، فلم يعد تسليم المركبة ممكنًا.',
+  vehicle_still_out: 'المركبة مع مستأجر آخر. سجّل إرجاعها أولًا.',
+  vehicle_promised: 'لهذه المركبة حجز آخر قبل بداية هذا الإيجار.',
+  no_show_too_early: 'لم يبدأ الإيجار بعد، وقد يحضر المستأجر.',
+  not_extendable: 'لا يُمدَّد إلا إيجار مدفوع لم ينتهِ بعد.',
+  extension_not_later: 'اختر موعد إرجاع بعد الموعد الحالي.',
+  extension_waiting: 'يوجد تمديد معلّق. ادفعه أو ألغِه أولًا.',
 };

@@ -8,4 +8,12 @@ export const rentalErrors = {
   rental_without_driver: [422, 'This rental was taken without a driver.'],
   vehicle_unavailable: [409, 'The vehicle is not free for the whole period.'],
   vehicle_has_rentals: [409, 'A vehicle cannot change town while it has rentals to come.'],
+  pickup_too_early: [409, 'Pick-up opens 24 hours before the rental starts.'],
+  pickup_too_late: [409, 'The rental has ended, so its vehicle can no longer be picked up.'],
+  vehicle_still_out: [409, 'Another renter has the vehicle. Mark its return first.'],
+  vehicle_promised: [409, 'Another rental has the vehicle before this one starts.'],
+  no_show_too_early: [409, 'A rental cannot be a no-show before it starts.'],
+  not_extendable: [409, 'Only a paid rental that is not over can be extended.'],
+  extension_not_later: [422, 'An extension must end after the rental does.'],
+  extension_waiting: [409, 'This rental already has an extension that waits for an answer or a payment.'],
 } as const;

@@ -14,9 +14,13 @@ import {
   lineInput,
   pageOf,
   pageQuery,
+  paragraphInput,
+  phoneInput,
+  townInput,
 } from '../fields';
 import { cancellationBody, journeyLink, order } from '../sales';
-import { vehicle } from './vehicles';
+import { handover, readingFields } from './handover';
+import { fleetVehicle } from './vehicles';
 
 const RENTAL_STATUSES = [
   'requested',
@@ -29,24 +33,58 @@ const RENTAL_STATUSES = [
 ] as const;
 export type RentalStatus = (typeof RENTAL_STATUSES)[number];
 
-export const rental = order.extend({
+export const MAX_NOTE_LENGTH = 500;
+
+/** Why it was declined or cancelled. `withdrawn` and `lapsed` were never paid, and `closed` is support's doing. */
+const ending = z.enum([
+  'unanswered',
+  'declined',
+  'withdrawn',
+  'lapsed',
+  'cancelled',
+  'cancelled_late',
+  'agency_cancelled',
+  'no_show',
+  'closed',
+]);
+export type RentalEnding = z.output<typeof ending>;
+
+const extension = order.extend({ ending: ending.nullable() });
+export type Extension = z.output<typeof extension>;
+
+/** As it stood at the request, apart from its agency. */
+const rentedVehicle = fleetVehicle.pick({
+  id: true,
+  agency: true,
+  type: true,
+  make: true,
+  model: true,
+  year: true,
+  transmission: true,
+  fuel: true,
+  seats: true,
+  photos: true,
+  description: true,
+  plate: true,
+  dayRateMRU: true,
+  driverDayRateMRU: true,
+  weekPercent: true,
+  monthPercent: true,
+  terms: true,
+});
+export type RentedVehicle = z.output<typeof rentedVehicle>;
+export const vehicleAsRented = rentedVehicle.omit({ id: true, agency: true });
+
+/** Its `end`, `keptMRU` and `cancellation` cover its paid extensions. Its lines and total are those of the first period. */
+export const rental = extension.extend({
+  ...handover.shape,
   kind: z.literal('rental'),
-  userId: id,
+  /** Null for a walk-in. */
+  userId: id.nullable(),
   /** The phone is null once the account is deleted. */
   renter: z.object({ name: z.string(), phone: z.string().nullable() }),
   vehicleId: id,
-  vehicle: vehicle.pick({
-    id: true,
-    agency: true,
-    type: true,
-    make: true,
-    model: true,
-    year: true,
-    transmission: true,
-    fuel: true,
-    seats: true,
-    photos: true,
-  }),
+  vehicle: rentedVehicle,
   /** Where it is collected and returned. */
   city: z.string(),
   start: instant,
@@ -54,8 +92,17 @@ export const rental = order.extend({
   days: z.int(),
   withDriver: z.boolean(),
   driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
   /** Paid at the agency, and no part of the total. */
   depositMRU: amount,
+  destination: z.string().nullable(),
+  note: z.string(),
+  /** What the agency has yet to give back to a walk-in. */
+  cashBackMRU: amount,
+  /** For an extension, the rental that it adds to. */
+  extendsId: id.nullable(),
+  /** The paid ones and the latest, oldest first. */
+  extensions: z.array(extension),
 });
 export type Rental = z.output<typeof rental>;
 
@@ -70,10 +117,24 @@ export const requestRental = defineCall({
     start: instantInput,
     end: instantInput,
     withDriver: flagInput,
+    destination: townInput.optional(),
+    note: paragraphInput(MAX_NOTE_LENGTH).optional(),
     usePoints: flagInput.default(true),
     /** With the total that the traveller was shown, the request is refused if the total is now another. */
     expectedTotalMRU: amountInput(0, 1e10).optional(),
   }),
+  response: rental,
+  status: 201,
+});
+
+export const extendRental = defineCall({
+  summary: 'Ask for more time, as a rental of its own to accept and pay; an agency extends a walk-in’s rental for cash',
+  method: 'POST',
+  path: '/rentals/:id/extensions',
+  access: 'signed_in',
+  level: 'clerk',
+  params: byId,
+  body: requestRental.body.pick({ end: true, usePoints: true, expectedTotalMRU: true }),
   response: rental,
   status: 201,
 });
@@ -92,6 +153,7 @@ export const getRental = defineCall({
   method: 'GET',
   path: '/rentals/:id',
   access: 'signed_in',
+  level: 'clerk',
   params: byId,
   response: rental,
 });
@@ -101,6 +163,7 @@ export const cancelRental = defineCall({
   method: 'POST',
   path: '/rentals/:id/cancel',
   access: 'signed_in',
+  level: 'clerk',
   params: byId,
   body: cancellationBody,
   response: rental,
@@ -111,6 +174,7 @@ export const listAgencyRentals = defineCall({
   method: 'GET',
   path: '/agency/rentals',
   access: ['agency_staff'],
+  level: 'clerk',
   query: z.object({
     ...pageQuery,
     status: commaListInput(choiceInput(RENTAL_STATUSES)).optional(),
@@ -119,7 +183,13 @@ export const listAgencyRentals = defineCall({
   response: pageOf(rental),
 });
 
-const agencyStep = { method: 'POST', access: ['agency_staff'], params: byId, response: rental } as const;
+const agencyStep = {
+  method: 'POST',
+  access: ['agency_staff'],
+  level: 'clerk',
+  params: byId,
+  response: rental,
+} as const;
 
 export const acceptRental = defineCall({
   ...agencyStep,
@@ -137,17 +207,38 @@ export const assignDriver = defineCall({
   ...agencyStep,
   summary: 'Name the driver of a rental that was taken with one',
   path: '/rentals/:id/driver',
-  body: z.object({ driverName: lineInput(80) }),
+  body: z.object({ driverName: lineInput(80), driverPhone: phoneInput.optional() }),
 });
 
 export const pickUpRental = defineCall({
   ...agencyStep,
-  summary: 'Mark a paid rental’s vehicle as collected',
+  summary: 'Mark a paid rental’s vehicle as collected, from 24 hours before its start until its end',
   path: '/rentals/:id/pickup',
+  body: readingFields,
+});
+
+export const undoPickUp = defineCall({
+  ...agencyStep,
+  summary: 'Undo a pick-up that was marked by mistake',
+  path: '/rentals/:id/undo-pickup',
 });
 
 export const returnRental = defineCall({
   ...agencyStep,
-  summary: 'Mark the vehicle as returned, which frees any dates that are left',
+  summary: 'Mark the vehicle as returned, which frees any dates that are left and works out the extras',
   path: '/rentals/:id/return',
+  /** `at` is for a vehicle that came back before it was marked. */
+  body: readingFields.extend({ at: instantInput.optional() }),
+});
+
+export const markNoShow = defineCall({
+  ...agencyStep,
+  summary: 'End a paid rental whose vehicle was not collected, with no refund',
+  path: '/rentals/:id/no-show',
+});
+
+export const recordCashBack = defineCall({
+  ...agencyStep,
+  summary: 'Record that a walk-in has had the refund that support granted',
+  path: '/rentals/:id/cash-back',
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { readMake, readModel } from '../../rules/rental/vehicle-names';
+import { readMake, readModel, type VehicleName } from '../../rules/rental/vehicle-names';
 import { defineCall } from '../call';
 import {
   amount,
@@ -18,28 +18,47 @@ import {
   townInput,
   wholeNumberInput,
 } from '../fields';
+import { organizationBadge } from '../identity';
+import { FUEL_POLICIES, INSURANCES } from './terms';
 import { FUELS, TRANSMISSIONS, vehicle, VEHICLE_TYPES } from './vehicles';
 
 export const VEHICLE_SORTS = ['total', 'rating', 'year', 'seats'] as const;
 export type VehicleSort = (typeof VEHICLE_SORTS)[number];
 
+/** The comma of "Patrol 4,2 D" is part of the name, and that of "208,308" is not, so a list is read both ways. */
+const namesInput = (read: (typed: string) => VehicleName): z.ZodType<string[], string> =>
+  z
+    .string()
+    .transform((text) => [...new Set(`${text},${text.replace(/(\d),(?=\d)/g, '$1.')}`.split(','))].join())
+    .pipe(commaListInput(lineInput(1000).transform((typed) => read(typed).key)));
+
 /** A vehicle passes a list if it has any of its values, and must pass every filter. Makes and models become their keys. */
 export const vehicleFilters = z
   .object({
     type: commaListInput(choiceInput(VEHICLE_TYPES)),
-    make: commaListInput(lineInput(40).transform((typed) => readMake(typed).key)),
-    model: commaListInput(lineInput(40).transform((typed) => readModel(typed).key)),
+    make: namesInput(readMake),
+    model: namesInput(readModel),
     transmission: commaListInput(choiceInput(TRANSMISSIONS)),
     fuel: commaListInput(choiceInput(FUELS)),
     agency: commaListInput(z.string().trim().pipe(idInput)),
     withDriver: flagInput,
     instantBooking: flagInput,
+    /** A vehicle that does not state a term passes none of that term's filters. */
+    outOfTown: flagInput,
+    offRoad: flagInput,
+    unlimitedKm: flagInput,
+    insurance: commaListInput(choiceInput(INSURANCES)),
+    fuelPolicy: commaListInput(choiceInput(FUEL_POLICIES)),
+    minKmPerDay: wholeNumberInput(1, 5000),
+    /** Keeps the vehicles that someone of this age may rent. */
+    renterAge: wholeNumberInput(16, 99),
     minSeats: wholeNumberInput(1, 100),
     minYear: wholeNumberInput(1950, 2100),
     minRating: amountInput(0, 5).transform(Number),
-    /** Per day, with the driver where one is taken. */
+    /** Per day, after the length discount, and with the driver where one is taken. */
     minPrice: amountInput(0).transform(Number),
     maxPrice: amountInput(0).transform(Number),
+    maxDeposit: amountInput(0).transform(Number),
   })
   .partial();
 export type VehicleFilters = z.output<typeof vehicleFilters>;
@@ -48,10 +67,10 @@ export type FilterName = z.output<typeof filterName>;
 export const FILTER_NAMES = filterName.options;
 
 const vehicleOffer = vehicle.omit({ agency: true, description: true, retired: true, createdAt: true }).extend({
-  agency: z.object({ id, name: z.string() }),
+  agency: organizationBadge,
   /** Whether the total includes a driver. */
   withDriver: z.boolean(),
-  /** For the whole period, before any loyalty discount. */
+  /** For the whole period, after the length discount and before any points. */
   totalMRU: amount,
 });
 export type VehicleOffer = z.output<typeof vehicleOffer>;
@@ -61,8 +80,9 @@ const facetOption = z.object({
   value: z.string(),
   /** The free vehicles that this value alone would give, with the other filters kept. */
   count: z.int(),
-  /** An agency's name. */
+  /** An agency's name, or a name whose comma the value cannot hold. */
   label: z.string().optional(),
+  labelAr: z.string().optional(),
   /** A model's make. */
   make: z.string().optional(),
 });
@@ -80,6 +100,8 @@ const vehicleResults = pageOf(vehicleOffer).extend({
   facets: z.record(filterName, z.array(facetOption)),
   /** When nothing is found: the one filter to drop, or shift of dates, that brings the most back. */
   relaxation: relaxation.nullable(),
+  /** When that brings nothing back either: the nearest towns with free vehicles, which pass the filters if any do. */
+  nearbyTowns: z.array(z.object({ city: z.string(), km: z.int(), count: z.int(), passFilters: z.boolean() })),
 });
 export type VehicleResults = z.output<typeof vehicleResults>;
 
@@ -95,6 +117,8 @@ export const searchVehicles = defineCall({
     sort: choiceInput([...VEHICLE_SORTS, 'price'])
       .transform((sort) => (sort === 'price' ? 'total' : sort))
       .default('total'),
+    /** A vehicle to leave out, such as one whose agency has just declined. */
+    except: idInput.optional(),
     cursor: pageQuery.cursor,
     limit: wholeNumberInput(1, 100).default(20),
   }),

@@ -1,11 +1,12 @@
 import * as z from 'zod';
-import { foldSpelling } from '../../rules/text';
+import { foldSpelling, latinDigits } from '../../rules/text';
 import { defineCall } from '../call';
 import {
   amount,
   amountInput,
   byId,
   choiceInput,
+  dayInput,
   done,
   flagInput,
   id,
@@ -13,6 +14,7 @@ import {
   instant,
   instantInput,
   lineInput,
+  optionalLineInput,
   pageOf,
   pageQuery,
   paragraphInput,
@@ -20,6 +22,7 @@ import {
   wholeNumberInput,
 } from '../fields';
 import { organization } from '../identity';
+import { termChanges, terms } from './terms';
 
 export const VEHICLE_TYPES = ['car', '4x4', 'van', 'bus'] as const;
 export const TRANSMISSIONS = ['manual', 'automatic'] as const;
@@ -46,6 +49,10 @@ export const vehicle = z.object({
   driverDayRateMRU: amount,
   driverOption: z.enum(DRIVER_OPTIONS),
   depositMRU: amount,
+  /** Taken off all the vehicle's days once a rental lasts 7, or 30. */
+  weekPercent: z.int(),
+  monthPercent: z.int(),
+  terms,
   instantBooking: z.boolean(),
   /** Takes no new request. */
   retired: z.boolean(),
@@ -56,6 +63,11 @@ export const vehicle = z.object({
 });
 export type Vehicle = z.output<typeof vehicle>;
 
+/** Only the agency and those who rent the vehicle see its plate. */
+export const fleetVehicle = vehicle.extend({ plate: z.string().nullable() });
+export type FleetVehicle = z.output<typeof fleetVehicle>;
+
+const MAX_LENGTH_PERCENT = 90;
 const nameInput = lineInput(40).refine((name) => name === '' || foldSpelling(name) !== '', 'invalid');
 
 // Without defaults, which in an edit would overwrite what it leaves out.
@@ -78,6 +90,12 @@ const givenFields = z.object({
   driverOption: choiceInput(DRIVER_OPTIONS),
   depositMRU: amountInput(0),
   instantBooking: flagInput,
+  plate: optionalLineInput(20)
+    .transform((typed) => latinDigits(typed).toUpperCase() || null)
+    .nullable(),
+  weekPercent: wholeNumberInput(0, MAX_LENGTH_PERCENT),
+  monthPercent: wholeNumberInput(0, MAX_LENGTH_PERCENT),
+  terms: termChanges,
 });
 
 export const vehicleFields = givenFields.extend({
@@ -86,6 +104,10 @@ export const vehicleFields = givenFields.extend({
   driverDayRateMRU: givenFields.shape.driverDayRateMRU.default('0'),
   depositMRU: givenFields.shape.depositMRU.default('0'),
   instantBooking: flagInput.default(false),
+  plate: givenFields.shape.plate.default(null),
+  weekPercent: givenFields.shape.weekPercent.default(0),
+  monthPercent: givenFields.shape.monthPercent.default(0),
+  terms: termChanges.default({}),
 });
 export type VehicleFields = z.output<typeof vehicleFields>;
 
@@ -104,6 +126,8 @@ export const vehicleBlock = z.object({
   end: instant,
   reason: z.enum(['reservation', 'maintenance']),
   rentalId: id.nullable(),
+  /** The rental's vehicle is not back, so `end` is 24 hours from now. */
+  overdue: z.literal(true).optional(),
 });
 export type VehicleBlock = z.output<typeof vehicleBlock>;
 
@@ -113,18 +137,18 @@ export const createVehicle = defineCall({
   path: '/vehicles',
   access: ['agency_staff'],
   body: vehicleFields,
-  response: vehicle,
+  response: fleetVehicle,
   status: 201,
 });
 
 export const editVehicle = defineCall({
-  summary: 'Change, retire or restore a vehicle; its rentals keep their prices',
+  summary: 'Change, retire or restore a vehicle; its rentals keep what they were made with',
   method: 'PATCH',
   path: '/vehicles/:id',
   access: ['agency_staff'],
   params: byId,
   body: vehicleChanges,
-  response: vehicle,
+  response: fleetVehicle,
 });
 
 export const listFleet = defineCall({
@@ -132,8 +156,9 @@ export const listFleet = defineCall({
   method: 'GET',
   path: '/fleet',
   access: ['agency_staff'],
+  level: 'clerk',
   query: z.object({ ...pageQuery, retired: flagInput.default(false) }),
-  response: pageOf(vehicle),
+  response: pageOf(fleetVehicle),
 });
 
 export const getFleetVehicle = defineCall({
@@ -141,12 +166,14 @@ export const getFleetVehicle = defineCall({
   method: 'GET',
   path: '/fleet/:id',
   access: ['agency_staff'],
+  level: 'clerk',
   params: byId,
-  response: vehicle.extend({ blocks: z.array(vehicleBlock) }),
+  response: fleetVehicle.extend({ blocks: z.array(vehicleBlock) }),
 });
 
 export const blockVehicle = defineCall({
-  summary: 'Block a period for maintenance; it includes its start and not its end',
+  summary:
+    'Block a half-open period. It joins the blocks that it overlaps, and whole days leave out a rental’s first or last hours',
   method: 'POST',
   path: '/vehicles/:id/blocks',
   access: ['agency_staff'],
@@ -167,4 +194,40 @@ export const unblockVehicle = defineCall({
   access: ['agency_staff'],
   params: byId.extend({ blockId: idInput }),
   response: done,
+});
+
+const calendarVehicle = fleetVehicle
+  .pick({ id: true, city: true, make: true, model: true, year: true, plate: true })
+  .extend({ blocks: z.array(vehicleBlock) });
+export type CalendarVehicle = z.output<typeof calendarVehicle>;
+
+export const getFleetCalendar = defineCall({
+  summary: 'The agency’s vehicles on offer, each with its blocks over some days',
+  method: 'GET',
+  path: '/agency/calendar',
+  access: ['agency_staff'],
+  level: 'clerk',
+  query: z.object({ ...pageQuery, from: dayInput, days: wholeNumberInput(1, 31).default(7) }),
+  response: pageOf(calendarVehicle),
+});
+
+export const getUsualTerms = defineCall({
+  summary: 'The terms that the agency’s form offers for a new vehicle',
+  method: 'GET',
+  path: '/agency/terms',
+  access: ['agency_staff'],
+  response: z.object({ terms }),
+});
+
+export const editUsualTerms = defineCall({
+  summary: 'Change the agency’s usual terms',
+  method: 'PATCH',
+  path: '/agency/terms',
+  access: ['agency_staff'],
+  body: z.object({
+    terms: termChanges,
+    /** Its vehicles take them too, except where one has a different term of its own. */
+    applyToFleet: flagInput.default(false),
+  }),
+  response: getUsualTerms.response,
 });

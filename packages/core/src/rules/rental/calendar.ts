@@ -1,7 +1,8 @@
 import { MAX_RENTAL_DAYS, overlaps, periodProblem, shiftPeriod, type Period } from './rental';
-import { instantAt, plusDays, type Day, type Instant } from '../time';
+import { dayOf, instantAt, plusDays, timeOf, type Day, type Instant } from '../time';
 
 const DAYS_PER_WEEK = 7;
+const SAME_DAY_ENDS = ['18:00', '23:59'];
 
 export function firstOfMonth(day: Day, monthsLater = 0): Day {
   const date = new Date(instantAt(day));
@@ -18,12 +19,15 @@ export function weeksOfMonth(day: Day): Day[][] {
     .map((monday) => Array.from({ length: DAYS_PER_WEEK }, (_, index) => plusDays(monday, index)));
 }
 
-/** `taken` must be in order and not overlap, as a vehicle's blocks are. */
+/** `taken` must be in order, as a vehicle's blocks are. */
 export function dayAvailability(day: Day, taken: readonly Period[]): 'free' | 'partly' | 'taken' {
   const whole = { start: instantAt(day), end: instantAt(plusDays(day, 1)) };
   const touching = taken.filter((period) => overlaps(period, whole));
   if (touching.length === 0) return 'free';
-  const firstFree = touching.reduce((reached, { start, end }) => (start <= reached ? end : reached), whole.start);
+  const firstFree = touching.reduce(
+    (reached, { start, end }) => (start <= reached && reached < end ? end : reached),
+    whole.start,
+  );
   return firstFree >= whole.end ? 'taken' : 'partly';
 }
 
@@ -33,4 +37,21 @@ export function nearestFreePeriod(wanted: Period, taken: readonly Period[], now:
     .flat()
     .map((days) => shiftPeriod(wanted, days))
     .find((period) => !periodProblem(period, now) && !taken.some((block) => overlaps(block, period)));
+}
+
+/** The return on a day, at the wished time. On the day of the pick-up, a time that is too early becomes the evening. */
+export function returnOn(day: Day, time: string, start: Instant): Instant {
+  const ends = [time, ...SAME_DAY_ENDS].map((each) => instantAt(day, each));
+  return ends.find((end) => end > start) ?? instantAt(day, time);
+}
+
+/** Whole days start once the rental that ends on the first is back, and stop when the one that starts on the last leaves. */
+export function fitBetween(wanted: Period, rentals: readonly Period[]): Period {
+  const isMidnight = (instant: Instant): boolean => timeOf(instant) === '00:00';
+  const [firstDay, lastDay] = [dayOf(wanted.start), plusDays(dayOf(wanted.end), -1)];
+  const before = rentals.find(({ start, end }) => start < wanted.start && dayOf(end) === firstDay);
+  const after = rentals.find(({ start, end }) => end > wanted.end && dayOf(start) === lastDay);
+  const start = before && isMidnight(wanted.start) ? before.end : wanted.start;
+  const end = after && isMidnight(wanted.end) && !isMidnight(after.start) ? after.start : wanted.end;
+  return start < end ? { start, end } : { start: wanted.start, end: wanted.end };
 }

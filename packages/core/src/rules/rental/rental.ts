@@ -1,6 +1,4 @@
-import type { PriceLine } from '../../contract/sales';
 import type { Vehicle } from '../../contract/rental/vehicles';
-import { priceLine } from '../sales';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, minutesBetween, plusMinutes, type Instant } from '../time';
 
 /** Half open: it includes its start and not its end. */
@@ -25,11 +23,15 @@ export function earliestRentalStart(now: Instant): Instant {
 
 export type PeriodProblem = 'rental_ends_before_start' | 'rental_starts_too_soon' | 'rental_too_long';
 
+/** For a walk-in or an extension, which need no notice. */
+export function lengthProblem(period: Period): PeriodProblem | null {
+  if (period.end <= period.start) return 'rental_ends_before_start';
+  return rentalDays(period) > MAX_RENTAL_DAYS ? 'rental_too_long' : null;
+}
+
 /** The rule that a period breaks, as its error code. */
 export function periodProblem(period: Period, now: Instant): PeriodProblem | null {
-  if (period.end <= period.start) return 'rental_ends_before_start';
-  if (period.start < earliestRentalStart(now)) return 'rental_starts_too_soon';
-  return rentalDays(period) > MAX_RENTAL_DAYS ? 'rental_too_long' : null;
+  return lengthProblem(period) ?? (period.start < earliestRentalStart(now) ? 'rental_starts_too_soon' : null);
 }
 
 export function overlaps(first: Period, second: Period): boolean {
@@ -40,10 +42,16 @@ export function shiftPeriod({ start, end }: Period, days: number): Period {
   return { start: plusMinutes(start, days * MINUTES_PER_DAY), end: plusMinutes(end, days * MINUTES_PER_DAY) };
 }
 
-/** The agency's deadline to answer, and then the traveller's to pay: two hours each, and never past the start. */
-export function rentalDeadline(now: Instant, start: Instant): Instant {
+/** The agency's deadline to answer, and then the traveller's to pay: two hours each, and never past the start, or an extension's end. */
+export function rentalDeadline(now: Instant, { start, end }: Period, isExtension = false): Instant {
   const deadline = plusMinutes(now, RESPONSE_MINUTES);
-  return deadline < start ? deadline : start;
+  const limit = isExtension ? end : start;
+  return deadline < limit ? deadline : limit;
+}
+
+/** A vehicle that is overdue cannot be rented before this time. */
+export function overdueUntil(now: Instant): Instant {
+  return plusMinutes(now, MINUTES_PER_DAY);
 }
 
 export function allowsDriverChoice({ driverOption }: Pick<Vehicle, 'driverOption'>, withDriver: boolean): boolean {
@@ -53,16 +61,6 @@ export function allowsDriverChoice({ driverOption }: Pick<Vehicle, 'driverOption
 /** The traveller's wish where the vehicle leaves a choice. Without a wish, the cheaper way. */
 export function takesDriver({ driverOption }: Pick<Vehicle, 'driverOption'>, wish = false): boolean {
   return driverOption === 'both' ? wish : driverOption === 'driver';
-}
-
-export function rentalCharges(
-  { dayRateMRU, driverDayRateMRU }: Pick<Vehicle, 'dayRateMRU' | 'driverDayRateMRU'>,
-  period: Period,
-  withDriver: boolean,
-): PriceLine[] {
-  const days = rentalDays(period);
-  const vehicle = priceLine('days', dayRateMRU, days);
-  return withDriver ? [vehicle, priceLine('driver', driverDayRateMRU, days)] : [vehicle];
 }
 
 /** "Toyota Hilux" */

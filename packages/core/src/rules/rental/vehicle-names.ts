@@ -36,3 +36,8 @@ export function commonModelsOf(typedMake: string): string[] {
   const { name } = readMake(typedMake);
   return makes.find((make) => make.name === name)?.models.map((model) => model.name) ?? [];
 }
+
+/** A name as one value of a filter, where commas part the values. It keeps its key. */
+export function asFilterValue(name: string): string {
+  return name.replace(/[,\u060c]/g, '.');
+}

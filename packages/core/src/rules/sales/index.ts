@@ -1,2 +1,2 @@
 export { pointsFor, pointsWorth } from './loyalty';
-export { priceLine, sumLines } from './pricing';
+export { chargesOf, priceLine, sumLines } from './pricing';

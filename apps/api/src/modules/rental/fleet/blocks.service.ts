@@ -1,23 +1,22 @@
 import type { VehicleBlock } from '@intercity/core/contract/rental/vehicles';
+import { overdueUntil, type Period } from '@intercity/core/rules/rental/rental';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
-import { found, invalidField, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
-import { recordStaffAction } from '../../identity';
-import { lockOwnVehicle } from './fleet.service';
+import { Refusal } from '../../../refusal';
 
-const BLOCK_COLUMNS = `id, vehicle_id, starts_at AS start, ends_at AS "end", order_id AS rental_id,
+export const BLOCK_COLUMNS = `id, vehicle_id, starts_at AS start, ends_at AS "end", order_id AS rental_id,
   CASE WHEN order_id IS NULL THEN 'maintenance' ELSE 'reservation' END AS reason`;
 
-export interface NewBlock {
+/** SQL for a block whose vehicle should be back by this time, and is not. */
+export const isOverdueAt = (now: string): string => `(is_out AND ends_at <= ${now})`;
+
+export interface NewBlock extends Period {
   vehicleId: string;
-  start: Instant;
-  end: Instant;
   /** Left out for maintenance. */
   order?: { id: string; expiresAt: Instant | null };
 }
 
-/** Takes a period if it is free. Call `lockInventory` first: it removes the blocks of overdue orders. */
+/** Takes a period if it is free. Call `lockInventory` first: it removes the blocks of orders past their deadline. */
 export function tryBlock({ db }: Tx, { vehicleId, start, end, order }: NewBlock): Promise<VehicleBlock | undefined> {
   return db.maybe<VehicleBlock>(
     `INSERT INTO vehicle_blocks (vehicle_id, city, starts_at, ends_at, order_id, expires_at)
@@ -33,31 +32,27 @@ export async function takeBlock(tx: Tx, wanted: NewBlock): Promise<VehicleBlock>
   return block;
 }
 
-/** The blocks that have not ended, earliest first. */
-export function comingBlocks({ db, now }: Scope, vehicleId: string): Promise<VehicleBlock[]> {
-  return db.many<VehicleBlock>(
-    `SELECT ${BLOCK_COLUMNS} FROM vehicle_blocks
-     WHERE vehicle_id = $1 AND ends_at > $2 AND (expires_at IS NULL OR expires_at > $2) ORDER BY starts_at`,
-    [vehicleId, now()],
+/** The blocks that touch a period, by default all that have not ended, earliest first. An overdue one runs on. */
+export async function blocksOf(
+  { db, now }: Scope,
+  vehicleIds: readonly string[],
+  { start = now(), end }: Partial<Period> = {},
+): Promise<VehicleBlock[]> {
+  const blocks = await db.many<VehicleBlock & { isOverdue: boolean }>(
+    `SELECT ${BLOCK_COLUMNS}, ${isOverdueAt('$2')} AS is_overdue FROM vehicle_blocks
+     WHERE vehicle_id = ANY($1) AND (ends_at > $3 OR is_out) AND starts_at < coalesce($4::timestamptz, 'infinity')
+       AND (expires_at IS NULL OR expires_at > $2) ORDER BY starts_at`,
+    [vehicleIds, now(), start, end ?? null],
   );
+  return blocks
+    .map(({ isOverdue, ...block }) => (isOverdue ? { ...block, end: overdueUntil(now()), overdue: isOverdue } : block))
+    .filter((block) => block.end > start);
 }
 
-export async function blockForMaintenance(tx: Tx, staff: Staff, wanted: NewBlock): Promise<VehicleBlock> {
-  await lockOwnVehicle(tx, staff, wanted.vehicleId);
-  if (wanted.end <= tx.now()) throw invalidField('end', 'in_the_past');
-  const block = await takeBlock(tx, wanted);
-  await recordStaffAction(tx, staff.id, 'vehicle.block', block.vehicleId, { start: block.start, end: block.end });
-  return block;
-}
-
-/** A rental's block goes only with the rental. */
-export async function endMaintenance(tx: Tx, staff: Staff, vehicleId: string, blockId: string): Promise<void> {
-  await lockOwnVehicle(tx, staff, vehicleId);
-  const { start, end } = found(
-    await tx.db.maybe<VehicleBlock>(
-      `DELETE FROM vehicle_blocks WHERE id = $1 AND vehicle_id = $2 AND order_id IS NULL RETURNING ${BLOCK_COLUMNS}`,
-      [blockId, vehicleId],
-    ),
-  );
-  await recordStaffAction(tx, staff.id, 'vehicle.unblock', vehicleId, { start, end });
+export async function isVehicleOverdue({ db, now }: Scope, vehicleId: string): Promise<boolean> {
+  const block = await db.maybe(`SELECT id FROM vehicle_blocks WHERE vehicle_id = $1 AND ${isOverdueAt('$2')}`, [
+    vehicleId,
+    now(),
+  ]);
+  return block !== undefined;
 }

@@ -1,4 +1,3 @@
-import { getMe } from '@intercity/core/contract/identity/accounts';
 import {
   acceptRental,
   assignDriver,
@@ -12,37 +11,19 @@ import {
 import { blockVehicle } from '@intercity/core/contract/rental/vehicles';
 import { describe, expect, it } from 'vitest';
 import { payOrder } from '../../../../testing/purchases';
-import { noticesOf, paymentNow } from '../../../../testing/real-wallets';
+import { noticesOf } from '../../../../testing/real-wallets';
+import { newDeal } from '../../../../testing/rental-deal';
 import { askForVehicle, periodIn, rentalNow, rentVehicle, takenPeriods } from '../../../../testing/rentals';
 import { hasPostgres, startTestApi } from '../../../../testing/test-api';
 import { publishVehicle } from '../../../../testing/vehicles';
 
 const api = await startTestApi();
 
-/** Two days at 3,000 MRU, between an agency and a renter of their own. */
-async function given(status: 'requested' | 'confirmed', { points = 0, ...changes } = {}) {
-  const [agency, renter] = [await api.staff('agency'), await api.traveller(points)];
-  const vehicle = await publishVehicle(agency);
-  const rental = await (status === 'requested'
-    ? askForVehicle(renter, vehicle.id, changes)
-    : rentVehicle(renter, agency, vehicle.id, changes));
-  return {
-    agency,
-    renter,
-    rental,
-    params: { id: rental.id },
-    state: async () => ({
-      ...(await rentalNow(renter, rental)),
-      taken: await takenPeriods(renter, vehicle.id),
-      points: (await renter.call(getMe)).loyaltyPoints,
-      refunds: rental.paymentId && (await paymentNow(renter, { id: rental.paymentId })).refunds,
-    }),
-  };
-}
+const given = newDeal.bind(null, api);
 const smsTo = ({ phone }) => api.sentSms.filter(({ to }) => to === phone).map(({ text }) => text);
 
 it('a rental goes from request to return, and each side hears of each step', async () => {
-  const { agency, renter, rental, params, state } = await given('requested', { withDriver: true });
+  const { agency, renter, rental, params, state } = await given('requested', { withDriver: true, inHours: 5 });
   expect((await state()).taken).toEqual([{ start: rental.start, end: rental.end }]);
   await expect(payOrder(renter, rental)).rejects.toThrow('409');
   await payOrder(renter, await agency.call(acceptRental, { params }));
@@ -87,8 +68,8 @@ it.skipIf(!hasPostgres)('of an acceptance and a refusal sent at once, only one s
   expect(await noticesOf(renter)).toHaveLength(1);
 });
 
-it('a vehicle that is picked up early is no longer offered for the days in between', async () => {
-  const { agency, rental, params, state } = await given('confirmed');
+it('a vehicle that is picked up early is no longer offered for the hours in between', async () => {
+  const { agency, rental, params, state } = await given('confirmed', { inHours: 20 });
   const workshop = await periodIn(agency, { inHours: 3, hours: 2 });
   await agency.call(blockVehicle, { params: { id: rental.vehicleId }, body: workshop });
   await agency.call(pickUpRental, { params });
@@ -199,7 +180,7 @@ it("an agency's cancellation refunds in full, however late", async () => {
 });
 
 it('neither side can cancel once the vehicle is picked up', async () => {
-  const { agency, renter, params } = await given('confirmed');
+  const { agency, renter, params } = await given('confirmed', { inHours: 5 });
   await agency.call(pickUpRental, { params });
   for (const side of [renter, agency])
     expect((await side.attempt(cancelRental, { params })).code).toBe('not_cancellable');

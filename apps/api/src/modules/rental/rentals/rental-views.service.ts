@@ -1,51 +1,85 @@
 import type { Page } from '@intercity/core/contract/fields';
-import type { Rental } from '@intercity/core/contract/rental/rentals';
-import type { Vehicle } from '@intercity/core/contract/rental/vehicles';
-import { rentalDays, type Period } from '@intercity/core/rules/rental/rental';
+import type { Handover } from '@intercity/core/contract/rental/handover';
+import type { Extension, Rental, RentalEnding } from '@intercity/core/contract/rental/rentals';
+import { sumAmounts, type Amount } from '@intercity/core/rules/money';
+import { extrasTotal } from '@intercity/core/rules/rental/extras';
+import { rentalDays } from '@intercity/core/rules/rental/rental';
+import { freeCancellationEnds } from '@intercity/core/rules/sales/cancellation';
+import type { Instant } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import type { Caller } from '../../route';
-import { SELECT_VEHICLES } from '../fleet/fleet.service';
-import { presentOrder, type StoredOrder } from '../../sales';
+import { cancelsFree, moneyKept, presentOrder, worthOf, type StoredOrder } from '../../sales';
+import { extensionsOf, SELECT_RENTALS, type StoredRental } from './stored-rental';
 
-export type StoredRental = StoredOrder & Pick<Rental, 'userId' | 'renter' | 'withDriver' | 'driverName' | 'depositMRU'>;
-
-/** SQL for a `StoredRental`; add a WHERE on `o` or `r`. */
-export const SELECT_RENTALS = `
-  SELECT o.*, r.with_driver, r.driver_name, r.deposit_mru, json_build_object('name', u.name, 'phone', u.phone) AS renter
-  FROM orders o JOIN rentals r USING (id) JOIN users u ON u.id = o.user_id`;
-
-export function periodOf({ startsAt, endsAt }: StoredOrder): Period {
-  return { start: startsAt, end: endsAt };
+export function keptOf(orders: readonly StoredOrder[]): Amount {
+  return sumAmounts(orders.map(moneyKept));
 }
 
-function presentRental(scope: Scope, stored: StoredRental, vehicle: Vehicle): Rental {
-  const { userId, renter, withDriver, driverName, depositMRU, subject } = stored;
-  const { id, agency, type, make, model, year, transmission, fuel, seats, photos } = vehicle;
+export function endingOf(order: StoredOrder & { noShow?: boolean }): RentalEnding | null {
+  const wasRequest = order.status === 'declined';
+  switch (order.endedBy) {
+    case null:
+      return null;
+    case 'deadline':
+      return wasRequest ? 'unanswered' : 'lapsed';
+    case 'provider':
+      return wasRequest ? 'declined' : order.noShow ? 'no_show' : 'agency_cancelled';
+    case 'traveller':
+      if (!order.paidAt) return 'withdrawn';
+      return (order.endedAt ?? order.paidAt) < freeCancellationEnds(order.startsAt) ? 'cancelled' : 'cancelled_late';
+    default:
+      return 'closed';
+  }
+}
+
+function presentWithEnding(stored: StoredOrder, now: Instant): Extension {
+  const order = presentOrder(stored, now);
+  return { ...order, ending: endingOf({ ...stored, ...order }) };
+}
+
+export function handoverOf({ pickedUp, returned, extras }: StoredRental): Handover {
+  return { pickedUp, returned, extras, extrasMRU: returned && extrasTotal(extras) };
+}
+
+function presentRental(stored: StoredRental, extensions: StoredOrder[], now: Instant): Rental {
+  const { userId, renter, start, end, withDriver, driverName, driverPhone, destination, note, subject } = stored;
+  const order = presentWithEnding(stored, now);
+  const keptMRU = keptOf([stored, ...extensions]);
+  const worths = [stored, ...extensions].filter(({ paidAt }) => paidAt !== null).map(worthOf);
   return {
-    ...presentOrder(stored, scope.now()),
-    ...periodOf(stored),
+    ...order,
+    ...handoverOf(stored),
+    ...{ userId, renter, start, end, withDriver, driverName, driverPhone, destination, note, keptMRU },
     kind: 'rental',
-    userId,
-    renter,
-    vehicleId: id,
-    vehicle: { id, agency, type, make, model, year, transmission, fuel, seats, photos },
-    city: subject.kind === 'rental' ? subject.city : vehicle.city,
-    days: rentalDays(periodOf(stored)),
-    withDriver,
-    driverName,
-    depositMRU,
+    cancellation: order.cancellation && {
+      ...order.cancellation,
+      refundMRU: cancelsFree(stored, now) ? sumAmounts(worths.map(({ amountMRU }) => amountMRU)) : '0',
+      points: worths.reduce((sum, { points }) => sum + points, 0),
+    },
+    vehicleId: stored.inventoryId,
+    vehicle: { ...stored.vehicle, id: stored.inventoryId, agency: stored.agency },
+    city: found(subject.kind === 'rental' && subject.city),
+    days: rentalDays(stored),
+    depositMRU: stored.depositMRU,
+    cashBackMRU: stored.cashBackMRU,
+    extendsId: stored.extendsId,
+    extensions: extensions
+      .filter((extension) => extension.paidAt !== null || extension === extensions.at(-1))
+      .map((extension) => presentWithEnding(extension, now)),
   };
 }
 
 export async function presentRentals(scope: Scope, rentals: StoredRental[]): Promise<Rental[]> {
-  if (rentals.length === 0) return [];
-  const vehicles = await scope.db.many<Vehicle>(`${SELECT_VEHICLES} WHERE v.id = ANY($1)`, [
-    rentals.map(({ inventoryId }) => inventoryId),
-  ]);
+  const paidIds = rentals.filter(({ paidAt }) => paidAt !== null).map(({ id }) => id);
+  const extensions = paidIds.length > 0 ? await extensionsOf(scope, paidIds) : [];
   return rentals.map((rental) =>
-    presentRental(scope, rental, found(vehicles.find(({ id }) => id === rental.inventoryId))),
+    presentRental(
+      rental,
+      extensions.filter(({ partOf }) => partOf === rental.id),
+      scope.now(),
+    ),
   );
 }
 
@@ -58,10 +92,11 @@ export async function readRental(scope: Scope, caller: Pick<Caller, 'id' | 'orgI
   return found((await presentRentals(scope, stored))[0]);
 }
 
+/** Each holds its extensions, which are not listed apart. */
 export async function listOwnRentals(scope: Scope, userId: string, request: PageRequest): Promise<Page<Rental>> {
   const page = await pageByTime(request, (from) =>
     scope.db.many<StoredRental>(
-      `${SELECT_RENTALS} WHERE o.user_id = $4 AND (o.created_at, o.id) < ($1, $2)
+      `${SELECT_RENTALS} WHERE o.user_id = $4 AND o.part_of IS NULL AND (o.created_at, o.id) < ($1, $2)
        ORDER BY o.created_at DESC, o.id DESC LIMIT $3`,
       [...from, userId],
     ),

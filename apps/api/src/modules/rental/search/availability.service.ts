@@ -1,43 +1,59 @@
-import type { Period } from '@intercity/core/rules/rental/rental';
+import { overdueUntil, rentalDays, type Period } from '@intercity/core/rules/rental/rental';
 import type { Scope } from '../../../context';
-import { catalogueAt, type Catalogue, type Listing } from './catalogue.service';
-import { subsetWhere, type Subset } from './subset';
+import { isOverdueAt } from '../fleet/blocks.service';
+import { catalogueAt, type Catalogue } from './catalogue.service';
+import { difference, subsetAt, type Subset } from './subset';
 
-const LIVE_BLOCKS = `vehicle_blocks
-  WHERE city = $1 AND tstzrange(starts_at, ends_at) && tstzrange($2, $3) AND (expires_at IS NULL OR expires_at > $4)`;
-
+/** A town's vehicles, for one period. */
 export interface Availability {
   catalogue: Catalogue;
-  /** For the whole period. */
+  days: number;
+  /** All but the one that the search leaves out. */
+  offered: Subset;
   free: Subset;
+  /** Those that need no answer from their agency, which an overdue vehicle always does. */
+  instant: Subset;
+  overdueIds: string[];
 }
+
+export interface Place extends Period {
+  city: string;
+  except?: string;
+}
+
+function subsetOf({ listings, placeById }: Catalogue, vehicleIds: readonly string[]): Subset {
+  const places = vehicleIds.map((id) => placeById.get(id)).filter((place) => place !== undefined);
+  return subsetAt(listings.length, places);
+}
+
+const TOWN_NOW = `
+  SELECT (SELECT revision FROM catalogue_revisions WHERE city = $1),
+         (SELECT string_agg(vehicle_id::text, ',') FROM vehicle_blocks WHERE city = $1 AND ${isOverdueAt('$4')}) AS overdue,
+         string_agg(vehicle_id::text, ',') AS taken
+  FROM vehicle_blocks
+  WHERE city = $1 AND tstzrange(starts_at, ends_at) && tstzrange($2, $3) AND (expires_at IS NULL OR expires_at > $4)`;
 
 /** One query, unless one of the town's vehicles has changed. */
-export async function readAvailability(scope: Scope, city: string, { start, end }: Period): Promise<Availability> {
-  const town = await scope.db.one<Record<'revision' | 'taken', string | null>>(
-    `SELECT (SELECT revision FROM catalogue_revisions WHERE city = $1), string_agg(vehicle_id::text, ',') AS taken
-     FROM ${LIVE_BLOCKS}`,
-    [city, start, end, scope.now()],
-  );
+export async function readAvailability(scope: Scope, place: Place): Promise<Availability> {
+  const { city, start, end, except } = place;
+  const now = scope.now();
+  const town = await scope.db.one<Record<'revision' | 'overdue' | 'taken', string | null>>(TOWN_NOW, [
+    city,
+    start,
+    end,
+    now,
+  ]);
   const catalogue = await catalogueAt(scope, city, town.revision);
-  const { listings, placeById } = catalogue;
-  const isTaken = new Uint8Array(listings.length);
-  for (const vehicleId of town.taken?.split(',') ?? []) {
-    const place = placeById.get(vehicleId);
-    if (place !== undefined) isTaken[place] = 1;
-  }
-  return { catalogue, free: subsetWhere(listings, (_, place) => !isTaken[place]) };
-}
-
-/** The blocks of these vehicles that touch a period. */
-export function blocksOf(
-  { db, now }: Scope,
-  city: string,
-  listings: Listing[],
-  { start, end }: Period,
-): Promise<(Period & { vehicleId: string })[]> {
-  return db.many(
-    `SELECT vehicle_id, starts_at AS start, ends_at AS "end" FROM ${LIVE_BLOCKS} AND vehicle_id = ANY($5)`,
-    [city, start, end, now(), listings.map(({ card }) => card.id)],
-  );
+  const overdueIds = town.overdue?.split(',') ?? [];
+  const takenIds = town.taken?.split(',') ?? [];
+  if (overdueIds.length > 0 && start < overdueUntil(now)) takenIds.push(...overdueIds);
+  const offered = except ? difference(catalogue.all, subsetOf(catalogue, [except])) : catalogue.all;
+  return {
+    catalogue,
+    days: rentalDays(place),
+    offered,
+    free: difference(offered, subsetOf(catalogue, takenIds)),
+    instant: difference(catalogue.instant, subsetOf(catalogue, overdueIds)),
+    overdueIds,
+  };
 }

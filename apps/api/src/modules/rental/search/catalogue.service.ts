@@ -1,56 +1,70 @@
 import type { VehicleOffer } from '@intercity/core/contract/rental/search';
-import { LRUCache } from 'lru-cache';
+import { ratesOf, type Rates } from '@intercity/core/rules/rental/price';
 import type { Scope } from '../../../context';
-import type { Subset } from './subset';
+import { organizationBadgeJson } from '../../identity';
+import { IS_ON_OFFER } from '../fleet/fleet.service';
+import { subsetWhere, type Subset } from './subset';
 
 export type Card = Omit<VehicleOffer, 'withDriver' | 'totalMRU'>;
 
-/** A vehicle on offer, with what filters and sorts compare. Rates are in whole hundredths, so sums of them are exact. */
+/** A vehicle on offer, with what filters and sorts compare. */
 export interface Listing {
   card: Card;
   makeKey: string;
   modelKey: string;
-  dayRate: number;
-  driverDayRate: number;
+  rates: Rates;
   version: string;
 }
 
 export interface Catalogue {
   listings: Listing[];
   placeById: Map<string, number>;
-  /** What each value of each filter lets through, once it has been asked for. */
-  subsets: LRUCache<string, Subset>;
+  all: Subset;
+  instant: Subset;
 }
-
-const MOST_SUBSETS = 1000;
 
 // As JSON, whose parser makes compact objects and shares their short strings.
 const LISTING = `json_build_object(
   'card', json_build_object(
-    'id', id, 'agencyId', agency_id, 'agency', '{}'::json, 'city', city, 'type', type, 'make', make, 'model', model, 'year', year,
+    'id', id, 'agencyId', agency_id,
+    'agency', (SELECT ${organizationBadgeJson('a')} FROM organizations a WHERE a.id = agency_id),
+    'city', city, 'type', type, 'make', make, 'model', model, 'year', year,
     'transmission', transmission, 'fuel', fuel, 'seats', seats, 'photos', photos, 'dayRateMRU', trim_scale(day_rate_mru)::text,
     'driverDayRateMRU', trim_scale(driver_day_rate_mru)::text, 'driverOption', driver_option,
-    'depositMRU', trim_scale(deposit_mru)::text, 'instantBooking', instant_booking, 'ratingAvg', rating_avg, 'ratingCount', rating_count),
-  'makeKey', make_key, 'modelKey', model_key, 'dayRate', (day_rate_mru * 100)::int8,
-  'driverDayRate', (driver_day_rate_mru * 100)::int8, 'version', version)`;
+    'depositMRU', trim_scale(deposit_mru)::text, 'weekPercent', week_percent, 'monthPercent', month_percent, 'terms', terms,
+    'instantBooking', instant_booking, 'ratingAvg', rating_avg, 'ratingCount', rating_count),
+  'makeKey', make_key, 'modelKey', model_key, 'version', version)`;
+
+/** An agency's vehicles mostly have the same terms, and share one copy of them. */
+function listingsOf(rows: Omit<Listing, 'rates'>[]): Listing[] {
+  const shared = new Map(rows.map(({ card }) => [JSON.stringify(card.terms), card.terms]));
+  return rows.map(({ card, makeKey, modelKey, version }) => {
+    card.terms = shared.get(JSON.stringify(card.terms)) ?? card.terms;
+    return { card, makeKey, modelKey, rates: ratesOf(card), version };
+  });
+}
 
 async function bringUpToDate({ db }: Scope, city: string, known: Listing[]): Promise<Listing[]> {
-  const changes = await db.many<{ version: string; listing: Listing | null }>(
+  const changes = await db.many<{ version: string; listing: Omit<Listing, 'rates'> | null }>(
     `SELECT version, (SELECT ${LISTING} FROM vehicles WHERE id = offered.id) AS listing
-     FROM (SELECT id, version FROM vehicles WHERE city = $1 AND NOT retired) offered
+     FROM (SELECT id, version FROM vehicles WHERE city = $1 AND ${IS_ON_OFFER}) offered
      FULL JOIN unnest(string_to_array($2, ',')::uuid[]) known (version) USING (version)
      WHERE offered.version IS NULL OR known.version IS NULL`,
     [city, known.map(({ version }) => version).join()],
   );
   const changed = new Set(changes.map(({ version }) => version));
-  return [...known.filter(({ version }) => !changed.has(version)), ...changes.flatMap(({ listing }) => listing ?? [])];
+  return [
+    ...known.filter(({ version }) => !changed.has(version)),
+    ...listingsOf(changes.flatMap(({ listing }) => listing ?? [])),
+  ];
 }
 
-/** An agency's vehicles share one copy of its id and present name. */
+/** An agency's vehicles share one copy of its id, present names and logo. */
 async function nameAgencies({ db }: Scope, listings: Listing[]): Promise<void> {
-  const agencies = await db.many<Card['agency']>(`SELECT id, name FROM organizations WHERE id = ANY($1)`, [
-    [...new Set(listings.map(({ card }) => card.agencyId))],
-  ]);
+  const agencies = await db.many<Card['agency']>(
+    `SELECT id, name, name_ar, logo FROM organizations WHERE id = ANY($1)`,
+    [[...new Set(listings.map(({ card }) => card.agencyId))]],
+  );
   const agencyById = new Map(agencies.map((agency) => [agency.id, agency]));
   for (const { card } of listings) {
     card.agency = agencyById.get(card.agencyId) ?? card.agency;
@@ -64,7 +78,8 @@ async function loadCatalogue(scope: Scope, city: string, earlier?: Promise<Catal
   return {
     listings,
     placeById: new Map(listings.map(({ card }, place) => [card.id, place])),
-    subsets: new LRUCache({ max: MOST_SUBSETS }),
+    all: subsetWhere(listings, () => true),
+    instant: subsetWhere(listings, ({ card }) => card.instantBooking),
   };
 }
 

@@ -1,20 +1,26 @@
-import type { FilterName, VehicleFilters } from '@intercity/core/contract/rental/search';
+import { FILTER_NAMES, type FilterName, type VehicleFilters } from '@intercity/core/contract/rental/search';
+import { UNLIMITED_KM } from '@intercity/core/contract/rental/terms';
+import { pricePerDay } from '@intercity/core/rules/rental/price';
 import { allowsDriverChoice, takesDriver } from '@intercity/core/rules/rental/rental';
-import type { Catalogue, Listing } from './catalogue.service';
-import { intersection, subsetWhere, type Subset } from './subset';
+import type { Availability } from './availability.service';
+import type { Listing } from './catalogue.service';
+import { difference, intersection, subsetWhere, type Subset } from './subset';
 
-export const HUNDREDTHS = 100;
-
-/** In ouguiya, with the driver where one is taken. */
-function pricePerDay({ card, dayRate, driverDayRate }: Listing, withDriver: boolean): number {
-  return (dayRate + (takesDriver(card, withDriver) ? driverDayRate : 0)) / HUNDREDTHS;
+/** What a price depends on. */
+export interface Pricing {
+  days: number;
+  withDriver?: boolean;
 }
 
-type Tests = {
-  [Name in FilterName]: (listing: Listing, wanted: Required<VehicleFilters>[Name], withDriver: boolean) => boolean;
-};
+export type Wanted = Required<VehicleFilters>;
+/** All but instant booking, which also depends on where the vehicle is. */
+export type ListedFilter = Exclude<FilterName, 'instantBooking'>;
 
-const TESTS: Tests = {
+function priceOf({ card, rates }: Listing, { days, withDriver }: Pricing): number {
+  return pricePerDay(rates, days, takesDriver(card, withDriver));
+}
+
+const TESTS: { [Name in ListedFilter]: (listing: Listing, wanted: Wanted[Name], pricing: Pricing) => boolean } = {
   type: ({ card }, types) => types.includes(card.type),
   make: ({ makeKey }, makes) => makes.includes(makeKey),
   model: ({ modelKey }, models) => models.includes(modelKey),
@@ -22,46 +28,47 @@ const TESTS: Tests = {
   fuel: ({ card }, fuels) => fuels.includes(card.fuel),
   agency: ({ card }, agencies) => agencies.includes(card.agencyId),
   withDriver: ({ card }, withDriver) => allowsDriverChoice(card, withDriver),
-  instantBooking: ({ card }, isInstant) => card.instantBooking === isInstant,
+  outOfTown: ({ card }, isAllowed) => card.terms.outOfTown === isAllowed,
+  offRoad: ({ card }, isAllowed) => card.terms.offRoad === isAllowed,
+  unlimitedKm: ({ card: { terms } }, isUnlimited) =>
+    terms.kmPerDay !== undefined && (terms.kmPerDay === UNLIMITED_KM) === isUnlimited,
+  insurance: ({ card }, insurances) => insurances.some((insurance) => insurance === card.terms.insurance),
+  fuelPolicy: ({ card }, policies) => policies.some((policy) => policy === card.terms.fuelPolicy),
+  minKmPerDay: ({ card: { terms } }, km) => terms.kmPerDay === UNLIMITED_KM || (terms.kmPerDay ?? 0) >= km,
+  renterAge: ({ card: { terms } }, age) => terms.minAge !== undefined && terms.minAge <= age,
+  maxDeposit: ({ card }, deposit) => Number(card.depositMRU) <= deposit,
   minSeats: ({ card }, seats) => card.seats >= seats,
   minYear: ({ card }, year) => card.year >= year,
   minRating: ({ card }, rating) => card.ratingAvg >= rating,
-  minPrice: (listing, price, withDriver) => pricePerDay(listing, withDriver) >= price,
-  maxPrice: (listing, price, withDriver) => pricePerDay(listing, withDriver) <= price,
+  minPrice: (listing, price, pricing) => priceOf(listing, pricing) >= price,
+  maxPrice: (listing, price, pricing) => priceOf(listing, pricing) <= price,
 };
-const NAMES = Object.keys(TESTS) as FilterName[];
+
+export function passing<Name extends ListedFilter>(
+  listings: Listing[],
+  name: Name,
+  wanted: Wanted[Name],
+  pricing: Pricing,
+): Subset {
+  const test = TESTS[name];
+  return subsetWhere(listings, (listing) => test(listing, wanted, pricing));
+}
+
+/** The filters in use, each with the vehicles that it lets through. */
+export type Sieves = { name: FilterName; subset: Subset }[];
 
 /** An empty list is no filter. */
-export function activeFilters(filters: VehicleFilters): FilterName[] {
-  return NAMES.filter((name) => {
-    const wanted = filters[name];
-    return Array.isArray(wanted) ? wanted.length > 0 : wanted !== undefined;
+export function sievesOf({ catalogue, days, instant }: Availability, filters: VehicleFilters): Sieves {
+  const wanted = filters as Wanted;
+  const pricing = { days, withDriver: filters.withDriver };
+  const isUsed = (value: unknown): boolean => (Array.isArray(value) ? value.length > 0 : value !== undefined);
+  return FILTER_NAMES.filter((name) => isUsed(filters[name])).map((name) => {
+    if (name !== 'instantBooking') return { name, subset: passing(catalogue.listings, name, wanted[name], pricing) };
+    return { name, subset: wanted.instantBooking ? instant : difference(catalogue.all, instant) };
   });
 }
 
-/** The vehicles that one filter lets through. A price depends on the wish for a driver. */
-export function passing<Name extends FilterName>(
-  { listings, subsets }: Catalogue,
-  name: Name,
-  wanted: Required<VehicleFilters>[Name],
-  withDriver = false,
-): Subset {
-  const key = `${name} ${String(wanted)} ${withDriver && name.endsWith('Price')}`;
-  const known = subsets.get(key);
-  if (known) return known;
-  const test = TESTS[name];
-  const subset = subsetWhere(listings, (listing) => test(listing, wanted, withDriver));
-  subsets.set(key, subset);
-  return subset;
-}
-
-export function matching(catalogue: Catalogue, among: Subset, filters: VehicleFilters): Subset {
-  const wanted = filters as Required<VehicleFilters>;
-  return activeFilters(filters)
-    .map((name) => passing(catalogue, name, wanted[name], filters.withDriver))
-    .reduce(intersection, among);
-}
-
-export function without(filters: VehicleFilters, name: FilterName): VehicleFilters {
-  return { ...filters, [name]: undefined };
+/** Those that pass all the filters, or all but one. */
+export function sift(among: Subset, sieves: Sieves, leftOut?: FilterName): Subset {
+  return sieves.reduce((kept, { name, subset }) => (name === leftOut ? kept : intersection(kept, subset)), among);
 }

@@ -1,10 +1,13 @@
 import { id, type Page } from '@intercity/core/contract/fields';
 import type { VehicleOffer, VehicleSort } from '@intercity/core/contract/rental/search';
+import { byText } from '@intercity/core/rules/ranking';
+import { rentalTotal } from '@intercity/core/rules/rental/price';
 import { takesDriver } from '@intercity/core/rules/rental/rental';
 import { z } from 'zod';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
-import type { Card, Listing } from './catalogue.service';
-import { HUNDREDTHS } from './filters';
+import type { Availability } from './availability.service';
+import type { Card } from './catalogue.service';
+import { itemsIn, type Subset } from './subset';
 
 interface Rank {
   lead: number;
@@ -12,9 +15,8 @@ interface Rank {
   id: string;
 }
 
-interface Terms {
+interface Ordering extends PageRequest {
   sort: VehicleSort;
-  days: number;
   withDriver?: boolean;
 }
 
@@ -27,30 +29,20 @@ const LEADS: Record<VehicleSort, (card: Card) => number> = {
 };
 
 function compareRanks(first: Rank, second: Rank): number {
-  return (
-    first.lead - second.lead ||
-    first.total - second.total ||
-    Number(first.id > second.id) - Number(first.id < second.id)
-  );
+  return first.lead - second.lead || first.total - second.total || byText(first.id, second.id);
 }
 
-/** At least the first `count`, in order, without sorting a whole town for one page. */
+/** The first `count`, in order, without sorting a whole town for one page. */
 function leading<Ranked extends Rank>(ranks: Ranked[], count: number): Ranked[] {
-  let kept: Ranked[] = [];
-  let bar: Ranked | undefined;
+  if (ranks.length <= count) return ranks.sort(compareRanks);
+  const best: Ranked[] = [];
   for (const rank of ranks) {
-    if (bar && compareRanks(rank, bar) > 0) continue;
-    if (kept.push(rank) < 2 * count) continue;
-    kept = kept.sort(compareRanks).slice(0, count);
-    bar = kept.at(-1);
+    let place = best.length;
+    for (let worse = best[place - 1]; worse && compareRanks(rank, worse) < 0; worse = best[--place - 1])
+      if (place < count) best[place] = worse;
+    if (place < count) best[place] = rank;
   }
-  return kept.sort(compareRanks);
-}
-
-/** The total of `rentalCharges` in integers, as decimals are too slow for a whole town. A property test holds the two equal. */
-function totalOf({ dayRate, driverDayRate }: Listing, days: number, withDriver: boolean): number {
-  const line = (rate: number): number => Math.floor((rate * days + HUNDREDTHS / 2) / HUNDREDTHS);
-  return line(dayRate) + (withDriver ? line(driverDayRate) : 0);
+  return best;
 }
 
 const numberText = z.string().transform(Number).pipe(z.number());
@@ -61,19 +53,28 @@ function rankAt(cursor: string, sort: VehicleSort): Rank {
 }
 
 /** The cursor is a place in the order, not an offset, so vehicles taken or freed meanwhile shift nothing. */
-export function pageOfOffers(listings: Listing[], terms: Terms, { limit, cursor }: PageRequest): Page<VehicleOffer> {
-  const after = cursor === undefined ? undefined : rankAt(cursor, terms.sort);
-  const ranked = listings
-    .map((listing) => {
-      const { card } = listing;
-      const withDriver = takesDriver(card, terms.withDriver);
-      const total = totalOf(listing, terms.days, withDriver);
-      return { lead: LEADS[terms.sort](card), total, id: card.id, card, withDriver };
-    })
-    .filter((rank) => !after || compareRanks(rank, after) > 0);
-  const page = pageFrom(leading(ranked, limit + 1), limit, (rank) => [terms.sort, rank.lead, rank.total, rank.id]);
+export function pageOfOffers(
+  { catalogue, days, overdueIds }: Availability,
+  found: Subset,
+  { sort, withDriver: wish, limit, cursor }: Ordering,
+): Page<VehicleOffer> {
+  const after = cursor === undefined ? undefined : rankAt(cursor, sort);
+  const leadOf = LEADS[sort];
+  const ranks = itemsIn(found, catalogue.listings).map(({ card, rates }) => ({
+    lead: leadOf(card),
+    total: rentalTotal(rates, days, takesDriver(card, wish)),
+    id: card.id,
+    card,
+  }));
+  const best = leading(after ? ranks.filter((rank) => compareRanks(rank, after) > 0) : ranks, limit + 1);
+  const { items, nextCursor } = pageFrom(best, limit, (rank) => [sort, rank.lead, rank.total, rank.id]);
   return {
-    ...page,
-    items: page.items.map(({ card, withDriver, total }) => ({ withDriver, totalMRU: String(total), ...card })),
+    nextCursor,
+    items: items.map(({ card, total }) => ({
+      ...card,
+      instantBooking: card.instantBooking && !overdueIds.includes(card.id),
+      withDriver: takesDriver(card, wish),
+      totalMRU: String(total),
+    })),
   };
 }

@@ -7,8 +7,8 @@ import {
   TRANSMISSIONS,
   VEHICLE_TYPES,
 } from '@intercity/core/contract/rental/vehicles';
-import { sumAmounts } from '@intercity/core/rules/money';
-import { rentalCharges } from '@intercity/core/rules/rental/rental';
+import { FUEL_POLICIES, INSURANCES } from '@intercity/core/contract/rental/terms';
+import { lineAmount, percentOf, shareOf, subtractAmount, sumAmounts } from '@intercity/core/rules/money';
 import { plusMinutes } from '@intercity/core/rules/time';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -47,6 +47,20 @@ const anyListing = fc.record({
     driverDayRateMRU: oneOf(['0', '500.50', '1000']),
     driverOption: oneOf(DRIVER_OPTIONS),
     instantBooking: fc.boolean(),
+    depositMRU: oneOf([0, 10_000, 25_000]),
+    weekPercent: oneOf([0, 10, 33]),
+    monthPercent: oneOf([0, 15, 50]),
+    terms: fc.record(
+      {
+        outOfTown: fc.boolean(),
+        offRoad: fc.boolean(),
+        kmPerDay: oneOf([0, 150, 300]),
+        fuelPolicy: oneOf(FUEL_POLICIES),
+        insurance: oneOf(INSURANCES),
+        minAge: oneOf([18, 23, 30]),
+      },
+      { requiredKeys: [] },
+    ),
   }),
   retired: oneOf([true, ...Array(9).fill(false)]),
   stars: fc.array(fc.integer({ min: 2, max: 5 }), { maxLength: 3 }),
@@ -71,14 +85,31 @@ for (const { agency, names, specs, retired, stars, blocks } of fc.sample(fc.noBi
 
 const driverOf = (vehicle, { withDriver }) =>
   vehicle.driverOption === 'driver' || (vehicle.driverOption === 'both' && withDriver === 'true');
-const totalOf = (vehicle, query) =>
-  sumAmounts(rentalCharges(vehicle, query, driverOf(vehicle, query)).map(({ amountMRU }) => amountMRU));
+const daysOf = ({ start, end }) => Math.ceil((Date.parse(end) - Date.parse(start)) / 86_400_000);
+const percentOff = ({ weekPercent, monthPercent }, query) =>
+  daysOf(query) >= 30 ? Math.max(weekPercent, monthPercent) : daysOf(query) >= 7 ? weekPercent : 0;
+const driverRate = (vehicle, query) => (driverOf(vehicle, query) ? vehicle.driverDayRateMRU : '0');
+
+function totalOf(vehicle, query) {
+  const days = lineAmount(vehicle.dayRateMRU, daysOf(query));
+  const driver = lineAmount(driverRate(vehicle, query), daysOf(query));
+  return subtractAmount(sumAmounts([days, driver]), percentOf(days, percentOff(vehicle, query)));
+}
+
+function dayPriceOf(vehicle, query) {
+  const hundredDays = [
+    lineAmount(vehicle.dayRateMRU, 100 - percentOff(vehicle, query)),
+    lineAmount(driverRate(vehicle, query), 100),
+  ];
+  return Number(shareOf(sumAmounts(hundredDays), 100));
+}
 
 function naiveSearch(query) {
   const among = (name, value) =>
     query[name]?.split(',').some((typed) => (AS_LISTED[typed] ?? typed) === String(value)) ?? true;
   return fleet.filter((vehicle) => {
-    const price = Number(sumAmounts([vehicle.dayRateMRU, driverOf(vehicle, query) ? vehicle.driverDayRateMRU : '0']));
+    const { terms } = vehicle;
+    const within = (name, test) => query[name] === undefined || test(Number(query[name]));
     return (
       vehicle.city === query.city &&
       !vehicle.retired &&
@@ -89,8 +120,13 @@ function naiveSearch(query) {
       vehicle.seats >= Number(query.minSeats ?? 0) &&
       vehicle.year >= Number(query.minYear ?? 0) &&
       vehicle.ratingAvg >= Number(query.minRating ?? 0) &&
-      price >= Number(query.minPrice ?? 0) &&
-      price <= Number(query.maxPrice ?? Infinity)
+      ['outOfTown', 'offRoad', 'insurance', 'fuelPolicy'].every((name) => among(name, terms[name])) &&
+      among('unlimitedKm', terms.kmPerDay === undefined ? 'not stated' : terms.kmPerDay === 0) &&
+      within('minKmPerDay', (km) => terms.kmPerDay === 0 || terms.kmPerDay >= km) &&
+      within('renterAge', (age) => terms.minAge <= age) &&
+      within('maxDeposit', (deposit) => vehicle.depositMRU <= deposit) &&
+      within('minPrice', (price) => dayPriceOf(vehicle, query) >= price) &&
+      within('maxPrice', (price) => dayPriceOf(vehicle, query) <= price)
     );
   });
 }
@@ -129,6 +165,14 @@ const FILTERS = {
   agency: someOf(agencies.map(({ orgId }) => orgId)),
   withDriver: fc.boolean().map(String),
   instantBooking: fc.boolean().map(String),
+  outOfTown: fc.boolean().map(String),
+  offRoad: fc.boolean().map(String),
+  unlimitedKm: fc.boolean().map(String),
+  insurance: someOf(INSURANCES),
+  fuelPolicy: someOf(FUEL_POLICIES),
+  minKmPerDay: oneOf(['150', '200']),
+  renterAge: oneOf(['19', '23']),
+  maxDeposit: oneOf(['0', '15000']),
   minSeats: oneOf(['3', '5', '15']),
   minYear: oneOf(['2016', '2021', '2026']),
   minRating: oneOf(['0', '3.33', '4']),
@@ -141,8 +185,9 @@ const anyQuery = fc.noBias(
       filters: fc.record(FILTERS),
       used: fc.subarray(FILTER_NAMES, { maxLength: 5 }),
       city: oneOf(['atar', 'atar', 'atar', 'rosso']),
-      from: fc.integer({ min: 1, max: 60 }),
-      length: fc.integer({ min: 1, max: 20 }),
+      from: fc.integer({ min: 1, max: 70 }),
+      // In quarters of a day, with both sides of the 7th and the 30th day.
+      length: fc.oneof(fc.integer({ min: 1, max: 20 }), oneOf([24, 25, 33, 116, 117, 140])),
       sort: oneOf(VEHICLE_SORTS),
       limit: fc.integer({ min: 3, max: 20 }),
     })
@@ -194,11 +239,24 @@ it('with no result, names the one filter or shift of dates that brings the most 
   expect(seen).toEqual(new Set(['filter', 'dates', undefined]));
 });
 
-it('finds nothing, and no remedy, in a town with no vehicle', async () => {
-  expect(await search({ city: 'kiffa', start: atHour(6), end: atHour(30), type: 'car' })).toMatchObject({
+it('in a town with no vehicle, names the nearest towns that have some', async () => {
+  const query = { city: 'chinguetti', start: atHour(6), end: atHour(30), type: 'car' };
+  expect(await search(query)).toMatchObject({
     items: [],
-    total: 0,
     relaxation: null,
     facets: { make: [] },
+    nearbyTowns: ['atar', 'rosso'].map((city) => ({
+      city,
+      passFilters: true,
+      count: naiveSearch({ ...query, city }).length,
+    })),
   });
+});
+
+it('leaves out the vehicle that was just declined, from the counts too', async () => {
+  const query = { city: 'atar', start: atHour(6), end: atHour(30), limit: 100 };
+  const [declined, ...others] = naiveOffers(query);
+  const { items, facets } = await search({ ...query, except: declined.id });
+  expect(items).toMatchObject(others);
+  expect(facets.type.reduce((sum, { count }) => sum + count, 0)).toBe(others.length);
 });

@@ -1,19 +1,25 @@
 /** Some of a list's items, as one bit for each place, so that a count over a whole town takes a few machine words. */
-export type Subset = Int32Array;
+export type Subset = number[];
 
-const WORD_BITS = 32;
+// Thirty bits make a small integer, which an array holds without boxing it.
+const WORD_BITS = 30;
 const wordOf = (place: number): number => Math.floor(place / WORD_BITS);
 const bitOf = (place: number): number => 1 << (place % WORD_BITS);
 
-export function subsetWhere<Item>(items: Item[], test: (item: Item, place: number) => boolean): Subset {
-  const subset = new Int32Array(Math.ceil(items.length / WORD_BITS));
-  items.forEach((item, place) => {
-    if (test(item, place)) subset[wordOf(place)] = (subset[wordOf(place)] ?? 0) | bitOf(place);
-  });
+/** The items at these places of a list of this length. */
+export function subsetAt(length: number, places: readonly number[]): Subset {
+  const subset = new Array<number>(Math.ceil(length / WORD_BITS)).fill(0);
+  for (const place of places) subset[wordOf(place)] = (subset[wordOf(place)] ?? 0) | bitOf(place);
   return subset;
 }
 
-export function itemsIn<Item>(subset: Subset, items: Item[]): Item[] {
+export function subsetWhere<Item>(items: readonly Item[], test: (item: Item) => boolean): Subset {
+  const places: number[] = [];
+  items.forEach((item, place) => test(item) && places.push(place));
+  return subsetAt(items.length, places);
+}
+
+export function itemsIn<Item>(subset: Subset, items: readonly Item[]): Item[] {
   return items.filter((_, place) => (subset[wordOf(place)] ?? 0) & bitOf(place));
 }
 
@@ -21,11 +27,20 @@ export function intersection(first: Subset, second: Subset): Subset {
   return first.map((word, index) => word & (second[index] ?? 0));
 }
 
+export function difference(first: Subset, second: Subset): Subset {
+  return first.map((word, index) => word & ~(second[index] ?? 0));
+}
+
+/** Adds the bits up in pairs, then in fours, then in bytes. */
+function bitsIn(word: number): number {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
 /** How many of its items there are, or how many of them are also in another. */
 export function sizeOf(subset: Subset, within = subset): number {
   let size = 0;
-  for (let index = 0; index < subset.length; index++)
-    // Each turn clears the lowest bit.
-    for (let word = (subset[index] ?? 0) & (within[index] ?? 0); word !== 0; word &= word - 1) size++;
+  for (let index = 0; index < subset.length; index++) size += bitsIn((subset[index] ?? 0) & (within[index] ?? 0));
   return size;
 }

@@ -2,7 +2,7 @@ import { cancelBooking, getBooking, getSeatMap } from '@intercity/core/contract/
 import { listCashRefunds, sellAtCounter } from '@intercity/core/contract/transport/counter';
 import { listNotifications } from '@intercity/core/contract/identity/notifications';
 import { getPayment } from '@intercity/core/contract/sales/payments';
-import { pickUpRental } from '@intercity/core/contract/rental/rentals';
+import { pickUpRental, returnRental } from '@intercity/core/contract/rental/rentals';
 import {
   claimRefund,
   closeOrder,
@@ -151,7 +151,7 @@ it('closes an order with the refund that the agent chose, frees its seat and tel
   expect(items.map(({ key }) => key).sort()).toEqual(['booking_confirmed', 'order_closed', 'refund_owed']);
 });
 
-it('closes even a rental that is under way, and frees its dates', async () => {
+it('closes even a rental that is under way, whose dates are free once the vehicle is back', async () => {
   const [traveller, agency] = [await api.traveller(), await api.staff('agency')];
   const vehicle = await publishVehicle(agency);
   const params = { id: (await rentVehicle(traveller, agency, vehicle.id, { inHours: 3 })).id };
@@ -159,6 +159,7 @@ it('closes even a rental that is under way, and frees its dates', async () => {
   await agency.call(pickUpRental, { params });
   const file = await agent.call(closeOrder, { params, body: { reason } });
   expect(file).toMatchObject({ status: 'cancelled', refundedMRU: '6000' });
+  await agency.call(returnRental, { params });
   expect((await askForVehicle(traveller, vehicle.id, { inHours: 3 })).status).toBe('requested');
 });
 

@@ -1,1 +1,1 @@
-export { AgencyRentalScreen as default } from '@/features/rental/fleet/AgencyRentalScreen';
+export { AgencyRentalScreen as default } from '@/features/rental/agency/AgencyRentalScreen';

@@ -1,1 +1,1 @@
-export { VehicleScreen as default } from '@/features/rental/search/VehicleScreen';
+export { VehicleScreen as default } from '@/features/rental/vehicle/VehicleScreen';

@@ -1,0 +1,1 @@
+export { FleetCalendarScreen as default } from '@/features/rental/fleet/FleetCalendarScreen';

@@ -1,0 +1,1 @@
+export { UsualTermsScreen as default } from '@/features/rental/fleet/UsualTermsScreen';

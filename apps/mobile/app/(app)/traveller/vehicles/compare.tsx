@@ -1,0 +1,1 @@
+export { CompareVehiclesScreen as default } from '@/features/rental/compare/CompareVehiclesScreen';
