@@ -5,6 +5,8 @@ import { expect, test } from './support/fixtures';
 import { accessFlaws, enlargeText, textFlaws } from './support/inspection';
 
 const { ALL_SCREENS } = process.env;
+const DESK_WIDTH = 1280;
+const STAFF_PATH = /^\/(carrier|agency|company|support)/;
 /** French has the longest words. */
 const HARDEST = [{ language: 'fr', width: 360, textScale: 1.5 }] as const;
 const ALL = LANGUAGES.flatMap((language) =>
@@ -12,6 +14,7 @@ const ALL = LANGUAGES.flatMap((language) =>
     { width: 390, textScale: 1 },
     { width: 360, textScale: 1 },
     { width: 360, textScale: 1.5 },
+    { width: DESK_WIDTH, textScale: 1 },
   ].map((phone) => ({ language, ...phone })),
 );
 /** These exist only in the middle of signing in, and onboarding.spec.ts inspects them. */
@@ -40,7 +43,7 @@ for (const { language, width, textScale } of ALL_SCREENS ? ALL : HARDEST) {
       const phone = { language, locale: language, viewport: { width, height: 800 } };
       const { page, t } = await (account ? open({ ...phone, as: account }) : openSignedOut(phone));
       await enlargeText(page, textScale);
-      for (const path of paths) {
+      for (const path of paths.filter((path) => width < DESK_WIDTH || STAFF_PATH.test(path))) {
         await page.goto(`/app${path}`);
         await page.waitForFunction(
           (loading) => document.querySelector('[role=heading]') && !document.querySelector(`[aria-label="${loading}"]`),

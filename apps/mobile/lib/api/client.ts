@@ -21,7 +21,7 @@ export interface CallOptions {
   onProgress?: (share: number) => void;
 }
 
-const UPLOAD_TIMEOUT_MS = 180_000;
+const FILE_TIMEOUT_MS = 180_000;
 const lastAnswers = new Map<string, { url: string; etag: string; data: unknown }>();
 
 async function uploadConfig(
@@ -36,7 +36,7 @@ async function uploadConfig(
   return {
     data,
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: FILE_TIMEOUT_MS,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   };
 }
@@ -85,7 +85,9 @@ export async function api<C extends Call>(
       ...upload,
       headers,
       signal: options.signal,
-      responseType: call.mediaType ? 'blob' : 'json',
+      // With 'json', axios leaves other text as it is, and a refusal keeps its code.
+      responseType: call.mediaType?.startsWith('image/') ? 'blob' : 'json',
+      ...(call.mediaType && { timeout: FILE_TIMEOUT_MS }),
     });
     markOnline();
     if (response.status === 304 && last) return last.data as ResponseOf<C>;

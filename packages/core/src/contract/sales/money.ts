@@ -58,7 +58,7 @@ export const getMoney = defineCall({
 });
 
 export const listTakings = defineCall({
-  summary: 'The money of a period by trip or vehicle, the latest to leave first',
+  summary: 'The money of a period by trip or vehicle, the highest takings first',
   method: 'GET',
   path: '/org/takings',
   access: COMPANY_STAFF,

@@ -7,6 +7,7 @@ import { loyaltyDiscount } from '@intercity/core/rules/sales/loyalty';
 import { chargesOf, sumLines } from '@intercity/core/rules/sales/pricing';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
+import { assertSelling } from '../../identity';
 import { found, Refusal } from '../../../refusal';
 import { pointsBalance } from '../loyalty/points.service';
 import { lockOrders } from '../orders/locks.service';
@@ -80,6 +81,8 @@ export async function assertPayable(tx: Tx, orders: StoredOrder[]): Promise<void
   orders.forEach(assertUnpaid);
   if (orders.some(({ status }) => status !== 'pending_payment')) throw new Refusal('not_payable');
   if (!(await changesStand(tx, orders))) throw new Refusal('not_changeable');
+  const sellerIds = orders.map(({ organizationId }) => organizationId);
+  await assertSelling(tx, sellerIds);
 }
 
 /** Caps the discount on the whole, and spreads it in proportion. A change keeps to the points that it carries. */

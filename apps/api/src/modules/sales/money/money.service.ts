@@ -1,13 +1,19 @@
 import type { ResponseOf } from '@intercity/core/contract/call';
+import { amount, id as anyId } from '@intercity/core/contract/fields';
 import type { DayRange, listTakings, Money, Source, Takings } from '@intercity/core/contract/sales/money';
 import { sumAmounts, type Amount } from '@intercity/core/rules/money';
-import type { Day, Instant } from '@intercity/core/rules/time';
+import { netTakings } from '@intercity/core/rules/sales/takings';
+import type { Day } from '@intercity/core/rules/time';
+import { z } from 'zod';
 import type { Scope } from '../../../context';
-import { pageByTime, type PageRequest } from '../../../db/paging';
+import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import { staffName } from '../../identity';
 import { ENTRIES, periodValues, sumsOf, TAKINGS } from './entries-sql';
 import { balanceOf } from './payouts.service';
+
+const NET = 'wallet_mru + cash_mru - refunds_mru';
+const takingsKey = z.tuple([amount.max(20), anyId]);
 
 function takingsIn({ walletMRU, refundsMRU, cashMRU, commissionMRU }: Takings): Takings {
   return { walletMRU, refundsMRU, cashMRU, commissionMRU };
@@ -65,14 +71,14 @@ export async function takingsBySource(
   organizationId: string,
   query: DayRange & PageRequest,
 ): Promise<ResponseOf<typeof listTakings>> {
-  const { items, nextCursor } = await pageByTime(query, (page) =>
-    scope.db.many<Takings & { id: string; createdAt: Instant }>(
-      `SELECT o.inventory_id AS id, max(o.starts_at) AS created_at, ${TAKINGS}
-       FROM (SELECT * FROM ${ENTRIES}) e JOIN orders o ON o.id = e.order_id GROUP BY o.inventory_id
-       HAVING (max(o.starts_at), o.inventory_id) < ($4, $5) ORDER BY 2 DESC, 1 DESC LIMIT $6`,
-      [...periodValues(organizationId, query), ...page],
-    ),
+  const [net = null, id = null] = query.cursor ? readCursor(query.cursor, takingsKey) : [];
+  const rows = await scope.db.many<Takings & { id: string }>(
+    `SELECT * FROM (
+       SELECT o.inventory_id AS id, ${TAKINGS} FROM (SELECT * FROM ${ENTRIES}) e JOIN orders o ON o.id = e.order_id GROUP BY 1
+     ) sources WHERE $4::numeric IS NULL OR (${NET}, id) < ($4, $5::uuid) ORDER BY ${NET} DESC, id DESC LIMIT $6`,
+    [...periodValues(organizationId, query), net, id, query.limit + 1],
   );
+  const { items, nextCursor } = pageFrom(rows, query.limit, (row) => [netTakings(row), row.id]);
   const sources = await sourcesOf(
     scope,
     items.map(({ id }) => id),
