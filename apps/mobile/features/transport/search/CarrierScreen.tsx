@@ -117,7 +117,7 @@ function Carrier({ carrier, travellers }: Props): ReactNode {
 export function CarrierScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const travellers = readTravellers(params);
-  const query = useCarrier(params.id);
+  const query = useCarrier(params.id, travellers);
   return (
     <Screen onRefresh={reloadScreen}>
       <QueryView query={query}>{(carrier) => <Carrier carrier={carrier} travellers={travellers} />}</QueryView>

@@ -1,5 +1,4 @@
 import type { TripOffer } from '@intercity/core/contract/transport/search';
-import { getTrip } from '@intercity/core/contract/transport/trips';
 import { dayOf } from '@intercity/core/rules/time';
 import { bookingCharges, faresOf } from '@intercity/core/rules/transport/fares';
 import { headcountOf } from '@intercity/core/rules/transport/party';
@@ -15,10 +14,10 @@ import { Divider, Inline, Stack } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { useTripBetween } from './queries';
 import { shareTrips } from './share-trips';
 import { StopTimeline } from './StopTimeline';
 import type { Travellers } from './trip-search';
@@ -62,10 +61,7 @@ export function TripDetailsSheet({ trip, travellers, onChoose, onClose }: Props)
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const itinerary = useApiQuery(getTrip, {
-    params: { id: trip.id },
-    query: { origin: travellers.origin, dest: travellers.dest },
-  });
+  const itinerary = useTripBetween(trip.id, travellers);
   const { origin = itinerary.data?.originCity, dest = itinerary.data?.destCity } = travellers;
   const date = dayOf(expectedDeparture(trip));
   const fits = hasRoom(trip, travellers.pax);

@@ -6,6 +6,7 @@ import { bestOn, type Criterion } from '@intercity/core/rules/transport/trip-com
 import { sayDelay } from '@intercity/core/words/trip-facts';
 import type { ReactNode } from 'react';
 import { CellText, type SideBySideRow } from '@/components/SideBySide';
+import { space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -62,7 +63,12 @@ export function useComparisonRows(
     }),
     row('duration', ({ durationMin }) => <CellText figure={format.duration(durationMin)} />),
     row('stops', (trip) => (
-      <Touchable role="link" aria-haspopup="dialog" onPress={() => onDetails(trip)}>
+      <Touchable
+        role="link"
+        aria-haspopup="dialog"
+        onPress={() => onDetails(trip)}
+        style={{ marginVertical: -space.sm }}
+      >
         <StopCount trip={trip} />
       </Touchable>
     )),

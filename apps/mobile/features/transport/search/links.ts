@@ -1,10 +1,6 @@
-import type { Party } from '@intercity/core/contract/transport/party';
 import { router } from 'expo-router';
 import { prefetchCarrier, prefetchComparison, prefetchSeats, prefetchTrips } from './queries';
-import { paramsOf, type TripSearch } from './trip-search';
-
-/** A search's party and flow. Without its towns, a trip is taken from end to end. */
-export type Travellers = Party & Partial<TripSearch>;
+import { paramsOf, type Travellers, type TripSearch } from './trip-search';
 
 export function openResults(search: TripSearch): void {
   const { origin, dest, date } = search;
@@ -14,7 +10,7 @@ export function openResults(search: TripSearch): void {
 
 /** `then` is the second trip of a journey with a change. */
 export function openSeats(id: string, travellers: Travellers, then?: string): void {
-  prefetchSeats(id);
+  prefetchSeats(id, travellers);
   router.push({
     pathname: '/traveller/trips/[id]/seats',
     params: { id, ...paramsOf(travellers), ...(then && { then }) },
@@ -27,6 +23,6 @@ export function openComparison(ids: string[], search: TripSearch): void {
 }
 
 export function openCarrier(id: string, travellers: Travellers): void {
-  prefetchCarrier(id);
+  prefetchCarrier(id, travellers);
   router.push({ pathname: '/traveller/carriers/[id]', params: { id, ...paramsOf(travellers) } });
 }

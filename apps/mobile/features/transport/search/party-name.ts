@@ -10,5 +10,5 @@ export function usePartyName(party: Party): string {
   const headcount = headcountOf(party);
   if (headcount.children + headcount.infants === 0) return t('common.passengers', { count: party.pax });
   const ages = (['adults', 'children', 'infants'] as const).filter((age) => headcount[age] > 0);
-  return format.list(ages.map((age) => t(`search.party.${age}`, { count: headcount[age] })));
+  return format.list(ages.map((age) => t(`search.party.${age}`, { count: headcount[age] }).replace(' ', '\u00a0')));
 }

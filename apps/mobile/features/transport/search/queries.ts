@@ -10,8 +10,9 @@ import {
   type TripQuery,
 } from '@intercity/core/contract/transport/search';
 import type { RequestOf } from '@intercity/core/contract/call';
-import { getTrip } from '@intercity/core/contract/transport/trips';
+import { getTrip, type StretchInput } from '@intercity/core/contract/transport/trips';
 import { prefetch, useApiPages, useApiQuery, type Paged, type Read } from '@/lib/api/hooks';
+import { legRequest } from '../seats/leg';
 
 const RESULTS_POLL_MS = 60_000;
 /** Ninety days of departures barely change within an hour. */
@@ -19,12 +20,15 @@ const RECORD_FRESH_MS = 60 * 60_000;
 const REVIEWS_PER_PAGE = 4;
 
 /** Only what changes the answer, so that one search has one key. */
-function tripsRequest({ origin, dest, date, pax }: TripQuery): { query: TripQuery } {
-  return { query: { origin, dest, date, pax } };
+function tripsRequest({ origin, dest, date, pax, children }: TripQuery): { query: TripQuery } {
+  return { query: { origin, dest, date, pax, ...(children ? { children } : {}) } };
 }
 
-function comparisonRequest(ids: string[], { pax }: Partial<TripQuery>): RequestOf<typeof compareTrips> {
-  return { query: { ids: ids.join(), pax } };
+function comparisonRequest(
+  ids: string[],
+  { origin, dest, pax, children }: Partial<TripQuery>,
+): RequestOf<typeof compareTrips> {
+  return { query: { ids: ids.join(), origin, dest, pax, children } };
 }
 
 export function useTrips(query: TripQuery): Read<typeof searchTrips> {
@@ -43,12 +47,16 @@ export function useComparedTrips(ids: string[], query: Partial<TripQuery>): Read
   return useApiQuery(compareTrips, comparisonRequest(ids, query), { enabled: ids.length > 0 });
 }
 
+export function useTripBetween(id: string, { origin, dest }: StretchInput): Read<typeof getTrip> {
+  return useApiQuery(getTrip, legRequest({ tripId: id, origin, dest }));
+}
+
 export function useSuggestedRoutes(query: RequestOf<typeof suggestRoutes>['query']): Read<typeof suggestRoutes> {
   return useApiQuery(suggestRoutes, { query }, { keepPrevious: true });
 }
 
-export function useCarrier(id: string): Read<typeof getCarrier> {
-  return useApiQuery(getCarrier, { params: { id } });
+export function useCarrier(id: string, { origin, dest }: StretchInput): Read<typeof getCarrier> {
+  return useApiQuery(getCarrier, { params: { id }, query: { origin, dest } });
 }
 
 export function useCarrierReviews(id: string): Paged<typeof listCarrierReviews> {
@@ -70,11 +78,11 @@ export function prefetchComparison(ids: string[], query: TripQuery): void {
   prefetch(compareTrips, comparisonRequest(ids, query));
 }
 
-export function prefetchCarrier(id: string): void {
-  prefetch(getCarrier, { params: { id } });
+export function prefetchCarrier(id: string, { origin, dest }: StretchInput): void {
+  prefetch(getCarrier, { params: { id }, query: { origin, dest } });
 }
 
-export function prefetchSeats(id: string): void {
-  prefetch(getSeatMap, { params: { id } });
-  prefetch(getTrip, { params: { id } });
+export function prefetchSeats(id: string, { origin, dest }: StretchInput): void {
+  prefetch(getSeatMap, legRequest({ tripId: id, origin, dest }));
+  prefetch(getTrip, legRequest({ tripId: id, origin, dest }));
 }
