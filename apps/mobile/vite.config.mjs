@@ -4,9 +4,20 @@ import { defineConfig } from 'vite';
 const BASE_URL = '/app';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
+/** These draw with SVG's standard attributes only. */
+const plainSvg = {
+  name: 'plain-svg',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native-svg$/ },
+    handler: (_id, importer) => (/lucide|RoadScene/.test(importer) ? `${import.meta.dirname}/web/svg-tags.ts` : null),
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: `${import.meta.dirname}/web`,
   base: `${BASE_URL}/`,
+  plugins: [plainSvg],
   // What Expo's own bundler tells React Native's libraries.
   define: {
     __DEV__: JSON.stringify(mode === 'development'),
@@ -34,6 +45,22 @@ export default defineConfig(({ mode }) => ({
       // Expo's packages import types as if they were values, and a `.web` twin exports only what the web uses.
       shimMissingExports: true,
       checks: { moduleLevelDirective: false, eval: false },
+      output: {
+        chunkFileNames: 'assets/[hash].js',
+        codeSplitting: {
+          groups: [
+            { name: 'start', tags: ['$initial'], priority: 2 },
+            // A file costs a round trip, so the small parts that many screens share travel together.
+            {
+              name: 'shared',
+              minShareCount: 6,
+              maxModuleSize: 12_000,
+              test: /mobile\/(components|lib)\/|lucide|packages\/core/,
+              priority: 1,
+            },
+          ],
+        },
+      },
     },
   },
 }));

@@ -40,7 +40,7 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
   }
 
   // Not on the API's answers or the app's scripts, where they do nothing and a weak network pays for every byte.
-  app.use(/^(?!\/app\/_expo\/)/, pageHeaders);
+  app.use(/^(?!\/app\/assets\/)/, pageHeaders);
   for (const module of context.modules) if (module.pages) app.use(module.pages(context));
   app.use(webApp());
   app.use(() => {

@@ -1,8 +1,11 @@
 import type { Language } from '@intercity/core/contract/fields';
 import type { ResourceLanguage } from 'i18next';
+import { start as ar } from './ar/start';
+import { start as en } from './en/start';
+import { start as fr } from './fr/start';
 
-/** A browser downloads only the language that it shows. */
-export const BUNDLED_CATALOGS = {};
+/** Enough to offer the languages. A browser then downloads only the one that it shows. */
+export const BUNDLED_CATALOGS = { ar, fr, en };
 
 export async function fetchCatalog(language: Language): Promise<ResourceLanguage> {
   if (language === 'ar') return (await import('./ar/all')).ar;

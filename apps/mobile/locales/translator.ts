@@ -22,10 +22,13 @@ void i18n.init({
 for (const [language, catalog] of Object.entries(BUNDLED_CATALOGS))
   i18n.addResourceBundle(language, NAMESPACE, catalog);
 
-/** Await it before showing a language. */
+const loaded = new Set<Language>();
+
+/** Await it before showing anything but the choice of language. */
 export async function loadLanguage(language: Language): Promise<void> {
-  if (!i18n.hasResourceBundle(language, NAMESPACE))
-    i18n.addResourceBundle(language, NAMESPACE, await fetchCatalog(language));
+  if (loaded.has(language)) return;
+  i18n.addResourceBundle(language, NAMESPACE, await fetchCatalog(language));
+  loaded.add(language);
 }
 
 function fixedTo(lng: Language): Translate {

@@ -1,11 +1,13 @@
 import { useUnstableGlobalHref, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { onDemand } from '@/components/on-demand';
 import { useSession } from '@/lib/session/store';
 import { UserContext, useUserIfAny } from '@/lib/session/user';
-import { AccountWork } from './AccountWork';
 import { useAskedLink } from './asked-link';
 import { PlainStack } from './PlainStack';
 import { ToOnboarding } from './StartScreen';
+
+const AccountWork = onDemand(async () => (await import('./AccountWork')).AccountWork);
 
 /** By their names in their stack. Every other screen needs an account, and the tabs decide for themselves. */
 const OPEN_TO_VISITORS = /^(traveller|\(tabs\)|trips\/(index|compare|\[id\]\/seats)|(carriers|vehicles)\/.+)$/;

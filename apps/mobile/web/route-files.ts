@@ -2,6 +2,8 @@
 import type { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ComponentType } from 'react';
 import { onDemand } from '@/components/on-demand';
+import { currentLanguage } from '@/lib/i18n/language';
+import { loadLanguage } from '@/locales/translator';
 
 interface RouteFile {
   default: ComponentType;
@@ -9,18 +11,24 @@ interface RouteFile {
 
 /** Every visit passes through these, so fetching each in its turn would only add round trips. */
 const framing = import.meta.glob<RouteFile>(
-  ['../app/{_layout,index}.tsx', '../app/*/_layout.tsx', '../app/*/traveller/**/_layout.tsx'],
+  ['../app/{_layout,index}.tsx', '../app/*/_layout.tsx', '../app/*/traveller/**/_layout.tsx', '../app/*/language.tsx'],
   { eager: true },
 );
+
+async function withItsWords(load: () => Promise<RouteFile>): Promise<ComponentType> {
+  const [file] = await Promise.all([load(), loadLanguage(currentLanguage())]);
+  return file.default;
+}
 
 const screens = Object.entries(
   import.meta.glob<RouteFile>([
     '../app/**/*.tsx',
     '!../app/{_layout,index}.tsx',
     '!../app/*/_layout.tsx',
+    '!../app/*/language.tsx',
     '!../app/*/traveller/**/_layout.tsx',
   ]),
-).map(([path, load]) => [path, { default: onDemand(async () => (await load()).default) }] as const);
+).map(([path, load]) => [path, { default: onDemand(() => withItsWords(load)) }] as const);
 
 const files = new Map(
   [...Object.entries(framing), ...screens].map(([path, file]) => [path.replace('../app', '.'), file]),

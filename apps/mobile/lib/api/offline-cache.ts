@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryKey } from '@tanstack/react-query';
-import { readKeptAnswer, type KeptAnswer } from '../kept/records';
+import type { KeptAnswer } from '../kept/kept-answers';
 import { FORMAT_VERSION, storageKey } from '../stored';
 import { KEPT, queryClient } from './cache';
 
@@ -39,17 +39,26 @@ function writeAnswersUnder(prefix: string): () => void {
   });
 }
 
+async function readAnswers(keys: string[]): Promise<KeptAnswer[]> {
+  if (keys.length === 0) return [];
+  // A browser that has kept nothing does without their schemas.
+  const [records, { readKeptAnswer }] = await Promise.all([
+    AsyncStorage.multiGet(keys),
+    import('../kept/kept-answers'),
+  ]);
+  return records.flatMap(([, record]) => readKeptAnswer(record).answer ?? []);
+}
+
 /** Loads what this user kept, then writes each kept answer as it arrives. Nothing ages out, but removing a query erases it. */
 export async function openOfflineCache(userId: string): Promise<void> {
   const prefix = `${ANYONES}${userId}.`;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ANYONES));
   // Release 0.1.0 left behind the records of a user whose session had ended.
   await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith(prefix)));
-  const records = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+  const own = keys.filter((key) => key.startsWith(prefix));
+  // Records that cannot be read now stay for the next start, and sign no one out.
+  const answers = await readAnswers(own).catch(() => []);
   stopWriting?.();
-  for (const [, record] of records) {
-    const { answer } = readKeptAnswer(record);
-    if (answer) restore(answer);
-  }
+  answers.forEach(restore);
   stopWriting = writeAnswersUnder(prefix);
 }

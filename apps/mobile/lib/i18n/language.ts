@@ -30,7 +30,6 @@ export async function restoreLanguage(): Promise<void> {
     const [, linked] = /[?&]lang=(\w+)/.exec((await Linking.getInitialURL()) ?? '') ?? [];
     useLanguageChoice.setState({ chosen: LANGUAGES.find((language) => language === linked) ?? null });
   }
-  await loadLanguage(currentLanguage());
 }
 
 export function useLanguage(): Language {

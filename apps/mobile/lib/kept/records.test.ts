@@ -2,7 +2,8 @@ import { user } from '@intercity/core/contract/identity/accounts';
 import { expect, it } from 'vitest';
 import conductor from '../../testing/release-1/conductor.json';
 import traveller from '../../testing/release-1/traveller.json';
-import { readKeptAnswer, upgraded } from './records';
+import { readKeptAnswer } from './kept-answers';
+import { upgraded } from './records';
 
 const records = [traveller, conductor].flatMap(({ asyncStorage }) => Object.entries(asyncStorage));
 const named = (part: string) => records.filter(([key]) => key.includes(part)).map(([, text]) => text);

@@ -1,19 +1,8 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { compact } from './text';
+
+export { readOfficePhone, readPhone } from './phone-reader';
 
 const MAURITANIA = '+222';
-
-/** A mobile number in E.164, or null. A number without a country code is Mauritanian. */
-export function readPhone(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(compact(typed), { defaultCountry: 'MR', extract: false });
-  return phone?.isValid() && !phone.ext ? phone.number : null;
-}
-
-/** An office's number, which may be a fixed line, in E.164, or null. */
-export function readOfficePhone(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(compact(typed), { defaultCountry: 'MR', extract: false });
-  return phone?.isPossible() ? phone.number : null;
-}
 
 /** Its country's ISO code. A satellite number has none. */
 export function countryOf(phone: string): string | undefined {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 import { colors, tones } from '@/components/tokens';
 
 const WINDOWS = [10, 34, 58, 82];
