@@ -13,8 +13,8 @@ export const hasKannel = [BEARERBOX, SMSBOX, FAKE_CENTRE].every((program) => exi
 
 export interface Kannel {
   settings: Record<'KANNEL_URL' | 'KANNEL_USERNAME' | 'KANNEL_PASSWORD' | 'SMS_SENDER', string>;
-  /** What reached the SMS centre. */
-  delivered: { from: string; to: string; coding: string; text: string }[];
+  /** What reached the SMS centre. A long message comes as numbered parts, in any order. */
+  delivered: { from: string; to: string; coding: string; text: string; part?: number; parts?: number }[];
   stop(): Promise<void>;
 }
 
@@ -46,12 +46,20 @@ concatenation = true
 `;
 }
 
-/** The fake centre prints UCS-2 as URL-encoded bytes. */
-function fromUcs2(encoded: string): string {
+/** The fake centre prints bytes URL-encoded. */
+function bytesOf(encoded: string): Buffer {
   const bytes = encoded
     .replaceAll('+', ' ')
     .replace(/%(..)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-  return Buffer.from(bytes, 'latin1').swap16().toString('utf16le');
+  return Buffer.from(bytes, 'latin1');
+}
+
+/** A part is printed as `udh <header> data <bytes>`, with no coding, and is read as UCS-2. */
+function contentOf(coding: string, printed: string): Omit<Kannel['delivered'][number], 'from' | 'to'> {
+  if (coding === 'text') return { coding, text: printed };
+  const [data = '', header] = printed.split(' data ').reverse();
+  const [parts, part] = header ? bytesOf(header).subarray(-2) : [];
+  return { coding, text: bytesOf(data).swap16().toString('utf16le'), part, parts };
 }
 
 /** Debian's Kannel on loopback, linked to its fake SMS centre. */
@@ -72,8 +80,7 @@ export async function startKannel(): Promise<Kannel> {
         log += `${line}\n`;
         if (ready.every((sign) => sign.test(log))) resolve();
         const [, from, to, coding, text] = /Got message \d+: <(\S+) (\S+) (\S+) (.*)>$/.exec(line) ?? [];
-        if (from && to && coding && text)
-          delivered.push({ from, to, coding, text: coding === 'text' ? text : fromUcs2(text) });
+        if (from && to && coding && text) delivered.push({ from, to, ...contentOf(coding, text) });
       });
       child.once('exit', () => reject(new Error(`${program} stopped:\n${log}`)));
     });

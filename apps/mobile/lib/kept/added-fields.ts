@@ -1,5 +1,6 @@
 import type { Order } from '@intercity/core/contract/sales/orders';
 import type { Payment } from '@intercity/core/contract/sales/payments';
+import type { Manifest, Passenger } from '@intercity/core/contract/transport/boarding';
 import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { subtractAmount, sumAmounts } from '@intercity/core/rules/money';
 
@@ -18,6 +19,12 @@ const unitPriceOf = ({ lines }: Order, wanted: string): string =>
   lines.find(({ kind }) => kind === wanted)?.unitMRU ?? '0';
 
 const refundsOf = ({ refunds }: Payment): string => sumAmounts(refunds.map(({ amountMRU }) => amountMRU));
+
+/** A manifest's passengers were numbered in the order of their seats. A payment's number is not known. */
+function numberOf(passenger: Passenger, manifest?: Partial<Manifest>): number | undefined {
+  const party = manifest?.passengers?.filter(({ bookingId }) => bookingId === passenger.bookingId);
+  return party && party.indexOf(passenger) + 1;
+}
 
 /**
  * What a record of an earlier release gets for each field added since, by the field's name. A field that is not listed
@@ -57,6 +64,10 @@ export const ADDED_FIELDS: Record<string, (old: never, owner: never) => unknown>
   fareMRU: (_passenger, booking: Order) => unitPriceOf(booking, 'seats'),
   discountMRU: () => '0',
   cancelledPassengers: () => [],
+  version: () => 1,
+  origin: (_passenger, { trip }: Manifest) => trip.originCity,
+  dest: (_passenger, { trip }: Manifest) => trip.destCity,
+  number: numberOf,
 
   // Rental
   description: () => '',

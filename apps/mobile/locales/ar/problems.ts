@@ -9,6 +9,7 @@ export const problems: Record<FieldProblem, string> = {
   too_long: 'النص طويل. أقصى عدد للأحرف: {{limit}}.',
   invalid_characters: 'بعض الأحرف غير مقبولة. أعد الكتابة.',
   invalid_phone: 'أدخل رقم هاتف محمول: 8 أرقام، أو رقمًا أجنبيًا مع رمز بلده.',
+  phone_not_mauritanian: 'أدخل رقمًا موريتانيًا.',
   wallet_not_mauritanian: 'يجب أن يكون رقم المحفظة موريتانيًا، ويمكن أن يكون لشخص آخر.',
   invalid_code: 'أدخل الرمز كاملًا.',
   invalid_number: 'أدخل عددًا.',

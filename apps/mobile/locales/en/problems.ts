@@ -9,6 +9,7 @@ export const problems: Record<FieldProblem, string> = {
   too_long: 'Too long: {{limit}} characters at most.',
   invalid_characters: 'Some characters cannot be used. Type it again.',
   invalid_phone: 'Enter a mobile number: 8 digits, or a foreign one with its country code.',
+  phone_not_mauritanian: 'Use a Mauritanian number.',
   wallet_not_mauritanian: 'A wallet number must be Mauritanian. It can be someone else’s.',
   invalid_code: 'Enter the whole code.',
   invalid_number: 'Enter a number.',

@@ -1,3 +1,5 @@
+import { boarding } from './boarding';
+import { counter } from './counter';
 import { booking } from './booking';
 import { carrier } from './carrier';
 import { checkout } from './checkout';
@@ -36,6 +38,8 @@ export const fr = {
   fleet,
   journey,
   carrier,
+  boarding,
+  counter,
   tracking,
   drive,
   map,

@@ -9,6 +9,7 @@ export const problems: Record<FieldProblem, string> = {
   too_long: 'Trop long : {{limit}} caractères au plus.',
   invalid_characters: 'Certains caractères ne sont pas acceptés. Saisissez à nouveau.',
   invalid_phone: 'Saisissez un numéro mobile : 8 chiffres, ou un numéro étranger avec son indicatif.',
+  phone_not_mauritanian: 'Indiquez un numéro mauritanien.',
   wallet_not_mauritanian: 'Le numéro du portefeuille doit être mauritanien. Il peut être celui d’un proche.',
   invalid_code: 'Saisissez le code en entier.',
   invalid_number: 'Saisissez un nombre.',

@@ -22,15 +22,15 @@ const manifest = keptAnswers<Manifest>(storage, '/trips/:id/manifest').find(({ t
 async function typeCodeOf(seat: string) {
   phone.open(`/carrier/trips/${manifest?.trip.id}/scan`);
   const code = manifest?.passengers.find((passenger) => passenger.seat === seat)?.code;
-  fireEvent.changeText(await screen.findByLabelText(t('carrier.scan.code')), code);
-  fireEvent.press(screen.getByRole('button', { name: t('carrier.scan.check') }));
+  fireEvent.changeText(await screen.findByLabelText(t('boarding.scan.code')), code);
+  fireEvent.press(screen.getByRole('button', { name: t('boarding.scan.check') }));
 }
 
 describe('a conductor’s phone from release 0.1.0, offline', () => {
   test('the manifest counts the unsent scans, and the app sends them and its positions as they were', async () => {
     phone.open(`/carrier/trips/${manifest?.trip.id}/manifest`);
-    expect(await screen.findByText(t('carrier.manifest.tally', { boarded: 2, total: 3 }))).toBeOnTheScreen();
-    expect(screen.getByText(t('carrier.scan.toSync', { count: 2 }))).toBeOnTheScreen();
+    expect(await screen.findByText(t('boarding.manifest.tally', { boarded: 2, total: 3 }))).toBeOnTheScreen();
+    expect(screen.getByText(t('boarding.scan.toSync', { count: 2 }))).toBeOnTheScreen();
 
     const scans = [
       {
@@ -48,11 +48,11 @@ describe('a conductor’s phone from release 0.1.0, offline', () => {
 
   test('a ticket that boarded before the upgrade does not board again', async () => {
     await typeCodeOf('5A');
-    expect(await screen.findByText(t('carrier.scan.results.already_boarded'))).toBeOnTheScreen();
+    expect(await screen.findByText(t('boarding.scan.results.already_boarded'))).toBeOnTheScreen();
   });
 
   test('the rest of a party still boards', async () => {
     await typeCodeOf('3B');
-    expect(await screen.findByText(t('carrier.manifest.tally', { boarded: 3, total: 3 }))).toBeOnTheScreen();
+    expect(await screen.findByText(t('boarding.manifest.tally', { boarded: 3, total: 3 }))).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ export const FIELD_PROBLEMS = [
   'too_long',
   'invalid_characters',
   'invalid_phone',
+  'phone_not_mauritanian',
   'wallet_not_mauritanian',
   'invalid_code',
   'invalid_number',

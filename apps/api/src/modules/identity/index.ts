@@ -29,4 +29,4 @@ export {
 } from './organizations/organizations.service';
 export { assertOwnPhotos, eraseUserPhotos, makePhotosPrivate, readPhoto, storePhoto } from './photos/photos.service';
 export { ABROAD, OTHER, setSmsBudget, smsUsage } from './sms/budgets.service';
-export { sendNews } from './sms/sending.service';
+export { sendNews, sendWithinBudget } from './sms/sending.service';

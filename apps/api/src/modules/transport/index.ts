@@ -1,4 +1,4 @@
-export { presentBookings } from './bookings/booking-views.service';
+export { isShownTo, presentBookings } from './bookings/booking-views.service';
 export { tellBuyer } from './bookings/passenger-news.service';
 export { SELECT_BOOKINGS, type StoredBooking } from './bookings/stored-booking';
 export { transportModules } from './modules';

@@ -19,7 +19,7 @@ export function ManifestAge({ generatedAt }: { generatedAt: Instant }): ReactNod
       color="muted"
       tone={minutesBetween(generatedAt, now) >= STALE_MINUTES ? 'warning' : undefined}
     >
-      {t('carrier.manifest.age', { time: format.time(generatedAt), age })}
+      {t('boarding.manifest.age', { time: format.time(generatedAt), age })}
     </Text>
   );
 }

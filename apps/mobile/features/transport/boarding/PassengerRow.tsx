@@ -1,4 +1,4 @@
-import type { Passenger } from '@intercity/core/contract/transport/boarding';
+import type { Manifest, Passenger } from '@intercity/core/contract/transport/boarding';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,17 +10,29 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { ageNotes } from '../staff/passenger-notes';
 
-export function PassengerRow({ passenger, onVoid }: { passenger: Passenger; onVoid?: () => void }): ReactNode {
+interface Props {
+  passenger: Passenger;
+  trip: Manifest['trip'];
+  onVoid?: () => void;
+  onUndo?: () => void;
+}
+
+export function PassengerRow({ passenger, trip, onVoid, onUndo }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { seat, name, bookedBy, code, idNumber, cashMRU, boardedAt, duplicateScans } = passenger;
+  const { seat, name, bookedBy, code, idNumber, cashMRU, soldBy, boardedAt, duplicateScans } = passenger;
   const facts = [
-    code ? format.code(groupTicketCode(code)) : t('carrier.scan.soldSince'),
+    code ? format.code(groupTicketCode(code)) : t('boarding.scan.soldSince'),
     idNumber && format.code(idNumber),
-    cashMRU !== null && t('carrier.manifest.counter'),
+    cashMRU !== null && (soldBy ? t('boarding.manifest.soldBy', { name: soldBy }) : t('boarding.manifest.counter')),
   ];
-  const unnamed = bookedBy ? t('carrier.manifest.bookedBy', { name: bookedBy }) : t('carrier.manifest.unnamed');
+  const notes = [
+    ...(trip.stops.length > 0 ? [format.route(passenger.origin, passenger.dest)] : []),
+    ...ageNotes(passenger, t),
+  ];
+  const unnamed = bookedBy ? t('boarding.manifest.bookedBy', { name: bookedBy }) : t('boarding.manifest.unnamed');
   return (
     <Inline role="listitem" align="baseline">
       <Text variant="heading" style={styles.seat}>
@@ -30,6 +42,7 @@ export function PassengerRow({ passenger, onVoid }: { passenger: Passenger; onVo
         <Text variant="strong" weight={name ? 'semibold' : 'regular'}>
           {name || unnamed}
         </Text>
+        {notes.length > 0 && <Text>{notes.join(' · ')}</Text>}
         <Inline gap="xs" justify="space-between" wrap>
           <Text variant="label" color="muted">
             {facts.filter(Boolean).join(' · ')}
@@ -38,22 +51,29 @@ export function PassengerRow({ passenger, onVoid }: { passenger: Passenger; onVo
             <Pill
               tone="success"
               icon={Check}
-              label={t('carrier.manifest.boardedAt', { time: format.time(boardedAt) })}
+              label={t('boarding.manifest.boardedAt', { time: format.time(boardedAt) })}
             />
           ) : (
-            <Pill label={t('carrier.manifest.expected')} />
+            <Pill
+              label={t(trip.status === 'cancelled' ? 'boarding.manifest.cancelled' : 'boarding.manifest.expected')}
+            />
           )}
         </Inline>
         {duplicateScans.length > 0 && (
           <Pill
             tone="warning"
             icon={TriangleAlert}
-            label={t('carrier.manifest.duplicate', { times: format.list(duplicateScans.map(format.time)) })}
+            label={t('boarding.manifest.duplicate', { times: format.list(duplicateScans.map(format.time)) })}
           />
+        )}
+        {onUndo && (
+          <Inline>
+            <Button small variant="link" label={t('boarding.undo.action')} onPress={onUndo} />
+          </Inline>
         )}
         {onVoid && (
           <Inline>
-            <Button small variant="dangerLink" label={t('carrier.counter.void')} onPress={onVoid} />
+            <Button small variant="dangerLink" label={t('counter.void')} onPress={onVoid} />
           </Inline>
         )}
       </Stack>

@@ -30,7 +30,7 @@ function PickupCard({ pickup, trip }: { pickup: Pickup; trip: Manifest['trip'] }
         </Text>
       </Stack>
       <MapView
-        label={t('carrier.manifest.pickupMap', { place })}
+        label={t('boarding.manifest.pickupMap', { place })}
         height={MAP_HEIGHT}
         fit={district && !nearby ? [pickup, district] : [pickup]}
         markers={[{ point: pickup, kind: 'pin' }]}

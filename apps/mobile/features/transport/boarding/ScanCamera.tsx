@@ -48,11 +48,11 @@ export function ScanCamera({ onQr }: { onQr: (text: string) => void }): ReactNod
       <View style={[StyleSheet.absoluteFill, styles.notice]}>
         <Empty
           icon={CameraOff}
-          title={t(isDenied ? 'carrier.scan.cameraDenied' : 'carrier.scan.cameraFailed')}
-          message={t('carrier.scan.typeInstead')}
+          title={t(isDenied ? 'boarding.scan.cameraDenied' : 'boarding.scan.cameraFailed')}
+          message={t('boarding.scan.typeInstead')}
           action={
             needsSettings
-              ? { label: t('carrier.openSettings'), onPress: () => void Linking.openSettings() }
+              ? { label: t('boarding.openSettings'), onPress: () => void Linking.openSettings() }
               : { label: t('common.retry'), onPress: retry }
           }
         />
@@ -71,7 +71,7 @@ export function ScanCamera({ onQr }: { onQr: (text: string) => void }): ReactNod
       )}
       <View style={styles.aim} />
       <Text color="surface" align="center">
-        {t('carrier.scan.aim')}
+        {t('boarding.scan.aim')}
       </Text>
     </View>
   );

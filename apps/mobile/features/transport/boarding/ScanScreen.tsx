@@ -2,6 +2,7 @@ import type { Manifest } from '@intercity/core/contract/transport/boarding';
 import { readTicketCode, TICKET_CODE_LENGTH } from '@intercity/core/rules/transport/ticket-code';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Stack } from '@/components/Layout';
@@ -25,7 +26,7 @@ function CodeEntry({ busy, onCode }: { busy: boolean; onCode: (code: string) => 
   const [error, setError] = useState<string>();
   const submit = (): void => {
     const code = readTicketCode(typed);
-    if (code.length !== TICKET_CODE_LENGTH) return setError(t('carrier.scan.codeLength'));
+    if (code.length !== TICKET_CODE_LENGTH) return setError(t('boarding.scan.codeLength'));
     setError(undefined);
     Keyboard.dismiss();
     onCode(code);
@@ -34,7 +35,7 @@ function CodeEntry({ busy, onCode }: { busy: boolean; onCode: (code: string) => 
     <>
       <Field
         ltr
-        label={t('carrier.scan.code')}
+        label={t('boarding.scan.code')}
         placeholder="ACDE-FHJK"
         autoCapitalize="characters"
         autoCorrect={false}
@@ -44,7 +45,7 @@ function CodeEntry({ busy, onCode }: { busy: boolean; onCode: (code: string) => 
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <Button variant="secondary" label={t('carrier.scan.check')} busy={busy} onPress={submit} />
+      <Button variant="secondary" label={t('boarding.scan.check')} busy={busy} onPress={submit} />
     </>
   );
 }
@@ -53,15 +54,15 @@ function Scanner({ manifest }: { manifest: Manifest }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { tally } = usePassengers(manifest);
-  const { check, present, next } = useTicketCheck(manifest);
+  const { check, present, next, undo, presentAgain } = useTicketCheck(manifest);
   const shown = check === 'checking' ? null : check;
   return (
     <Screen
-      title={t('carrier.scan.title')}
+      title={t('boarding.scan.title')}
       subtitle={tripLine(manifest.trip, format)}
       footer={
         shown ? (
-          <Button label={t('carrier.scan.next')} onPress={next} />
+          <Button label={t('boarding.scan.next')} onPress={next} />
         ) : (
           <CodeEntry busy={check === 'checking'} onCode={(code) => present({ code })} />
         )
@@ -72,8 +73,13 @@ function Scanner({ manifest }: { manifest: Manifest }): ReactNode {
         <View collapsable={false} aria-hidden={shown !== null} style={StyleSheet.absoluteFill}>
           <ScanCamera onQr={(qrToken) => present({ qrToken })} />
         </View>
-        {shown && <ScanResultCard check={shown} manifest={manifest} />}
+        {shown && <ScanResultCard check={shown} manifest={manifest} onUndo={undo} />}
       </View>
+      {presentAgain && (
+        <Banner title={t('boarding.scan.sameTicket')}>
+          <Button small variant="secondary" label={t('boarding.scan.boardOthers')} onPress={presentAgain} />
+        </Banner>
+      )}
       <Stack gap="none">
         <Text variant="heading">{tally}</Text>
         <ManifestAge generatedAt={manifest.generatedAt} />

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
-import { forgetScan, useScanQueue } from './scan-queue';
+import { forgetScan, useScanQueue, wasRefused } from './scan-queue';
 
 interface Props {
   /** Given, this trip's scans that the server refused after the phone let them board are listed too. */
@@ -22,18 +22,21 @@ export function ScanSyncNotices({ tripId, exceptScanId }: Props): ReactNode {
   const count = scans.filter(({ answer }) => answer === null).length;
   return (
     <>
-      {count > 0 && <Banner tone="progress" icon={CloudUpload} title={t('carrier.scan.toSync', { count })} />}
+      {count > 0 && <Banner tone="progress" icon={CloudUpload} title={t('boarding.scan.toSync', { count })} />}
       {scans
-        .filter((scan) => scan.tripId === tripId && scan.id !== exceptScanId)
+        .filter((scan) => scan.tripId === tripId && scan.id !== exceptScanId && wasRefused(scan))
         .map(
-          ({ id, seats, scannedAt, answer }) =>
-            answer &&
-            answer.result !== 'boarded' && (
+          ({ id, seats, scannedAt, isUndo, answer }) =>
+            answer && (
               <Banner
                 key={id}
                 tone="danger"
-                title={t(`carrier.scan.results.${answer.result}`)}
-                message={t('carrier.scan.refusedLater', { seats: format.seats(seats), time: format.time(scannedAt) })}
+                title={t(`boarding.scan.results.${isUndo ? 'too_late' : answer.result}`)}
+                message={
+                  isUndo
+                    ? `${format.seats(seats)} · ${t(`boarding.scan.advice.${answer.result === 'too_late' ? 'too_late' : 'cancelled'}`)}`
+                    : t('boarding.scan.refusedLater', { seats: format.seats(seats), time: format.time(scannedAt) })
+                }
               >
                 <Button small variant="secondary" label={t('common.close')} onPress={() => forgetScan(id)} />
               </Banner>

@@ -6,19 +6,20 @@ import { useConnection } from '@/lib/online';
 import { uuid } from '@/lib/uuid';
 import { whenRestored } from '../staff/stored-work';
 import { downloadManifest } from './manifests';
-import { boardingsOf, queueScan, useScanQueue } from './scan-queue';
+import { queueRecord, recordsOn, useScanQueue } from './scan-queue';
 
 /** `scanId` names the queued scan of a ticket that boarded. */
 export type TicketCheck = OfflineVerdict & { scanId?: string };
 
+export function judgeOnPhone(manifest: Manifest, presented: Presented): OfflineVerdict {
+  return judgeOffline(manifest, recordsOn(manifest), presented, serverNow());
+}
+
 function checkOnPhone(manifest: Manifest, presented: Presented): TicketCheck {
-  const verdict = judgeOffline(manifest, boardingsOf(useScanQueue.getState().scans), presented, serverNow());
+  const verdict = judgeOnPhone(manifest, presented);
   if (verdict.result !== 'boarded') return verdict;
-  const { bookingId = '', seats = [], boardedAt: scannedAt = serverNow() } = verdict;
-  const { id: tripId, carrierId } = manifest.trip;
-  const scanId = uuid();
-  queueScan({ id: scanId, carrierId, tripId, bookingId, presented, seats, scannedAt });
-  return { ...verdict, scanId };
+  const { bookingId = '', seats = [], tickets } = verdict;
+  return { ...verdict, scanId: queueRecord(manifest, { bookingId, presented, seats, tickets }) };
 }
 
 /** The code may have been sold since the download; if not, only the server can tell another trip's from a wrong one. */

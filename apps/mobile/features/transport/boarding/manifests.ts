@@ -1,7 +1,7 @@
 import { getManifest, type Manifest } from '@intercity/core/contract/transport/boarding';
 import { listCarrierTrips } from '@intercity/core/contract/transport/timetable';
 import { dayOf, plusDays } from '@intercity/core/rules/time';
-import { cacheAnswer, KEPT, keyOf, queryClient } from '@/lib/api/cache';
+import { KEPT, keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 
@@ -39,15 +39,4 @@ export async function downloadManifests(): Promise<void> {
     for (const { id } of page.items) await downloadManifest(id);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-}
-
-/** Takes back boardings that the kept manifest may already show. */
-export function unboardLocally(tripId: string, bookingId: string, seats: string[]): void {
-  const request = { params: { id: tripId } };
-  const manifest = queryClient.getQueryData<Manifest>(keyOf(getManifest, request));
-  if (!manifest) return;
-  const passengers = manifest.passengers.map((row) =>
-    row.bookingId === bookingId && seats.includes(row.seat) ? { ...row, boardedAt: null } : row,
-  );
-  cacheAnswer(getManifest, request, { ...manifest, passengers }, { keep: true });
 }

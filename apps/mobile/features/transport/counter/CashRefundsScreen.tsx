@@ -1,4 +1,5 @@
-import { listCashRefunds, payCashRefund, type CounterSale } from '@intercity/core/contract/transport/counter';
+import type { CounterSale } from '@intercity/core/contract/transport/counter';
+import { refundsDue, sumOfRefunds } from '@intercity/core/rules/transport/counter';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactNode } from 'react';
@@ -11,57 +12,62 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
-import { useApiMutation, useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
+import { CashOutcome } from './CashOutcome';
+import { useCashRefunding, useCashRefunds } from './queries';
 
 function RefundSheet({ sale, onClose }: { sale: CounterSale; onClose: () => void }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const paying = useApiMutation(payCashRefund, { invalidates: [listCashRefunds], onSuccess: onClose });
+  const paying = useCashRefunding();
+  const dueMRU = sumOfRefunds(refundsDue(sale));
   return (
-    <ConfirmSheet
-      visible
-      title={t('carrier.refunds.pay')}
-      message={t('carrier.refunds.payMessage', { amount: format.money(sale.totalMRU), name: sale.name })}
-      confirmLabel={t('carrier.refunds.paid')}
-      busy={paying.isPending}
-      error={paying.error}
-      onConfirm={() => paying.mutate({ params: { id: sale.id } })}
-      onClose={onClose}
-    />
+    <CashOutcome title={t('counter.refunds.pay')} write={paying} onClose={onClose}>
+      {' '}
+      <ConfirmSheet
+        visible
+        title={t('counter.refunds.pay')}
+        message={t('counter.refunds.payMessage', { amount: format.money(dueMRU), name: sale.name })}
+        confirmLabel={t('counter.refunds.paid')}
+        busy={paying.isPending}
+        error={paying.error}
+        onConfirm={() => paying.mutate({ params: { id: sale.id }, body: { expectedRefundMRU: dueMRU } })}
+        onClose={onClose}
+      />
+    </CashOutcome>
   );
 }
 
 export function CashRefundsScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const refunds = useApiPages(listCashRefunds, { query: {} });
+  const refunds = useCashRefunds();
   const [chosen, setChosen] = useState<CounterSale | null>(null);
-  const empty = <Empty icon={Banknote} title={t('carrier.refunds.none')} message={t('carrier.refunds.noneHint')} />;
+  const empty = <Empty icon={Banknote} title={t('counter.refunds.none')} message={t('counter.refunds.noneHint')} />;
   return (
-    <Screen title={t('carrier.refunds.title')} onRefresh={reloadScreen}>
+    <Screen title={t('counter.refunds.title')} onRefresh={reloadScreen}>
       <PagedList query={refunds} empty={empty}>
         {(sale) => (
           <Card gap="sm">
             <Inline>
               <Text variant="strong" grow>
-                {sale.name || t('carrier.manifest.unnamed')}
+                {sale.name || t('boarding.manifest.unnamed')}
               </Text>
-              <Text variant="heading">{format.money(sale.totalMRU)}</Text>
+              <Text variant="heading">{format.money(sumOfRefunds(refundsDue(sale)))}</Text>
             </Inline>
             <Text color="muted">{tripLine(sale, format)}</Text>
             <Text color="muted">
               {[
                 format.code(groupTicketCode(sale.code)),
-                format.seats(sale.seats),
+                format.seats([...new Set(refundsDue(sale).flatMap(({ seats }) => seats))]),
                 sale.phone && format.phone(sale.phone),
               ]
                 .filter(Boolean)
                 .join(' · ')}
             </Text>
-            <Button small variant="secondary" label={t('carrier.refunds.pay')} onPress={() => setChosen(sale)} />
+            <Button small variant="secondary" label={t('counter.refunds.pay')} onPress={() => setChosen(sale)} />
           </Card>
         )}
       </PagedList>

@@ -1,117 +1,183 @@
-import { getSeatMap } from '@intercity/core/contract/transport/bookings';
-import { counterBuyer, sellAtCounter, type CounterSale } from '@intercity/core/contract/transport/counter';
-import type { Trip } from '@intercity/core/contract/transport/trips';
-import { lineAmount } from '@intercity/core/rules/money';
-import { compareSeats, MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
+import { sellAtCounter, type CounterSale } from '@intercity/core/contract/transport/counter';
+import type { StretchInput, Trip } from '@intercity/core/contract/transport/trips';
+import { readSeats } from '@intercity/core/rules/transport/counter';
+import { MAX_SEATS_PER_BOOKING, seatCodes } from '@intercity/core/rules/transport/seats';
+import { allStops, findStretch, isYetToBoard, tripBetween, type Stretch } from '@intercity/core/rules/transport/stops';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { FormField } from '@/components/FormField';
+import { useIsDesk } from '@/components/desk';
+import { Empty } from '@/components/Empty';
+import { Field } from '@/components/Field';
 import { KeyValue } from '@/components/KeyValue';
-import { PhoneField } from '@/components/PhoneField';
+import { Inline } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toast';
-import { SeatGrid } from '../seats/SeatGrid';
-import { SeatLegend } from '../seats/SeatLegend';
-import type { SeatLook } from '../seats/SeatShape';
-import { hasCode } from '@/lib/api/api-error';
-import { errorMessage } from '@/lib/api/error-message';
-import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
-import { useCheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { useMay } from '@/lib/session/may';
+import { SeatGrid } from '../seats/SeatGrid';
+import { SeatLegend } from '../seats/SeatLegend';
+import type { SeatLook } from '../seats/SeatShape';
+import { StopField } from '../staff/StopField';
 import { toggled } from '../staff/toggled';
-import { TRIP_VIEWS } from '../staff/trip-views';
 import { tripLine } from '../staff/trip-line';
 import { WithManifest } from '../staff/WithManifest';
+import { BuyerSheet } from './BuyerSheet';
+import { HeldSeats } from './HeldSeats';
+import { useCounterSeats } from './queries';
 import { SoldTicket } from './SoldTicket';
 
-const POLL_MS = 5000;
+interface Props {
+  trip: Trip;
+  stretch: Stretch;
+  onStops: (stops: StretchInput) => void;
+  onSold: (sale: CounterSale) => void;
+}
 
-function SaleForm({ trip, onSold }: { trip: Trip; onSold: (sale: CounterSale) => void }): ReactNode {
+function SaleForm({ trip, stretch, onStops, onSold }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const params = { id: trip.id };
-  const seatMap = useApiQuery(getSeatMap, { params }, { poll: POLL_MS });
+  const isDesk = useIsDesk();
+  const leg = tripBetween(trip, stretch);
+  const { seatMap, claims } = useCounterSeats(leg);
   // A chosen seat stays chosen when it shows as taken: a sale whose answer was lost must be repeated as it was.
-  const [seats, setSeats] = useState<string[]>([]);
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string>();
   const [isPaying, setPaying] = useState(false);
-  const totalMRU = lineAmount(trip.fareMRU, seats.length);
+  const { seats, unread } = readSeats(typed);
+  const tooMany = t('counter.tooMany', { most: MAX_SEATS_PER_BOOKING });
 
-  const selling = useApiMutation(sellAtCounter, {
-    invalidates: TRIP_VIEWS,
-    onSuccess: onSold,
-    onError: (error) => {
-      if (!hasCode(error, 'seat_taken', 'unknown_seat')) return;
-      setSeats(seats.filter((seat) => !(error.details.seats as string[]).includes(seat)));
-      setPaying(false);
-      toast(errorMessage(error, t), 'danger');
-    },
-  });
-  const { control, submit, busy, error } = useCheckedForm({
-    schema: counterBuyer,
-    defaultValues: { name: '', phone: '' },
-    onSubmit: (buyer) => selling.mutateAsync({ params, body: { ...buyer, seats, expectedTotalMRU: totalMRU } }),
-  });
-
-  const choose = (code: string): void => {
-    const chosen = toggled(seats, code).sort(compareSeats);
-    if (chosen.length <= MAX_SEATS_PER_BOOKING) setSeats(chosen);
-    else toast(t('carrier.counter.tooMany', { most: MAX_SEATS_PER_BOOKING }), 'danger');
+  const stateOf = (code: string): SeatLook => {
+    const isOurs = claims.data?.items.some(({ seat, heldUntil }) => seat === code && heldUntil === null);
+    return (!isOurs && seatMap.data?.seats.find((seat) => seat.code === code)?.state) || 'free';
   };
-  const lookOf = (code: string): SeatLook =>
-    seats.includes(code) ? 'chosen' : (seatMap.data?.seats.find((seat) => seat.code === code)?.state ?? 'free');
-  const summary = seats.length > 0 && <KeyValue strong label={format.seats(seats)} value={format.money(totalMRU)} />;
+  const type = (text: string): void => {
+    setTyped(text);
+    setProblem(undefined);
+  };
+  const choose = (code: string): void => {
+    const chosen = toggled(seats, code);
+    if (chosen.length > Math.max(MAX_SEATS_PER_BOOKING, seats.length)) toast(tooMany, 'danger');
+    else type(chosen.join(' '));
+  };
+  const proceed = (): void => {
+    const unknown = unread || seats.find((seat) => !seatCodes(trip.layout).includes(seat));
+    if (unknown) setProblem(t('counter.noSuchSeat', { seat: format.code(unknown) }));
+    else if (seats.length > MAX_SEATS_PER_BOOKING) setProblem(tooMany);
+    else setPaying(seats.length > 0);
+  };
+
+  const unavailable = seats.filter((seat) => stateOf(seat) !== 'free');
   const footer = (
     <>
-      {summary}
+      {seats.length > 0 && (
+        <KeyValue strong label={t('common.seats', { count: seats.length })} value={format.seats(seats)} />
+      )}
       <Button
-        label={t(seats.length > 0 ? 'common.continue' : 'carrier.counter.pickSeats')}
+        label={t(seats.length > 0 ? 'common.continue' : 'counter.pickSeats')}
         disabled={seats.length === 0 || !isOnline}
-        onPress={() => setPaying(true)}
+        onPress={proceed}
       />
     </>
   );
   return (
-    <Screen title={t('carrier.counter.title')} subtitle={tripLine(trip, format)} footer={footer}>
+    <Screen
+      title={t('counter.title')}
+      subtitle={`${tripLine(leg, format)} · ${format.money(leg.fareMRU)}`}
+      footer={footer}
+    >
+      {trip.stops.length > 0 && (
+        <Inline gap="sm">
+          <StopField
+            grow
+            label={t('boarding.list.from')}
+            trip={trip}
+            stops={allStops(trip).slice(trip.stopsPassed, -1)}
+            value={leg.originCity}
+            onChange={(origin) =>
+              onStops({ origin, dest: findStretch(trip, origin, leg.destCity) ? leg.destCity : undefined })
+            }
+          />
+          <StopField
+            grow
+            label={t('boarding.list.to')}
+            trip={trip}
+            stops={allStops(trip).slice(stretch.fromStop + 1)}
+            value={leg.destCity}
+            onChange={(dest) => onStops({ origin: leg.originCity, dest })}
+          />
+        </Inline>
+      )}
+      {isDesk && (
+        <Field
+          ltr
+          autoFocus
+          label={t('counter.seats')}
+          hint={t('counter.seatsHint')}
+          placeholder="3A 3B"
+          autoComplete="off"
+          submitBehavior="submit"
+          value={typed}
+          error={problem ?? (unavailable[0] && t('counter.notFree', { seats: format.seats(unavailable) }))}
+          onChangeText={type}
+          onSubmitEditing={proceed}
+        />
+      )}
       <SeatLegend />
       <QueryView query={seatMap}>
-        {({ layout }) => <SeatGrid layout={layout} lookOf={lookOf} onPress={choose} />}
+        {({ layout, seats: all }) => (
+          <>
+            <SeatGrid
+              layout={layout}
+              lookOf={(code) => (seats.includes(code) ? 'chosen' : stateOf(code))}
+              onPress={choose}
+            />
+            <HeldSeats
+              leg={leg}
+              held={all.flatMap(({ code, state }) => (state === 'held' ? code : []))}
+              claims={claims.data?.items ?? []}
+            />
+          </>
+        )}
       </QueryView>
-      <ConfirmSheet
+      <BuyerSheet
         visible={isPaying}
-        title={t('carrier.counter.title')}
-        confirmLabel={t('carrier.counter.record', { amount: format.money(totalMRU) })}
-        busy={busy}
-        error={hasCode(error, 'seat_taken', 'unknown_seat') ? null : error}
-        onConfirm={submit}
+        leg={leg}
+        seats={seats}
+        onSold={onSold}
+        onSeatsLost={(lost) => {
+          type(seats.filter((seat) => !lost.includes(seat)).join(' '));
+          setPaying(false);
+        }}
         onClose={() => setPaying(false)}
-      >
-        {summary}
-        <FormField
-          control={control}
-          name="name"
-          label={t('carrier.counter.name')}
-          autoCapitalize="words"
-          autoComplete="off"
-        />
-        <PhoneField
-          control={control}
-          name="phone"
-          label={t('carrier.counter.phone')}
-          hint={t('carrier.counter.phoneHint')}
-          autoComplete="off"
-        />
-      </ConfirmSheet>
+      />
+    </Screen>
+  );
+}
+
+/** The stops stay from one sale to the next, since a counter stands in one town. */
+function Counter({ trip }: { trip: Trip }): ReactNode {
+  const t = useT();
+  const may = useMay();
+  const [sale, setSale] = useState<CounterSale | null>(null);
+  const [{ origin, dest }, setStops] = useState<StretchInput>({});
+  const stretch = [findStretch(trip, origin, dest), findStretch(trip, allStops(trip)[trip.stopsPassed]?.city)].find(
+    (candidate) => candidate && isYetToBoard(tripBetween(trip, candidate)),
+  );
+  if (sale) return <SoldTicket sale={sale} trip={trip} onChange={setSale} />;
+  if (stretch && may(sellAtCounter))
+    return <SaleForm trip={trip} stretch={stretch} onStops={setStops} onSold={setSale} />;
+  return (
+    <Screen title={t('counter.title')}>
+      <Empty icon={Ban} title={t(stretch ? 'errors.forbidden' : 'errors.sales_closed')} />
     </Screen>
   );
 }
 
 export function CounterSaleScreen(): ReactNode {
-  const [sale, setSale] = useState<CounterSale | null>(null);
-  if (sale) return <SoldTicket sale={sale} onNext={() => setSale(null)} />;
-  return <WithManifest>{({ trip }) => <SaleForm trip={trip} onSold={setSale} />}</WithManifest>;
+  return <WithManifest>{({ trip }) => <Counter trip={trip} />}</WithManifest>;
 }

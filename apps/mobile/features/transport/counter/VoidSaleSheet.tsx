@@ -1,45 +1,72 @@
-import { voidCounterSale, type CounterSale } from '@intercity/core/contract/transport/counter';
-import type { ReactNode } from 'react';
+import type { CounterSale } from '@intercity/core/contract/transport/counter';
+import { cashBackFor } from '@intercity/core/rules/transport/counter';
+import { useState, type ReactNode } from 'react';
+import { Checkbox } from '@/components/Checkbox';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { toast } from '@/components/Toast';
-import { useApiMutation } from '@/lib/api/hooks';
+import { QueryView } from '@/components/QueryView';
+import { Text } from '@/components/Text';
+import { hasCode } from '@/lib/api/api-error';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { TRIP_VIEWS } from '../staff/trip-views';
-
-export type SaleToVoid = Pick<CounterSale, 'id' | 'seats' | 'totalMRU'>;
+import { toggled } from '../staff/toggled';
+import { CashOutcome } from './CashOutcome';
+import { useSale, useVoiding } from './queries';
 
 interface Props {
-  sale: SaleToVoid;
-  onClose: () => void;
-  onVoided?: () => void;
+  saleId: string;
+  /** With the sale as it is now, if any of it was voided. */
+  onClose: (voided?: CounterSale) => void;
 }
 
-export function VoidSaleSheet({ sale, onClose, onVoided }: Props): ReactNode {
+export function VoidSaleSheet({ saleId, onClose }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const voiding = useApiMutation(voidCounterSale, {
-    invalidates: TRIP_VIEWS,
-    onSuccess: () => {
-      toast(t('carrier.counter.voided'));
-      onClose();
-      onVoided?.();
-    },
-  });
+  const voiding = useVoiding();
+  // After a lost answer the sale stays as it was shown, so that the next tap repeats the same void.
+  const query = useSale(saleId, voiding.isIdle || hasCode(voiding.error, 'refund_changed'));
+  const [staying, setStaying] = useState<string[]>([]);
+  const seats = query.data?.seats.filter((seat) => !staying.includes(seat)) ?? [];
+  const close = (): void => onClose(voiding.data);
+  const confirm = (): void => {
+    if (query.data)
+      voiding.mutate({ params: { id: saleId }, body: { seats, expectedRefundMRU: cashBackFor(query.data, seats) } });
+  };
   return (
-    <ConfirmSheet
-      visible
-      danger
-      title={t('carrier.counter.void')}
-      message={t('carrier.counter.voidMessage', {
-        seats: format.seats(sale.seats),
-        amount: format.money(sale.totalMRU),
-      })}
-      confirmLabel={t('carrier.counter.voidConfirm')}
-      busy={voiding.isPending}
-      error={voiding.error}
-      onConfirm={() => voiding.mutate({ params: { id: sale.id } })}
-      onClose={onClose}
-    />
+    <CashOutcome title={t('counter.void')} write={voiding} onClose={close}>
+      <ConfirmSheet
+        visible
+        danger
+        title={t('counter.void')}
+        confirmLabel={t('counter.voidConfirm')}
+        busy={voiding.isPending || query.isFetching}
+        error={voiding.error}
+        onConfirm={confirm}
+        onClose={close}
+      >
+        <QueryView query={query}>
+          {(sale) => (
+            <>
+              {sale.passengers.length > 1 &&
+                sale.passengers.map(({ seat, name, fareMRU }) => (
+                  <Checkbox
+                    key={seat}
+                    label={[format.code(seat), name].filter(Boolean).join(' · ')}
+                    hint={format.money(fareMRU)}
+                    value={seats.includes(seat)}
+                    disabled={toggled(seats, seat).length === 0}
+                    onChange={() => setStaying(toggled(staying, seat))}
+                  />
+                ))}
+              <Text variant="strong">
+                {t('counter.voidMessage', {
+                  seats: format.seats(seats),
+                  amount: format.money(cashBackFor(sale, seats)),
+                })}
+              </Text>
+            </>
+          )}
+        </QueryView>
+      </ConfirmSheet>
+    </CashOutcome>
   );
 }

@@ -109,5 +109,5 @@ test('case 15: of 10 minutes with the screen locked, the 5 offline are kept and 
 
 test('a name stays text in the printed list', async () => {
   const { manifest } = await tripWithTicket('<b>A & B');
-  expect(checkpointHtml(manifest.trip, manifest.passengers, 'en')).toContain('<td>&#60;b&#62;A &#38; B</td>');
+  expect(checkpointHtml(manifest, 'en')).toContain('<td>&#60;b&#62;A &#38; B</td>');
 });

@@ -5,6 +5,9 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   seat_in_use: 'This vehicle is too small for the passengers. Choose whom to refund.',
   trip_changed: 'This trip or its passengers have just changed. Nothing was done: check what is new, then try again.',
   series_too_long: 'A series has at most 366 trips to come. Choose an earlier day.',
+  cash_already_given: 'This cash was already given back. Do not give it again.',
+  too_many_ticket_sms:
+    'A ticket can be sent {{perPassenger}} times a day, and {{perAccount}} tickets in all. Try again tomorrow, or pass its code on yourself.',
   seat_taken: 'Seat just taken. Choose another.',
   sales_closed: 'This trip is no longer on sale. Choose another departure.',
   too_many_unpaid: 'You have too many unpaid bookings. Pay for or cancel one first.',

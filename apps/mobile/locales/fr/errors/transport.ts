@@ -5,6 +5,9 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   seat_in_use: 'Ce véhicule est trop petit pour les passagers. Choisissez qui rembourser.',
   trip_changed: 'Ce trajet ou ses passagers viennent de changer. Rien n’a été fait : vérifiez, puis recommencez.',
   series_too_long: 'Une série compte au plus 366 trajets à venir. Choisissez un jour plus proche.',
+  cash_already_given: 'Cet argent a déjà été rendu. Ne le rendez pas une seconde fois.',
+  too_many_ticket_sms:
+    'Un billet peut être envoyé {{perPassenger}} fois par jour, et {{perAccount}} billets en tout. Réessayez demain, ou transmettez son code vous-même.',
   seat_taken: 'Cette place vient d’être prise. Choisissez-en une autre.',
   sales_closed: 'Ce trajet n’est plus en vente. Choisissez un autre départ.',
   too_many_unpaid: 'Vous avez trop de réservations non payées. Payez-en ou annulez-en une d’abord.',

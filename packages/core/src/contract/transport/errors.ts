@@ -3,6 +3,8 @@ export const transportErrors = {
   seat_in_use: [409, 'The vehicle is too small for the passengers: name some in `refund`.'],
   trip_changed: [409, 'The trip or its passengers have changed since they were shown.'],
   series_too_long: [422, 'A series has 366 trips to come at most.'],
+  cash_already_given: [409, 'Someone else has given this cash back; see details.by and details.at.'],
+  too_many_ticket_sms: [429, 'This ticket, or this account, has reached its messages for the day.'],
   seat_taken: [409, 'A seat was just taken.'],
   sales_closed: [409, 'This trip is no longer on sale.'],
   too_many_unpaid: [409, 'Pay for or drop one of your unpaid bookings first.'],

@@ -6,6 +6,7 @@ import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
 import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
 import { pageByTime } from '../../../db/paging';
+import { isShownTo } from '../../transport';
 import { JOURNEY_ID, LINKED_ORDERS, readJourneys, readOrders } from '../plans/journeys.service';
 
 const dayAgo = ({ now }: Scope): string => plusMinutes(now(), -MINUTES_PER_DAY);
@@ -21,7 +22,7 @@ export async function readAgenda(scope: Scope, userId: string): Promise<Agenda> 
   // Wider than `isUpcoming`, which has the last word: a coach may run late, and a cancelled one needs advice.
   const candidates = await scope.db.many<{ journeyId: string }>(
     `SELECT ${JOURNEY_ID} AS journey_id FROM ${LINKED_ORDERS}
-     WHERE o.user_id = $1 AND (o.ends_at > $2 OR o.status = 'active') AND (o.ended_by IS NULL OR o.ended_by = 'provider')
+     WHERE ${isShownTo('$1')} AND (o.ends_at > $2 OR o.status = 'active') AND (o.ended_by IS NULL OR o.ended_by = 'provider')
      ORDER BY o.starts_at, o.id`,
     [userId, dayAgo(scope)],
   );
@@ -66,7 +67,7 @@ export async function listOwnOrders(
       scope.db.many<{ id: string; createdAt: string; journeyId: string }>(
         // `pageByTime` pages by the column of this name.
         `SELECT o.id, o.starts_at AS created_at, ${JOURNEY_ID} AS journey_id FROM ${LINKED_ORDERS}
-         WHERE o.user_id = $4 AND o.kind = coalesce($5, o.kind) AND ${SELECTIONS[when]} LIMIT $3`,
+         WHERE ${isShownTo('$4')} AND o.kind = coalesce($5, o.kind) AND ${SELECTIONS[when]} LIMIT $3`,
         [...from, userId, kind ?? null, upcomingIds, ...(when === 'past' ? [dayAgo(scope)] : [])],
       ),
     when === 'past' ? 'newest' : 'oldest',

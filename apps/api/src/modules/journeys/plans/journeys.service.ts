@@ -5,7 +5,7 @@ import type { Instant } from '@intercity/core/rules/time';
 import { isOnSale } from '@intercity/core/rules/transport/stops';
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
-import { presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
+import { isShownTo, presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
 import { presentRentals, SELECT_RENTALS, type StoredRental } from '../../rental';
 
 /** SQL for orders `o` with their links `l`. An extension shows within its rental. */
@@ -47,7 +47,7 @@ export async function readJourneys(scope: Scope, userId: string, journeyIds: str
   const now = scope.now();
   const steps = await scope.db.many<Step>(
     `SELECT o.id, ${JOURNEY_ID} AS journey_id, l.next_trip_id FROM ${LINKED_ORDERS}
-     WHERE o.user_id = $1 AND ${JOURNEY_ID} = ANY($2) AND (o.paid_at IS NOT NULL OR o.expires_at > $3)
+     WHERE ${isShownTo('$1')} AND ${JOURNEY_ID} = ANY($2) AND (o.paid_at IS NOT NULL OR o.expires_at > $3)
      ORDER BY o.starts_at, o.id`,
     [userId, journeyIds, now],
   );
@@ -72,7 +72,7 @@ export async function readJourneys(scope: Scope, userId: string, journeyIds: str
 export async function readJourney(scope: Scope, userId: string, journeyOrOrderId: string): Promise<Journey> {
   const { journeyId } = found(
     await scope.db.maybe<Pick<Step, 'journeyId'>>(
-      `SELECT ${JOURNEY_ID} AS journey_id FROM ${LINKED_ORDERS} WHERE o.user_id = $1 AND $2 IN (o.id, l.journey_id)
+      `SELECT ${JOURNEY_ID} AS journey_id FROM ${LINKED_ORDERS} WHERE ${isShownTo('$1')} AND $2 IN (o.id, l.journey_id)
        ORDER BY o.id = $2 DESC LIMIT 1`,
       [userId, journeyOrOrderId],
     ),

@@ -33,7 +33,13 @@ it('a paid booking has a genuine ticket and a line in the payment history', asyn
   expect(readTicketToken(ticket.qrToken, api.context.keys.ticketPublicKey)).toEqual({
     bookingId: ticket.id,
     tripId: trip.id,
-    seats: ['3A', '3B'],
+    version: 1,
+    origin: 'nouakchott',
+    dest: 'nouadhibou',
+    party: [
+      { number: 1, seat: '3A' },
+      { number: 2, seat: '3B' },
+    ],
   });
   expect((await traveller.call(listPayments, { query: {} })).items).toMatchObject([
     { status: 'succeeded', amountMRU: '1000' },

@@ -4,11 +4,21 @@ import { findStretch, isOnSale } from '@intercity/core/rules/transport/stops';
 import { TICKET_CODE_ALPHABET, TICKET_CODE_LENGTH } from '@intercity/core/rules/transport/ticket-code';
 import { writeTicketToken } from '@intercity/core/rules/transport/ticket-token';
 import type { Tx } from '../../../context';
+import { insertRows } from '../../../db/rows';
+import { found } from '../../../refusal';
 import { notify } from '../../identity';
 import { rescheduleOrder, type Inventory } from '../../sales';
 import { bookingConfirmed } from './bookings.notices';
 import { legOf, readBooking, withBookingAndTrip, type StoredBooking } from './stored-booking';
-import { seatsOf, storeTickets, tryStoreTickets, withDiscount, withParty, type Ticket } from './tickets.service';
+import {
+  partyOf,
+  seatsOf,
+  storeTickets,
+  tryStoreTickets,
+  withDiscount,
+  withParty,
+  type Ticket,
+} from './tickets.service';
 import { describeTrips, seatsByDay } from './trip-figures.service';
 
 function newTicketCode(): string {
@@ -21,10 +31,15 @@ function newTicketCode(): string {
 /** Signs a QR for the booking's seats as they are now. Its short code is drawn once, and stays. */
 async function issueQr(tx: Tx, booking: StoredBooking): Promise<StoredBooking & { code: string }> {
   const { id: bookingId, tripId, tickets } = booking;
+  const version = booking.version + 1;
+  const { originCity: origin, destCity: dest } = found(booking.subject.kind === 'booking' && booking.subject);
   const issued = {
-    version: booking.version + 1,
+    version,
     code: booking.code ?? newTicketCode(),
-    qrToken: writeTicketToken({ bookingId, tripId, seats: seatsOf(tickets) }, tx.keys.signTicket),
+    qrToken: writeTicketToken(
+      { bookingId, tripId, version, origin, dest, party: partyOf(tickets) },
+      tx.keys.signTicket,
+    ),
   };
   const isStored = await tx.db.run(
     `UPDATE bookings SET code = $2, qr_token = $3, version = $4
@@ -39,7 +54,12 @@ export async function reissueTickets(tx: Tx, booking: StoredBooking, tickets: Ti
   await storeTickets(tx, booking, tickets);
   const subject = { ...booking.subject, seats: seatsOf(tickets) };
   const changed = { ...booking, ...(await rescheduleOrder(tx, booking, { subject })), tickets };
-  return booking.paidAt ? issueQr(tx, changed) : changed;
+  if (!booking.paidAt) return changed;
+  const party = partyOf(booking.tickets).map(({ number, seat }) => ({ number, seat }));
+  await insertRows(tx.db, 'former_seatings', [
+    { bookingId: booking.id, version: booking.version, party, endedAt: tx.now() },
+  ]);
+  return issueQr(tx, changed);
 }
 
 export const seatInventory: Inventory = {

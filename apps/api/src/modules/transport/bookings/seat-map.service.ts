@@ -4,7 +4,7 @@ import { seatCodes } from '@intercity/core/rules/transport/seats';
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
 import { askedStretch } from '../trips/trips.service';
-import { occupiesSeat } from './tickets.service';
+import { seatUses } from './tickets.service';
 
 /** `bookingId` is given only for the caller's own seats. */
 type SeatUse = [seat: string, fromStop: number, toStop: number, expiresAt: string | null, bookingId: string | null];
@@ -23,7 +23,7 @@ export async function readSeatMap(
     await db.maybe<SeatMapRow>(
       `SELECT layout, origin_city, dest_city, stops,
               (SELECT json_agg(json_build_array(seat, from_stop, to_stop, expires_at, CASE WHEN user_id = $3 THEN booking_id END))
-               FROM tickets WHERE trip_id = $1 AND ${occupiesSeat('$2')}) AS uses
+               FROM ${seatUses('$2')} WHERE trip_id = $1) AS uses
        FROM trips WHERE id = $1`,
       [tripId, now(), userId ?? null],
     ),

@@ -30,6 +30,14 @@ export const TICKETS_JSON = `(
 export const occupiesSeat = (now: string): string =>
   `tickets.state IN ('held', 'sold') AND (tickets.expires_at IS NULL OR tickets.expires_at > ${now})`;
 
+/** SQL for all that keeps a seat from an online buyer at the given time: a ticket or, where there is none, the counter's claim. */
+export const seatUses = (now: string): string => `(
+  SELECT trip_id, seat, from_stop, to_stop, booking_id, user_id, expires_at FROM tickets WHERE ${occupiesSeat(now)}
+  UNION ALL
+  SELECT trip_id, seat, from_stop, to_stop, NULL, NULL, expires_at FROM counter_claims claim WHERE expires_at > ${now}
+    AND NOT EXISTS (SELECT FROM tickets WHERE trip_id = claim.trip_id AND seat = claim.seat AND ${occupiesSeat(now)}
+                      AND from_stop < claim.to_stop AND claim.from_stop < to_stop OFFSET 0)) uses`;
+
 export const isInParty = ({ state }: Ticket): boolean => state !== 'unseated' && state !== 'cancelled';
 
 /** A booking's passengers, or those that it had when it ended, by seat. */
@@ -62,8 +70,15 @@ export function assertAmong(known: readonly string[], seats: readonly string[]):
   if (unknown.length > 0) throw new Refusal('unknown_seat', { seats: unknown });
 }
 
-/** Stores a booking's tickets on a locked trip. If other bookings have any of the seats, it stores none and returns those. */
-export async function tryStoreTickets({ db }: Tx, order: StoredOrder, tickets: readonly Ticket[]): Promise<string[]> {
+/**
+ * Stores a booking's tickets on a locked trip. If other bookings have any of the seats, or the counter has claimed one
+ * that is newly held, it stores none and returns those.
+ */
+export async function tryStoreTickets(
+  { db, now }: Tx,
+  order: StoredOrder,
+  tickets: readonly Ticket[],
+): Promise<string[]> {
   const taken = await db.many<{ seat: string }>(
     `WITH wanted AS (
        SELECT * FROM json_to_recordset($5) AS ticket (number int, seat text, "fromStop" int, "toStop" int, state text, kind text,
@@ -72,6 +87,10 @@ export async function tryStoreTickets({ db }: Tx, order: StoredOrder, tickets: r
        SELECT DISTINCT seat FROM tickets JOIN wanted USING (seat)
        WHERE trip_id = $2 AND booking_id <> $1 AND tickets.state IN ('held', 'sold') AND wanted.state IN ('held', 'sold')
          AND from_stop < "toStop" AND "fromStop" < to_stop
+       UNION
+       SELECT seat FROM counter_claims claim JOIN wanted USING (seat)
+       WHERE trip_id = $2 AND expires_at > $6 AND state = 'held' AND from_stop < "toStop" AND "fromStop" < to_stop
+         AND NOT EXISTS (SELECT FROM tickets WHERE booking_id = $1 AND seat = claim.seat AND state = 'held')
      ), stored AS (
        INSERT INTO tickets (booking_id, trip_id, user_id, expires_at, number, seat, from_stop, to_stop, state, kind, name,
                             id_sealed, infant_name, fare_mru, discount_mru)
@@ -82,7 +101,7 @@ export async function tryStoreTickets({ db }: Tx, order: StoredOrder, tickets: r
          excluded.id_sealed, excluded.infant_name, excluded.fare_mru, excluded.discount_mru)
      )
      SELECT seat FROM taken`,
-    [order.id, order.inventoryId, order.userId, order.expiresAt, JSON.stringify(tickets)],
+    [order.id, order.inventoryId, order.userId, order.expiresAt, JSON.stringify(tickets), now()],
   );
   return taken.map(({ seat }) => seat).sort(compareSeats);
 }

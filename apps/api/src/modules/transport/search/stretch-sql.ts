@@ -7,7 +7,7 @@ import { partyTotal } from '@intercity/core/rules/transport/offers';
 import { LRUCache } from 'lru-cache';
 import type { Scope } from '../../../context';
 import { isSelling, organizationRatingJson } from '../../identity';
-import { occupiesSeat } from '../bookings/tickets.service';
+import { seatUses } from '../bookings/tickets.service';
 
 const MAX_DELAY_MINUTES = 72 * 60;
 
@@ -28,7 +28,7 @@ export function leavesBetween(from: string, until: string): string {
 
 /** Lapsed holds, and the caller's own, count as available. */
 export const SEATS_LEFT = `t.seat_count - (
-  SELECT count(DISTINCT seat COLLATE "C")::int FROM tickets WHERE trip_id = s.trip_id AND ${occupiesSeat('$1')}
+  SELECT count(DISTINCT seat COLLATE "C")::int FROM ${seatUses('$1')} WHERE trip_id = s.trip_id
     AND from_stop < s.to_stop AND s.from_stop < to_stop AND (expires_at IS NULL OR (user_id = $2) IS NOT TRUE))`;
 
 /** The towns between the stretch's two stops. */

@@ -49,7 +49,7 @@ export function effectsOf(plans: readonly TripPlan[]): EditEffects {
     tripCount: plans.length,
     toldCount: count(({ news }) => news) + refundedCount,
     freedCount: count(({ becomesFree }) => becomesFree),
-    unboardedCount: staying.filter(({ losesBoarding }) => losesBoarding).length,
+    unboardedCount: staying.filter(({ losesBoarding, booking }) => losesBoarding && booking.status === 'used').length,
     moves: plans.flatMap(movesIn),
     pickupsOwed: plans.flatMap(pickupsOwedIn),
     refundable: plans.flatMap(refundableIn),

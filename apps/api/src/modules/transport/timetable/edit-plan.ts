@@ -29,6 +29,7 @@ export interface BookingPlan {
   news: TicketNews | null;
   isRetimed: boolean;
   becomesFree: boolean;
+  /** Whether or not the server knows of one: a phone may hold a scan that it has yet to send. */
   losesBoarding: boolean;
 }
 
@@ -119,7 +120,7 @@ export function planTrip(
     if (partyOf(tickets).length === 0) return [];
     const [was, leg] = [legOf(booking, before), tripBetween(after, stretchOf({ tickets }))];
     const becomesFree = !booking.isFreeToCancel && isFarApart(booking.soldDepartAt ?? was.departAt, leg.departAt);
-    const losesBoarding = booking.status === 'used' && (becomesFree || isFarApart(was.departAt, leg.departAt));
+    const losesBoarding = becomesFree || isFarApart(was.departAt, leg.departAt);
     const news = ticketNews(booking, tickets, was, leg);
     return { booking, tickets, leg, news, isRetimed: leavesAtAnotherTime(was, leg), becomesFree, losesBoarding };
   });

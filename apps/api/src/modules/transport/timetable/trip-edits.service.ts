@@ -7,7 +7,8 @@ import type { Scope, Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordStaffAction } from '../../identity';
 import type { Staff } from '../../route';
-import { advanceOrder, cancelOrder } from '../../sales';
+import { cancelOrder } from '../../sales';
+import { undoBoarding } from '../boarding/scans.service';
 import { newsOf, tellBuyer } from '../bookings/passenger-news.service';
 import { reissueTickets } from '../bookings/seat-inventory.service';
 import { readBooking } from '../bookings/stored-booking';
@@ -78,8 +79,7 @@ const hasNewTickets = ({ booking, tickets }: BookingPlan): boolean => !isDeepStr
 async function updateBooking(tx: Tx, trip: Trip, plan: BookingPlan): Promise<void> {
   let { booking } = plan;
   if (plan.losesBoarding) {
-    await tx.db.run(`DELETE FROM scans WHERE booking_id = $1`, [booking.id]);
-    await advanceOrder(tx, booking, 'confirmed');
+    await undoBoarding(tx, booking);
     booking = await readBooking(tx, booking.id);
   }
   if (hasNewTickets(plan)) booking = await reissueTickets(tx, booking, plan.tickets);

@@ -2,6 +2,7 @@ import type { Position, Tracking } from '@intercity/core/contract/transport/trac
 import type { Instant } from '@intercity/core/rules/time';
 import { describeTracking, whyUntracked } from '@intercity/core/rules/transport/tracking';
 import type { Scope } from '../../../context';
+import { isShownTo } from '../bookings/booking-views.service';
 import { found } from '../../../refusal';
 import type { Caller } from '../../route';
 import { readOwnTrip } from '../trips/own-trips.service';
@@ -41,7 +42,7 @@ export async function forgetPositions({ db }: Scope, tripIds: string[]): Promise
 /** Those whose trip was cancelled may still ask, and learn that it was. */
 async function holdsTicket({ db }: Scope, userId: string, tripId: string): Promise<boolean> {
   const ticket = await db.maybe(
-    `SELECT 1 FROM orders WHERE inventory_id = $1 AND user_id = $2 AND paid_at IS NOT NULL
+    `SELECT 1 FROM orders o WHERE inventory_id = $1 AND ${isShownTo('$2')} AND paid_at IS NOT NULL
        AND (ended_by IS NULL OR ended_by = 'provider') LIMIT 1`,
     [tripId, userId],
   );
