@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { z } from 'zod';
 import { createApp, type TrustedSources } from './app';
-import { warnSparingly } from './config/logger';
+import { logFailure } from './config/logger';
 import type { commonSettings } from './config/settings';
 import type { Context, Environment } from './context';
 import { startJobQueue } from './db/job-queue';
@@ -14,7 +14,6 @@ import { idempotencyModule } from './middleware/idempotency-keys';
 import type { Module } from './modules/module';
 import { AREA_MODULES } from './modules/all';
 import { systemModule } from './system/system.routes';
-import { Unavailable } from './unavailable';
 
 // A wallet call that is cut short is safe: its payment was recorded first, and the next process checks it.
 const STOP_MS = 25_000;
@@ -70,10 +69,7 @@ export async function startServer(environment: Environment, options: ServerOptio
     commitNow: () => Promise.resolve(),
     inBackground(work) {
       const tracked: Promise<void> = work
-        .catch((error: unknown) => {
-          if (error instanceof Unavailable) warnSparingly(environment.log, error.message);
-          else environment.log.error({ err: error }, 'background work failed');
-        })
+        .catch((error: unknown) => logFailure(environment.log, error, 'background work failed'))
         .then(() => void background.delete(tracked));
       background.add(tracked);
       return tracked;

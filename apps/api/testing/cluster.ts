@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -40,6 +40,8 @@ export interface Cluster {
   crashAndRestart(): Promise<void>;
   /** Stops the server for as long as `work` takes. */
   whileDown(work: () => Promise<void>): Promise<void>;
+  /** Suspends its processes for as long as `work` takes: connections stay open, and nothing answers. */
+  whileFrozen(work: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -71,6 +73,15 @@ export async function startCluster(binaries: string, settings: string[] = []): P
     url: `postgres://postgres@127.0.0.1:${port}/`,
     crashAndRestart: async () => void (await halt().then(start)),
     whileDown: (work) => halt().then(work).finally(start),
+    async whileFrozen(work) {
+      const postmaster = parseInt(readFileSync(join(data, 'postmaster.pid'), 'utf8'));
+      process.kill(postmaster, 'SIGSTOP');
+      const children = readFileSync(`/proc/${postmaster}/task/${postmaster}/children`, 'utf8').match(/\d+/g) ?? [];
+      for (const pid of children) process.kill(Number(pid), 'SIGSTOP');
+      await work().finally(() => {
+        for (const pid of [...children, postmaster]) process.kill(Number(pid), 'SIGCONT');
+      });
+    },
     stop: () => halt().then(() => rm(folder, { recursive: true })),
   };
 }

@@ -57,10 +57,14 @@ export function payWith(
   traveller: Client,
   order: Payable,
   wallet: WalletId,
-  { passcode = wallet === 'bankily' ? '7391' : undefined, key }: { passcode?: string; key?: string } = {},
+  {
+    passcode = wallet === 'bankily' ? '7391' : undefined,
+    walletPhone = '36 12 34 56',
+    key,
+  }: { passcode?: string; walletPhone?: string; key?: string } = {},
 ): Promise<Payment> {
   return traveller.call(startPayment, {
-    body: { targetType: order.kind, targetId: order.id, wallet, walletPhone: '36 12 34 56', passcode },
+    body: { targetType: order.kind, targetId: order.id, wallet, walletPhone, passcode },
     headers: key ? { 'idempotency-key': key } : {},
   });
 }

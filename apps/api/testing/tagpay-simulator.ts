@@ -14,6 +14,7 @@ const postedForm = z.object({
   amount: z.string().regex(/^\d+$/),
   currency: z.string(),
   purchaseref: z.string(),
+  description: z.string().min(1),
   phonenumber: z.string().optional(),
   accepturl: z.url(),
   declineurl: z.url(),

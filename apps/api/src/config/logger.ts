@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import { Unavailable } from '../unavailable';
 
 const HIDDEN = '[hidden]';
 const SECRET_FIELD = /phone|mobile|token|code$|password|secret|authorization|cookie|idnumber/i;
@@ -63,4 +64,10 @@ export function warnSparingly(log: Logger, message: string): void {
   if (saidLately.has(message)) return;
   saidLately.set(message, true);
   log.warn(message);
+}
+
+/** An outage is reported sparingly, and any other failure in full. */
+export function logFailure(log: Logger, error: unknown, message: string, fields: object = {}): void {
+  if (error instanceof Unavailable) warnSparingly(log, error.message);
+  else log.error({ err: error, ...fields }, message);
 }

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import { logFailure } from '../config/logger';
 import type { Database, Sql } from './sql';
 
 export interface JobQueue {
@@ -17,14 +18,14 @@ const POLL_MS = 2000;
 
 export async function startJobQueue(database: Database, log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({ db: { executeSql: database.raw }, schedule: false });
-  boss.on('error', (error) => log.warn({ err: error }, 'job queue failed'));
+  boss.on('error', (error) => logFailure(log, error, 'job queue failed'));
   await boss.start();
   const stopping = new AbortController();
   const workers: Promise<void>[] = [];
 
   // pg-boss's own worker does not await a job's completion, so a database restart at that moment ends the process.
   async function keepWorking(name: string, handler: (recordId: string) => Promise<void>): Promise<void> {
-    const warn = (error: unknown): void => log.warn({ err: error, name }, 'job failed');
+    const warn = (error: unknown): void => logFailure(log, error, 'job failed', { name });
     const run = ({ id, data }: PgBoss.Job<{ recordId: string }>): Promise<unknown> =>
       handler(data.recordId)
         .then(

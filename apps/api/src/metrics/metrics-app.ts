@@ -2,7 +2,7 @@ import { minutesBetween } from '@intercity/core/rules/time';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge } from 'prom-client';
 import type { Context } from '../context';
-import { DatabaseUnavailable } from '../db/sql';
+import { Unavailable } from '../unavailable';
 import { readBacklogs } from './backlogs';
 
 /** Serves `/metrics` for Prometheus, on a port of its own. It answers while the database is down, and says so. */
@@ -19,7 +19,7 @@ export function metricsApp(context: Context): Express {
   return express().get('/metrics', async (_request, response) => {
     for (const [state, count] of Object.entries(context.db.connections())) connections.set({ state }, count);
     const backlogs = await readBacklogs(context).catch((error: unknown) => {
-      if (!(error instanceof DatabaseUnavailable)) throw error;
+      if (!(error instanceof Unavailable)) throw error;
       return undefined;
     });
     up.set(backlogs ? 1 : 0);

@@ -2,7 +2,7 @@ import { ERRORS } from '@intercity/core/contract/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { warnSparingly } from '../config/logger';
+import { logFailure } from '../config/logger';
 import { Refusal } from '../refusal';
 import { Unavailable } from '../unavailable';
 import { REQUEST_ID_HEADER, routeOf } from './request-record';
@@ -23,9 +23,8 @@ export function errorEnvelope(log: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const refusal = refusalFor(error);
     const requestId = response.getHeader(REQUEST_ID_HEADER);
-    if (!refusal)
-      log.error({ err: error, requestId, method: request.method, route: routeOf(request) }, 'request failed');
-    if (error instanceof Unavailable) warnSparingly(log, error.message);
+    if (!refusal || error instanceof Unavailable)
+      logFailure(log, error, 'request failed', { requestId, method: request.method, route: routeOf(request) });
     // A file that failed to open has set its own headers.
     for (const header of ['Content-Encoding', 'Content-Type', 'ETag']) response.removeHeader(header);
     response.setHeader('Cache-Control', 'no-store');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { crc32 } from 'node:zlib';
 import { getVehiclePhoto, uploadVehiclePhoto, type PhotoSize } from '@intercity/core/contract/identity/photos';
 import { createVehicle, editVehicle } from '@intercity/core/contract/rental/vehicles';
 import sharp from 'sharp';
@@ -76,10 +77,19 @@ it('refuses whatever is not a whole photo of a sane size, and stores nothing', a
     [jpeg.subarray(0, 20), 'not_a_photo'],
     [jpeg.subarray(0, jpeg.length - 200), 'not_a_photo'],
     [claimsTooMuch, 'photo_too_many_pixels'],
+    [await plain(17_000, 1).png().toBuffer(), 'photo_too_many_pixels'],
     [Buffer.alloc(15 * 1024 * 1024 + 1), 'too_large'],
   ];
   for (const [file, code] of files) expect((await upload(file)).code).toBe(code);
   expect(await storedFiles()).toEqual(before);
+});
+
+it('refuses, by its header alone, an interlaced 16-bit PNG that would not fit in memory', async () => {
+  const png = await plain(80, 80).toColourspace('rgb16').png({ progressive: true }).toBuffer();
+  expect((await upload(png)).status).toBe(201);
+  for (const sizeAt of [16, 20]) png.writeUInt32BE(8000, sizeAt);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  expect(await upload(png)).toMatchObject({ code: 'photo_too_many_pixels', details: { maxPixels: 13_333_333 } });
 });
 
 it("lets a vehicle show only its own agency's uploads", async () => {

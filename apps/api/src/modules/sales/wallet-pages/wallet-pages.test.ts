@@ -141,7 +141,7 @@ it('a payment that gets no notification reaches support, who can still give the 
   expect(await status()).toBe('confirmed');
 });
 
-it('case 7: a notification that comes twice after a restart makes one confirmed booking', async () => {
+it('a notification that comes twice after a restart makes one confirmed booking', async () => {
   const { traveller, payment, status } = await startPaying('click');
   click.conduct = () => ({ notifications: 0 });
   await (await openPage(payment)).submit();
