@@ -1,7 +1,8 @@
 import { listCashRefunds } from '@intercity/core/contract/transport/counter';
-import { listCarrierTrips, type ListedTrip } from '@intercity/core/contract/transport/timetable';
+import type { ListedTrip } from '@intercity/core/contract/transport/timetable';
 import { createTrip } from '@intercity/core/contract/transport/trips';
 import { dayOf } from '@intercity/core/rules/time';
+import { isClosed } from '@intercity/core/rules/transport/timetable';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bus from 'lucide-react-native/icons/bus';
@@ -28,7 +29,9 @@ import { useMay } from '@/lib/session/may';
 import { useUser } from '@/lib/session/user';
 import { ScanSyncNotices } from '../boarding/ScanSyncNotices';
 import { useDrive } from '../drive/position-buffer';
-import { TripStatusPill } from './TripStatusPill';
+import { isNarrowed, useCarrierTrips, type TripFilter } from './queries';
+import { TripFilters } from './TripFilters';
+import { DelayPill, TripStatusPill } from './TripPills';
 
 function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
   const t = useT();
@@ -43,15 +46,17 @@ function TripCard({ trip }: { trip: ListedTrip }): ReactNode {
       <Text color="muted">
         {t('carrier.trips.sold', { sold: trip.soldCount, total: trip.seatCount })} · {format.money(trip.fareMRU)}
       </Text>
+      {!isClosed(trip) && <DelayPill delayMin={trip.delayMin} />}
     </ListCard>
   );
 }
 
-function TripList({ view }: { view: 'open' | 'closed' }): ReactNode {
+function TripList({ filter }: { filter: TripFilter }): ReactNode {
   const t = useT();
   const nameOf = useDayName();
-  const trips = useApiPages(listCarrierTrips, { query: { view } }, { keep: view === 'open' });
-  const empty = <Empty icon={Bus} title={t('carrier.trips.none')} message={t(`carrier.trips.noneHint.${view}`)} />;
+  const trips = useCarrierTrips(filter);
+  const hint = t(`carrier.trips.noneHint.${isNarrowed(filter) ? 'narrowed' : filter.view}`);
+  const empty = <Empty icon={Bus} title={t('carrier.trips.none')} message={hint} />;
   return (
     <PagedList query={trips} empty={empty}>
       {(trip) => {
@@ -71,7 +76,7 @@ export function CarrierHomeScreen(): ReactNode {
   const { employer } = useUser();
   const drive = useDrive();
   const refunds = useApiPages(listCashRefunds, { query: {} }, { enabled: may(listCashRefunds) });
-  const [view, setView] = useState<'open' | 'closed'>('open');
+  const [filter, setFilter] = useState<TripFilter>({ view: 'open' });
   return (
     <Screen
       title={employer ? format.company(employer) : t('common.roles.carrier_staff')}
@@ -101,12 +106,8 @@ export function CarrierHomeScreen(): ReactNode {
           onPress={() => router.push('/carrier/refunds')}
         />
       )}
-      <Inline role="group" aria-label={t('carrier.trips.title')}>
-        {(['open', 'closed'] as const).map((each) => (
-          <Chip key={each} label={t(`carrier.trips.${each}`)} selected={view === each} onPress={() => setView(each)} />
-        ))}
-      </Inline>
-      <TripList view={view} />
+      <TripFilters value={filter} onChange={setFilter} />
+      <TripList filter={filter} />
     </Screen>
   );
 }

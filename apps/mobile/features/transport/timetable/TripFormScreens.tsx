@@ -1,62 +1,54 @@
-import type { Manifest } from '@intercity/core/contract/transport/boarding';
-import { editTrip } from '@intercity/core/contract/transport/timetable';
-import { createTrip } from '@intercity/core/contract/transport/trips';
+import type { CarrierTrip } from '@intercity/core/contract/transport/timetable';
+import { createTrip, type TripFields } from '@intercity/core/contract/transport/trips';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from '@/components/Toast';
-import { useApiMutation } from '@/lib/api/hooks';
-import { useToday } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { goBack } from '@/lib/navigation';
-import { TRIP_VIEWS } from '../staff/trip-views';
-import { WithManifest } from '../staff/WithManifest';
-import { blankDraft, changedFields, draftOf } from './trip-draft';
-import { TripForm } from './TripForm';
+import { useTripWrite } from './queries';
+import { TripForm } from './trip-form/TripForm';
+import { useTripEdit } from './use-trip-edit';
+import { WithCarrierTrip } from './WithCarrierTrip';
 
 export function NewTripScreen(): ReactNode {
   const t = useT();
-  const today = useToday();
-  const creating = useApiMutation(createTrip, {
-    invalidates: TRIP_VIEWS,
-    onSuccess: ({ id }) => {
-      toast(t('carrier.form.published'));
-      router.replace(`/carrier/trips/${id}`);
-    },
+  const creating = useTripWrite(createTrip, ({ id }) => {
+    toast(t('carrier.form.published'));
+    router.replace(`/carrier/trips/${id}`);
   });
   return (
     <TripForm
       title={t('carrier.form.new')}
       saveLabel={t('carrier.form.publish')}
-      original={blankDraft(today)}
-      soldSeats={[]}
       onSave={(body) => creating.mutateAsync({ body })}
     />
   );
 }
 
-function EditTrip({ manifest: { trip, passengers } }: { manifest: Manifest }): ReactNode {
+/** The server forgets a place's Arabic name with the place, and the place with its town, unless they are sent too. */
+function withWholePlace(
+  { departurePoint, departurePointAr }: TripFields,
+  changed: Partial<TripFields>,
+): Partial<TripFields> {
+  return 'originCity' in changed || 'departurePoint' in changed
+    ? { ...changed, departurePoint, departurePointAr }
+    : changed;
+}
+
+function EditTrip({ trip }: { trip: CarrierTrip }): ReactNode {
   const t = useT();
-  const [original] = useState(() => draftOf(trip));
-  const editing = useApiMutation(editTrip, {
-    invalidates: TRIP_VIEWS,
-    onSuccess: () => {
-      toast(t('common.saved'));
-      goBack();
-    },
-  });
+  const { save, ...editing } = useTripEdit(trip);
   return (
     <TripForm
+      {...editing}
       title={t('carrier.form.edit')}
       saveLabel={t('common.save')}
-      original={original}
-      soldSeats={passengers.map(({ seat }) => seat)}
-      onSave={(fields, draft) =>
-        editing.mutateAsync({ params: { id: trip.id }, body: changedFields(fields, draft, original) })
-      }
+      trip={trip}
+      soldSeats={trip.soldSeats}
+      onSave={(fields, changed) => save(withWholePlace(fields, changed))}
     />
   );
 }
 
 export function EditTripScreen(): ReactNode {
-  return <WithManifest>{(manifest) => <EditTrip manifest={manifest} />}</WithManifest>;
+  return <WithCarrierTrip>{(trip) => <EditTrip trip={trip} />}</WithCarrierTrip>;
 }

@@ -17,11 +17,9 @@ import {
 } from '../fields';
 import { seatCodeInput, stretchInput, trip, tripFields } from './trips';
 
-const seatCounts = { seatCount: z.int(), soldCount: z.int() };
-
 const listedTrip = trip
   .pick({ id: true, originCity: true, destCity: true, departAt: true, arriveAt: true, fareMRU: true, status: true })
-  .extend({ ...seatCounts, delayMin: trip.shape.delayMin });
+  .extend({ seatCount: z.int(), soldCount: z.int(), delayMin: trip.shape.delayMin });
 export type ListedTrip = z.output<typeof listedTrip>;
 
 export const listCarrierTrips = defineCall({
@@ -46,7 +44,7 @@ export const listCarrierTrips = defineCall({
 const reach = z.object({ tripCount: z.int(), passengerCount: z.int() });
 
 const carrierTrip = trip.extend({
-  ...seatCounts,
+  soldSeats: z.array(z.string()),
   /** Those who have paid. With stops, several can use one seat. */
   passengerCount: z.int(),
   /** The later trips of its series that have yet to leave. */
@@ -177,7 +175,7 @@ export const cancelTrip = defineCall({
   path: '/trips/:id/cancel',
   access: ['carrier_staff'],
   params: byId,
-  query: z.object({
+  body: z.object({
     following: followingInput,
     /** The counts as they were shown. */
     expectedTrips: wholeNumberInput(0, 1e6).optional(),

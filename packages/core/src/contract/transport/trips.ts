@@ -91,6 +91,15 @@ const minutesInput = wholeNumberInput(1, 72 * 60);
 const placeInput = optionalLineInput(120);
 const MAX_PAIRS = ((MAX_STOPS + 2) * (MAX_STOPS + 1)) / 2;
 
+export const stopInput = z.object({
+  city: townInput,
+  afterMin: minutesInput,
+  fareMRU: amountInput(1),
+  place: placeInput.default(''),
+  placeAr: placeInput.default(''),
+});
+export const pairFareInput = z.object({ origin: townInput, dest: townInput, fareMRU: amountInput(1) });
+
 export const tripFields = z.object({
   originCity: townInput,
   destCity: townInput,
@@ -106,22 +115,8 @@ export const tripFields = z.object({
   /** By default the carrier's office in the origin town. */
   departurePoint: placeInput.optional(),
   departurePointAr: placeInput.optional(),
-  stops: z
-    .array(
-      z.object({
-        city: townInput,
-        afterMin: minutesInput,
-        fareMRU: amountInput(1),
-        place: placeInput.default(''),
-        placeAr: placeInput.default(''),
-      }),
-    )
-    .max(MAX_STOPS)
-    .optional(),
-  fares: z
-    .array(z.object({ origin: townInput, dest: townInput, fareMRU: amountInput(1) }))
-    .max(MAX_PAIRS)
-    .optional(),
+  stops: z.array(stopInput).max(MAX_STOPS).optional(),
+  fares: z.array(pairFareInput).max(MAX_PAIRS).optional(),
   childPercent: wholeNumberInput(0, 100).optional(),
   luggageKg: wholeNumberInput(0, 500).nullish(),
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TOWNS } from '../towns';
 import { itineraryProblem } from './itinerary';
-import { proposeStops } from './stop-proposals';
+import { minutesUntilTime, proposeStops } from './stop-proposals';
 import { isUnusualDuration } from './timetable';
 
 it('the towns on the road get round shares of the trip’s time and fare', () => {
@@ -34,4 +34,14 @@ it('a duration is doubted when it is far from the road’s', () => {
     isUnusualDuration(minutes, 'nouakchott', 'nouadhibou'),
   );
   expect(doubted).toEqual([6, 200, 4000]);
+});
+
+it('a stop’s time of day is read across midnight, and on a long trip’s second day', () => {
+  const departAt = '2027-03-10T22:00:00.000Z';
+  const minutes = [
+    ['23:30', 60],
+    ['01:15', 60],
+    ['23:30', 1500],
+  ].map(([time, near]) => minutesUntilTime(departAt, time, near));
+  expect(minutes).toEqual([90, 195, 1530]);
 });

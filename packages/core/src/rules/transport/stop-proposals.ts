@@ -1,6 +1,7 @@
 import type { Stop, Trip } from '../../contract/transport/trips';
 import { compareAmounts, excessOf, lineAmount, shareOf, wholeOuguiya } from '../money';
 import { roadBetween } from '../roads';
+import { dayOf, instantAt, MINUTES_PER_DAY, minutesBetween, timeOf, type Instant } from '../time';
 import { MAX_STOPS } from './stops';
 
 export type ProposedStop = Pick<Stop, 'city' | 'afterMin' | 'fareMRU'>;
@@ -33,4 +34,12 @@ export function proposeStops(trip: Pick<Trip, 'originCity' | 'destCity' | 'durat
       stops.push({ city, afterMin, fareMRU });
   }
   return stops;
+}
+
+/** The minutes from a departure to a time of day. On a trip of over a day, it is the one nearest to `nearMin`. */
+export function minutesUntilTime(departAt: Instant, time: string, nearMin: number): number {
+  const day = dayOf(departAt);
+  const sameDay = minutesBetween(instantAt(day, timeOf(departAt)), instantAt(day, time));
+  const days = Math.max(Math.round((nearMin - sameDay) / MINUTES_PER_DAY), Number(sameDay < 0));
+  return sameDay + days * MINUTES_PER_DAY;
 }

@@ -59,13 +59,14 @@ export async function readCarrierTrip(scope: Scope, carrierId: string, tripId: s
   const trip = await readOwnTrip(scope, carrierId, tripId);
   const counts = await scope.db.one<Omit<CarrierTrip, keyof Trip>>(
     `WITH following AS (${FOLLOWING})
-     SELECT t.seat_count, sold.*,
+     SELECT sold.*,
             json_build_object('tripCount', (SELECT count(*) FROM following),
               'passengerCount', (SELECT count(*) FROM following f JOIN tickets ON trip_id = f.id AND state = 'sold'),
               'lastDay', (SELECT (max(depart_at) AT TIME ZONE 'UTC')::date FROM following)) AS following,
             to_json(ARRAY(SELECT DISTINCT extract(isodow FROM series_day)::int FROM trips WHERE series_id = t.series_id ORDER BY 1)) AS weekdays
      FROM trips t, LATERAL (
-       SELECT count(DISTINCT seat) AS sold_count, count(*) FILTER (WHERE to_stop >= t.stops_passed) AS passenger_count
+       SELECT coalesce(array_agg(DISTINCT seat), '{}') AS sold_seats,
+              count(*) FILTER (WHERE to_stop >= t.stops_passed) AS passenger_count
        FROM tickets WHERE trip_id = t.id AND state = 'sold') sold
      WHERE t.id = $1`,
     [tripId, carrierId],

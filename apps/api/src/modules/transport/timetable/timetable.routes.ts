@@ -45,6 +45,6 @@ export const timetableModule: Module = {
     route(repeatTrip, onTrip(repeatOwnTrip)),
     route(setTripStatus, onTrip(advanceTrip)),
     route(delayTrip, onTrip(delayOwnTrip)),
-    route(cancelTrip, (context, request) => onTrip(cancelOwnTrips)(context, { ...request, body: request.query })),
+    route(cancelTrip, onTrip(cancelOwnTrips)),
   ],
 };

@@ -137,7 +137,7 @@ it('a breakdown on the way refunds those on board and those who wait, but not th
     await passengerOn(api, trip.id, ['3B'], { origin: 'aleg' }),
   ];
   await carrier.call(setTripStatus, { params, body: { status: 'en_route', leftCity: 'boutilimit' } });
-  await carrier.call(cancelTrip, { params, query: { expectedPassengers: 2 } });
+  await carrier.call(cancelTrip, { params, body: { expectedPassengers: 2 } });
   const tickets = await Promise.all(passengers.map((passenger) => passenger.readTicket()));
   expect(tickets.map(({ refundedMRU }) => refundedMRU)).toEqual(['0', '400', '500']);
 });

@@ -42,7 +42,7 @@ export async function cancelOwnTrips(
   tx: Tx,
   staff: Staff,
   tripId: string,
-  { following, expectedTrips, expectedPassengers }: ParsedRequestOf<typeof cancelTrip>['query'],
+  { following, expectedTrips, expectedPassengers }: ParsedRequestOf<typeof cancelTrip>['body'],
 ): Promise<Trip> {
   const chosen = await lockChosenTrips(tx, staff.orgId, tripId, following);
   if (chosen[0].status === 'arrived') throw new Refusal('wrong_status');

@@ -13,6 +13,8 @@ import { useToday } from '@/lib/clock';
 import type { CheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { PlaceFields } from './PlaceFields';
+import { stopDraftsBetween } from './stop-drafts';
 import type { TripDraft } from './trip-draft';
 import { useBinding } from './use-binding';
 
@@ -33,14 +35,16 @@ export function JourneyFields({ form: { control, getValues, setValue } }: { form
     if (townId === origin.value) return;
     origin.onChange(townId);
     suggestDuration(townId, dest.value);
-    // Both lay in the old town.
-    if (origin.value) setValue('departurePoint', '');
+    // All of these counted from the old town, or lay in it.
+    setValue('stops', stopDraftsBetween(townId, dest.value, []));
+    if (origin.value) for (const name of ['departurePoint', 'departurePointAr'] as const) setValue(name, '');
     if (getValues('pickupZone')) setValue('pickupZone', usualZone(townId));
   };
   const chooseDest = (townId: string): void => {
     if (townId === dest.value) return;
     dest.onChange(townId);
     suggestDuration(origin.value, townId);
+    setValue('stops', stopDraftsBetween(origin.value, townId, getValues('stops')));
   };
 
   return (
@@ -65,12 +69,7 @@ export function JourneyFields({ form: { control, getValues, setValue } }: { form
         inputMode="decimal"
         suffix={t('common.currency')}
       />
-      <FormField
-        control={control}
-        name="departurePoint"
-        label={t('carrier.form.departurePoint')}
-        hint={t('carrier.form.departurePointHint')}
-      />
+      <PlaceFields control={control} name="departurePoint" arabicName="departurePointAr" />
     </Card>
   );
 }

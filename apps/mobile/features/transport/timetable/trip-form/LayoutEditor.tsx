@@ -6,9 +6,9 @@ import { FieldNote } from '@/components/FieldNote';
 import { Inline } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { SeatGrid } from '../seats/SeatGrid';
+import { SeatGrid } from '../../seats/SeatGrid';
 import { useT } from '@/lib/i18n/language';
-import { toggled } from '../staff/toggled';
+import { toggled } from '../../staff/toggled';
 
 interface Props {
   value: Layout;

@@ -1,0 +1,1 @@
+export { VehicleSwapScreen as default } from '@/features/transport/timetable/VehicleSwapScreen';
