@@ -109,6 +109,7 @@ export const support: Arabic<typeof english> = {
     trip_cancel: 'ألغى الناقل الرحلة',
     order_close: 'ألغاه الدعم',
     ticket_scan: 'مسح التذكرة',
+    ticket_unboard: 'إلغاء الصعود',
     rental_accept: 'قبلت الوكالة الطلب',
     rental_decline: 'رفضت الوكالة الطلب',
     rental_cancel: 'ألغته الوكالة',

@@ -107,6 +107,7 @@ export const support = {
     trip_cancel: 'Trip cancelled by the carrier',
     order_close: 'Cancelled by support',
     ticket_scan: 'Ticket scanned',
+    ticket_unboard: 'Boarding undone',
     rental_accept: 'Accepted by the agency',
     rental_decline: 'Declined by the agency',
     rental_cancel: 'Cancelled by the agency',

@@ -110,6 +110,7 @@ export const support: French<typeof english> = {
     trip_cancel: 'Trajet annulé par le transporteur',
     order_close: 'Annulée par l’assistance',
     ticket_scan: 'Billet scanné',
+    ticket_unboard: 'Embarquement annulé',
     rental_accept: 'Acceptée par l’agence',
     rental_decline: 'Refusée par l’agence',
     rental_cancel: 'Annulée par l’agence',

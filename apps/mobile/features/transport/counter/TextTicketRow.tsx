@@ -1,6 +1,5 @@
 import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { textTicket } from '@intercity/core/contract/transport/counter';
-import { isClosed } from '@intercity/core/rules/transport/timetable';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -66,11 +65,10 @@ export function TextTicketRow({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const isOnline = useOnline();
   const [isOpen, setOpen] = useState(false);
-  if (booking.userId === null || booking.code === null || booking.endedBy !== null || isClosed(booking.trip))
-    return null;
   return (
     <>
       <Row
+        flat
         icon={MessageSquareText}
         title={t('counter.sms.action')}
         subtitle={t('counter.sms.hint')}

@@ -12,6 +12,7 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { PassengersRow } from '../booking/PassengersRow';
+import { TextTicketRow } from '../counter/TextTicketRow';
 import { meetingOf } from './wording';
 
 /** Only a valid ticket tells its holder where to be. */
@@ -29,6 +30,7 @@ export function TicketDetails({ booking }: { booking: Booking }): ReactNode {
         <Row flat icon={Luggage} title={t('ticket.luggage')} subtitle={t('ticket.luggageKg', { kg: trip.luggageKg })} />
       )}
       {isOwn && booking.endedBy === null && now < expectedDeparture(trip) && <PassengersRow booking={booking} />}
+      {isLive && isOwn && <TextTicketRow booking={booking} />}
       <CallRow flat name={format.company(trip.carrier)} phone={trip.carrier.phone} />
       {isOwn && <ReceiptRow order={booking} />}
     </Card>

@@ -12,7 +12,7 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   sales_closed: 'Ce trajet n’est plus en vente. Choisissez un autre départ.',
   too_many_unpaid: 'Vous avez trop de réservations non payées. Payez-en ou annulez-en une d’abord.',
   unknown_seat: 'Cette place n’existe pas dans ce véhicule.',
-  outside_pickup_area: 'Hors de la zone de ramassage. Placez le repère dans la zone indiquée.',
+  outside_pickup_area: 'Hors de la zone de prise en charge. Placez le repère dans la zone indiquée.',
   pickup_closed: 'Il est trop tard pour une prise en charge à domicile. Rendez-vous au point de départ.',
   unknown_stop: 'Ce trajet ne dessert plus ces villes. Relancez la recherche.',
   adult_required: 'Un bébé, ou un enfant qui voyage gratuitement, doit être accompagné d’un adulte.',
