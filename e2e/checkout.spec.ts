@@ -1,11 +1,26 @@
 import { getMe } from '@intercity/core/contract/identity/accounts';
-import { getBooking, listBookings } from '@intercity/core/contract/transport/bookings';
+import { cancelBooking, getBooking, listBookings, priceBooking } from '@intercity/core/contract/transport/bookings';
 import { listPayments } from '@intercity/core/contract/sales/payments';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
+import { freeCancellationEnds } from '@intercity/core/rules/sales/cancellation';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
+import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import type { Route } from '@playwright/test';
-import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
-import { continueToCheckout, payButton, payForTicket, seat, seatsPath, ticketQr } from './support/buying';
+import { bookSeats, checkOut, payOrder, publishTrip } from '../apps/api/testing/purchases';
+import { askForVehicle, rentalNow } from '../apps/api/testing/rentals';
+import { publishVehicle } from '../apps/api/testing/vehicles';
+import {
+  button,
+  continueToCheckout,
+  payButton,
+  payForTicket,
+  seat,
+  seatsPath,
+  shown,
+  startChange,
+  ticketQr,
+  travellerWithPoints,
+} from './support/buying';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 5 and 10: 300 points take 150 off 500; a refusal allows another wallet; the ticket, receipt and refund follow', async ({
@@ -35,12 +50,11 @@ test('acceptance 5 and 10: 300 points take 150 off 500; a refusal allows another
   await payForTicket(visit);
 
   await page.getByRole('button', { name: t('booking.passengers.title') }).click();
-  await page.getByRole('button', { name: visit.user.name }).click();
   await page.getByRole('textbox', { name: t('booking.passengers.idNumber') }).fill('١٢٣ ٤٥٦');
   await page.getByRole('button', { name: t('common.save') }).click();
   await expect(page.getByText(format.code('123456'), { exact: true })).toBeVisible();
 
-  await page.getByRole('button', { name: t('ticket.cancel.action') }).click();
+  await startChange(visit, t('ticket.cancel.action'));
   await expect(page.getByRole('dialog')).toContainText(t('ticket.cancel.refund') + format.money(350));
   await page.getByRole('button', { name: t('ticket.cancel.confirm') }).click();
   await expect(page.getByText(t('ticket.refunded', { amount: format.money(350) }))).toBeVisible();
@@ -88,7 +102,7 @@ test('acceptance 7: a pin outside the zone is refused; with location denied, one
   });
 });
 
-test('case 6: with a slow wallet and a lost poll, the reopened app resumes the wait with its countdown, then shows the ticket', async ({
+test('with a slow wallet and a lost poll, the reopened app resumes the wait with its countdown, then shows the ticket', async ({
   demo,
   open,
 }) => {
@@ -96,11 +110,12 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   const booking = await bookSeats(account.api, (await publishTrip((await demo.account('20000001')).api)).id, ['3A']);
   const visit = await open({ as: account, path: `/traveller/checkout/${booking.id}` });
   const { page, t } = visit;
+  await expect(payButton(visit)).toBeEnabled();
   const started = page.waitForResponse(
     (response) => response.request().method() === 'POST' && response.url().endsWith('/payments'),
   );
   const firstAnswer = started.then((response) => response.json() as Promise<{ id: string }>);
-  // The stand-in answers in 3 s. To play a slower wallet, the app is shown the order and the payment as they were at first.
+  // The stand-in answers in 3 s. To play a slower wallet, the app is shown the payment as it was at first.
   let isSlow = true;
   let polls = 0;
   const replay = async (route: Route, json: object) =>
@@ -108,11 +123,7 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   await page.route(`/payments/*`, async (route) =>
     !isSlow ? route.continue() : ++polls === 1 ? route.abort() : replay(route, await firstAnswer),
   );
-  await page.route(`/orders/${booking.id}`, async (route) =>
-    isSlow && polls > 0
-      ? replay(route, { ...booking, paymentId: (await firstAnswer).id, paymentUnderWay: true })
-      : route.continue(),
-  );
+  await page.route('/checkouts/*', (route) => (isSlow ? route.abort() : route.continue()));
   await page.route(
     ({ pathname }) => pathname === '/payments',
     (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()),
@@ -129,4 +140,173 @@ test('case 6: with a slow wallet and a lost poll, the reopened app resumes the w
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect((await account.api.call(listPayments, { query: {} })).items).toHaveLength(1);
   expect((await account.api.call(getBooking, { params: { id: booking.id } })).status).toBe('confirmed');
+});
+
+const PICKUP = { pickupZone: [...NOUAKCHOTT_PICKUP_ZONE], pickupFeeMRU: 0 };
+
+test('a name, an ID, a pick-up and the points switch outlive a swap of seats and an expired hold', async ({
+  demo,
+  open,
+}) => {
+  const account = await travellerWithPoints(demo);
+  const trip = await publishTrip((await demo.account('20000001')).api, { ...PICKUP, fareMRU: 835.5 });
+  const visit = await open({ as: account, path: seatsPath(trip) });
+  const { page, t, format, api } = visit;
+  const latest = async () => (await api.call(listBookings, { query: {} })).items[0]!;
+  await seat(visit, '7A').click();
+  await continueToCheckout(visit);
+
+  await expect(button(visit, t('booking.passengers.title'))).toContainText(account.user.name);
+  await button(visit, t('booking.passengers.title')).click();
+  await page.getByRole('textbox', { name: t('booking.passengers.name') }).fill('Test Passagère');
+  await page.getByRole('textbox', { name: t('booking.passengers.idNumber') }).fill('ab 123');
+  await button(visit, t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const offer = t('booking.pickup.offer', { fee: t('checkout.free'), time: format.time(pickupTime(trip)) });
+  await button(visit, offer).click();
+  await page.getByRole('checkbox', { name: 'Ksar' }).click();
+  await page.getByRole('button', { name: t('booking.pickup.confirmFree'), exact: true }).click();
+
+  let letThrough = () => {};
+  const slowNetwork = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route('/checkouts/*', (route) => slowNetwork.then(() => route.continue()));
+  await page.getByRole('switch').click();
+  await expect(payButton(visit)).toBeDisabled();
+  letThrough();
+  await expect(payButton(visit)).toContainText(format.money(836));
+  const { expiresAt } = await latest();
+
+  const kept = {
+    passengers: [{ name: 'Test Passagère', idNumber: 'AB123' }],
+    pickupPoint: { note: '' },
+    pointsUsed: 0,
+  };
+  await button(visit, t('common.back')).click();
+  await seat(visit, '7A').click();
+  await expect(page.getByRole('timer')).toBeHidden();
+  await seat(visit, '7B').click();
+  await continueToCheckout(visit);
+  expect(await latest()).toMatchObject({ ...kept, seats: ['7B'], expiresAt });
+
+  const { id: expiredId } = await latest();
+  await demo.advance(11);
+  await page.reload();
+  await expect(shown(visit, t('checkout.ended.nothingTaken'))).toBeVisible();
+  await button(visit, t('checkout.ended.otherSeats')).click();
+  for (const code of ['8A', '8B']) await seat(visit, code).click();
+  await continueToCheckout(visit);
+  expect(await latest()).toMatchObject({ ...kept, passengers: [...kept.passengers, {}], seats: ['8A', '8B'] });
+  // Twice 836 would not make 1,671.
+  await expect(payButton(visit)).toContainText(format.money(1671));
+  await expect(shown(visit, format.money(836))).toHaveCount(0);
+
+  await page.goto(`/app/traveller/ticket/${expiredId}`);
+  await expect(shown(visit, t('ticket.endedBy.deadline'))).toBeVisible();
+  await expect(shown(visit, format.time(pickupTime(trip)))).toHaveCount(0);
+  await expect(button(visit, t('checkout.receipt.title'))).toHaveCount(0);
+});
+
+test('ten minutes before departure, no pick-up is offered and "No refund" stands by Pay', async ({ demo, open }) => {
+  const account = await demo.account();
+  const trip = await publishTrip((await demo.account('20000001')).api, { ...PICKUP, inMinutes: 10 });
+  const visit = await open({ as: account, path: seatsPath(trip), viewport: { width: 360, height: 640 } });
+  const { page, t } = visit;
+  await seat(visit, '3A').click();
+  await continueToCheckout(visit);
+  await expect(button(visit, t('booking.passengers.title'))).toBeVisible();
+  await expect(button(visit, t('booking.pickup.title'))).toHaveCount(0);
+  await expect(shown(visit, t('checkout.noRefund'))).toBeInViewport({ ratio: 1 });
+  await page.getByRole('textbox', { name: t('checkout.walletPhone') }).clear();
+  await expect(shown(visit, 'Bankily ·')).toHaveCount(0);
+});
+
+test('a cancel sheet left open past the free period turns, all at once, to no refund and points lost', async ({
+  demo,
+  open,
+}) => {
+  const account = await travellerWithPoints(demo);
+  const trip = await publishTrip((await demo.account('20000001')).api, { ...PICKUP, inMinutes: 24 * 60 + 10 });
+  const booking = await bookSeats(account.api, trip.id, ['3A']);
+  await account.api.call(priceBooking, { body: { bookingId: booking.id, pickupPoint: { lat: 18.075, lng: -15.94 } } });
+  await payOrder(account.api, booking);
+  await demo.advance(1);
+  const visit = await open({ as: account, path: `/traveller/ticket/${booking.id}` });
+  const { page, t, format } = visit;
+  const beReady = shown(visit, t('ticket.beReady', { time: format.time(pickupTime(trip)) }));
+  await expect(beReady).toBeVisible();
+  await startChange(visit, t('ticket.cancel.action'));
+  const sheet = page.getByRole('dialog');
+  const points = t('common.points', { count: 300 });
+  await expect(sheet).toContainText(t('checkout.points.back') + points + t('ticket.cancel.refund') + format.money(350));
+
+  await demo.advance(10);
+  await page.clock.setSystemTime(Date.now() + 10 * 60_000);
+  const when = format.dayTime(freeCancellationEnds(trip.departAt));
+  await expect(sheet).toContainText(
+    t('checkout.points.lost') +
+      points +
+      t('ticket.cancel.refund') +
+      format.money(0) +
+      t('ticket.cancel.late', { when }),
+  );
+  await button(visit, t('ticket.cancel.keep')).click();
+  await button(visit, t('ticket.change.title')).click();
+  await expect(sheet).toContainText(t('ticket.change.trip') + t('ticket.whyNot.late', { when }));
+  await button(visit, t('ticket.cancel.action')).click();
+  await button(visit, t('ticket.cancel.confirm')).click();
+  await expect(shown(visit, t('ticket.notRefunded'))).toBeVisible();
+  await expect(beReady).toHaveCount(0);
+});
+
+test('an item leaves a checkout of three, and the rest get one payment, one receipt and one invoice', async ({
+  demo,
+  open,
+}) => {
+  const account = await travellerWithPoints(demo);
+  const carrier = (await demo.account('20000001')).api;
+  const out = await bookSeats(account.api, (await publishTrip(carrier)).id, ['3A', '3B']);
+  const wayBack = await publishTrip(carrier, { originCity: 'nouadhibou', destCity: 'nouakchott', inMinutes: 9000 });
+  const back = await bookSeats(account.api, wayBack.id, ['4A']);
+  const vehicle = await publishVehicle((await demo.account('30000001')).api, {
+    instantBooking: true,
+    dayRateMRU: 1000,
+  });
+  const rental = await askForVehicle(account.api, vehicle.id, { inHours: 80 });
+  const { id } = await checkOut(account.api, [out, rental, back]);
+  const visit = await open({ as: account, language: 'ar', path: `/traveller/checkout/${id}` });
+  const { page, t, format, api } = visit;
+  await expect(payButton(visit)).toContainText(format.money(3350));
+  await expect(page.getByRole('timer')).toHaveCount(1);
+  await page.getByRole('textbox', { name: t('checkout.walletPhone') }).fill('36987654');
+  await button(visit, t('common.remove', { name: format.route('nouadhibou', 'nouakchott') })).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('checkout.remove.confirm') })
+    .click();
+  await expect(payButton(visit)).toContainText(format.money(2850));
+  await payButton(visit).click();
+  await expect(page).not.toHaveURL(/checkout/);
+
+  const [payment] = (await api.call(listPayments, { query: {} })).items;
+  expect(payment).toMatchObject({ walletPhone: '+22236987654', parts: [{ amountMRU: '950' }, { amountMRU: '1900' }] });
+  expect((await rentalNow(api, rental)).status).toBe('confirmed');
+  expect((await api.call(listBookings, { query: {} })).items.map((booking) => booking.id)).not.toContain(back.id);
+
+  await api.call(cancelBooking, { params: out, body: { seats: ['3B'] } });
+  await page.goto('/app/traveller/payments');
+  await button(visit, t('checkout.history.refund', { amount: format.money(475) })).click();
+  const subtotal = (amount: number) => t('checkout.line.subtotal') + format.money(amount);
+  await expect(button(visit, format.company(out.trip.carrier))).toContainText(subtotal(950));
+  await expect(button(visit, vehicle.model)).toContainText(subtotal(1900));
+
+  const company = '<img src=x> & </td><b>Fils';
+  await button(visit, t('checkout.invoice.title')).click();
+  await page.getByRole('textbox', { name: t('checkout.invoice.company') }).fill(company);
+  await page.getByRole('textbox', { name: t('checkout.invoice.taxNumber') }).fill('٠٠١٢ ٣٤٥٦');
+  await button(visit, t('checkout.invoice.print')).click();
+  const invoice = page.frameLocator('iframe').locator('body');
+  for (const words of [company, '00123456', String(payment!.number).padStart(6, '0'), format.money(2375)])
+    await expect(invoice).toContainText(words);
+  await expect(invoice.locator('img, b')).toHaveCount(0);
 });

@@ -4,7 +4,7 @@ import { bookSeats, buyTicket, publishTrip } from '../apps/api/testing/purchases
 import { payButton, payForTicket } from './support/buying';
 import { expect, test } from './support/fixtures';
 
-test('a past companion is suggested, Bankily asks for its passcode, and the ticket and receipt are shared', async ({
+test('a past companion is suggested, a relative is asked for Bankily’s passcode, and the ticket and receipt are shared', async ({
   demo,
   open,
 }) => {
@@ -34,6 +34,12 @@ test('a past companion is suggested, Bankily asks for its passcode, and the tick
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await expect(page.getByText(t('checkout.passcode.merchant', { code: format.code('012345') }))).toBeVisible();
+  const copied = expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
+  await page.getByRole('checkbox', { name: t('checkout.other.title') }).click();
+  await button(t('checkout.other.send')).click();
+  for (const words of [format.money(booking.totalMRU), '012345', format.time(booking.expiresAt!)])
+    await copied.toContain(words);
+  await page.getByRole('textbox', { name: t('checkout.other.phone') }).fill('36 98 76 54');
   await payButton(visit).click();
   const passcode = page.getByLabel(t('checkout.passcode.label', { digits: 4 }));
   await expect(passcode).toHaveAttribute('aria-invalid', 'true');
@@ -41,10 +47,13 @@ test('a past companion is suggested, Bankily asks for its passcode, and the tick
   await passcode.fill('٤٣٢١');
   const paying = page.waitForRequest((request) => request.method() === 'POST' && request.url().endsWith('/payments'));
   await payForTicket(visit);
-  expect((await paying).postDataJSON()).toMatchObject({ wallet: 'bankily', passcode: '4321' });
+  expect((await paying).postDataJSON()).toMatchObject({
+    wallet: 'bankily',
+    walletPhone: '+22236987654',
+    passcode: '4321',
+  });
 
   const { code } = await account.api.call(getBooking, { params: booking });
-  const copied = expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
   await button(t('common.share')).click();
   await copied.toContain(groupTicketCode(code!));
   await copied.toContain('Test Compagnon');

@@ -45,7 +45,7 @@ for (const [timezoneId, destCity, minutesFromMidnightUtc] of [
   ['Europe/Paris', 'timbedra', -45],
   ['America/New_York', 'oualata', 270],
 ] as const) {
-  test(`case 19: a phone on ${timezoneId} time, around its midnight, searches the day picked and its ticket says 07:00`, async ({
+  test(`a phone on ${timezoneId} time, around its midnight, searches the day picked and its ticket says 07:00`, async ({
     demo,
     open,
   }) => {

@@ -1,7 +1,9 @@
 import { getBooking, getSeatMap, holdSeats, listBookings } from '@intercity/core/contract/transport/bookings';
-import { publishTrip } from '../apps/api/testing/purchases';
-import { continueToCheckout, payButton, seat, seatsPath } from './support/buying';
+import { plusMinutes } from '@intercity/core/rules/time';
+import { bookSeats, publishTrip, WITH_STOPS } from '../apps/api/testing/purchases';
+import { button, continueToCheckout, payButton, payForTicket, seat, seatsPath, shown } from './support/buying';
 import { expect, test } from './support/fixtures';
+import { askForCode, giveName, typeCode } from './support/signing-in';
 
 test('acceptance 3: of two travellers who tap 3A together, one holds it and the other sees "seat just taken"', async ({
   demo,
@@ -74,12 +76,12 @@ test('on a weak network taps show at once, one hold is in flight, a lost answer 
 
   await continueToCheckout(visit);
   expect(sent).toEqual([['3A'], ['3B', '4A']]);
-  await visit.page.route('**/orders/*', (route) => route.abort(), { times: 1 });
+  await visit.page.route('**/checkouts/*', (route) => route.abort(), { times: 1 });
   await visit.page.waitForEvent('requestfailed');
   await expect(payButton(visit)).toBeEnabled();
 });
 
-test('case 9: a party gets seats together in one tap, and finds them again as its own; an unchanged poll is a 304', async ({
+test('a party gets seats together in one tap, and finds them again as its own; an unchanged poll is a 304', async ({
   demo,
   open,
 }) => {
@@ -99,4 +101,44 @@ test('a traveller with a foreign number learns before the hold what paying takes
   await expect(page.getByText(t('booking.foreign.title'))).toBeVisible();
   await expect(page.getByText(trip.departurePoint)).toBeVisible();
   await expect(page.getByText(format.phone(trip.carrier.phone))).toBeVisible();
+});
+
+test('a visitor’s family gets seats that are sold on the rest of the road, and loses nothing to signing in', async ({
+  demo,
+  openSignedOut,
+}) => {
+  const stops = WITH_STOPS.stops.map((stop) => ({ ...stop, place: 'Marché', placeAr: 'السوق الكبير' }));
+  const trip = await publishTrip((await demo.account('20000001')).api, { ...WITH_STOPS, stops, childPercent: 50 });
+  await bookSeats((await demo.account()).api, trip.id, ['9A', '9B', '9D'], { dest: 'aleg' });
+  const visit = await openSignedOut({
+    language: 'ar',
+    path: `${seatsPath(trip, 3)}&children=1&infants=1&origin=aleg&dest=kiffa&lang=ar`,
+    viewport: { width: 360, height: 640 },
+  });
+  const { page, t, format } = visit;
+  await expect(seat(visit, '9A')).toBeEnabled();
+  await expect(seat(visit, '9A')).not.toBeInViewport();
+  await button(visit, t('booking.together', { count: 3 })).click();
+  await askForCode(visit, demo.freshPhone());
+  await typeCode(visit);
+  await giveName(visit, 'Visiteuse Fictive');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['9A', '9B', '9D']);
+  await expect(seat(visit, '9A')).toBeInViewport({ ratio: 1 });
+
+  await seat(visit, '9D').click();
+  await button(visit, t('common.continue')).click();
+  await expect(page.getByRole('dialog')).toContainText(t('booking.noSeat', { count: 1 }));
+  await button(visit, t('booking.pickTheRest')).click();
+  await seat(visit, '9E').click();
+  await continueToCheckout(visit);
+  await expect(payButton(visit)).toContainText(format.money(1250));
+  const times = `${t('common.seats', { count: 1 })} × ${format.money(250)}`;
+  await expect(shown(visit, t('checkout.line.child_seats', { times }))).toBeVisible();
+
+  await payForTicket(visit);
+  const leaves = format.time(plusMinutes(trip.departAt, 230));
+  const ages = [t('booking.passengers.child'), t('booking.passengers.infant')];
+  for (const words of [leaves, format.town('aleg'), 'السوق الكبير', trip.carrier.nameAr!, ...ages])
+    await expect(shown(visit, words).first()).toBeVisible();
 });

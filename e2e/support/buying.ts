@@ -1,6 +1,7 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Locator } from '@playwright/test';
-import { expect, type Visit } from './fixtures';
+import { buyTicket, publishTrip } from '../../apps/api/testing/purchases';
+import { expect, type Account, type Demo, type Visit } from './fixtures';
 
 export const seatsPath = (trip: Pick<Trip, 'id'>, pax = 1): string => `/traveller/trips/${trip.id}/seats?pax=${pax}`;
 
@@ -25,4 +26,36 @@ export async function continueToCheckout(visit: Visit): Promise<void> {
 export async function payForTicket(visit: Visit): Promise<void> {
   await payButton(visit).click();
   await expect(ticketQr(visit)).toBeVisible({ timeout: 20_000 });
+}
+
+export function button({ page }: Visit, name: string): Locator {
+  return page.getByRole('button', { name });
+}
+
+/** On the screen in view: those under it stay in the page. */
+export function shown({ page }: Visit, text: string): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** From the ticket, through "Change or cancel". */
+export async function startChange(visit: Visit, option: string): Promise<void> {
+  await button(visit, visit.t('ticket.change.title')).click();
+  await button(visit, option).click();
+}
+
+/** A new traveller, who has earned 300 points on a trip that is months away. */
+export async function travellerWithPoints(demo: Demo): Promise<Account> {
+  const account = await demo.account();
+  const trip = await publishTrip((await demo.account('20000001')).api, { fareMRU: 30_000, inMinutes: 200_000 });
+  await buyTicket(account.api, trip.id, ['2A']);
+  await demo.advance(1);
+  return account;
+}
+
+/** The app's own files still load, as they would from the phone. Undo it with `page.unrouteAll()`. */
+export async function cutNetwork({ page }: Visit): Promise<void> {
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
 }

@@ -68,6 +68,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
         ],
         ...[`trips?${new URLSearchParams(search)}`, `trips/compare?ids=${compared}`, `carriers/${later.carrierId}`],
         ...[`trips/${later.id}/seats?pax=2`, `pickup/${hold.id}`, `checkout/${hold.id}`, `ticket/${ticket.id}`],
+        `move/${ticket.id}`,
         ...[`receipt/${ticket.paymentId}`, `trips/${leaving.id}/tracking`, `review/${used.id}`],
         ...[`vehicles?city=nouakchott&${dates}`, `vehicles/${listed!.id}?${dates}`],
         ...[`vehicles/${listed!.id}/request?${dates}`, `rentals/${rental.id}`, `journeys/${ticket.id}`],

@@ -21,7 +21,7 @@ export { PAST_ORDERS, RECENT_PAYMENTS } from './orders/history';
 export { useJourneyLink } from './orders/journey-link';
 export type { OrderSlots } from './orders/order-slots';
 export { checkoutHref, ORDER_ICONS, orderHref, trackingHref } from './orders/subject';
-export { orderPeriod, sellerName, subjectTitle } from './orders/wording';
+export { freeUntilWords, orderPeriod, sellerName, subjectTitle } from './orders/wording';
 export { PaymentStatusPill } from './payments/PaymentStatusPill';
 export { keepReceipts } from './payments/queries';
 export { changePlan, usePlan, type Plan } from './plan/plan';

@@ -39,7 +39,7 @@ export const profile: French<typeof english> = {
       'Pour les reçus et les remboursements. Les numéros sont chiffrés, et les codes secrets ne sont jamais gardés.',
     location: 'Position',
     locationWhy:
-      'Seulement le repère que vous placez pour un ramassage, que voit le transporteur. Le suivi en direct suit le car, pas vous.',
+      'Seulement le repère que vous placez pour une prise en charge, que voit le transporteur. Le suivi en direct suit le car, pas vous.',
     messages: 'Messages, photos et avis',
     messagesWhy: 'Vos messages et photos ne sont vus que par vous et l’assistance. Les avis sont publics.',
     crashes: 'Rapports de panne',

@@ -24,9 +24,9 @@ import { useT } from '@/lib/i18n/language';
 import { useUserIfAny } from '@/lib/session/user';
 import { NeededNow } from './NeededNow';
 
-function AccountHeader({ user: { id, name } }: { user: User }): ReactNode {
+function AccountHeader({ user: { name } }: { user: User }): ReactNode {
   const t = useT();
-  useResumedPayment(id);
+  useResumedPayment();
   const isEvening = timeOf(useNow()) >= DAY_PARTS.evening[0];
   return (
     <>

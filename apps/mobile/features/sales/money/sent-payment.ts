@@ -69,7 +69,7 @@ export function useMoneyState(order: Order): Order['moneyState'] {
 }
 
 /** For Home: reopens the checkout of a payment that was under way when the app was closed. */
-export function useResumedPayment(_userId: string): void {
+export function useResumedPayment(): void {
   const payment = useSentPayment();
   const isInView = useIsFocused();
   useEffect(() => {

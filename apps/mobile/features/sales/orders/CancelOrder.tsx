@@ -51,7 +51,12 @@ export function CancelSheet({ order, call, onClose }: Props & { onClose: () => v
     >
       <OrderHeading order={order} />
       {money === 'paid' && (
-        <RefundTerms paid={{ amountMRU: order.keptMRU, points }} refundMRU={refundMRU} freeUntil={freeUntil} />
+        <RefundTerms
+          paid={{ amountMRU: order.keptMRU, points }}
+          refundMRU={refundMRU}
+          startsAt={order.startsAt}
+          freeUntil={freeUntil}
+        />
       )}
     </ConfirmSheet>
   );

@@ -6,16 +6,18 @@ import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { freeUntilWords } from './wording';
 
 interface Props {
   /** What the thing to be cancelled cost. */
   paid: { amountMRU: Amount; points: number };
   refundMRU: Amount;
+  startsAt: Instant;
   freeUntil: Instant;
 }
 
 /** What cancelling gives back or loses. The words follow from the amounts, so the two cannot disagree. */
-export function RefundTerms({ paid, refundMRU, freeUntil }: Props): ReactNode {
+export function RefundTerms({ paid, refundMRU, startsAt, freeUntil }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isFree = refundMRU !== '0' || paid.amountMRU === '0';
@@ -33,7 +35,11 @@ export function RefundTerms({ paid, refundMRU, freeUntil }: Props): ReactNode {
       {paid.amountMRU !== '0' && (
         <Banner
           tone={isFree ? 'success' : 'warning'}
-          message={t(isFree ? 'ticket.cancel.free' : 'ticket.cancel.late', { when: format.dayTime(freeUntil) })}
+          message={
+            isFree
+              ? t('ticket.cancel.free', { until: freeUntilWords(startsAt, freeUntil, t, format) })
+              : t('ticket.cancel.late', { when: format.dayTime(freeUntil) })
+          }
         />
       )}
     </Stack>

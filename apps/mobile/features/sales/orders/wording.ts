@@ -1,10 +1,14 @@
 import type { Order, OrderSubject, PriceLine } from '@intercity/core/contract/sales/orders';
 import { isWhole } from '@intercity/core/rules/money';
 import { sellerNames } from '@intercity/core/rules/sales/seller';
+import type { Instant } from '@intercity/core/rules/time';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
 
-export type OrderSummary = Pick<Order, 'subject' | 'startsAt' | 'endsAt'>;
+export interface OrderSummary extends Pick<Order, 'subject' | 'startsAt' | 'endsAt'> {
+  /** A delay moves a booking's end but not its start, so the published arrival is shown where it is known. */
+  trip?: { arriveAt: Instant };
+}
 
 /** "Nouakchott → Atar", or the vehicle's name. */
 export function subjectTitle(subject: OrderSubject, format: Format): string {
@@ -21,10 +25,17 @@ export function subjectDetail(subject: OrderSubject, format: Format): string {
   return `${what} · ${sellerName(subject, format)}`;
 }
 
-export function orderPeriod({ subject, startsAt, endsAt }: OrderSummary, format: Format): string {
+export function orderPeriod({ subject, startsAt, endsAt, trip }: OrderSummary, format: Format): string {
   return subject.kind === 'booking'
-    ? `${format.day(startsAt)} · ${format.timeRange(startsAt, endsAt)}`
+    ? `${format.day(startsAt)} · ${format.timeRange(startsAt, trip?.arriveAt ?? endsAt)}`
     : `${format.dayTime(startsAt)} – ${format.dayTime(endsAt)}`;
+}
+
+/** Once the seller has moved or delayed the start, cancelling is free until the real one, whose time no one knows. */
+export function freeUntilWords(startsAt: Instant, freeUntil: Instant, t: Translate, format: Format): string {
+  return freeUntil < startsAt
+    ? t('ticket.cancel.until', { when: format.dayTime(freeUntil) })
+    : t('ticket.cancel.untilItLeaves');
 }
 
 export function lineLabel({ kind, quantity: count, unitMRU }: PriceLine, t: Translate, format: Format): string {

@@ -1,15 +1,17 @@
 import type { Booking } from '@intercity/core/contract/transport/bookings';
+import { sayDelayReason } from '@intercity/core/rules/transport/delays';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
-import { useT } from '@/lib/i18n/language';
+import { useLanguage, useT } from '@/lib/i18n/language';
 import { sayDelay } from './delay';
 
 export function DelayNotice({ trip }: Pick<Booking, 'trip'>): ReactNode {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   if (trip.delayMin === 0) return null;
   return (
     <Banner
@@ -20,7 +22,7 @@ export function DelayNotice({ trip }: Pick<Booking, 'trip'>): ReactNode {
     >
       {trip.delayReason !== '' && (
         <Text tone="warning" userText>
-          {trip.delayReason}
+          {sayDelayReason(trip.delayReason, language)}
         </Text>
       )}
     </Banner>

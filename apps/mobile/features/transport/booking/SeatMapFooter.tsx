@@ -1,8 +1,7 @@
 import { priceBooking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { isWhole, type Amount } from '@intercity/core/rules/money';
-import { sumLines } from '@intercity/core/rules/sales/pricing';
-import { bookingCharges, faresOf } from '@intercity/core/rules/transport/fares';
+import { partyTotal } from '@intercity/core/rules/transport/offers';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -23,9 +22,8 @@ import { REVISED } from './queries';
 import type { SeatSelection, SeatWish } from './seat-selection';
 
 /** The first seat is an adult's, and the next ones are the children's, as the hold gives them out. */
-function fareOf(trip: Trip, seats: number, { children: wanted = 0 }: SeatWish): Amount {
-  const children = Math.min(wanted, seats - 1);
-  return sumLines(bookingCharges(faresOf(trip), { adults: seats - children, children }, null));
+function fareOf(trip: Trip, pax: number, { children = 0 }: SeatWish): Amount {
+  return partyTotal(trip, { pax, children: Math.min(children, pax - 1) });
 }
 
 interface Props {

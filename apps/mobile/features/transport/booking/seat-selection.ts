@@ -5,7 +5,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { toast } from '@/components/Toast';
 import { useJourneyLink, useSentPayment } from '@/features/sales';
-import { hasCode } from '@/lib/api/api-error';
 import { errorMessage } from '@/lib/api/error-message';
 import { cacheAnswer, cachedAnswer, invalidate, keyOf, queryClient } from '@/lib/api/cache';
 import { announce } from '@/lib/api/changes';
@@ -93,8 +92,7 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
         onRefused(error) {
           const lost = seatsLostIn(error);
           if (lost.length > 0) toast(errorMessage(error, translator(currentLanguage())), 'warning');
-          // A visitor who closes the sign-in has only changed their mind.
-          else if (!hasCode(error, 'unauthenticated')) setRefusal(error);
+          else setRefusal(error);
           amendMap(wish, (cached) => withLost(cached, lost));
           void invalidate(getSeatMap);
         },

@@ -62,7 +62,12 @@ export function CancelPassengersSheet({ booking, onClose }: { booking: Booking; 
       {seats.length > 0 && (
         <>
           <Divider />
-          <RefundTerms paid={paid} refundMRU={refundMRU} freeUntil={cancellation.freeUntil} />
+          <RefundTerms
+            paid={paid}
+            refundMRU={refundMRU}
+            startsAt={booking.startsAt}
+            freeUntil={cancellation.freeUntil}
+          />
         </>
       )}
     </Sheet>

@@ -19,7 +19,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { CancelSheet } from '@/features/sales';
+import { CancelSheet, freeUntilWords } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -70,7 +70,9 @@ function Menu({ booking, onStep }: { booking: Booking; onStep: (step: Step) => v
         kind="trip"
         icon={CalendarClock}
         title={t('ticket.change.trip')}
-        subtitle={t('ticket.change.tripHint', { when: format.dayTime(cancellation?.freeUntil ?? now) })}
+        subtitle={t('ticket.change.tripHint', {
+          until: freeUntilWords(booking.startsAt, cancellation?.freeUntil ?? now, t, format),
+        })}
         onPress={findAnotherTrip}
       />
       <Option
