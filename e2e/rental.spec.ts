@@ -83,6 +83,13 @@ test('vehicle filters count live, follow Back and links, and name the way out of
     await expect.poll(listed).toEqual(['Land Cruiser']);
     await expect(chip('Toyota')).toBeVisible();
   });
+
+  await test.step('a town with no vehicle leads to the nearest that has some', async () => {
+    await page.goto(link('/app/traveller/vehicles', { ...search, city: 'ouadane', type: '4x4' }));
+    await expect(page.getByText(t('rental.empty.noAgency'))).toBeVisible();
+    await button(page, format.town('chinguetti')).click();
+    await expect(cards.first()).toBeVisible();
+  });
 });
 
 test('acceptance 8: days 6 to 8 of a vehicle blocked from 5 to 7 are refused as unavailable, and free dates are a tap away', async ({
@@ -162,7 +169,7 @@ test('acceptance 9: 50 hours of a 4x4 with a driver show 12,000 MRU, which is pa
     t('common.offline'),
     t('rental.reservation.confirmed'),
     'سائق التجربة',
-    String(vehicle.agency.offices.find(({ city }) => city === vehicle.city)?.address),
+    String(format.office(vehicle.agency, vehicle.city)),
     format.phone(vehicle.agency.phone),
     format.money(12_000),
     t('rental.deposit.where'),

@@ -44,7 +44,8 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
   const rental = await askForVehicle(api, vehicle.id, { inHours: 80, fromOrderId: ticket.id });
   const period = await periodIn(api, { hours: 50 });
   const dates = new URLSearchParams({ ...period }).toString();
-  const [listed] = (await api.call(searchVehicles, { query: { city: 'nouakchott', ...period } })).items;
+  const offers = (await api.call(searchVehicles, { query: { city: 'nouakchott', ...period, limit: 3 } })).items;
+  const [listed] = offers;
   const search = { origin: 'nouakchott', dest: 'nouadhibou', date: dayOf(later.departAt), pax: '4' };
   const compared = (await api.call(searchTrips, { query: search })).items.slice(0, 3).map(({ id }) => id);
   const thread = await api.call(openThread, { body: { orderId: ticket.id, text: 'Puis-je emporter un vélo ?' } });
@@ -71,6 +72,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
         `move/${ticket.id}`,
         ...[`receipt/${ticket.paymentId}`, `trips/${leaving.id}/tracking`, `review/${used.id}`],
         ...[`vehicles?city=nouakchott&${dates}`, `vehicles/${listed!.id}?${dates}`],
+        `vehicles/compare?ids=${offers.map(({ id }) => id)}&destination=atar&${dates}`,
         ...[`vehicles/${listed!.id}/request?${dates}`, `rentals/${rental.id}`, `journeys/${ticket.id}`],
       ]).concat('/notifications'),
     },
@@ -83,7 +85,10 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
     },
     {
       account: agency,
-      paths: under('agency', [`rentals/${rental.id}`, 'vehicles', 'vehicles/form', `vehicles/${vehicle.id}`]),
+      paths: under('agency', [
+        ...[`rentals/${rental.id}`, `rentals/handover?id=${rental.id}`, 'walk-in', 'calendar'],
+        ...['terms', 'vehicles', 'vehicles/form', `vehicles/${vehicle.id}`],
+      ]),
     },
     {
       account: agent,

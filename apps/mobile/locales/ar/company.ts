@@ -139,6 +139,11 @@ export const company: Arabic<typeof english> = {
         unblock: 'إتاحة تواريخ',
       },
       rental: {
+        walk_in: 'تأجير في الوكالة',
+        extend: 'تمديد الإيجار',
+        undo_pickup: 'تراجع عن التسليم',
+        no_show: 'إغلاق لعدم الحضور',
+        cash_back: 'ردّ المبلغ نقدًا',
         accept: 'قبول الطلب',
         decline: 'رفض الطلب',
         driver: 'تعيين السائق',

@@ -136,6 +136,11 @@ export const company = {
         unblock: 'Dates freed',
       },
       rental: {
+        walk_in: 'Walk-in rental',
+        extend: 'Rental extended',
+        undo_pickup: 'Pick-up undone',
+        no_show: 'Closed as a no-show',
+        cash_back: 'Cash given back',
         accept: 'Request accepted',
         decline: 'Request declined',
         driver: 'Driver named',

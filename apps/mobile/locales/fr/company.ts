@@ -140,6 +140,11 @@ export const company: French<typeof english> = {
         unblock: 'Dates libérées',
       },
       rental: {
+        walk_in: 'Location au comptoir',
+        extend: 'Location prolongée',
+        undo_pickup: 'Remise annulée',
+        no_show: 'Client absent',
+        cash_back: 'Espèces rendues',
         accept: 'Demande acceptée',
         decline: 'Demande refusée',
         driver: 'Chauffeur désigné',

@@ -51,9 +51,9 @@ function Driver({ rental }: { rental: Rental }): ReactNode {
 /** Leads from an extension to its rental, and from a rental to the extension that waits. */
 function ExtensionLink({ rental }: { rental: Rental }): ReactNode {
   const t = useT();
-  const id = rental.extendsId ?? waitingExtension(rental)?.id;
+  const id = rental.partOf ?? waitingExtension(rental)?.id;
   if (id === undefined) return null;
-  const message = t(rental.extendsId ? 'fleet.rental.extends' : 'fleet.rental.extensionWaits');
+  const message = t(rental.partOf ? 'fleet.rental.extends' : 'fleet.rental.extensionWaits');
   return <Banner icon={CalendarPlus} message={message} onPress={() => router.replace(`/agency/rentals/${id}`)} />;
 }
 
@@ -62,7 +62,7 @@ function Details({ rental }: { rental: Rental }): ReactNode {
   const format = useFormat();
   const { renter, vehicle, withDriver, note } = rental;
   const name = renter.name || t('fleet.rental.unnamed');
-  const isExtension = rental.extendsId !== null;
+  const isExtension = rental.partOf !== null;
   return (
     <>
       {(isOpen(rental) || !rental.ending) && <RentalState rental={rental} />}

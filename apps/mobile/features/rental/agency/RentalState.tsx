@@ -8,8 +8,8 @@ import { OrderStatusPill } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 
-export function needsDriver({ status, withDriver, driverName, extendsId }: Rental): boolean {
-  return status === 'confirmed' && withDriver && driverName === null && extendsId === null;
+export function needsDriver({ status, withDriver, driverName, partOf }: Rental): boolean {
+  return status === 'confirmed' && withDriver && driverName === null && partOf === null;
 }
 
 /** Its status, and whatever needs the agency's attention. */
@@ -21,7 +21,7 @@ export function RentalState({ rental }: { rental: Rental }): ReactNode {
   return (
     <Inline wrap>
       {ending ? <Pill label={t(`fleet.ended.${ending}`)} /> : <OrderStatusPill status={status} />}
-      {rental.extendsId !== null && <Pill tone="progress" label={t('fleet.rental.extension')} />}
+      {rental.partOf !== null && <Pill tone="progress" label={t('fleet.rental.extension')} />}
       {rental.userId === null && <Pill label={t('fleet.rental.cash')} />}
       {needsDriver(rental) && <Pill tone="warning" label={t('fleet.rental.needsDriver')} />}
       {!stepObstacle('no_show', rental, now) && <Pill tone="warning" label={t('fleet.rental.uncollected')} />}

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { CancelOrder, PriceLines } from '@/features/sales';
+import { CancelOrder, MoneyNotice, PriceLines, ReceiptRow } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -60,12 +60,13 @@ export function LatestExtension({ rental }: { rental: Rental }): ReactNode {
           <CancelOrder small call={cancelRental} order={latest} />
         </Card>
       )}
+      <MoneyNotice order={latest} />
     </>
   );
 }
 
 /** What each paid extension cost. */
-export function PaidExtensions({ rental }: { rental: Rental }): ReactNode {
+export function PaidExtensions({ rental, withReceipts }: { rental: Rental; withReceipts?: boolean }): ReactNode {
   const t = useT();
   const format = useFormat();
   return rental.extensions
@@ -74,6 +75,7 @@ export function PaidExtensions({ rental }: { rental: Rental }): ReactNode {
       <Card key={extension.id}>
         <Text variant="strong">{t('rental.extend.until', { when: format.dayTime(extension.endsAt) })}</Text>
         <PriceLines lines={extension.lines.filter(({ quantity }) => quantity > 0)} totalMRU={extension.totalMRU} />
+        {withReceipts && <ReceiptRow order={extension} />}
       </Card>
     ));
 }

@@ -9,7 +9,17 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { CallRow, CancelOrder, HelpAction, orderHref, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
+import {
+  CallRow,
+  CancelOrder,
+  HelpAction,
+  MoneyNotice,
+  orderHref,
+  PayOrder,
+  ReceiptRow,
+  ReviewAction,
+  type OrderSlots,
+} from '@/features/sales';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
 import { HandoverRecord } from '../handover/HandoverRecord';
@@ -42,6 +52,7 @@ function Reservation({ rental, Notice, Related }: OrderSlots<Rental> & { rental:
     <>
       <Notice orderId={rental.id} />
       <RentalProgress rental={rental} />
+      <MoneyNotice order={rental} />
       <LatestExtension rental={rental} />
       {rental.returned && <HandoverRecord rentalId={rental.id} handover={rental} />}
       <ReviewAction order={rental} />
@@ -58,16 +69,10 @@ function Reservation({ rental, Notice, Related }: OrderSlots<Rental> & { rental:
       </Section>
       <Section title={t('rental.vehicle.price')}>
         <RentalPrice price={rental} period={firstBought} depositMRU={rental.depositMRU} />
-        <PaidExtensions rental={rental} />
+        <PaidExtensions withReceipts rental={rental} />
       </Section>
       <Card gap="sm">
-        {rental.paymentId && (
-          <Row
-            flat
-            title={t('checkout.receipt.title')}
-            onPress={() => router.push(`/traveller/receipt/${String(rental.paymentId)}`)}
-          />
-        )}
+        <ReceiptRow order={rental} />
         <HelpAction flat orderId={rental.id} />
       </Card>
       <Related order={rental} />
@@ -103,7 +108,7 @@ export function RentalScreen(slots: OrderSlots<Rental>): ReactNode {
   const t = useT();
   const query = useRental(useLocalSearchParams<{ id: string }>().id);
   const rental = query.data;
-  if (rental?.extendsId) return <Redirect href={orderHref({ kind: 'rental', id: rental.extendsId })} />;
+  if (rental?.partOf) return <Redirect href={orderHref({ kind: 'rental', id: rental.partOf })} />;
   return (
     <Screen title={t('rental.reservation.title')} footer={rental && nextStep(rental)} onRefresh={query.refetch}>
       <QueryView query={query}>{(loaded) => <Reservation rental={loaded} {...slots} />}</QueryView>

@@ -51,7 +51,7 @@ function WalletWarning(): ReactNode {
 function Terms({ vehicle, period, destination }: Choice): ReactNode {
   const t = useT();
   const format = useFormat();
-  const freeUntil = freeCancellationEnds(period.start, false);
+  const freeUntil = freeCancellationEnds(period.start);
   const isFree = useNow() < freeUntil;
   return (
     <>

@@ -99,8 +99,6 @@ export const rental = extension.extend({
   note: z.string(),
   /** What the agency has yet to give back to a walk-in. */
   cashBackMRU: amount,
-  /** For an extension, the rental that it adds to. */
-  extendsId: id.nullable(),
   /** The paid ones and the latest, oldest first. */
   extensions: z.array(extension),
 });

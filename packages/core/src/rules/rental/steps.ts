@@ -4,7 +4,7 @@ import { lengthProblem, type Period, type PeriodProblem } from './rental';
 
 // What can be done to a rental next. The server refuses by these rules, and the app shows its buttons by them.
 
-type Stage = Pick<Rental, 'status' | 'start' | 'end' | 'pickedUp' | 'returned' | 'extendsId' | 'cashBackMRU'>;
+type Stage = Pick<Rental, 'status' | 'start' | 'end' | 'pickedUp' | 'returned' | 'partOf' | 'cashBackMRU'>;
 type Obstacle = 'wrong_status' | 'not_cancellable' | 'pickup_too_early' | 'pickup_too_late' | 'no_show_too_early';
 
 export function isOut({ pickedUp, returned }: Pick<Stage, 'pickedUp' | 'returned'>): boolean {
@@ -21,7 +21,7 @@ export function pickupOpensAt({ start }: Period): Instant {
 
 const isUnpaid = ({ status }: Pick<Stage, 'status'>): boolean => status === 'requested' || status === 'pending_payment';
 /** A paid extension has no steps of its own: it follows its rental. */
-const awaitsPickup = ({ status, extendsId }: Stage): boolean => status === 'confirmed' && extendsId === null;
+const awaitsPickup = ({ status, partOf }: Stage): boolean => status === 'confirmed' && partOf === null;
 const unless = (isInTurn: boolean): Obstacle | null => (isInTurn ? null : 'wrong_status');
 
 const OBSTACLES = {

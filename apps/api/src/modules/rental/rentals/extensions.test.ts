@@ -48,7 +48,7 @@ it('an extension costs the whole new period at the first prices, less what was b
   expect(extension).toMatchObject({
     ...{
       status: 'requested',
-      extendsId: rental.id,
+      partOf: rental.id,
       start: rental.end,
       end: later(72),
       totalMRU: '9600',

@@ -1,6 +1,8 @@
 import type { Language } from '@intercity/core/contract/fields';
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
+import { companyName } from '@intercity/core/rules/identity/company-names';
 import type { Amount } from '@intercity/core/rules/money';
+import { sellerNames } from '@intercity/core/rules/sales/seller';
 import type { Instant } from '@intercity/core/rules/time';
 import { sayAmount, sayWhen, type Notice } from '../../identity';
 import { saySubject } from '../../sales';
@@ -40,7 +42,7 @@ export function notice(
       title: wording[language][0],
       body: wording[language][1]({
         rental: `${saySubject(subject, language)}${ON[language]} ${sayWhen(startsAt, language)}`,
-        agency: subject.provider,
+        agency: companyName(sellerNames(subject), language),
         deadline: sayWhen(expiresAt ?? startsAt, language),
         vehicle: saySubject(subject, language),
         start: sayWhen(startsAt, language),

@@ -64,7 +64,6 @@ function presentRental(stored: StoredRental, extensions: StoredOrder[], now: Ins
     days: rentalDays(stored),
     depositMRU: stored.depositMRU,
     cashBackMRU: stored.cashBackMRU,
-    extendsId: stored.extendsId,
     extensions: extensions
       .filter((extension) => extension.paidAt !== null || extension === extensions.at(-1))
       .map((extension) => presentWithEnding(extension, now)),

@@ -11,6 +11,7 @@ import {
   rentalDeadline,
   vehicleTitle,
 } from '@intercity/core/rules/rental/rental';
+import { sellerOf } from '@intercity/core/rules/sales/seller';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
@@ -54,7 +55,7 @@ export async function writeRental(
     organizationId: vehicle.agencyId,
     inventoryId: vehicleId,
     status: isAccepted ? 'pending_payment' : 'requested',
-    subject: { kind: 'rental', provider: vehicle.agency.name, city: vehicle.city, vehicle: vehicleTitle(vehicle) },
+    subject: { kind: 'rental', ...sellerOf(vehicle.agency), city: vehicle.city, vehicle: vehicleTitle(vehicle) },
     startsAt: start,
     endsAt: end,
     charges: rentalCharges(vehicle, request, withDriver),

@@ -9,7 +9,7 @@ export interface StoredRental
   extends
     StoredOrder,
     Pick<Rental, 'start' | 'end' | 'renter' | 'withDriver' | 'driverName' | 'driverPhone' | 'depositMRU'>,
-    Pick<Rental, 'destination' | 'note' | 'extendsId' | 'pickedUp' | 'returned' | 'extras' | 'cashBackMRU'> {
+    Pick<Rental, 'destination' | 'note' | 'pickedUp' | 'returned' | 'extras' | 'cashBackMRU'> {
   vehicle: Omit<RentedVehicle, 'id' | 'agency'>;
   agency: RentedVehicle['agency'];
   noShow: boolean;
@@ -22,7 +22,7 @@ export const cashRefundsOf = (rentalId: string): string => `
 
 /** SQL for a `StoredRental`; add a WHERE on `o` or `r`. */
 export const SELECT_RENTALS = `
-  SELECT o.*, o.starts_at AS start, o.ends_at AS "end", o.part_of AS extends_id, r.vehicle, ${organizationJson('a')} AS agency,
+  SELECT o.*, o.starts_at AS start, o.ends_at AS "end", r.vehicle, ${organizationJson('a')} AS agency,
          r.with_driver, r.driver_name, r.driver_phone, r.deposit_mru, r.destination, r.note, r.picked_up, r.returned, r.extras, r.no_show,
          json_build_object('name', coalesce(u.name, r.walk_in_name, ''), 'phone', coalesce(u.phone, r.walk_in_phone)) AS renter,
          coalesce(CASE WHEN o.user_id IS NULL THEN (SELECT sum(owed.amount_mru) FROM ${cashRefundsOf('o.id')}) END, 0) AS cash_back_mru
