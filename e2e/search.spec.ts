@@ -1,3 +1,4 @@
+import { AMENITIES } from '@intercity/core/contract/transport/trips';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
 import { LAYOUT_TEMPLATES } from '@intercity/core/rules/transport/layout-templates';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
@@ -27,7 +28,13 @@ test('a traveller searches, sorts and filters, and finds it all as it was after 
     pickupFeeMRU: 120,
   });
   await publishTrip(alize.api, { ...at('13:00'), fareMRU: 700, durationMin: 240, amenities: ['usb', 'luggage'] });
-  await publishTrip(alize.api, { ...at('22:00'), fareMRU: 500, durationMin: 420, layout: LAYOUT_TEMPLATES.minibus14 });
+  await publishTrip(alize.api, {
+    ...at('22:00'),
+    fareMRU: 500,
+    durationMin: 420,
+    layout: LAYOUT_TEMPLATES.minibus14,
+    stops: [{ city: 'kiffa', afterMin: 90, fareMRU: 100 }],
+  });
   await publishTrip(alize.api, { ...at('09:00', plusDays(date, 6)), fareMRU: 450 });
   const { page, t, format } = await open({
     permissions: ['geolocation'],
@@ -47,6 +54,7 @@ test('a traveller searches, sorts and filters, and finds it all as it was after 
     await button(`${t('search.form.to')}:`).click();
     const spellings = {
       nema: 'Néma',
+      'el aioun': 'Aïoun',
       NDB: 'Nouadhibou',
       nouadibou: 'Nouadhibou',
       انواذيبو: 'Nouadhibou',
@@ -114,6 +122,7 @@ test('a traveller searches, sorts and filters, and finds it all as it was after 
       [t('search.vehicles.coach'), '13:00 07:00'],
       [t('search.features.air_conditioning'), '07:00'],
       [t('search.features.luggage'), '13:00'],
+      [t('search.trip.direct'), '13:00 07:00 06:00'],
       [t('search.features.pickup'), '07:00'],
     ] as const) {
       const chip = page.getByRole('checkbox', { name: `${option} ${times.split(' ').length}` });
@@ -175,6 +184,101 @@ test('a trip that has left is gone from the results, and a popular route opens a
   await expect(cardsOn(page).first().getByRole('button')).toBeEnabled();
 });
 
+test('a family sees two whole trips on a small phone, reads the stops, shares a trip, and stays a family', async ({
+  demo,
+  open,
+  openSignedOut,
+}) => {
+  const date = plusDays(dayOf(await demo.now()), 3);
+  const [dune, alize] = [await demo.account('20000001'), await demo.account('20000002')];
+  const service = {
+    ...{ originCity: 'bassikounou', destCity: 'maghama', durationMin: 600, fareMRU: 1000, luggageKg: 20 },
+    amenities: [...AMENITIES],
+    stops: [
+      { city: 'oualata', afterMin: 120, fareMRU: 200, place: 'Place du puits', placeAr: 'ساحة البئر' },
+      { city: 'kobenni', afterMin: 420, fareMRU: 600 },
+    ],
+  };
+  await publishTrip(alize.api, { ...service, departAt: instantAt(date, '07:00'), fareMRU: 900 });
+  const { id } = await publishTrip(dune.api, {
+    ...service,
+    departAt: instantAt(date, '18:00'),
+    childPercent: 50,
+    luggageKg: 30,
+  });
+
+  for (const [language, place] of [
+    ['fr', 'Place du puits'],
+    ['ar', 'ساحة البئر'],
+  ] as const) {
+    const { page, t, format } = await open({
+      language,
+      viewport: { width: 360, height: 640 },
+      permissions: ['clipboard-read', 'clipboard-write'],
+      path: `/traveller/trips?origin=oualata&dest=maghama&date=${date}&pax=3&children=1`,
+    });
+    const evening = cardsOn(page).last();
+    const times = format.timeRange(instantAt(date, '20:00'), instantAt(plusDays(date, 1), '04:00'));
+    const oneStop = t('search.trip.stops', { count: 1 });
+
+    await test.step('both cards are whole, and the child fare makes the dearer seat the cheaper trip', async () => {
+      for (const fact of [
+        times,
+        place,
+        format.money(2000),
+        t('search.badges.cheapest'),
+        t('search.trip.luggage', { kg: 30 }),
+        '%',
+      ])
+        await expect(evening).toContainText(fact);
+      await expect(cardsOn(page).first()).toContainText(format.money(2100));
+      for (const card of await cardsOn(page).all()) await expect(card).toBeInViewport({ ratio: 1 });
+    });
+
+    await test.step('the stops open on a timeline, whose link opens without JavaScript', async () => {
+      await evening.getByRole('link', { name: oneStop }).click();
+      await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([
+        `20:00${format.town('oualata')}${place}`,
+        `01:00${format.town('kobenni')}${format.day(plusDays(date, 1))}`,
+        `04:00${format.town('maghama')}`,
+      ]);
+      await page.getByRole('button', { name: t('search.share.trip') }).click();
+      const copied = () => page.evaluate(() => navigator.clipboard.readText());
+      await expect.poll(copied).toContain(times);
+      const link = String((await copied()).split('\n').at(-1));
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('common.close') })
+        .click();
+
+      const { page: relative } = await openSignedOut({ javaScriptEnabled: false });
+      await relative.goto(link);
+      await expect(relative.getByRole('link', { name: t('search.trip.choose') }).first()).toHaveAttribute(
+        'href',
+        new RegExp(id),
+      );
+    });
+
+    await test.step('the comparison and the carrier’s page keep the stops and the party', async () => {
+      for (const card of await cardsOn(page).all()) await card.getByRole('checkbox').check();
+      await page.getByRole('button', { name: t('search.compare.open', { count: 2 }) }).click();
+      await expect(page.getByRole('group', { name: t('search.compare.rows.departurePoint') })).toContainText(place);
+      await expect(page.getByRole('group', { name: t('search.party.children', { count: 1 }) })).toContainText(
+        format.money(2000),
+      );
+      await page.getByRole('link', { name: '20:00' }).click();
+      await page.getByRole('button', { name: format.route('oualata', 'maghama') }).click();
+      await evening.getByRole('button').click();
+      await expect(page).toHaveURL(new RegExp(`${id}/seats\\?pax=3&children=1&origin=oualata&dest=maghama$`));
+    });
+  }
+});
+
+const DUNE = 'الكثيب السريع';
+const ACACIA = 'خطوط الطلح';
+const FLAMANT = 'النحام الأزرق';
+const ZEPHYR = 'الصبا للراحة';
+
 test('in Arabic at 360 points, trips compare side by side, and a journey with a change is two tickets', async ({
   demo,
   open,
@@ -190,36 +294,37 @@ test('in Arabic at 360 points, trips compare side by side, and a journey with a 
 
   await test.step('one five-star review does not beat two hundred at 4.8', async () => {
     await page.getByRole('tab', { name: t('search.sorts.rating') }).click();
-    await expect(cardsOn(page).first()).toHaveAccessibleName('Zéphyr Confort 09:30');
+    await expect(cardsOn(page).first()).toHaveAccessibleName(`${ZEPHYR} 09:30`);
     await expect(cardsOn(page).filter({ hasText: t('search.badges.bestRated') })).toHaveText([/4\.8\(200\)/]);
-    await expect(group('Flamant Bleu 19:00')).toContainText('5.0(1)');
+    await expect(group(`${FLAMANT} 19:00`)).toContainText('5.0(1)');
   });
 
   await test.step('the best of each row is marked, and a new carrier’s punctuality is withheld', async () => {
-    for (const trip of ['Acacia Lignes 06:00', 'Dune Express 07:00', 'Flamant Bleu 19:00', 'Dune Express 15:00'])
+    for (const trip of [`${ACACIA} 06:00`, `${DUNE} 07:00`, `${FLAMANT} 19:00`, `${DUNE} 15:00`])
       await group(trip).getByRole('checkbox').click();
     await expect(page.getByText(t('common.compare.most'))).toBeVisible();
     await page.getByRole('button', { name: t('search.compare.open', { count: 3 }) }).click();
 
     const total = t('search.change.totalFor', { passengers: t('common.passengers', { count: 1 }) });
-    await expect(group(total).filter({ has: best('Acacia Lignes') })).toBeVisible();
+    await expect(group(total).filter({ has: best(ACACIA) })).toBeVisible();
     for (const [row, carrier] of [
-      ['departure', 'Acacia Lignes'],
-      ['duration', 'Flamant Bleu'],
-      ['rating', 'Dune Express'],
-      ['cancellations', 'Dune Express'],
-      ['amenities', 'Dune Express'],
-      ['luggage', 'Acacia Lignes'],
-      ['pickup', 'Dune Express'],
+      ['departure', ACACIA],
+      ['duration', FLAMANT],
+      ['rating', DUNE],
+      ['cancellations', DUNE],
+      ['amenities', DUNE],
+      ['luggage', ACACIA],
+      ['childFare', DUNE],
+      ['pickup', DUNE],
     ] as const)
       await expect(group(t(`search.compare.rows.${row}`)).filter({ has: best(carrier) })).toBeVisible();
-    const punctuality = group(t('search.compare.rows.punctuality')).filter({ has: best('Dune Express') });
+    const punctuality = group(t('search.compare.rows.punctuality')).filter({ has: best(DUNE) });
     await expect(punctuality).toContainText(t('search.record.tooFew'));
-    await expect(group('Flamant Bleu 19:00').getByRole('button')).toBeInViewport({ ratio: 1 });
+    await expect(group(`${FLAMANT} 19:00`).getByRole('button')).toBeInViewport({ ratio: 1 });
   });
 
   await test.step('the carrier’s page has its figures, reviews, routes, offices and phone', async () => {
-    await page.getByRole('link', { name: 'Dune Express' }).click();
+    await page.getByRole('link', { name: DUNE }).click();
     await expect(group(t('search.compare.rows.punctuality'))).toContainText(/\d\d%.*\d{3}/);
     await expect(
       page.getByRole('img', {
@@ -228,10 +333,10 @@ test('in Arabic at 360 points, trips compare side by side, and a journey with a 
     ).toBeVisible();
     await expect(page.getByRole('button', { name: t('common.loadMore') })).toBeVisible();
     await expect(page.getByRole('button', { name: format.route('nouakchott', 'nouadhibou') })).toBeVisible();
-    await expect(page.getByText('Rond-point du marché')).toBeVisible();
+    await expect(page.getByText('دوار السوق')).toBeVisible();
     await expect(page.getByRole('button', { name: format.phone('+22245000001') })).toBeVisible();
     await page.getByRole('button', { name: t('common.back') }).click();
-    await group('Dune Express 07:00').getByRole('button').click();
+    await group(`${DUNE} 07:00`).getByRole('button').click();
     await expect(page).toHaveURL(/\/seats\?pax=1&origin=nouakchott&dest=nouadhibou$/);
   });
 
