@@ -1,9 +1,8 @@
 import { requestCode } from '@intercity/core/contract/identity/accounts';
 import { dayOf, instantAt, minutesBetween, plusDays } from '@intercity/core/rules/time';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { operate } from '../../../../testing/operator';
 import { startTestApi, type TestApi } from '../../../../testing/test-api';
-import { RATE_LIMITS } from '../../../middleware/rate-limits';
 import { changeSmsBudget, describeSmsUsage } from '../../../production/sms';
 import { smsCodes } from '../accounts/sign-in-codes.service';
 
@@ -51,10 +50,13 @@ it('the operator sets one country’s budget, and a ceiling for all foreign ones
 });
 
 it('invalid numbers and codes that the gateway did not take lock out neither the address nor the phone', async () => {
-  for (let index = 0; index <= RATE_LIMITS.codesByAddress.points; index++) await ask(limited, `1${index}`);
+  for (let index = 0; index < 20; index++) await ask(limited, `1${index}`);
   isGatewayDown = true;
   for (let index = 0; index < 6; index++) expect(await ask(limited, '36200002')).toBe('unavailable');
   isGatewayDown = false;
   expect(await ask(limited, '36200002')).toBe('sent');
   expect(await limited.context.db.one(`SELECT sum(sent)::int AS sent FROM sms_counts`)).toEqual({ sent: 1 });
+  const countedForAddress = () =>
+    limited.context.db.many(`SELECT points FROM rate_limits WHERE key LIKE 'codesByAddress:%'`);
+  await vi.waitFor(async () => expect(await countedForAddress()).toEqual([{ points: 1 }]), 20_000);
 });

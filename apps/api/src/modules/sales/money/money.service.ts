@@ -61,7 +61,7 @@ export async function readMoney(scope: Scope, organizationId: string, period: Da
 /** These trips and vehicles, by id. */
 export async function sourcesOf(scope: Scope, ids: string[]): Promise<Map<string, Source>> {
   const sources = await Promise.all(
-    Object.values(scope.inventories).map(async (inventory) => (await inventory.describe?.(scope, ids)) ?? []),
+    Object.values(scope.inventories).map((inventory) => inventory.describe(scope, ids)),
   );
   return new Map(sources.flat().map((source) => [source.id, source]));
 }

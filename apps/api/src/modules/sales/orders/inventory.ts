@@ -14,7 +14,7 @@ export interface Inventory {
   /** The order has just been paid. */
   confirm(tx: Tx, order: StoredOrder): Promise<void>;
   /** Names the trips or vehicles among these ids, for a company's accounts. */
-  describe?(scope: Scope, ids: string[]): Promise<Source[]>;
+  describe(scope: Scope, ids: string[]): Promise<Source[]>;
   seatsByDay?(scope: Scope, organizationId: string, start: Instant, end: Instant): Promise<SeatsOfDay[]>;
 }
 
