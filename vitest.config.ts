@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { rowChecks } from './apps/api/testing/row-checks';
+import { rowChecks } from './apps/api/testing/row-checks.ts';
 
 export default defineConfig({
   test: {

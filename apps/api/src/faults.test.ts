@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { hasPostgres } from '../testing/test-api';
 
 it.skipIf(!hasPostgres)(
-  'killed servers, a crashed database and unruly wallets sell no seat twice and lose no money',
+  'servers, a database and wallets that die or hang sell no seat twice and lose no money',
   async () => {
     const { stdout } = await promisify(execFile)(
       process.execPath,
@@ -16,7 +16,14 @@ it.skipIf(!hasPostgres)(
     ).catch((failure: { stdout: string; stderr: string }) => ({ stdout: failure.stdout + failure.stderr }));
     expect(stdout).toContain('The audit is clean.');
     expect(stdout).toMatch(/2 {2}API processes killed.*1 {2}database crashes/s);
-    expect(stdout).toMatch(/holds refused because a seat was taken/);
+    for (const event of [
+      'holds refused',
+      'bank hangs',
+      'changes confirmed',
+      'passengers cancelled',
+      'payments for several',
+    ])
+      expect(stdout).toMatch(new RegExp(`[1-9]\\d* {2}${event}`));
   },
   300_000,
 );

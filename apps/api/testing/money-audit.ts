@@ -14,7 +14,7 @@ const FACTS = `
   WITH debits AS (SELECT * FROM jsonb_to_recordset($2) AS d("paymentId" uuid, reference text, "amountMRU" numeric)),
        late AS (SELECT unnest($3::uuid[]) AS id),
        live AS (SELECT * FROM orders WHERE ended_by IS NULL AND (expires_at IS NULL OR expires_at > $1)),
-       owned AS (SELECT id, inventory_id, jsonb_array_elements_text(subject -> 'seats') AS seat FROM live WHERE kind = 'booking'),
+       owned AS (SELECT id, inventory_id, starts_at, ends_at, jsonb_array_elements_text(subject -> 'seats') AS seat FROM live WHERE kind = 'booking'),
        taken AS (SELECT * FROM payments WHERE succeeded_at IS NOT NULL AND wallet <> 'cash'),
        sides AS (SELECT e.*, account, amount FROM ledger_entries e,
                  LATERAL (VALUES (to_account, amount_mru), (from_account, -amount_mru)) side (account, amount)),
@@ -27,9 +27,13 @@ const FACTS = `
            FROM sides WHERE account IN ('seller', 'till') GROUP BY 1
          ) sums USING (id))`;
 
+const PICKUP_FEE = `coalesce((jsonb_path_query_first(o.lines, '$[*] ? (@.kind == "pickup")') ->> 'amountMRU')::numeric, 0)`;
+
 // Each query lists what breaks its rule. They read the orders themselves, not the tables that guard them.
 const BREACHES = {
-  'a seat with two owners': `SELECT inventory_id || seat FROM owned GROUP BY inventory_id, seat HAVING count(*) > 1`,
+  'a seat with two owners': `
+    SELECT inventory_id || seat FROM owned a JOIN owned b USING (inventory_id, seat)
+    WHERE a.id < b.id AND a.starts_at < b.ends_at AND b.starts_at < a.ends_at`,
   'a seat map that differs from the bookings': `
     SELECT coalesce(o.id, c.booking_id) FROM owned o
     FULL JOIN (SELECT * FROM tickets WHERE state = 'sold' OR (state = 'held' AND expires_at > $1)) c ON (c.booking_id, c.seat) = (o.id, o.seat)
@@ -54,8 +58,11 @@ const BREACHES = {
                         OR ((ended_by IS NOT NULL OR forfeited_mru > 0) AND id NOT IN (SELECT id FROM late)))`,
   'tickets whose shares differ from their booking’s price': `
     SELECT o.id FROM orders o JOIN tickets t ON t.booking_id = o.id WHERE o.paid_at IS NOT NULL AND t.state <> 'unseated' GROUP BY o.id
-    HAVING sum(t.discount_mru) <> o.discount_mru OR sum(t.fare_mru - t.discount_mru) <> o.total_mru
-      - coalesce((jsonb_path_query_first(o.lines, '$[*] ? (@.kind == "pickup")') ->> 'amountMRU')::numeric, 0)`,
+    HAVING sum(t.discount_mru) <> o.discount_mru OR sum(t.fare_mru - t.discount_mru) <> o.total_mru - ${PICKUP_FEE}`,
+  'a booking whose money differs from what its valid tickets cost': `
+    SELECT o.id FROM books o, LATERAL (SELECT sum(fare_mru - discount_mru) AS fares FROM tickets WHERE booking_id = o.id AND state = 'sold') t
+    WHERE kind = 'booking' AND paid_at IS NOT NULL AND ended_by IS NULL AND kept - forfeited_mru <> fares + ${PICKUP_FEE}
+      AND NOT EXISTS (SELECT FROM ledger_entries e JOIN refunds r ON r.id = refund_id WHERE order_id = o.id AND r.reason = 'support')`,
   'a checkout confirmed in part': `
     SELECT p.id FROM taken p JOIN checkout_items i USING (checkout_id) JOIN orders o ON o.id = i.order_id
     GROUP BY p.id HAVING count(DISTINCT o.paid_at IS NOT NULL AND o.payment_id = p.id) > 1`,
@@ -89,13 +96,13 @@ const BREACHES = {
 
 /** All that is wrong with the seats, vehicles, money and points of a server whose wallets have had their last word. */
 export async function auditMoney(db: Sql, { now, debits, lateCancelledIds }: Evidence): Promise<string[]> {
-  const findings: string[] = [];
-  for (const [breach, query] of Object.entries(BREACHES)) {
-    const rows = await db.many<{ record: string }>(
-      `${FACTS} SELECT record::text FROM (${query}) AS breaches (record)`,
-      [now, JSON.stringify(debits), lateCancelledIds],
-    );
-    findings.push(...rows.map(({ record }) => `${breach}: ${record}`));
-  }
-  return findings;
+  const queries = Object.entries(BREACHES).map(
+    ([breach, query]) => `SELECT '${breach}: ' || record AS finding FROM (${query}) AS breaches (record)`,
+  );
+  const rows = await db.many<{ finding: string }>(`${FACTS} ${queries.join(' UNION ALL ')}`, [
+    now,
+    JSON.stringify(debits),
+    lateCancelledIds,
+  ]);
+  return rows.map(({ finding }) => finding);
 }

@@ -40,7 +40,7 @@ function schemaOf(checker: ts.TypeChecker, type: ts.Type): string {
 
 const PRELUDE =
   `import * as $z from 'zod'; const $schemas = {}; const $check = (at, make) => (rows) => {` +
-  ` const { error } = ($schemas[at] ??= $z.array(make())).safeParse([rows ?? []].flat());` +
+  ` const { error } = ($schemas[at] ??= make()).safeParse(rows);` +
   ` if (error) throw new Error('The rows at ' + at + ' are not of their type: ' + $z.prettifyError(error)); return rows; };`;
 
 /** It adds no line, so that stack traces stay right. */
@@ -49,11 +49,10 @@ function withChecks(checker: ts.TypeChecker, file: ts.SourceFile): string {
   function visit(node: ts.Node): void {
     node.forEachChild(visit);
     if (!ts.isCallExpression(node) || !ts.isPropertyAccessExpression(node.expression)) return;
-    const row = node.typeArguments?.[0];
-    if (!row || !READS.includes(node.expression.name.text)) return;
+    const rows = READS.includes(node.expression.name.text) && checker.getAwaitedType(checker.getTypeAtLocation(node));
+    if (!rows) return;
     const at = `${file.fileName}:${file.getLineAndCharacterOfPosition(node.getStart()).line + 1}`;
-    const schema = schemaOf(checker, checker.getTypeFromTypeNode(row));
-    checks.push({ end: node.end, source: `.then($check(${JSON.stringify(at)}, () => ${schema}))` });
+    checks.push({ end: node.end, source: `.then($check(${JSON.stringify(at)}, () => ${schemaOf(checker, rows)}))` });
   }
   visit(file);
   const checked = checks.reduceRight(
