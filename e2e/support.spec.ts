@@ -191,7 +191,7 @@ test('a screen that crashes gives way to the error screen, which leads back to w
     route.fulfill({ response: await route.fetch(), json: { items: [{ id: 'unreadable' }] } }),
   );
   await press(page, t('support.queue.deletions'));
-  await expect(page.getByText(t('profile.crash.title'))).toBeVisible();
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
   await press(page, t('common.goHome'));
   await expect(page.getByRole('heading', { name: t('support.queue.title') })).toBeVisible();
 });

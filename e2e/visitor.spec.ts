@@ -1,8 +1,39 @@
 import { listOrders } from '@intercity/core/contract/journeys/journeys';
+import { dayOf } from '@intercity/core/rules/time';
+import { publishTrip } from '../apps/api/testing/purchases';
 import { periodIn } from '../apps/api/testing/rentals';
 import { publishVehicle } from '../apps/api/testing/vehicles';
+import { continueToCheckout, payForTicket, seat } from './support/buying';
 import { expect, test } from './support/fixtures';
 import { askForCode, giveName, typeCode } from './support/signing-in';
+
+for (const [language, destCity, direction] of [
+  ['fr', 'akjoujt', 'ltr'],
+  ['ar', 'chinguetti', 'rtl'],
+] as const) {
+  test(`a shared link leads an empty browser to a ticket, in ${language}`, async ({ demo, openSignedOut }) => {
+    const trip = await publishTrip((await demo.account('20000001')).api, { originCity: 'rosso', destCity });
+    const link = `/go/rosso/${destCity}/${dayOf(trip.departAt)}?lang=${language}`;
+    const visit = await openSignedOut({ language, locale: 'en', path: `/..${link}` });
+    const { page, format } = visit;
+    const phone = demo.freshPhone();
+    await page.getByRole('link', { name: format.time(trip.departAt) }).click();
+    await seat(visit, '3A').click();
+    await expect(page.locator('html')).toHaveAttribute('dir', direction);
+
+    await askForCode(visit, phone);
+    await typeCode(visit);
+    await giveName(visit, 'Visiteur Fictif');
+    await expect(seat(visit, '3A')).toBeChecked();
+    await continueToCheckout(visit);
+    await payForTicket(visit);
+
+    const { api } = await demo.account(phone);
+    expect((await api.call(listOrders, { query: {} })).items).toMatchObject([
+      { tripId: trip.id, status: 'confirmed', passengers: [{ seat: '3A', name: 'Visiteur Fictif' }] },
+    ]);
+  });
+}
 
 test('a visitor goes past sign-in, finds a trip, and keeps looking after closing sign-in at a seat', async ({
   openSignedOut,
@@ -26,7 +57,7 @@ test('a visitor goes past sign-in, finds a trip, and keeps looking after closing
     .getByRole('checkbox', { name: t('booking.seat.free') })
     .first()
     .click();
-  await expect(page.getByRole('heading', { name: t('onboarding.phone.title') })).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('onboarding.signInToGoOn') })).toBeVisible();
   await page.getByRole('button', { name: t('common.close') }).click();
   await expect(page.getByText(t('errors.unauthenticated'))).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);

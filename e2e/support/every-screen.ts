@@ -52,7 +52,15 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
 
   const under = (area: string, paths: string[]): string[] => [`/${area}`, ...paths.map((path) => `/${area}/${path}`)];
   return [
-    { paths: ['/language', '/phone', '/no-such-page'] },
+    {
+      paths: under('traveller', [
+        'profile',
+        `trips/${later.id}/seats`,
+        ...[`trips?${new URLSearchParams(search)}`, `trips/compare?ids=${compared}`, `carriers/${later.carrierId}`],
+        ...[`vehicles?city=nouakchott&${dates}`, `vehicles/${listed!.id}?${dates}`],
+        `vehicles/compare?ids=${offers.map(({ id }) => id)}&destination=atar&${dates}`,
+      ]).concat('/language', '/phone', '/no-such-page'),
+    },
     {
       account: traveller,
       paths: under('traveller', [
@@ -67,12 +75,9 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
           'threads/new',
           `threads/${thread.id}`,
         ],
-        ...[`trips?${new URLSearchParams(search)}`, `trips/compare?ids=${compared}`, `carriers/${later.carrierId}`],
         ...[`trips/${later.id}/seats?pax=2`, `pickup/${hold.id}`, `checkout/${hold.id}`, `ticket/${ticket.id}`],
         `move/${ticket.id}`,
         ...[`receipt/${ticket.paymentId}`, `trips/${leaving.id}/tracking`, `review/${used.id}`],
-        ...[`vehicles?city=nouakchott&${dates}`, `vehicles/${listed!.id}?${dates}`],
-        `vehicles/compare?ids=${offers.map(({ id }) => id)}&destination=atar&${dates}`,
         ...[`vehicles/${listed!.id}/request?${dates}`, `rentals/${rental.id}`, `journeys/${ticket.id}`],
       ]).concat('/notifications'),
     },

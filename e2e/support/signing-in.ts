@@ -13,4 +13,5 @@ export async function giveName({ page, t }: Visit, name: string): Promise<void> 
   const field = page.getByRole('textbox', { name: t('onboarding.name.label') });
   await field.fill(name);
   await field.press('Enter');
+  await field.waitFor({ state: 'hidden' });
 }

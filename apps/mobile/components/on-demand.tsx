@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ApiError } from '@/lib/api/api-error';
 import { restartHere } from '@/lib/restart';
 import { QueryView } from './QueryView';
@@ -23,7 +24,7 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
       if (!found) preload().then(setFound, () => setFailed(true));
     }, [found]);
     if (hasFailed) return <QueryView query={NOT_DOWNLOADED}>{() => null}</QueryView>;
-    return found && <found.Part {...props} />;
+    return found ? <found.Part {...props} /> : <View aria-busy />;
   }
   return Object.assign(Downloaded, { preload });
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Keep } from '../kept/kept-calls';
 import { useConnection } from '../online';
 import { ApiError } from './api-error';
+import type { Parts } from './transport';
 
 export const FRESH_MS = 2000;
 const UNUSED_MS = 10 * 60_000;
@@ -28,8 +29,10 @@ useConnection.subscribe(({ isOnline }, before) => {
   if (isOnline && !before.isOnline) void queryClient.invalidateQueries();
 });
 
+/** The language is no part of it: offline, an answer in another language is better than none. */
 export function keyOf(call: Call, request: object): QueryKey {
-  return [call.path, request];
+  const { lang, ...query } = (request as Parts).query ?? {};
+  return [call.path, lang === undefined ? request : { ...request, query }];
 }
 
 /** Marks every answer of these calls as stale, and reloads those on screen. */

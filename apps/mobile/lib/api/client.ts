@@ -3,7 +3,7 @@ import { updateMe } from '@intercity/core/contract/identity/accounts';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { checkConnection, markOnline } from '../online';
 import { refreshTokens } from './refresh';
-import { askToSignIn } from '../session/sign-in-request';
+import { askToSignIn, isSignedIn } from '../session/sign-in-request';
 import { useSession } from '../session/store';
 import { API_URL } from './address';
 import { ApiError, hasCode } from './api-error';
@@ -56,24 +56,29 @@ async function sendAsUser(call: Call, parts: Parts, config: AxiosRequestConfig):
     return await sendWith(tokens.accessToken);
   } catch (error) {
     if (!hasCode(error, 'unauthenticated') || useSession.getState().user?.id !== user?.id) throw error;
-    return sendWith((await refreshTokens(tokens)).accessToken);
   }
+  return refreshTokens(tokens).then(
+    ({ accessToken }) => sendWith(accessToken),
+    (error: unknown) => {
+      if (call.access === 'optional' && hasCode(error, 'session_ended')) return send(call, parts, config);
+      throw error;
+    },
+  );
 }
 
-function isVisitorsWrite(call: Call): boolean {
-  const { user, endedBy } = useSession.getState();
-  const needsAccount = call.access !== 'public' && call.access !== 'optional';
+function waitsForSignIn(call: Call): boolean {
   // Giving a name is itself the last step of signing in.
-  return call.method !== 'GET' && needsAccount && call !== updateMe && !user?.name && !endedBy;
+  const isTravellersWrite = call.method !== 'GET' && call.access === 'signed_in' && call !== updateMe;
+  return isTravellersWrite && !isSignedIn() && !useSession.getState().endedBy;
 }
 
-/** Makes a call of the contract. It fails with an `ApiError`. A visitor's write first waits for them to sign in. */
+/** Makes a call of the contract. It fails with an `ApiError`. A write with no session first waits for a sign-in. */
 export async function api<C extends Call>(
   call: C,
   request: RequestOf<C>,
   options: CallOptions = {},
 ): Promise<ResponseOf<C>> {
-  if (isVisitorsWrite(call) && !(await askToSignIn())) throw new ApiError('unauthenticated', 401);
+  if (waitsForSignIn(call) && !(await askToSignIn())) throw new ApiError('unauthenticated', 401);
   const parts = request as Parts;
   const url = `${useSession.getState().user?.id} ${pathOf(call, parts)}`;
   const remembered = options.conditional ? lastAnswers.get(call.path) : undefined;

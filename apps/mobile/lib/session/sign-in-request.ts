@@ -4,7 +4,7 @@ import { useSession } from './store';
 export const useSignInRequest = create(() => ({ isOpen: false }));
 
 /** A new account is complete once it has its name. */
-function isSignedIn(): boolean {
+export function isSignedIn(): boolean {
   const { tokens, user } = useSession.getState();
   return Boolean(tokens && user?.name);
 }

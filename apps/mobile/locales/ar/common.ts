@@ -93,6 +93,10 @@ export const common: Arabic<typeof english> = {
     confirm: 'تجاهل التغييرات',
     stay: 'متابعة التعديل',
   },
+  crash: {
+    title: 'حدث خطأ ما',
+    message: 'لم تتأثر حجوزاتك ولا دفعاتك.',
+  },
   notFound: {
     title: 'هذه الصفحة غير موجودة',
     message: 'قد يكون الرابط قديمًا أو غير صحيح.',

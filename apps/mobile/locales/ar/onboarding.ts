@@ -6,6 +6,7 @@ export const onboarding: Arabic<typeof english> = {
   promise: 'قارن بين شركات النقل، واختر مقعدك، وادفع من محفظتك.',
   language: 'اختر لغتك',
   signIn: 'تسجيل الدخول',
+  signInToGoOn: 'سجّل الدخول للمتابعة',
   lookAround: 'تصفّح دون حساب',
   expired: 'انتهت الجلسة، وتذاكرك ما زالت متاحة.',
   visitor: {

@@ -49,10 +49,6 @@ export const profile: Arabic<typeof english> = {
     pending: 'سيُحذف حسابك في أجل أقصاه {{date}}.',
     withdraw: 'الاحتفاظ بحسابي',
   },
-  crash: {
-    title: 'حدث خطأ ما',
-    message: 'لم تتأثر حجوزاتك ولا دفعاتك.',
-  },
   phones: {
     title: 'الأجهزة المتصلة',
     hint: 'سجّل الخروج من هاتف مفقود',

@@ -71,6 +71,10 @@ export const common = {
     confirm: 'Discard the changes',
     stay: 'Keep editing',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your bookings and payments are safe.',
+  },
   notFound: {
     title: 'This page does not exist',
     message: 'The link may be old or mistyped.',

@@ -3,6 +3,7 @@ export const onboarding = {
   promise: 'Compare carriers, pick your seat and pay by mobile money.',
   language: 'Choose your language',
   signIn: 'Sign in',
+  signInToGoOn: 'Sign in to continue',
   lookAround: 'Look around first',
   expired: 'Session expired. Your tickets still open.',
   visitor: {

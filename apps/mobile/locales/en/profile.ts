@@ -48,10 +48,6 @@ export const profile = {
     pending: 'Your account will be deleted by {{date}}.',
     withdraw: 'Keep my account',
   },
-  crash: {
-    title: 'Something went wrong',
-    message: 'Your bookings and payments are safe.',
-  },
   phones: {
     title: 'Signed-in phones',
     hint: 'Sign out one that is lost',

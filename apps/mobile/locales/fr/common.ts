@@ -73,6 +73,10 @@ export const common: French<typeof english> = {
     confirm: 'Abandonner les modifications',
     stay: 'Continuer la saisie',
   },
+  crash: {
+    title: 'Un problème est survenu',
+    message: 'Vos réservations et vos paiements ne sont pas touchés.',
+  },
   notFound: {
     title: 'Cette page n’existe pas',
     message: 'Le lien est peut-être ancien ou mal saisi.',

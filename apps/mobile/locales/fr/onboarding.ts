@@ -6,6 +6,7 @@ export const onboarding: French<typeof english> = {
   promise: 'Comparez les transporteurs, choisissez votre place et payez par mobile.',
   language: 'Choisissez votre langue',
   signIn: 'Se connecter',
+  signInToGoOn: 'Connectez-vous pour continuer',
   lookAround: 'Découvrir sans compte',
   expired: 'Session expirée. Vos billets restent lisibles.',
   visitor: {

@@ -55,10 +55,6 @@ export const profile: French<typeof english> = {
     pending: 'Votre compte sera supprimé au plus tard le {{date}}.',
     withdraw: 'Garder mon compte',
   },
-  crash: {
-    title: 'Un problème est survenu',
-    message: 'Vos réservations et vos paiements ne sont pas touchés.',
-  },
   phones: {
     title: 'Appareils connectés',
     hint: 'Déconnecter un téléphone perdu',

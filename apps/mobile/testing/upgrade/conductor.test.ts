@@ -32,6 +32,7 @@ describe('a conductor’s phone from release 0.1.0, offline', () => {
     expect(await screen.findByText(t('boarding.manifest.tally', { boarded: 2, total: 3 }))).toBeOnTheScreen();
     expect(screen.getByText(t('boarding.scan.toSync', { count: 2 }))).toBeOnTheScreen();
 
+    phone.reconnect();
     const scans = [
       {
         id: 'e13dbfd0-5e2b-4000-afd8-776cd89856ed',

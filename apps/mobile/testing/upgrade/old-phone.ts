@@ -17,6 +17,8 @@ interface OldStorage {
 interface OldPhone {
   /** Starts the app at an address. */
   open(url: string): void;
+  /** From now on the app takes itself to be online, though every request still fails. */
+  reconnect(): void;
   /** The bodies that the app has tried to send to a path. */
   triedToSend(path: string): unknown[];
 }
@@ -34,19 +36,23 @@ export function keptAnswers<Answer>({ asyncStorage }: OldStorage, path: string):
  */
 export function upgradedPhone(storage: OldStorage): OldPhone {
   let send: jest.SpiedFunction<typeof transport.send>;
+  function failWith(code: apiError.FailureCode): void {
+    const { ApiError } = jest.requireActual<typeof apiError>('@/lib/api/api-error');
+    send.mockRejectedValue(new ApiError(code));
+  }
   beforeAll(async () => {
     const realNow = Date.now;
     const shiftMs = Date.parse(storage.phoneTime) - realNow();
     Date.now = () => realNow() + shiftMs;
     await AsyncStorage.multiSet(Object.entries(storage.asyncStorage));
     for (const [key, secret] of Object.entries(storage.secureStore)) await SecureStore.setItemAsync(key, secret);
-    const { ApiError } = jest.requireActual<typeof apiError>('@/lib/api/api-error');
     send = jest.spyOn(jest.requireActual<typeof transport>('@/lib/api/transport'), 'send');
-    send.mockRejectedValue(new ApiError('network'));
+    failWith('network');
   });
   afterAll(() => jest.requireActual<typeof cache>('@/lib/api/cache').queryClient.clear());
   return {
     open: (url) => jest.requireActual<typeof app>('../app').launchApp(url),
+    reconnect: () => failWith('unavailable'),
     triedToSend: (path) => send.mock.calls.filter(([call]) => call.path === path).map(([, { body }]) => body),
   };
 }

@@ -16,11 +16,12 @@ import type { StepFrame, StepFrameProps } from './step-frame';
 
 interface Props {
   Frame: StepFrame;
+  title: string;
   onSent: () => void;
   children: ReactNode;
 }
 
-export function PhoneStep({ Frame, onSent, children }: Props): ReactNode {
+export function PhoneStep({ Frame, title, onSent, children }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const { user, endedBy } = useSession();
@@ -35,7 +36,7 @@ export function PhoneStep({ Frame, onSent, children }: Props): ReactNode {
   });
   return (
     <Frame
-      title={t('onboarding.phone.title')}
+      title={title}
       subtitle={t('onboarding.phone.subtitle')}
       footer={<Button label={t('onboarding.phone.submit')} busy={busy} onPress={submit} />}
     >
@@ -65,8 +66,9 @@ function PhoneFrame({ footer, ...step }: StepFrameProps): ReactNode {
 }
 
 export function PhoneScreen(): ReactNode {
+  const t = useT();
   return (
-    <PhoneStep Frame={PhoneFrame} onSent={() => router.push('/code')}>
+    <PhoneStep Frame={PhoneFrame} title={t('onboarding.phone.title')} onSent={() => router.push('/code')}>
       <DemoAccounts />
     </PhoneStep>
   );

@@ -34,7 +34,7 @@ function NextStep(): ReactNode {
       </CodeStep>
     );
   return (
-    <PhoneStep Frame={SheetFrame} onSent={() => setCodeSent(true)}>
+    <PhoneStep Frame={SheetFrame} title={t('onboarding.signInToGoOn')} onSent={() => setCodeSent(true)}>
       <DemoAccounts flat />
     </PhoneStep>
   );

@@ -18,12 +18,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Direction style={styles.page}>
       <Stack style={styles.column}>
-        <Empty
-          icon={TriangleAlert}
-          tone="danger"
-          title={t('profile.crash.title')}
-          message={t('profile.crash.message')}
-        />
+        <Empty icon={TriangleAlert} tone="danger" title={t('common.crash.title')} message={t('common.crash.message')} />
         <Button label={t('common.goHome')} onPress={restartAtHome} />
         <Button variant="secondary" label={t('common.retry')} onPress={() => void retry()} />
       </Stack>
