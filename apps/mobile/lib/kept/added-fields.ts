@@ -45,6 +45,7 @@ export const ADDED_FIELDS: Record<string, (old: never, owner: never) => unknown>
   dueMRU: ({ totalMRU }: Order) => totalMRU,
   points: (_cancellation, { pointsUsed }: Order) => pointsUsed,
   refundedMRU: refundsOf,
+  carriedTo: () => [],
   stillChecked: () => false,
   subject: (_refund, { receipt }: Payment) => receipt.subject,
   parts: (payment: Payment): Payment['parts'] => {

@@ -104,8 +104,9 @@ export const checkout: Arabic<typeof english> = {
     number: 'الرقم',
     net: 'المدفوع بعد الاسترداد',
     tookNothing: 'لم تخصم هذه المحاولة شيئًا من محفظتك.',
-    carried: 'نُقل إلى تذكرتك الجديدة',
+    carried: 'المنقول منه إلى تذكرة جديدة',
     ofWhichRefunded: 'المسترد منه',
+    carriedHere: 'المنقول إلى هذه التذكرة الجديدة',
   },
   loyalty: {
     title: 'برنامج الولاء',

@@ -103,8 +103,9 @@ export const checkout = {
     number: 'Number',
     net: 'Paid, after refunds',
     tookNothing: 'This attempt took nothing from your wallet.',
-    carried: 'Carried to your new ticket',
+    carried: 'Of which carried to a new ticket',
     ofWhichRefunded: 'Of which refunded',
+    carriedHere: 'Carried to this new ticket',
   },
   loyalty: {
     title: 'Loyalty',

@@ -106,8 +106,9 @@ export const checkout: French<typeof english> = {
     number: 'Numéro',
     net: 'Payé, après remboursements',
     tookNothing: 'Cet essai n’a rien débité de votre portefeuille.',
-    carried: 'Reporté sur votre nouveau billet',
+    carried: 'Dont reporté sur un nouveau billet',
     ofWhichRefunded: 'Dont remboursé',
+    carriedHere: 'Reporté sur ce nouveau billet',
   },
   loyalty: {
     title: 'Fidélité',

@@ -21,7 +21,7 @@ import { orderHref } from '../orders/subject';
 import { InvoiceRow } from './InvoiceRow';
 import { paymentState, PaymentStatusPill } from './PaymentStatusPill';
 import { usePayment } from './queries';
-import { partEntries, paymentEntries, receiptBlocks, totalEntries, type Entry } from './receipt';
+import { paymentEntries, receiptBlocks, receiptOrders, totalEntries, type Entry } from './receipt';
 import { RefundNotices } from './RefundNotices';
 
 function receiptText(payment: Payment, t: Translate, format: Format): string {
@@ -63,14 +63,14 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
       </Stack>
       <Outcome payment={payment} />
       <RefundNotices refunds={payment.refunds} />
-      {payment.parts.map((part) => (
+      {receiptOrders(payment, t, format).map((part) => (
         <Card
           key={part.orderId}
           gap="lg"
           onPress={() => router.push(orderHref({ kind: part.subject.kind, id: part.orderId }))}
         >
           <OrderHeading order={part} />
-          <Entries entries={partEntries(part, payment, t, format)} />
+          <Entries entries={part.entries} />
         </Card>
       ))}
       <Card>

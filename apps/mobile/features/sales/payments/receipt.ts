@@ -3,7 +3,7 @@ import { leastAmount, subtractAmount } from '@intercity/core/rules/money';
 import { sumLines } from '@intercity/core/rules/sales/pricing';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
-import { lineLabel, orderPeriod, subjectDetail, subjectTitle } from '../orders/wording';
+import { lineLabel, orderPeriod, subjectDetail, subjectTitle, type OrderSummary } from '../orders/wording';
 
 // A receipt's words and figures, which its screen, its shared text and its invoice all lay out.
 
@@ -20,7 +20,7 @@ export function receiptNumber(number: number): string {
 }
 
 /** What one seller's order cost, and what has left it since. */
-export function partEntries(part: PaymentPart, { parts }: Payment, t: Translate, format: Format): Entry[] {
+function partEntries(part: PaymentPart, { parts }: Payment, t: Translate, format: Format): Entry[] {
   const { lines, creditMRU, refundedMRU, carriedMRU } = part;
   return present([
     ...lines.map((line) => ({ label: lineLabel(line, t, format), value: format.money(line.amountMRU) })),
@@ -36,6 +36,21 @@ export function partEntries(part: PaymentPart, { parts }: Payment, t: Translate,
     refundedMRU !== '0' && { label: t('checkout.receipt.ofWhichRefunded'), value: format.money(refundedMRU) },
     carriedMRU !== '0' && { label: t('checkout.receipt.carried'), value: format.money(carriedMRU) },
   ]);
+}
+
+/** The orders that it paid for, then those that they were changed for. */
+export function receiptOrders(
+  payment: Payment,
+  t: Translate,
+  format: Format,
+): (OrderSummary & { orderId: string; entries: Entry[] })[] {
+  return [
+    ...payment.parts.map((part) => ({ ...part, entries: partEntries(part, payment, t, format) })),
+    ...payment.carriedTo.map((change) => ({
+      ...change,
+      entries: [{ label: t('checkout.receipt.carriedHere'), value: format.money(change.amountMRU) }],
+    })),
+  ];
 }
 
 /** Empty where the one part already says it all. */
@@ -80,9 +95,9 @@ export function refundLines(refund: Payment['refunds'][number], t: Translate, fo
 /** The whole receipt, for a medium with no cards. */
 export function receiptBlocks(payment: Payment, t: Translate, format: Format): ReceiptBlock[] {
   return [
-    ...payment.parts.map((part) => ({
-      heading: [subjectTitle(part.subject, format), orderPeriod(part, format), subjectDetail(part.subject, format)],
-      entries: partEntries(part, payment, t, format),
+    ...receiptOrders(payment, t, format).map(({ entries, ...order }) => ({
+      heading: [subjectTitle(order.subject, format), orderPeriod(order, format), subjectDetail(order.subject, format)],
+      entries,
     })),
     ...payment.refunds.map((refund) => ({ heading: refundLines(refund, t, format), entries: [] })),
     { heading: [], entries: [...totalEntries(payment, t, format), ...paymentEntries(payment, t, format)] },

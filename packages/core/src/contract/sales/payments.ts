@@ -97,6 +97,8 @@ export const payment = z.object({
   /** Its parts in one: the first one's subject, and the lines of all. */
   receipt,
   parts: z.array(paymentPart),
+  /** The orders that changes have carried its money to, oldest first. */
+  carriedTo: z.array(receipt.omit({ lines: true }).extend({ orderId: id, amountMRU: amount })),
   refunds: z.array(refund),
   createdAt: instant,
 });

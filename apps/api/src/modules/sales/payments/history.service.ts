@@ -12,6 +12,7 @@ export interface PaymentRow extends StoredPayment {
   refunds: Payment['refunds'] | null;
   /** What the ledger has taken out of its parts since. */
   outflows: { orderId: string; kind: 'refund' | 'credit'; amountMRU: Amount }[] | null;
+  carriedTo: Payment['carriedTo'] | null;
 }
 
 /** SQL for a `PaymentRow`; add a WHERE on `p`. */
@@ -21,7 +22,11 @@ export const SELECT_PAYMENTS = `
               'subject', subject, 'reference', reference, 'createdAt', created_at, 'paidAt', paid_at) ORDER BY created_at)
      FROM refunds WHERE payment_id = p.id AND p.refunded_mru > 0) AS refunds,
     (SELECT json_agg(json_build_object('orderId', order_id, 'kind', kind, 'amountMRU', amount_mru::text))
-     FROM ledger_entries WHERE payment_id = p.id AND order_id IS NOT NULL AND from_account IN ('seller', 'till')) AS outflows
+     FROM ledger_entries WHERE payment_id = p.id AND order_id IS NOT NULL AND from_account IN ('seller', 'till')) AS outflows,
+    (SELECT json_agg(json_build_object('orderId', o.id, 'amountMRU', trim_scale(e.amount_mru)::text, 'subject', o.subject,
+              'startsAt', o.starts_at, 'endsAt', o.ends_at) ORDER BY e.id)
+     FROM ledger_entries e JOIN orders o ON o.id = e.order_id
+     WHERE e.payment_id = p.id AND e.order_id IS NOT NULL AND e.kind = 'credit' AND e.to_account = 'seller') AS carried_to
   FROM payments p`;
 
 const asInstant = (time: string): Instant => new Date(time).toISOString();
@@ -52,6 +57,11 @@ export function presentPayment(scope: Scope, payment: PaymentRow): Payment {
       ...part,
       refundedMRU: outflow(part.orderId, 'refund'),
       carriedMRU: outflow(part.orderId, 'credit'),
+    })),
+    carriedTo: (payment.carriedTo ?? []).map((change) => ({
+      ...change,
+      startsAt: asInstant(change.startsAt),
+      endsAt: asInstant(change.endsAt),
     })),
     refunds: (payment.refunds ?? []).map((refund) => ({
       ...refund,

@@ -13,7 +13,7 @@ export type StoredPart = Omit<PaymentPart, 'refundedMRU' | 'carriedMRU'> & { rev
 /** A row of `payments`. */
 export interface StoredPayment extends Omit<
   Payment,
-  'targetId' | 'walletPhone' | 'stillChecked' | 'receipt' | 'parts' | 'refunds'
+  'targetId' | 'walletPhone' | 'stillChecked' | 'receipt' | 'parts' | 'refunds' | 'carriedTo'
 > {
   checkoutId: string;
   parts: [StoredPart, ...StoredPart[]];
