@@ -51,7 +51,6 @@ function FareNote({ trip, search: { pax, children, credit } }: Pick<Props, 'trip
 
 /** A tap anywhere chooses the trip. For a keyboard or a screen reader, its times and price are that button. */
 export function TripCard({ trip, search, onChoose, onDetails, badges, onTimePercent, picks }: Props): ReactNode {
-  const t = useT();
   const format = useFormat();
   const { carrier } = trip;
   const { pax, credit } = search;

@@ -7,16 +7,14 @@ import {
   searchTrips,
   suggestRoutes,
 } from '@intercity/core/contract/transport/search';
-import { setTripStatus } from '@intercity/core/contract/transport/timetable';
+import { delayTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
 import { dayOf, instantAt, minutesBetween, plusDays } from '@intercity/core/rules/time';
 import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { payOrder, publishTrip } from '../../../../testing/purchases';
 import { startTestApi } from '../../../../testing/test-api';
-import { transact } from '../../../context';
 import { setSuspended } from '../../identity/organizations/organizations.service';
-import { updateTrip } from '../trips/trip-writes.service';
 
 const api = await startTestApi();
 const carrier = await api.staff('carrier');
@@ -42,7 +40,8 @@ const publish = (departAt: string, changes = {}) => publishTrip(carrier, { ...TO
 const ask = (call, origin: string, dest: string, more = {}) =>
   api.anonymous.call(call, { query: { origin, dest, date: day(), ...more } });
 const search = async (origin: string, dest: string, more = {}) => (await ask(searchTrips, origin, dest, more)).items;
-const delay = (trip, delayMin: number) => transact(api.context, (tx) => updateTrip(tx, trip, { delayMin }));
+const delay = ({ id }, minutes: number, staff = carrier) =>
+  staff.call(delayTrip, { params: { id }, body: { minutes } });
 
 it('gives the day, times, fare and place of the passenger’s own stops, after midnight too', async () => {
   const fares = [{ origin: 'aleg', dest: 'kiffa', fareMRU: 550 }];
@@ -216,7 +215,7 @@ it('keeps a later stop on sale while the coach is on its way, until its expected
   const { id } = await publishTrip(staff, { ...TO_NEMA, ...PICKUP, departAt: at('19:30') });
   expect(await search('nouakchott', 'nema')).toMatchObject([{ id, pickupFeeMRU: null }]);
 
-  await delay(await staff.call(setTripStatus, { params: { id }, body: { status: 'en_route' } }), 60);
+  await delay(await staff.call(setTripStatus, { params: { id }, body: { status: 'en_route' } }), 60, staff);
   const late = [{ id, departAt: at('23:30'), delayMin: 60 }];
   expect(await search('nouakchott', 'nema')).toEqual([]);
   expect(await search('aleg', 'nema')).toMatchObject(late);

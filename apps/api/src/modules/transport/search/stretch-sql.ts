@@ -2,14 +2,13 @@ import type { Party } from '@intercity/core/contract/transport/party';
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import type { Amount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';
+import { MAX_DELAY_MINUTES } from '@intercity/core/rules/transport/timetable';
 import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { partyTotal } from '@intercity/core/rules/transport/offers';
 import { LRUCache } from 'lru-cache';
 import type { Scope } from '../../../context';
 import { isSelling, organizationRatingJson } from '../../identity';
 import { seatUses } from '../bookings/tickets.service';
-
-const MAX_DELAY_MINUTES = 72 * 60;
 
 // Every fragment reads a stretch as `s`, its trip as `t`, the time as $1 and the caller as $2.
 

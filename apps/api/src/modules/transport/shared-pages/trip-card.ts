@@ -23,7 +23,7 @@ function details(trip: TripOffer, wording: PageWording): Markup {
   const { ratingAvg, ratingCount } = trip.carrier;
   const features = sayFeatures(trip, wording).map(({ words }) => words);
   const place = format.stopPlace(trip.departurePoint, trip.departurePointAr);
-  return markup`${ratingCount > 0 && ` ${format.code(`★ ${format.number(ratingAvg, 1)} (${ratingCount})`)}`}
+  return markup`${ratingCount > 0 && ` ★ ${format.number(ratingAvg, 1)} (${ratingCount})`}
     <p>${inLine([format.duration(trip.durationMin), sayStops(trip, t)])}${place && markup` · <bdi>${place}</bdi>`}</p>
     <p>${inLine([t(`search.vehicles.${trip.vehicleKind}`), ...features])}</p>
     ${hasRoom(trip, 1) && markup`<p class="r">${saySeatsLeft(trip, 1, t)} <u>${t('search.trip.choose')}</u></p>`}`;
