@@ -4,10 +4,9 @@ import { townById } from '@intercity/core/rules/towns';
 import type { Page } from '@playwright/test';
 import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
 import { expect, test, type Account } from './support/fixtures';
+import { button, text } from './support/visible';
 
 const STAFF = '20000001';
-const button = (page: Page, name: string) => page.getByRole('button', { name }).filter({ visible: true });
-const text = (page: Page, shown: string | RegExp) => page.getByText(shown).filter({ visible: true });
 
 /** Skips the seconds that the demo's wallet takes. */
 async function paidTicket(

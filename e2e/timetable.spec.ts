@@ -3,17 +3,16 @@ import { listCarrierTrips } from '@intercity/core/contract/transport/timetable';
 import { getTrip } from '@intercity/core/contract/transport/trips';
 import { dayOf, instantAt, plusDays, timeOf } from '@intercity/core/rules/time';
 import { sayDelayReason } from '@intercity/core/rules/transport/delays';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { publishTrip } from '../apps/api/testing/purchases';
 import { expect, test } from './support/fixtures';
+import { button, text } from './support/visible';
 
 const STAFF = '20000001';
-const button = (within: Page | Locator, name: string) => within.getByRole('button', { name }).filter({ visible: true });
-const text = (page: Page, shown: string | RegExp) => page.getByText(shown).filter({ visible: true });
 
 async function chooseTown(page: Page, field: string, town: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${field}:`) }).click();
-  await button(page.getByRole('dialog'), town).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: town }).first().click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -85,7 +84,7 @@ test('at a desk, in Arabic, a trip with stops is published and repeated, delayed
   const sheet = page.getByRole('dialog');
   const field = (name: string) => page.getByRole('textbox', { name, exact: true });
   const finishWith = async (name: string): Promise<void> => {
-    await button(sheet, name).click();
+    await sheet.getByRole('button', { name }).click();
     await expect(sheet).toBeHidden();
   };
   const day = plusDays(dayOf(await demo.now()), 110);
@@ -106,7 +105,7 @@ test('at a desk, in Arabic, a trip with stops is published and repeated, delayed
   await field(t('carrier.form.childPercent')).fill('50');
   await field(t('carrier.form.duration')).fill('6');
   await button(page, t('carrier.form.publish')).click();
-  await button(sheet, t('carrier.doubts.correctDuration', { duration: format.duration(360) })).click();
+  await button(page, t('carrier.doubts.correctDuration', { duration: format.duration(360) })).click();
   await finishWith(t('carrier.doubts.correctTwin'));
   await page.getByLabel(t('carrier.form.time'), { exact: true }).fill('08:00');
   await button(page, t('carrier.form.publish')).click();
@@ -120,7 +119,7 @@ test('at a desk, in Arabic, a trip with stops is published and repeated, delayed
     fares: [{ origin: 'aleg', dest: 'magta-lahjar', fareMRU: '300' }],
   });
 
-  await button(page.getByRole('group', { name: t('carrier.delay.title') }), format.duration(30)).click();
+  await page.getByRole('button', { name: format.duration(30), exact: true }).click();
   await finishWith(sayDelayReason('breakdown', 'ar'));
   await expect(page.getByRole('status').filter({ hasText: '08:30–14:30' })).toContainText(
     sayDelayReason('breakdown', 'ar'),

@@ -84,7 +84,7 @@ export async function stageEveryScreen(demo: Demo): Promise<Viewer[]> {
     {
       account: carrier,
       paths: under('carrier', [
-        ...['refunds', 'trips/new', `trips/${leaving.id}`, `trips/${later.id}/edit`],
+        ...['refunds', 'trips/new', `trips/${leaving.id}`, `trips/${later.id}/edit`, `trips/${later.id}/vehicle`],
         ...['drive', 'manifest', 'scan', 'sell'].map((screen) => `trips/${leaving.id}/${screen}`),
       ]).concat(under('company', ['money', 'staff'])),
     },

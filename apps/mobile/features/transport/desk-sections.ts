@@ -12,5 +12,5 @@ export const CARRIER_SECTIONS: DeskSection[] = [
     List: onDemand(async () => (await import('./timetable/CarrierHomeScreen')).CarrierHomeScreen),
     opens: ['/carrier/trips'],
   },
-  { href: '/carrier/refunds', label: 'carrier.refunds.title', icon: Banknote, needs: listCashRefunds },
+  { href: '/carrier/refunds', label: 'counter.refunds.title', icon: Banknote, needs: listCashRefunds },
 ];

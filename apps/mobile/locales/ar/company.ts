@@ -125,6 +125,7 @@ export const company: Arabic<typeof english> = {
         edit: 'تعديل الرحلة',
         status: 'تغيير الحالة',
         delay: 'إعلان تأخير',
+        withdraw_seats: 'رُد الثمن لضيق المركبة',
         cancel: 'إلغاء الرحلة',
       },
       counter_sale: {

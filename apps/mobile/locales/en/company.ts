@@ -122,6 +122,7 @@ export const company = {
         edit: 'Trip edited',
         status: 'Status changed',
         delay: 'Delay announced',
+        withdraw_seats: 'Refunded: vehicle too small',
         cancel: 'Trip cancelled',
       },
       counter_sale: {

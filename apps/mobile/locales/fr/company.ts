@@ -126,6 +126,7 @@ export const company: French<typeof english> = {
         edit: 'Trajet modifié',
         status: 'Statut changé',
         delay: 'Retard annoncé',
+        withdraw_seats: 'Remboursé faute de place',
         cancel: 'Trajet annulé',
       },
       counter_sale: {

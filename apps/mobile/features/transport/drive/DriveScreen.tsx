@@ -72,7 +72,7 @@ function Drive({ trip }: { trip: Trip }): ReactNode {
             <Button
               small
               variant="secondary"
-              label={t('carrier.openSettings')}
+              label={t('boarding.openSettings')}
               onPress={() => void Linking.openSettings()}
             />
           )}

@@ -19,7 +19,7 @@ interface Props {
   lookOf: (code: string) => SeatLook;
   /** Keep it the same from render to render, so that a tap redraws one seat. */
   onPress: (code: string) => void;
-  /** For editing a layout: cells that are not seats can be tapped too. */
+  /** For editing a layout: sold seats, and cells that are not seats, can be tapped too. */
   editable?: boolean;
 }
 
@@ -28,15 +28,17 @@ const Seat = memo(function Seat({
   look,
   place,
   onPress,
+  editable,
 }: {
   code: string;
   look: SeatLook;
   place: ReturnType<typeof seatPlace>;
   onPress: Props['onPress'];
+  editable?: boolean;
 }): ReactNode {
   const t = useT();
   const isChosen = look === 'chosen';
-  const isUnavailable = !isChosen && look !== 'free';
+  const isUnavailable = !editable && !isChosen && look !== 'free';
   return (
     <Touchable
       role="checkbox"
@@ -87,7 +89,14 @@ export function SeatGrid({ layout, lookOf, onPress, editable }: Props): ReactNod
   const cell = (code: string): ReactNode => {
     if (!layout.blocked.includes(code))
       return (
-        <Seat key={code} code={code} look={lookOf(code)} place={seatPlace(layout, cabin, code)} onPress={onPress} />
+        <Seat
+          key={code}
+          code={code}
+          look={lookOf(code)}
+          place={seatPlace(layout, cabin, code)}
+          editable={editable}
+          onPress={onPress}
+        />
       );
     const fitting = (code === cabin.driverCell && driver) || (code === cabin.doorCell && door);
     if (!editable)

@@ -102,7 +102,7 @@ export function CarrierHomeScreen(): ReactNode {
         <Banner
           tone="warning"
           icon={Banknote}
-          title={t('carrier.refunds.title')}
+          title={t('counter.refunds.title')}
           onPress={() => router.push('/carrier/refunds')}
         />
       )}

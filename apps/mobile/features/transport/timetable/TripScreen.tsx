@@ -117,10 +117,10 @@ function TripMenu({ manifest }: { manifest: Manifest }): ReactNode {
       {isOpen && trip.delayMin > 0 && <Delay trip={trip} />}
       <ScanSyncNotices tripId={trip.id} />
       <Card gap="xs">
-        {isOpen && <Row flat icon={ScanLine} title={t('carrier.scan.title')} onPress={open('scan')} />}
-        <Row flat icon={Users} title={t('carrier.manifest.title')} subtitle={tally} onPress={open('manifest')} />
+        {isOpen && <Row flat icon={ScanLine} title={t('boarding.scan.title')} onPress={open('scan')} />}
+        <Row flat icon={Users} title={t('boarding.manifest.title')} subtitle={tally} onPress={open('manifest')} />
         {(canChange || hasStopsAhead) && may(sellAtCounter) && (
-          <Row flat icon={Banknote} title={t('carrier.counter.title')} disabled={!isOnline} onPress={open('sell')} />
+          <Row flat icon={Banknote} title={t('counter.title')} disabled={!isOnline} onPress={open('sell')} />
         )}
         {isOpen && <Row flat icon={Navigation} title={t('drive.title')} onPress={open('drive')} />}
       </Card>

@@ -162,7 +162,7 @@ export const delayTrip = defineCall({
   body: z.object({
     minutes: delayInput,
     /** `late_vehicle`, `breakdown`, `road`, `weather` and `checkpoint` are translated. Other words are passed on. */
-    reason: optionalLineInput(120).default(''),
+    reason: optionalLineInput(120).nullish(),
     /** The delay as it was shown. */
     expectedMinutes: delayInput.optional(),
   }),

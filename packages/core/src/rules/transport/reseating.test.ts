@@ -71,6 +71,12 @@ it('a party that loses all its seats stays together, ahead of someone who travel
   expect(reseat(passengers, ['1A', '1B', '2A', '2B'])).toEqual(['2A', '2B', '1A', '1B']);
 });
 
+it('a party that boards down the road is not split by someone who boards before it', () => {
+  const couple = ['9A', '9B'].map((seat) => ({ party: 'couple', seat, fromStop: 1, toStop: 2 }));
+  const alone = { party: 'alone', seat: '8A', fromStop: 0, toStop: 2 };
+  expect(reseat([alone, ...couple], ['1A', '1B', '3A'])).toEqual(['3A', '1A', '1B']);
+});
+
 it('two passengers on adjoining stretches share one seat, which leaves the others free from end to end', () => {
   const passengers = [
     { party: 'first', seat: '3A', fromStop: 0, toStop: 1 },

@@ -78,12 +78,13 @@ function aroundKeptSeats(passengers: readonly SeatedPassenger[], seats: readonly
   function seatFrom(index: number): boolean {
     const passenger = waiting[index];
     if (!passenger) return true;
-    // Those who wait board no earlier than this one, so seats that are taken alike from here on fail alike.
+    // Seats that are taken alike, wherever someone still needs one, fail alike.
+    const hopsNeeded = waiting.slice(index).reduce((hops, other) => hops | hopsOf(other), 0);
     const tried = new Set<number>();
     for (const seat of seating.choicesFor(passenger)) {
-      const hopsAhead = seating.takenOn(seat) >> passenger.fromStop;
-      if (tried.has(hopsAhead) || deadEnds > MAX_DEAD_ENDS) continue;
-      tried.add(hopsAhead);
+      const hopsInTheWay = seating.takenOn(seat) & hopsNeeded;
+      if (tried.has(hopsInTheWay) || deadEnds > MAX_DEAD_ENDS) continue;
+      tried.add(hopsInTheWay);
       seating.sit(passenger, seat);
       if (seatFrom(index + 1)) return true;
       seating.rise(passenger, seat);
@@ -102,13 +103,22 @@ function asTheyBoard(passengers: readonly SeatedPassenger[], seats: readonly str
     for (const passenger of boarding)
       if (seating.isFree(passenger.seat, passenger)) seating.sit(passenger, passenger.seat);
     for (const passenger of boarding.filter((candidate) => !seating.given.has(candidate))) {
-      const choices = seating.choicesFor(passenger);
       const awaited = passengers.filter(({ fromStop }) => stop < fromStop && fromStop < passenger.toStop);
-      const [seat = ''] = [...choices.filter((choice) => !awaited.some((other) => other.seat === choice)), ...choices];
+      const displacedFrom = (seat: string): number => awaited.filter((other) => other.seat === seat).length;
+      const [seat = ''] = seating.choicesFor(passenger).sort((one, other) => displacedFrom(one) - displacedFrom(other));
       seating.sit(passenger, seat);
     }
   }
   return seating;
+}
+
+/** Those with the most seats to find choose while there is still room to sit together, and someone alone chooses last. */
+function largestPartiesFirst(passengers: readonly SeatedPassenger[], seats: readonly string[]): SeatedPassenger[] {
+  const parties = new Map<string, SeatedPassenger[]>();
+  for (const passenger of passengers)
+    parties.set(passenger.party, [...(parties.get(passenger.party) ?? []), passenger]);
+  const lost = (party: SeatedPassenger[]): number => party.filter(({ seat }) => !seats.includes(seat)).length;
+  return [...parties.values()].sort((one, other) => lost(other) - lost(one) || other.length - one.length).flat();
 }
 
 /**
@@ -117,12 +127,9 @@ function asTheyBoard(passengers: readonly SeatedPassenger[], seats: readonly str
  */
 export function reseat(passengers: readonly SeatedPassenger[], seats: readonly string[]): string[] | null {
   if (overcrowding(passengers, seats.length).missingSeats > 0) return null;
-  const sizeOf = ({ party }: SeatedPassenger): number => passengers.filter((other) => other.party === party).length;
-  // Larger parties choose first, while there is still room to sit together.
-  const inTurn = passengers
-    .map((passenger) => ({ passenger, size: sizeOf(passenger) }))
-    .sort((one, other) => one.passenger.fromStop - other.passenger.fromStop || other.size - one.size)
-    .map(({ passenger }) => passenger);
-  const { given } = aroundKeptSeats(inTurn, seats) ?? asTheyBoard(inTurn, seats);
+  const byNeed = largestPartiesFirst(passengers, seats);
+  const byStop = [...byNeed].sort((one, other) => one.fromStop - other.fromStop);
+  // In a nearly full vehicle, the search finds its way far sooner in the order of boarding.
+  const { given } = aroundKeptSeats(byNeed, seats) ?? aroundKeptSeats(byStop, seats) ?? asTheyBoard(byStop, seats);
   return passengers.map((passenger) => given.get(passenger) ?? passenger.seat);
 }

@@ -9,7 +9,7 @@ import {
   listUnsettledPayments,
   payOutRefund,
 } from '@intercity/core/contract/support/desk';
-import { cancelTrip, editTrip } from '@intercity/core/contract/transport/timetable';
+import { cancelTrip, delayTrip, editTrip } from '@intercity/core/contract/transport/timetable';
 import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { WRONG_PASSCODE } from '../../../../testing/bankily-simulator';
@@ -46,6 +46,17 @@ async function unansweredPayment({
   }
   return { trip, traveller, booking, payment, answer };
 }
+
+it('late money for a trip that was delayed meanwhile gives a ticket with the delay’s terms', async () => {
+  const { trip, answer } = await unansweredPayment({ afterMinutes: 9.8, inMinutes: 100 });
+  await api.advance(1);
+  await carrier.call(delayTrip, { params: { id: trip.id }, body: { minutes: 90 } });
+  expect((await answer()).booking).toMatchObject({
+    status: 'confirmed',
+    endsAt: plusMinutes(trip.arriveAt, 90),
+    cancellation: { refundMRU: '500' },
+  });
+});
 
 it('case 2: money that comes after another bought the seat is refunded once, with a message', async () => {
   const { trip, traveller, answer } = await unansweredPayment({ afterMinutes: 9.8 });

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Language } from '@intercity/core/contract/fields';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import type { Context, Tx } from '../../../context';
+import { insertRows } from '../../../db/rows';
 import { pruning } from '../../../pruning';
 import { asSms, notify, sendNews, wordNotification, type Notice } from '../../identity';
 import type { StoredOrder } from '../../sales';
@@ -13,15 +15,19 @@ export function newsOf({ subject, startsAt, isFreeToCancel, status, paidAt, user
   return { subject, startsAt, isFreeToCancel: isFreeToCancel && status !== 'used', paidWith: paidAt ? paidWith : null };
 }
 
-/** Someone who bought at the counter has no account, and gets only the SMS, if they left a number. */
+/** Someone who bought at the counter gets the SMS if they left a number, and the notification if it has an account. */
 export async function tellBuyer<Facts>(tx: Tx, order: StoredOrder, notice: Notice<Facts>, facts: Facts): Promise<void> {
-  if (order.userId !== null) return notify(tx, order.userId, notice, facts, { screen: order.kind, id: order.id });
-  const news = await tx.db.maybe<{ id: string }>(
-    `INSERT INTO counter_news (sale_id, key, facts, created_at)
-     SELECT id, $2, $3, $4 FROM counter_sales WHERE id = $1 AND phone IS NOT NULL RETURNING id`,
-    [order.id, notice.key, JSON.stringify(facts), tx.now()],
+  const link = { screen: order.kind, id: order.id };
+  if (order.userId !== null) return notify(tx, order.userId, notice, facts, link);
+  const buyer = await tx.db.maybe<{ userId: string | null }>(
+    `SELECT u.id AS user_id FROM counter_sales s LEFT JOIN users u USING (phone) WHERE s.id = $1 AND s.phone IS NOT NULL`,
+    [order.id],
   );
-  if (news) await tx.jobs.send(tx.db, COUNTER_SMS_JOB, news.id);
+  if (!buyer) return;
+  await notify(tx, buyer.userId, { ...notice, bySms: undefined }, facts, link);
+  const news = { id: randomUUID(), saleId: order.id, key: notice.key, facts, createdAt: tx.now() };
+  await insertRows(tx.db, 'counter_news', [news]);
+  await tx.jobs.send(tx.db, COUNTER_SMS_JOB, news.id);
 }
 
 /** A buyer who has had all their cash back meanwhile has heard it at the counter. */

@@ -8,6 +8,7 @@ import { insertRows } from '../../../db/rows';
 import { found } from '../../../refusal';
 import { notify } from '../../identity';
 import { rescheduleOrder, type Inventory } from '../../sales';
+import { timesOn } from '../trips/order-times';
 import { bookingConfirmed } from './bookings.notices';
 import { legOf, readBooking, withBookingAndTrip, type StoredBooking } from './stored-booking';
 import {
@@ -82,7 +83,10 @@ export const seatInventory: Inventory = {
     const hasSeats = seatsOf(booking.tickets).every((seat) => seatCodes(trip.layout).includes(seat));
     if (!stretch || !hasSeats || leg.departAt !== order.startsAt || !isOnSale(leg, tx.now())) return false;
     const tickets = withParty(booking.tickets, () => ({ ...stretch, state: 'held' }));
-    return (await tryStoreTickets(tx, order, tickets)).length === 0;
+    if ((await tryStoreTickets(tx, order, tickets)).length > 0) return false;
+    const { expiresAt, ...times } = timesOn(trip, leg, order, booking.soldDepartAt ?? order.startsAt);
+    await rescheduleOrder(tx, order, times);
+    return true;
   },
 
   async confirm(tx, order) {

@@ -100,6 +100,7 @@ function sayDetails(news: TicketNews & Partial<DelayNews>, language: Language): 
   return sentences.map((sentence) => (sentence ? ` ${sentence}` : '')).join('');
 }
 
+const arabicCarrier = ({ subject }: TripNews): string => subject.providerAr ?? subject.provider;
 const sayRefund = ({ paidWith }: TripNews, language: Language): string => (paidWith ? REFUNDS[language][paidWith] : '');
 const sayChoice = (news: TripNews, language: Language): string => (news.isFreeToCancel ? FREE_TO_CANCEL[language] : '');
 
@@ -114,7 +115,7 @@ export const tripCancelled: Notice<TripNews> = {
     }),
     ar: (news) => ({
       title: 'أُلغيت الرحلة',
-      body: `ألغت ${news.subject.provider} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')}.${sayRefund(news, 'ar')}`,
+      body: `ألغت ${arabicCarrier(news)} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')}.${sayRefund(news, 'ar')}`,
     }),
     en: (news) => ({
       title: 'Trip cancelled',
@@ -134,7 +135,7 @@ export const tripMoved: Notice<TripNews & TicketNews> = {
     }),
     ar: (news) => ({
       title: 'موعد جديد للانطلاق',
-      body: `أصبح موعد رحلتك ${saySubject(news.subject, 'ar')} مع ${news.subject.provider} يوم ${sayWhen(news.startsAt, 'ar')}.${sayDetails(news, 'ar')}${sayChoice(news, 'ar')}`,
+      body: `أصبح موعد رحلتك ${saySubject(news.subject, 'ar')} مع ${arabicCarrier(news)} يوم ${sayWhen(news.startsAt, 'ar')}.${sayDetails(news, 'ar')}${sayChoice(news, 'ar')}`,
     }),
     en: (news) => ({
       title: 'New departure time',
@@ -154,7 +155,7 @@ export const ticketChanged: Notice<TripNews & TicketNews> = {
     }),
     ar: (news) => ({
       title: 'تغيّرت تذكرتك',
-      body: `عدّلت ${news.subject.provider} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')}.${sayDetails(news, 'ar')}`,
+      body: `عدّلت ${arabicCarrier(news)} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')}.${sayDetails(news, 'ar')}`,
     }),
     en: (news) => ({
       title: 'Your ticket has changed',
@@ -174,7 +175,7 @@ export const tripDelayed: Notice<DelayNews> = {
     }),
     ar: (news) => ({
       title: news.minutes > 0 ? 'تأخرت الرحلة' : 'عادت الرحلة إلى موعدها',
-      body: `رحلتك ${saySubject(news.subject, 'ar')} مع ${news.subject.provider} ${news.minutes > 0 ? `متأخرة ${news.minutes} د` : 'عادت إلى موعدها'}.${sayDetails(news, 'ar')}${sayChoice(news, 'ar')}`,
+      body: `رحلتك ${saySubject(news.subject, 'ar')} مع ${arabicCarrier(news)} ${news.minutes > 0 ? `متأخرة ${news.minutes} د` : 'عادت إلى موعدها'}.${sayDetails(news, 'ar')}${sayChoice(news, 'ar')}`,
     }),
     en: (news) => ({
       title: news.minutes > 0 ? 'Trip delayed' : 'Trip on time again',
@@ -194,7 +195,7 @@ export const seatsWithdrawn: Notice<TripNews & { seats: string[] }> = {
     }),
     ar: (news) => ({
       title: 'أُلغي المقعد',
-      body: `تسيّر ${news.subject.provider} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')} بمركبة أصغر، وألغت: ${news.seats.map(isolate).join('، ')}.${sayRefund(news, 'ar')}`,
+      body: `تسيّر ${arabicCarrier(news)} رحلة ${saySubject(news.subject, 'ar')} يوم ${sayWhen(news.startsAt, 'ar')} بمركبة أصغر، وألغت: ${news.seats.map(isolate).join('، ')}.${sayRefund(news, 'ar')}`,
     }),
     en: (news) => ({
       title: 'Seat cancelled',

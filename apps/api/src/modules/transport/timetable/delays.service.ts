@@ -39,7 +39,7 @@ export async function delayOwnTrip(
 ): Promise<Trip> {
   const before = await lockOwnTrip(tx, staff.orgId, tripId);
   if (isClosed(before)) throw new Refusal('wrong_status');
-  const delay = { delayMin: minutes, delayReason: minutes > 0 ? reason : '' };
+  const delay = { delayMin: minutes, delayReason: minutes > 0 ? (reason ?? '') : '' };
   if (minutes === before.delayMin && delay.delayReason === before.delayReason) return before;
   if ((expectedMinutes ?? before.delayMin) !== before.delayMin)
     throw new Refusal('trip_changed', { delayMin: before.delayMin });

@@ -2,7 +2,9 @@ import { getBooking, getSeatMap } from '@intercity/core/contract/transport/booki
 import { listPayments } from '@intercity/core/contract/sales/payments';
 import {
   cancelTrip,
+  delayTrip,
   editTrip,
+  getCarrierTrip,
   listCarrierTrips,
   repeatTrip,
   setTripStatus,
@@ -13,6 +15,7 @@ import { weekdayOf } from '@intercity/core/rules/transport/timetable';
 import { expect, it } from 'vitest';
 import { passengerOn } from '../../../../testing/passengers';
 import { bookSeats, buyTicket, publishTrip, WITH_STOPS } from '../../../../testing/purchases';
+import { hire } from '../../../../testing/staff';
 import { startTestApi } from '../../../../testing/test-api';
 
 const api = await startTestApi();
@@ -163,6 +166,27 @@ it('staff reach only their own trips, and their changes are audited', async () =
     { action: 'trip.create' },
     { actorId: carrier.id, action: 'trip.edit', details: { fareMRU: { from: '500', to: '600' } } },
   ]);
+});
+
+it('a driver sees trips and moves them on, a clerk also delays them, and only a manager changes them', async () => {
+  const allowedTo = async (level) => {
+    const [member, { id, departAt }] = [await hire(api, carrier, level), await publishTrip(carrier)];
+    const tries = {
+      see: [getCarrierTrip],
+      board: [setTripStatus, { status: 'boarding' }],
+      delay: [delayTrip, { minutes: 20 }],
+      edit: [editTrip, { fareMRU: 600 }],
+      repeat: [repeatTrip, { weekdays: [1], until: dayOf(departAt) }],
+      cancel: [cancelTrip],
+    };
+    const allowed = [];
+    for (const [name, [call, body]] of Object.entries(tries))
+      if (!(await member.attempt(call, { params: { id }, body })).code) allowed.push(name);
+    return allowed.join(' ');
+  };
+  expect(await allowedTo('driver')).toBe('see board');
+  expect(await allowedTo('clerk')).toBe('see board delay');
+  expect(await allowedTo('manager')).toBe('see board delay edit repeat cancel');
 });
 
 it('a forgotten trip closes by itself, with no departure time made up', async () => {

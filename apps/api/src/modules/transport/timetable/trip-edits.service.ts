@@ -54,7 +54,7 @@ async function withdrawSeats(tx: Tx, staff: Staff, plan: TripPlan): Promise<Trip
     await tellBuyer(tx, booking, seatsWithdrawn, { ...newsOf(booking), seats });
     if (booking.paidAt) {
       await cancelPassengers(tx, booking, seats, 'provider');
-      await recordStaffAction(tx, staff.id, 'ticket.withdraw', bookingId, { seats });
+      await recordStaffAction(tx, staff.id, 'trip.withdraw_seats', bookingId, { seats });
     } else await cancelOrder(tx, booking, 'provider');
   }
   return planTrip(plan.before, plan.changes, await liveBookingsOn(tx, [plan.before]), []);

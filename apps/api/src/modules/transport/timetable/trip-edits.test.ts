@@ -1,4 +1,5 @@
 import { editCompany } from '@intercity/core/contract/identity/company';
+import { listNotifications } from '@intercity/core/contract/identity/notifications';
 import { getManifest, syncScans } from '@intercity/core/contract/transport/boarding';
 import { cancelBooking, getSeatMap, priceBooking } from '@intercity/core/contract/transport/bookings';
 import { sellAtCounter } from '@intercity/core/contract/transport/counter';
@@ -17,13 +18,12 @@ const [BOUTILIMIT, ALEG] = WITH_STOPS.stops;
 const preview = ({ id }, body) => carrier.call(previewTripEdit, { params: { id }, body });
 const edit = ({ id }, body) => carrier.attempt(editTrip, { params: { id }, body });
 
-it('a new place, duration or luggage allowance is told to each passenger, and by SMS to a counter buyer', async () => {
+it('a new place, duration or luggage allowance is told to each passenger, counter buyers included', async () => {
   const trip = await publishTrip(carrier, { inMinutes: 120, luggageKg: 30 });
   const passenger = await passengerOn(api, trip.id, ['3A']);
-  await carrier.call(sellAtCounter, {
-    params: { id: trip.id },
-    body: { seats: ['3B'], name: 'Fictif', phone: '36000072' },
-  });
+  const withAccount = await api.traveller();
+  for (const [seat, phone] of Object.entries({ '3B': '36000072', '3D': withAccount.phone }))
+    await carrier.call(sellAtCounter, { params: { id: trip.id }, body: { seats: [seat], name: 'Fictif', phone } });
   await edit(trip, { departurePoint: 'Garage Guérou', departurePointAr: 'مرآب كرو' });
   await edit(trip, { durationMin: 720 });
   await edit(trip, { luggageKg: 20 });
@@ -37,7 +37,9 @@ it('a new place, duration or luggage allowance is told to each passenger, and by
   ]);
   expect((await passenger.news('ticket_changed', 'ar'))[2]).toContain('مرآب كرو');
   expect(await passenger.readTicket()).toMatchObject({ endsAt: arriveAt, totalMRU: '500' });
-  for (const phone of [passenger.phone, '+22236000072']) {
+  const { items } = await withAccount.call(listNotifications, { query: {} });
+  expect(items.filter(({ key }) => key === 'ticket_changed')).toHaveLength(3);
+  for (const phone of [passenger.phone, withAccount.phone, '+22236000072']) {
     await expectSms(api, phone, 'Garage Guérou');
     await expectSms(api, phone, timeOf(arriveAt));
   }
