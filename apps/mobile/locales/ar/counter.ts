@@ -15,7 +15,7 @@ export const counter: Arabic<typeof english> = {
   next: 'بيع جديد',
   shareText: '{{trip}}. المقاعد: {{seats}}. رمز التذكرة: {{code}}',
   void: 'إلغاء البيع',
-  voidMessage: 'أعد {{amount}} نقدًا. ستُعرض هذه المقاعد للبيع من جديد: {{seats}}.',
+  voidMessage: 'سيُرد مبلغ {{amount}} نقدًا، وتُعرض هذه المقاعد للبيع من جديد: {{seats}}.',
   voidConfirm: 'إلغاء ورد المبلغ',
   seats: 'المقاعد',
   seatsHint: 'اكتبها ثم اضغط مفتاح الإدخال، أو اخترها أدناه.',
@@ -52,7 +52,7 @@ export const counter: Arabic<typeof english> = {
     none: 'لا مبالغ مستحقة',
     noneHint: 'تظهر هنا مبيعات الشباك للرحلات الملغاة.',
     pay: 'رد المبلغ',
-    payMessage: 'سلّم {{amount}} نقدًا إلى {{name}}.',
-    paid: 'تم تسليم المبلغ',
+    payMessage: 'المستحق نقدًا لـ {{name}}: {{amount}}.',
+    paid: 'تسجيل رد المبلغ',
   },
 };

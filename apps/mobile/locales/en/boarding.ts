@@ -38,7 +38,7 @@ export const boarding = {
     to: 'To',
     boarding: 'Get on',
     leaving: 'Get off',
-    aboard: 'Ride on',
+    aboard: 'Aboard',
     leavingStop: 'On board from {{town}}',
     infant: 'Infant on a lap',
   },

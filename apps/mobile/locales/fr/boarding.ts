@@ -41,7 +41,7 @@ export const boarding: French<typeof english> = {
     to: 'À',
     boarding: 'Montent',
     leaving: 'Descendent',
-    aboard: 'Repartent',
+    aboard: 'À bord',
     leavingStop: 'À bord au départ de l’arrêt {{town}}',
     infant: 'Bébé sur les genoux',
   },

@@ -10,7 +10,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { ageNotes } from '../staff/passenger-notes';
+import { ageNotes, shownName } from '../staff/passenger-notes';
 
 interface Props {
   passenger: Passenger;
@@ -22,7 +22,7 @@ interface Props {
 export function PassengerRow({ passenger, trip, onVoid, onUndo }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { seat, name, bookedBy, code, idNumber, cashMRU, soldBy, boardedAt, duplicateScans } = passenger;
+  const { seat, name, code, idNumber, cashMRU, soldBy, boardedAt, duplicateScans } = passenger;
   const facts = [
     code ? format.code(groupTicketCode(code)) : t('boarding.scan.soldSince'),
     idNumber && format.code(idNumber),
@@ -32,7 +32,6 @@ export function PassengerRow({ passenger, trip, onVoid, onUndo }: Props): ReactN
     ...(trip.stops.length > 0 ? [format.route(passenger.origin, passenger.dest)] : []),
     ...ageNotes(passenger, t),
   ];
-  const unnamed = bookedBy ? t('boarding.manifest.bookedBy', { name: bookedBy }) : t('boarding.manifest.unnamed');
   return (
     <Inline role="listitem" align="baseline">
       <Text variant="heading" style={styles.seat}>
@@ -40,7 +39,7 @@ export function PassengerRow({ passenger, trip, onVoid, onUndo }: Props): ReactN
       </Text>
       <Stack gap="xs" grow>
         <Text variant="strong" weight={name ? 'semibold' : 'regular'}>
-          {name || unnamed}
+          {shownName(passenger, t) || t('boarding.manifest.unnamed')}
         </Text>
         {notes.length > 0 && <Text>{notes.join(' · ')}</Text>}
         <Inline gap="xs" justify="space-between" wrap>

@@ -24,7 +24,7 @@ import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { toggled } from '../staff/toggled';
 import type { TicketCheck } from './check-ticket';
-import { ageNotes } from '../staff/passenger-notes';
+import { ageNotes, shownName } from '../staff/passenger-notes';
 import { changeScanParty, useScanQueue, wasRefused, type PhoneScan } from './scan-queue';
 import { usePassengers } from './use-passengers';
 
@@ -63,8 +63,8 @@ export function ScanResultCard({ check, manifest, onUndo }: Props): ReactNode {
   const boarding = verdict.result === 'boarded' ? scan : undefined;
   const present = party.filter(({ number }) => scan?.tickets?.includes(number));
   const canUntick = boarding && party.length > 1;
-  const labelOf = ({ seat, name, bookedBy }: Passenger): string =>
-    [format.code(seat), name || bookedBy].filter(Boolean).join(' · ');
+  const labelOf = (passenger: Passenger): string =>
+    [format.code(passenger.seat), shownName(passenger, t)].filter(Boolean).join(' · ');
 
   const warnings = (verdict.changes ?? []).map(({ from, to }) =>
     t(to ? 'boarding.scan.moved' : 'boarding.scan.dropped', { from: format.code(from), to: format.code(to ?? '') }),

@@ -5,7 +5,30 @@ import { Button } from '@/components/Button';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
-import { forgetScan, useScanQueue, wasRefused } from './scan-queue';
+import { dismissRefusal, refusedSeats, useScanQueue, wasRefused, type PhoneScan } from './scan-queue';
+
+function Refusal({ scan }: { scan: PhoneScan }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { id, answer, isUndo, scannedAt } = scan;
+  const refused = refusedSeats(scan);
+  // An undoing for someone who has been cancelled since leaves nothing to check.
+  if (!answer || refused.length === 0 || (isUndo && answer.result !== 'too_late')) return null;
+  const seats = format.seats(refused);
+  return (
+    <Banner
+      tone="danger"
+      title={wasRefused(scan) ? t(`boarding.scan.results.${answer.result}`) : undefined}
+      message={
+        isUndo
+          ? `${seats} · ${t('boarding.scan.advice.too_late')}`
+          : t('boarding.scan.refusedLater', { seats, time: format.time(scannedAt) })
+      }
+    >
+      <Button small variant="secondary" label={t('common.close')} onPress={() => dismissRefusal(id)} />
+    </Banner>
+  );
+}
 
 interface Props {
   /** Given, this trip's scans that the server refused after the phone let them board are listed too. */
@@ -16,7 +39,6 @@ interface Props {
 
 export function ScanSyncNotices({ tripId, exceptScanId }: Props): ReactNode {
   const t = useT();
-  const format = useFormat();
   const { orgId } = useUser();
   const scans = useScanQueue().scans.filter(({ carrierId }) => carrierId === orgId);
   const count = scans.filter(({ answer }) => answer === null).length;
@@ -24,24 +46,10 @@ export function ScanSyncNotices({ tripId, exceptScanId }: Props): ReactNode {
     <>
       {count > 0 && <Banner tone="progress" icon={CloudUpload} title={t('boarding.scan.toSync', { count })} />}
       {scans
-        .filter((scan) => scan.tripId === tripId && scan.id !== exceptScanId && wasRefused(scan))
-        .map(
-          ({ id, seats, scannedAt, isUndo, answer }) =>
-            answer && (
-              <Banner
-                key={id}
-                tone="danger"
-                title={t(`boarding.scan.results.${isUndo ? 'too_late' : answer.result}`)}
-                message={
-                  isUndo
-                    ? `${format.seats(seats)} · ${t(`boarding.scan.advice.${answer.result === 'too_late' ? 'too_late' : 'cancelled'}`)}`
-                    : t('boarding.scan.refusedLater', { seats: format.seats(seats), time: format.time(scannedAt) })
-                }
-              >
-                <Button small variant="secondary" label={t('common.close')} onPress={() => forgetScan(id)} />
-              </Banner>
-            ),
-        )}
+        .filter((scan) => scan.tripId === tripId && !(scan.id === exceptScanId && wasRefused(scan)))
+        .map((scan) => (
+          <Refusal key={scan.id} scan={scan} />
+        ))}
     </>
   );
 }

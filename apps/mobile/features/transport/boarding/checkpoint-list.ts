@@ -5,6 +5,7 @@ import { countInfants, passengersAt } from '@intercity/core/rules/transport/pass
 import { allStops } from '@intercity/core/rules/transport/stops';
 import { FORMATS } from '@/locales/formats';
 import { translator } from '@/locales/translator';
+import { shownName } from '../staff/passenger-notes';
 import { printedPage, printedTable, printedText, type Table } from '../staff/printed-page';
 import { tripLine } from '../staff/trip-line';
 
@@ -27,14 +28,14 @@ function passengerTable({ trip, passengers }: Listed, language: Language): Table
   const ends = trip.stops.length > 0 ? (['from', 'to'] as const) : [];
   return {
     columns: (['seat', 'name', 'idNumber', ...ends, 'boarded'] as const).map((name) => t(`boarding.list.${name}`)),
-    rows: passengers.flatMap(({ seat, name, bookedBy, idNumber, infantName, origin, dest, boardedAt }) => {
+    rows: passengers.flatMap((passenger) => {
+      const { seat, idNumber, infantName, origin, dest, boardedAt } = passenger;
       const row = (who: string, id: string): string[] => [
         ...[format.code(seat), who, id],
         ...ends.map((end) => format.town(end === 'from' ? origin : dest)),
         boardedAt ? '✓' : '',
       ];
-      const shown = name || (bookedBy && t('boarding.manifest.bookedBy', { name: bookedBy }));
-      const seated = row(shown, idNumber ? format.code(idNumber) : '');
+      const seated = row(shownName(passenger, t), idNumber ? format.code(idNumber) : '');
       if (infantName === null) return [seated];
       return [seated, row([infantName, t('boarding.list.infant')].filter(Boolean).join(' · '), '')];
     }),

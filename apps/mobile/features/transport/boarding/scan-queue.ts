@@ -48,6 +48,13 @@ export function wasRefused({ answer }: PhoneScan): boolean {
   return answer !== null && answer.result !== 'boarded' && answer.result !== 'undone';
 }
 
+/** The seats that this phone let on and the server did not, such as one that was cancelled after the download. */
+export function refusedSeats(scan: PhoneScan): string[] {
+  if (wasRefused(scan)) return scan.seats;
+  const { seats, tickets = [], answer } = scan;
+  return tickets.flatMap((number, index) => (answer?.tickets?.includes(number) === false && seats[index]) || []);
+}
+
 function ticketsOf({ tickets, seats, presented, bookingId }: PhoneScan, { passengers }: Manifest): number[] {
   if (tickets) return tickets;
   const claims = 'qrToken' in presented ? unverifiedClaims(presented.qrToken) : null;
@@ -132,6 +139,9 @@ export function changeScanParty(scanId: string, party: Seated[]): void {
   void sendScans();
 }
 
-export function forgetScan(scanId: string): void {
-  changeScans((scans) => scans.filter(({ id }) => id !== scanId));
+/** Keeps of a scan only what the server accepted. */
+export function dismissRefusal(scanId: string): void {
+  const accepted = (scan: PhoneScan): PhoneScan[] =>
+    wasRefused(scan) ? [] : [{ ...scan, seats: scan.answer?.seats ?? scan.seats, tickets: scan.answer?.tickets }];
+  changeScans((scans) => scans.flatMap((scan) => (scan.id === scanId ? accepted(scan) : scan)));
 }

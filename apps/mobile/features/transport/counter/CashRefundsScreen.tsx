@@ -5,7 +5,6 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Empty } from '@/components/Empty';
 import { Inline } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
@@ -15,7 +14,7 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
-import { CashOutcome } from './CashOutcome';
+import { CashSheet } from './CashSheet';
 import { useCashRefunding, useCashRefunds } from './queries';
 
 function RefundSheet({ sale, onClose }: { sale: CounterSale; onClose: () => void }): ReactNode {
@@ -23,20 +22,21 @@ function RefundSheet({ sale, onClose }: { sale: CounterSale; onClose: () => void
   const format = useFormat();
   const paying = useCashRefunding();
   const dueMRU = sumOfRefunds(refundsDue(sale));
+  const pay = (): void => paying.mutate({ params: { id: sale.id }, body: { expectedRefundMRU: dueMRU } });
   return (
-    <CashOutcome title={t('counter.refunds.pay')} write={paying} onClose={onClose}>
-      {' '}
-      <ConfirmSheet
-        visible
-        title={t('counter.refunds.pay')}
-        message={t('counter.refunds.payMessage', { amount: format.money(dueMRU), name: sale.name })}
-        confirmLabel={t('counter.refunds.paid')}
-        busy={paying.isPending}
-        error={paying.error}
-        onConfirm={() => paying.mutate({ params: { id: sale.id }, body: { expectedRefundMRU: dueMRU } })}
-        onClose={onClose}
-      />
-    </CashOutcome>
+    <CashSheet
+      title={t('counter.refunds.pay')}
+      write={paying}
+      confirm={{ label: t('counter.refunds.paid'), onPress: pay }}
+      onClose={onClose}
+    >
+      <Text>
+        {t('counter.refunds.payMessage', {
+          amount: format.money(dueMRU),
+          name: sale.name || t('boarding.manifest.unnamed'),
+        })}
+      </Text>
+    </CashSheet>
   );
 }
 

@@ -2,14 +2,13 @@ import type { CounterSale } from '@intercity/core/contract/transport/counter';
 import { cashBackFor } from '@intercity/core/rules/transport/counter';
 import { useState, type ReactNode } from 'react';
 import { Checkbox } from '@/components/Checkbox';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { hasCode } from '@/lib/api/api-error';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { toggled } from '../staff/toggled';
-import { CashOutcome } from './CashOutcome';
+import { CashSheet } from './CashSheet';
 import { useSale, useVoiding } from './queries';
 
 interface Props {
@@ -32,41 +31,34 @@ export function VoidSaleSheet({ saleId, onClose }: Props): ReactNode {
       voiding.mutate({ params: { id: saleId }, body: { seats, expectedRefundMRU: cashBackFor(query.data, seats) } });
   };
   return (
-    <CashOutcome title={t('counter.void')} write={voiding} onClose={close}>
-      <ConfirmSheet
-        visible
-        danger
-        title={t('counter.void')}
-        confirmLabel={t('counter.voidConfirm')}
-        busy={voiding.isPending || query.isFetching}
-        error={voiding.error}
-        onConfirm={confirm}
-        onClose={close}
-      >
-        <QueryView query={query}>
-          {(sale) => (
-            <>
-              {sale.passengers.length > 1 &&
-                sale.passengers.map(({ seat, name, fareMRU }) => (
-                  <Checkbox
-                    key={seat}
-                    label={[format.code(seat), name].filter(Boolean).join(' · ')}
-                    hint={format.money(fareMRU)}
-                    value={seats.includes(seat)}
-                    disabled={toggled(seats, seat).length === 0}
-                    onChange={() => setStaying(toggled(staying, seat))}
-                  />
-                ))}
-              <Text variant="strong">
-                {t('counter.voidMessage', {
-                  seats: format.seats(seats),
-                  amount: format.money(cashBackFor(sale, seats)),
-                })}
-              </Text>
-            </>
-          )}
-        </QueryView>
-      </ConfirmSheet>
-    </CashOutcome>
+    <CashSheet
+      title={t('counter.void')}
+      write={voiding}
+      confirm={{ variant: 'danger', label: t('counter.voidConfirm'), disabled: seats.length === 0, onPress: confirm }}
+      onClose={close}
+    >
+      <QueryView query={query}>
+        {(sale) => (
+          <>
+            {sale.passengers.length > 1 &&
+              sale.passengers.map(({ seat, name, fareMRU }) => (
+                <Checkbox
+                  key={seat}
+                  label={[format.code(seat), name].filter(Boolean).join(' · ')}
+                  hint={format.money(fareMRU)}
+                  value={seats.includes(seat)}
+                  onChange={() => setStaying(toggled(staying, seat))}
+                />
+              ))}
+            <Text variant="strong">
+              {t('counter.voidMessage', {
+                seats: format.seats(seats),
+                amount: format.money(cashBackFor(sale, seats)),
+              })}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </CashSheet>
   );
 }

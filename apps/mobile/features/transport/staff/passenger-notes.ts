@@ -7,3 +7,8 @@ export function ageNotes({ kind, infantName }: Pick<Passenger, 'kind' | 'infantN
   if (infantName === null) return [];
   return [infantName ? t('boarding.manifest.namedInfant', { name: infantName }) : t('boarding.manifest.infant')];
 }
+
+/** Empty for a ticket that the phone knows only from its QR. */
+export function shownName({ name, bookedBy }: Passenger, t: Translate): string {
+  return name || (bookedBy && t('boarding.manifest.bookedBy', { name: bookedBy }));
+}
