@@ -1,9 +1,11 @@
 import { getMe } from '@intercity/core/contract/identity/accounts';
 import { listPayments } from '@intercity/core/contract/sales/payments';
-import { getBooking, listBookings, namePassengers } from '@intercity/core/contract/transport/bookings';
+import { getBooking, listBookings, namePassengers, priceBooking } from '@intercity/core/contract/transport/bookings';
+import { sellAtCounter } from '@intercity/core/contract/transport/counter';
 import { delayTrip } from '@intercity/core/contract/transport/timetable';
 import { dayOf, instantAt, plusDays, plusMinutes } from '@intercity/core/rules/time';
-import { bookSeats, buyTicket, publishTrip } from '../apps/api/testing/purchases';
+import { NOUAKCHOTT_PICKUP_ZONE } from '@intercity/core/rules/towns';
+import { bookSeats, buyTicket, payOrder, publishTrip } from '../apps/api/testing/purchases';
 import {
   button,
   payButton,
@@ -90,6 +92,7 @@ for (const [language, destCity] of [
     await expect(button(visit, format.company(first.carrier))).toContainText(
       t('checkout.receipt.carried') + format.money(900),
     );
+    await expect(button(visit, t('checkout.receipt.carriedHere'))).toContainText(format.company(other.carrier));
   });
 }
 
@@ -98,9 +101,16 @@ test('a passenger moves seat, keeps the ticket through a refused change, and see
   open,
 }) => {
   const carrier = (await demo.account('20000001')).api;
-  const [trip, dearer] = [await publishTrip(carrier), await publishTrip(carrier, { fareMRU: 700, inMinutes: 6000 })];
+  const [trip, dearer] = [
+    await publishTrip(carrier, { pickupZone: [...NOUAKCHOTT_PICKUP_ZONE], pickupFeeMRU: 0 }),
+    await publishTrip(carrier, { fareMRU: 700, inMinutes: 6000 }),
+  ];
   const account = await demo.account();
-  const { id } = await buyTicket(account.api, trip.id, ['3A']);
+  const { id } = await bookSeats(account.api, trip.id, ['3A']);
+  await payOrder(
+    account.api,
+    await account.api.call(priceBooking, { body: { bookingId: id, pickupPoint: { lat: 18.075, lng: -15.94 } } }),
+  );
   await demo.advance(1);
   const visit = await open({ as: account, path: `/traveller/ticket/${id}` });
   const { page, t, format, api } = visit;
@@ -113,6 +123,7 @@ test('a passenger moves seat, keeps the ticket through a refused change, and see
   const change = await bookSeats(api, dearer.id, ['4A'], { replaces: id });
   await page.goto(`/app/traveller/checkout/${change.id}`);
   await expect(payButton(visit)).toContainText(format.money(200));
+  await expect(shown(visit, t('booking.pickup.notCarried'))).toBeVisible();
   const walletPhone = page.getByRole('textbox', { name: t('checkout.walletPhone') });
   await walletPhone.fill('36123450');
   await payButton(visit).click();
@@ -131,4 +142,15 @@ test('a passenger moves seat, keeps the ticket through a refused change, and see
   await expect(shown(visit, 'Panne')).toBeVisible();
   await button(visit, t('ticket.change.title')).click();
   await expect(button(visit, t('ticket.change.trip'))).toContainText(t('ticket.cancel.untilItLeaves'));
+});
+
+test('a counter ticket opens in its buyer’s account, and offers no change', async ({ demo, open }) => {
+  const [carrier, account] = [(await demo.account('20000001')).api, await demo.account()];
+  const body = { seats: ['3A'], name: account.user.name, phone: account.user.phone };
+  const { id } = await carrier.call(sellAtCounter, { params: await publishTrip(carrier), body });
+  const visit = await open({ as: account, path: `/traveller/ticket/${id}` });
+  await expect(ticketQr(visit)).toBeVisible();
+  await expect(shown(visit, visit.t('ticket.whyNot.counter'))).toBeVisible();
+  for (const action of ['ticket.change.title', 'ticket.cancel.action', 'booking.passengers.title'] as const)
+    await expect(button(visit, visit.t(action))).toHaveCount(0);
 });

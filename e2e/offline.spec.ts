@@ -43,7 +43,9 @@ test('acceptance 12: the next of 12 tickets and its receipt, never opened before
   await expect(ticketQr(visit)).toBeVisible();
   await expect(page.getByText(groupTicketCode(code ?? ''))).toBeVisible();
   await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await page.getByRole('button', { name: t('ticket.change.title') }).click();
   await expect(page.getByRole('button', { name: t('ticket.cancel.action') })).toBeDisabled();
+  await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('checkout.receipt.title') }).click();
   await expect(page.getByText(format.phone('+22236123456'))).toBeVisible();
 

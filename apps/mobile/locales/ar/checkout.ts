@@ -23,7 +23,7 @@ export const checkout: Arabic<typeof english> = {
     driver: 'السائق: {{times}}',
     discount: 'خصم الولاء',
     length_discount: 'خصم المدة الطويلة',
-    child_seats: 'دون 12 سنة: {{times}}',
+    child_seats: 'طفل: {{times}}',
     subtotal: 'المجموع الفرعي',
   },
   points: {
@@ -102,7 +102,7 @@ export const checkout: Arabic<typeof english> = {
     wallet: 'المحفظة',
     reference: 'المرجع',
     number: 'الرقم',
-    net: 'المدفوع بعد الاسترداد',
+    net: 'صافي المدفوع',
     tookNothing: 'لم تخصم هذه المحاولة شيئًا من محفظتك.',
     carried: 'المنقول منه إلى تذكرة جديدة',
     ofWhichRefunded: 'المسترد منه',
@@ -176,6 +176,7 @@ export const checkout: Arabic<typeof english> = {
     pointsCarried: 'النقاط المنقولة',
     confirm: 'أكّد التغيير',
     stands: 'تبقى تذكرتك الحالية صالحة حتى تأكيد الجديدة.',
+    timeLeft: 'بقي {{time}} للتأكيد',
   },
   finish: 'أكمل الشراء',
 };

@@ -16,8 +16,6 @@ export const home: Arabic<typeof english> = {
       booking: 'مقاعدك محجوزة مؤقتًا',
       rental: 'قُبل طلب التأجير',
     },
-    paying: 'الدفع قيد التنفيذ',
-    followPayment: 'تابع الدفع',
     board: 'المغادرة بعد {{duration}}',
     boardNow: 'حان وقت الصعود',
     aboard: 'أنت على متن الحافلة',

@@ -13,8 +13,6 @@ export const home = {
       booking: 'Your seats are held',
       rental: 'Your rental is accepted',
     },
-    paying: 'Your payment is under way',
-    followPayment: 'Follow the payment',
     board: 'Leaves in {{duration}}',
     boardNow: 'Time to board',
     aboard: 'You are on board',

@@ -16,8 +16,6 @@ export const home: French<typeof english> = {
       booking: 'Vos places sont retenues',
       rental: 'Votre location est acceptée',
     },
-    paying: 'Votre paiement est en cours',
-    followPayment: 'Suivre le paiement',
     board: 'Départ dans {{duration}}',
     boardNow: 'C’est l’heure d’embarquer',
     aboard: 'Vous êtes à bord',

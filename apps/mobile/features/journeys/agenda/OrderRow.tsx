@@ -32,10 +32,10 @@ function DayLeaf({ when, isFaded }: { when: string; isFaded: boolean }): ReactNo
 export function OrderRow({ order, isPast = false }: { order: AnyOrder; isPast?: boolean }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { subject, startsAt, endsAt } = order;
+  const { subject, startsAt } = order;
   const [when, what] =
     order.kind === 'booking'
-      ? [format.timeRange(startsAt, endsAt), format.seats(order.seats)]
+      ? [format.timeRange(startsAt, order.trip.arriveAt), format.seats(order.seats)]
       : [format.time(startsAt), `${t('common.days', { count: order.days })} · ${format.town(order.city)}`];
   return (
     <Touchable onPress={() => router.push(orderHref(order))} style={styles.row}>

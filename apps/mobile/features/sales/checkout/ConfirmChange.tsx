@@ -19,7 +19,7 @@ export function ConfirmChange({ checkout, slots }: BasketProps): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={confirm.error} />
-      {checkout.expiresAt && <DeadlineLine until={checkout.expiresAt} />}
+      {checkout.expiresAt && <DeadlineLine until={checkout.expiresAt} to="confirm" />}
       <Button
         label={t('checkout.change.confirm')}
         busy={isChanging}

@@ -79,7 +79,7 @@ export function PaymentForm({ checkout, slots, wallets, firstOffer, earlier, isU
 
   const choosePayer = (isOther: boolean): void => {
     setSomeoneElse(isOther);
-    if (isOther && walletPhone === localPhone(user.phone)) form.setValue('walletPhone', '');
+    if (isOther && walletPhone === knownPhone && walletPhone !== typedPhone.text) form.setValue('walletPhone', '');
     if (!isOther && walletPhone === '') form.setValue('walletPhone', knownPhone);
   };
 

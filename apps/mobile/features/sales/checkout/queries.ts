@@ -7,7 +7,7 @@ import {
   type Checkout,
 } from '@intercity/core/contract/sales/checkouts';
 import type { Order } from '@intercity/core/contract/sales/orders';
-import { abandonPayment, listWallets, startPayment } from '@intercity/core/contract/sales/payments';
+import { abandonPayment, listWallets, startPayment, type Payment } from '@intercity/core/contract/sales/payments';
 import { checkoutOf } from '@intercity/core/rules/sales/checkout';
 import { noop } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -65,7 +65,14 @@ export function useConfirmCheckout(): Write<typeof confirmCheckout> {
 }
 
 export function payCheckout(checkout: Checkout, request: RequestOf<typeof startPayment>): Promise<void> {
-  return sendPayment(checkout, () => write(startPayment, request, { updates: cachePayment, changes: ['orders'] }));
+  const updates = (payment: Payment): void => {
+    cachePayment(payment);
+    if (payment.status === 'failed') return;
+    const paying = { paymentId: payment.id, moneyState: 'under_way', paymentUnderWay: true } as const;
+    const orders = checkout.orders.map((order) => ({ ...order, ...paying }));
+    cacheCheckout(checkoutOf(checkout.id, orders));
+  };
+  return sendPayment(checkout, () => write(startPayment, request, { updates, changes: ['orders'] }));
 }
 
 export function useAbandonPayment(): Write<typeof abandonPayment> {

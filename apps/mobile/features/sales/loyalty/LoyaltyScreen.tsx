@@ -21,7 +21,7 @@ export function LoyaltyScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
   const { loyaltyPoints } = useUser();
-  const history = useApiPages(listLoyalty, { query: {} });
+  const history = useApiPages(listLoyalty, { query: {} }, { follows: ['points'] });
   const balance = history.data?.balance ?? loyaltyPoints;
   const empty = (
     <Empty

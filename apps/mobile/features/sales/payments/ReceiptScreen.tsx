@@ -91,7 +91,7 @@ export function ReceiptScreen(): ReactNode {
     <IconButton icon={Share2} label={t('common.share')} onPress={() => void shareText(receiptText(data, t, format))} />
   );
   return (
-    <Screen title={t('checkout.receipt.title')} action={share} onRefresh={query.refetch}>
+    <Screen compact title={t('checkout.receipt.title')} action={share} onRefresh={query.refetch}>
       <QueryView query={query}>{(payment) => <Receipt payment={payment} />}</QueryView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Row';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
@@ -32,6 +33,12 @@ function PickupRow({ booking }: { booking: Booking }): ReactNode {
   return <Row flat icon={House} title={t('booking.pickup.title')} subtitle={subtitle} onPress={open} />;
 }
 
+/** A pick-up carries over to a change only inside the new trip's zone, and must not go without a word. */
+function LostPickup({ replacedId }: { replacedId: string }): ReactNode {
+  const t = useT();
+  return useBooking(replacedId).data?.pickupPoint && <Banner tone="warning" message={t('booking.pickup.notCarried')} />;
+}
+
 /** What only a booking has at the checkout: its passengers and a home pick-up. */
 export function BookingOptions({ bookingId }: { bookingId: string }): ReactNode {
   const booking = useBooking(bookingId).data;
@@ -39,6 +46,7 @@ export function BookingOptions({ bookingId }: { bookingId: string }): ReactNode 
   return (
     <>
       <PassengersRow booking={booking} />
+      {booking.replacesId && !booking.pickupPoint && <LostPickup replacedId={booking.replacesId} />}
       <PickupRow booking={booking} />
     </>
   );

@@ -36,12 +36,9 @@ export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
-  const { chosen, suggested, hold, lapsed, refusal, checkoutBeingPaid, select, whenHeld } = selection;
+  const { chosen: seats, isProposal, hold, lapsed, refusal, checkoutBeingPaid, select, whenHeld } = selection;
   const link = useJourneyLink();
   const [isAsking, setAsking] = useState(false);
-  // Whoever changes a trip came for another time, and need not pick seats again.
-  const takesSuggested = wish.replaces !== undefined && chosen.length === 0 && suggested.length > 0;
-  const seats = takesSuggested ? suggested : chosen;
   const proceed = useMutation({
     async mutationFn() {
       setAsking(false);
@@ -92,7 +89,7 @@ export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
             />
           ) : (
             <Text variant="label" color="muted">
-              {takesSuggested
+              {isProposal
                 ? t('booking.orPickOthers')
                 : isWhole(trip.fareMRU) && t('booking.perSeat', { fare: format.money(trip.fareMRU) })}
             </Text>

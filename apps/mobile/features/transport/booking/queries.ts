@@ -11,6 +11,7 @@ import {
 import { getTrip } from '@intercity/core/contract/transport/trips';
 import { followRevision } from '@/features/sales';
 import { cacheAnswer, cachedAnswer } from '@/lib/api/cache';
+import { announce } from '@/lib/api/changes';
 import { api } from '@/lib/api/client';
 import { useApiMutation, useApiQuery, type Read, type Write } from '@/lib/api/hooks';
 import { write, type WriteEffects } from '@/lib/api/write';
@@ -34,8 +35,9 @@ export const REVISED = {
   updates(booking) {
     cacheBooking(booking);
     if (booking.expiresAt) followRevision(booking);
+    if (booking.pointsUsed > 0) void announce('points');
   },
-  changes: ['orders', 'points'],
+  changes: ['orders'],
 } satisfies WriteEffects<typeof priceBooking>;
 
 export function useBooking(id: string): Read<typeof getBooking> {

@@ -24,6 +24,8 @@ export interface SeatSelection {
   chosen: string[];
   /** The best seats for the party. Empty when too few are free. */
   suggested: string[];
+  /** `chosen` is only the suggestion, and nothing is held yet. */
+  isProposal: boolean;
   hold: SeatMap['hold'];
   /** The hold cannot change while this checkout's payment is awaited. */
   checkoutBeingPaid: string | null;
@@ -125,6 +127,9 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
     [select, sender, wish],
   );
   const suggested = useMemo(() => (map.data ? suggestedSeats(map.data, pax) : []), [map.data, pax]);
+  const picked = wanted ?? (hold ? heldSeats(map.data) : []);
+  // Whoever changes a trip came for another time, and need not pick seats again.
+  const isProposal = replaces !== null && !wanted && !lastHold && suggested.length > 0;
 
   return {
     map,
@@ -132,7 +137,8 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
     refusal,
     select,
     toggle,
-    chosen: wanted ?? (hold ? heldSeats(map.data) : []),
+    chosen: isProposal ? suggested : picked,
+    isProposal,
     lapsed: hasLapsed ? (lastHold?.seats ?? []) : [],
     suggested,
     checkoutBeingPaid: sent?.orders.some(({ id }) => id === lastHold?.bookingId) ? sent.orderId : null,

@@ -49,11 +49,17 @@ export function CancelPassengersSheet({ booking, onClose }: { booking: Booking; 
   return (
     <Sheet visible title={t('ticket.change.whoStaysHome')} onClose={onClose} footer={footer}>
       <Stack gap="sm">
-        {passengers.map(({ seat, name }, index) => (
+        {passengers.map(({ seat, name, kind, infantName }, index) => (
           <Checkbox
             key={seat}
             label={name || t('ticket.passenger', { number: index + 1 })}
-            hint={t('booking.passengers.seat', { code: format.code(seat) })}
+            hint={[
+              t('booking.passengers.seat', { code: format.code(seat) }),
+              kind === 'child' && t('booking.passengers.child'),
+              infantName !== null && t('booking.passengers.infant'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             value={ticked.includes(seat)}
             onChange={(isTicked) => setTicked(isTicked ? [...seats, seat] : seats.filter((other) => other !== seat))}
           />
