@@ -162,7 +162,7 @@ export const fleet: Arabic<typeof english> = {
     taken: 'المركبة غير متاحة',
     take: 'تحصيل {{amount}} نقدًا',
   },
-  calendar: { title: 'الجدول', previous: 'الأسبوع السابق', next: 'الأسبوع التالي', free: 'متاحة طوال الأسبوع' },
+  calendar: { title: 'الجدول', previous: 'الأسبوع السابق', next: 'الأسبوع التالي', free: 'متاحة في كل هذه الأيام' },
   terms: {
     title: 'الشروط المعتادة',
     subtitle: 'تبدأ بها كل مركبة جديدة.',

@@ -165,7 +165,7 @@ export const fleet = {
     taken: 'The vehicle is not free',
     take: 'Take {{amount}} in cash',
   },
-  calendar: { title: 'Calendar', previous: 'Previous week', next: 'Next week', free: 'Free all week' },
+  calendar: { title: 'Calendar', previous: 'Previous week', next: 'Next week', free: 'Free on all these days' },
   terms: {
     title: 'Usual terms',
     subtitle: 'Each new vehicle starts with them.',

@@ -191,7 +191,7 @@ export const fleet: French<typeof english> = {
     title: 'Planning',
     previous: 'Semaine précédente',
     next: 'Semaine suivante',
-    free: 'Libre toute la semaine',
+    free: 'Libre tous ces jours',
   },
   terms: {
     title: 'Conditions habituelles',

@@ -1,4 +1,5 @@
 import type { CalendarVehicle } from '@intercity/core/contract/rental/vehicles';
+import { WEEK_DAYS } from '@intercity/core/rules/rental/price';
 import { titleWithYear } from '@intercity/core/rules/rental/rental';
 import {
   instantAt,
@@ -18,6 +19,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { useIsDesk } from '@/components/desk';
 import { Empty } from '@/components/Empty';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -33,19 +35,18 @@ import { useT } from '@/lib/i18n/language';
 import { blockPeriod } from './block-words';
 import { useFleetCalendar } from './queries';
 
-const DAYS = 7;
 const KINDS = {
   reservation: { icon: KeyRound, tone: 'success', words: 'fleet.blocks.reservation' },
   maintenance: { icon: Wrench, tone: 'warning', words: 'fleet.blocks.maintenance' },
   overdue: { icon: TriangleAlert, tone: 'danger', words: 'fleet.rental.late' },
 } as const;
 
-/** A vehicle's week: a bar for each block, as long as the hours that it takes. */
-function Week({ vehicle, first }: { vehicle: CalendarVehicle; first: Day }): ReactNode {
+/** A vehicle's days: a bar for each block, as long as the hours that it takes. */
+function VehicleDays({ vehicle, first, length }: { vehicle: CalendarVehicle; first: Day; length: number }): ReactNode {
   const t = useT();
   const format = useFormat();
   const percentAt = (instant: Instant): number =>
-    100 * Math.min(1, Math.max(0, minutesBetween(instantAt(first), instant) / (DAYS * MINUTES_PER_DAY)));
+    100 * Math.min(1, Math.max(0, minutesBetween(instantAt(first), instant) / (length * MINUTES_PER_DAY)));
   const bars = vehicle.blocks.map((block) => ({ ...block, ...KINDS[block.overdue ? 'overdue' : block.reason] }));
   const title = format.code(titleWithYear(vehicle));
   const where = [format.town(vehicle.city), ...(vehicle.plate ? [format.code(vehicle.plate)] : [])].join(' · ');
@@ -64,7 +65,7 @@ function Week({ vehicle, first }: { vehicle: CalendarVehicle; first: Day }): Rea
         </Text>
       </Inline>
       <Inline gap="none">
-        {Array.from({ length: DAYS }, (_, day) => (
+        {Array.from({ length }, (_, day) => (
           <View key={day} style={styles.day} />
         ))}
         {bars.map(({ id, start, end, icon, tone }) => (
@@ -93,9 +94,10 @@ export function FleetCalendarScreen(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const [weeksAhead, setWeeksAhead] = useState(0);
-  const first = plusDays(today, weeksAhead * DAYS);
-  const days = Array.from({ length: DAYS }, (_, index) => plusDays(first, index));
-  const vehicles = useFleetCalendar(first, DAYS);
+  const first = plusDays(today, weeksAhead * WEEK_DAYS);
+  const length = (useIsDesk() ? 2 : 1) * WEEK_DAYS;
+  const days = Array.from({ length }, (_, index) => plusDays(first, index));
+  const vehicles = useFleetCalendar(first, length);
   const arrows = (
     <Inline gap="xs">
       <IconButton
@@ -115,9 +117,10 @@ export function FleetCalendarScreen(): ReactNode {
   );
   return (
     <Screen
+      wide
       scroll={false}
       title={t('fleet.calendar.title')}
-      subtitle={`${format.dayMonth(first)} – ${format.dayMonth(plusDays(first, DAYS - 1))}`}
+      subtitle={`${format.dayMonth(first)} – ${format.dayMonth(plusDays(first, length - 1))}`}
       action={arrows}
     >
       <Stack gap="sm" grow>
@@ -140,7 +143,7 @@ export function FleetCalendarScreen(): ReactNode {
         </Inline>
         <ScrollView contentContainerStyle={styles.list}>
           <PagedList query={vehicles} empty={<Empty icon={CarFront} title={t('fleet.listed.none')} />}>
-            {(vehicle) => <Week vehicle={vehicle} first={first} />}
+            {(vehicle) => <VehicleDays vehicle={vehicle} first={first} length={length} />}
           </PagedList>
         </ScrollView>
       </Stack>

@@ -49,7 +49,8 @@ export function OfferList({ query, results, search, picks }: Props): ReactNode {
       <FlashList
         ref={list}
         data={results.items}
-        initialScrollIndex={openedAt > 0 ? openedAt : undefined}
+        // `initialScrollIndex` goes by estimated heights, and stops short.
+        onLoad={() => openedAt > 0 && void list.current?.scrollToIndex({ index: openedAt, animated: false })}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <OfferCard

@@ -1,12 +1,11 @@
 import type { Relaxation, VehicleFilters, VehicleResults } from '@intercity/core/contract/rental/search';
-import { overlaps, periodProblem, shiftPeriod } from '@intercity/core/rules/rental/rental';
+import { periodProblem, shiftPeriod } from '@intercity/core/rules/rental/rental';
 import { roadBetween } from '@intercity/core/rules/roads';
 import type { Scope } from '../../../context';
-import { blocksOf } from '../fleet/blocks.service';
 import { IS_ON_OFFER } from '../fleet/fleet.service';
-import { readAvailability, type Availability, type Place } from './availability.service';
+import { readAvailability, readFreeTimes, type Availability, type Place } from './availability.service';
 import { sievesOf, sift, type Sieves } from './filters';
-import { itemsIn, sizeOf } from './subset';
+import { sizeOf, type Subset } from './subset';
 
 export type Search = VehicleFilters & Place;
 export type Advice = Pick<VehicleResults, 'relaxation' | 'nearbyTowns'>;
@@ -16,18 +15,16 @@ const MAX_SHIFT_DAYS = 7;
 const SHIFTS = Array.from({ length: MAX_SHIFT_DAYS }, (_, index) => [index + 1, -index - 1]).flat();
 const NEARBY_TOWNS = 3;
 
-async function dateShifts(scope: Scope, search: Search, vehicleIds: string[]): Promise<Relaxation[]> {
-  if (vehicleIds.length === 0) return [];
-  const blocks = await blocksOf(scope, vehicleIds, {
+async function dateShifts(scope: Scope, search: Search, town: Availability, suitable: Subset): Promise<Relaxation[]> {
+  const shifts = SHIFTS.map((shiftDays) => ({ shiftDays, ...shiftPeriod(search, shiftDays) }));
+  const freeIn = await readFreeTimes(scope, town, {
+    city: search.city,
     start: shiftPeriod(search, -MAX_SHIFT_DAYS).start,
     end: shiftPeriod(search, MAX_SHIFT_DAYS).end,
   });
-  return SHIFTS.flatMap((shiftDays) => {
-    const period = shiftPeriod(search, shiftDays);
-    if (periodProblem(period, scope.now())) return [];
-    const taken = new Set(blocks.filter((block) => overlaps(block, period)).map(({ vehicleId }) => vehicleId));
-    return { kind: 'dates', shiftDays, ...period, count: vehicleIds.length - taken.size };
-  });
+  return shifts
+    .filter((period) => !periodProblem(period, scope.now()))
+    .map((shift) => ({ kind: 'dates', ...shift, count: sizeOf(suitable, freeIn(shift)) }));
 }
 
 /** On a tie, dropping a filter beats moving the dates, and the nearest dates beat the others. */
@@ -37,17 +34,17 @@ async function bestRelaxation(
   town: Availability,
   sieves: Sieves,
 ): Promise<Relaxation | null> {
-  const { catalogue, offered, free } = town;
+  const { offered, free } = town;
   // The other filters are applied anew, since a price depends on the driver.
   const drops = sieves.map(({ name }): Relaxation => ({
     kind: 'filter',
     filter: name,
     count: sizeOf(sift(free, sievesOf(town, { ...search, [name]: undefined }))),
   }));
-  const suitableIds = itemsIn(sift(offered, sieves), catalogue.listings).map(({ card }) => card.id);
-  const [best] = [...drops, ...(await dateShifts(scope, search, suitableIds))].sort(
-    (first, second) => second.count - first.count,
-  );
+  const suitable = sift(offered, sieves);
+  const mayShiftWin = sizeOf(suitable) > Math.max(0, ...drops.map(({ count }) => count));
+  const shifts = mayShiftWin ? await dateShifts(scope, search, town, suitable) : [];
+  const [best] = [...drops, ...shifts].sort((first, second) => second.count - first.count);
   return best && best.count > 0 ? best : null;
 }
 

@@ -5,11 +5,13 @@ import { organizationBadgeJson } from '../../identity';
 import { IS_ON_OFFER } from '../fleet/fleet.service';
 import { subsetWhere, type Subset } from './subset';
 
-export type Card = Omit<VehicleOffer, 'withDriver' | 'totalMRU'>;
+/** Its driver and total are blanks that a search fills in: copying an object is several times quicker than adding to one. */
+export type Card = VehicleOffer;
 
 /** A vehicle on offer, with what filters and sorts compare. */
 export interface Listing {
   card: Card;
+  number: number;
   makeKey: string;
   modelKey: string;
   rates: Rates;
@@ -18,7 +20,7 @@ export interface Listing {
 
 export interface Catalogue {
   listings: Listing[];
-  placeById: Map<string, number>;
+  placeByNumber: Map<number, number>;
   all: Subset;
   instant: Subset;
 }
@@ -32,15 +34,16 @@ const LISTING = `json_build_object(
     'transmission', transmission, 'fuel', fuel, 'seats', seats, 'photos', photos, 'dayRateMRU', trim_scale(day_rate_mru)::text,
     'driverDayRateMRU', trim_scale(driver_day_rate_mru)::text, 'driverOption', driver_option,
     'depositMRU', trim_scale(deposit_mru)::text, 'weekPercent', week_percent, 'monthPercent', month_percent, 'terms', terms,
-    'instantBooking', instant_booking, 'ratingAvg', rating_avg, 'ratingCount', rating_count),
-  'makeKey', make_key, 'modelKey', model_key, 'version', version)`;
+    'instantBooking', instant_booking, 'ratingAvg', rating_avg, 'ratingCount', rating_count,
+    'withDriver', false, 'totalMRU', '0'),
+  'number', number, 'makeKey', make_key, 'modelKey', model_key, 'version', version)`;
 
 /** An agency's vehicles mostly have the same terms, and share one copy of them. */
 function listingsOf(rows: Omit<Listing, 'rates'>[]): Listing[] {
   const shared = new Map(rows.map(({ card }) => [JSON.stringify(card.terms), card.terms]));
-  return rows.map(({ card, makeKey, modelKey, version }) => {
+  return rows.map(({ card, number, makeKey, modelKey, version }) => {
     card.terms = shared.get(JSON.stringify(card.terms)) ?? card.terms;
-    return { card, makeKey, modelKey, rates: ratesOf(card), version };
+    return { card, number, makeKey, modelKey, rates: ratesOf(card), version };
   });
 }
 
@@ -77,7 +80,7 @@ async function loadCatalogue(scope: Scope, city: string, earlier?: Promise<Catal
   await nameAgencies(scope, listings);
   return {
     listings,
-    placeById: new Map(listings.map(({ card }, place) => [card.id, place])),
+    placeByNumber: new Map(listings.map(({ number }, place) => [number, place])),
     all: subsetWhere(listings, () => true),
     instant: subsetWhere(listings, ({ card }) => card.instantBooking),
   };

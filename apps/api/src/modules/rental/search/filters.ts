@@ -1,6 +1,6 @@
 import { FILTER_NAMES, type FilterName, type VehicleFilters } from '@intercity/core/contract/rental/search';
 import { UNLIMITED_KM } from '@intercity/core/contract/rental/terms';
-import { pricePerDay } from '@intercity/core/rules/rental/price';
+import { lengthBand, pricePerDay } from '@intercity/core/rules/rental/price';
 import { allowsDriverChoice, takesDriver } from '@intercity/core/rules/rental/rental';
 import type { Availability } from './availability.service';
 import type { Listing } from './catalogue.service';
@@ -44,14 +44,23 @@ const TESTS: { [Name in ListedFilter]: (listing: Listing, wanted: Wanted[Name], 
   maxPrice: (listing, price, pricing) => priceOf(listing, pricing) <= price,
 };
 
+const MOST_REMEMBERED = 1000;
+const remembered = new WeakMap<Listing[], Map<string, Subset>>();
+
+/** What a filter's value lets through holds for as long as the town's vehicles do. */
 export function passing<Name extends ListedFilter>(
   listings: Listing[],
   name: Name,
   wanted: Wanted[Name],
   pricing: Pricing,
 ): Subset {
-  const test = TESTS[name];
-  return subsetWhere(listings, (listing) => test(listing, wanted, pricing));
+  const known = remembered.get(listings) ?? new Map<string, Subset>();
+  const prices = name.endsWith('Price') ? `${lengthBand(pricing.days)} ${pricing.withDriver ?? false}` : '';
+  const key = `${name} ${prices} ${String(wanted)}`;
+  const subset = known.get(key) ?? subsetWhere(listings, (listing) => TESTS[name](listing, wanted, pricing));
+  if (known.size === MOST_REMEMBERED) known.clear();
+  remembered.set(listings, known.set(key, subset));
+  return subset;
 }
 
 /** The filters in use, each with the vehicles that it lets through. */

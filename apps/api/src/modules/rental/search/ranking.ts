@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
 import type { Availability } from './availability.service';
 import type { Card } from './catalogue.service';
-import { itemsIn, type Subset } from './subset';
+import { isIn, type Subset } from './subset';
 
 interface Rank {
   lead: number;
@@ -32,17 +32,15 @@ function compareRanks(first: Rank, second: Rank): number {
   return first.lead - second.lead || first.total - second.total || byText(first.id, second.id);
 }
 
-/** The first `count`, in order, without sorting a whole town for one page. */
-function leading<Ranked extends Rank>(ranks: Ranked[], count: number): Ranked[] {
-  if (ranks.length <= count) return ranks.sort(compareRanks);
-  const best: Ranked[] = [];
-  for (const rank of ranks) {
-    let place = best.length;
-    for (let worse = best[place - 1]; worse && compareRanks(rank, worse) < 0; worse = best[--place - 1])
-      if (place < count) best[place] = worse;
-    if (place < count) best[place] = rank;
+/** Keeps the first `count` in order, without sorting a whole town for one page. */
+function keepIfLeading<Ranked extends Rank>(best: Ranked[], rank: Ranked, count: number): void {
+  let place = best.length;
+  for (; place > 0; place--) {
+    const other = best[place - 1];
+    if (!other || compareRanks(rank, other) >= 0) break;
+    if (place < count) best[place] = other;
   }
-  return best;
+  if (place < count) best[place] = rank;
 }
 
 const numberText = z.string().transform(Number).pipe(z.number());
@@ -54,25 +52,31 @@ function rankAt(cursor: string, sort: VehicleSort): Rank {
 
 /** The cursor is a place in the order, not an offset, so vehicles taken or freed meanwhile shift nothing. */
 export function pageOfOffers(
-  { catalogue, days, overdueIds }: Availability,
+  { catalogue, days, instant }: Availability,
   found: Subset,
   { sort, withDriver: wish, limit, cursor }: Ordering,
 ): Page<VehicleOffer> {
   const after = cursor === undefined ? undefined : rankAt(cursor, sort);
   const leadOf = LEADS[sort];
-  const ranks = itemsIn(found, catalogue.listings).map(({ card, rates }) => ({
-    lead: leadOf(card),
-    total: rentalTotal(rates, days, takesDriver(card, wish)),
-    id: card.id,
-    card,
-  }));
-  const best = leading(after ? ranks.filter((rank) => compareRanks(rank, after) > 0) : ranks, limit + 1);
+  const best: (Rank & { card: Card; place: number })[] = [];
+  catalogue.listings.forEach((listing, place) => {
+    if (!isIn(found, place)) return;
+    const { card, rates } = listing;
+    const rank = {
+      lead: leadOf(card),
+      total: rentalTotal(rates, days, takesDriver(card, wish)),
+      id: card.id,
+      card,
+      place,
+    };
+    if (!after || compareRanks(rank, after) > 0) keepIfLeading(best, rank, limit + 1);
+  });
   const { items, nextCursor } = pageFrom(best, limit, (rank) => [sort, rank.lead, rank.total, rank.id]);
   return {
     nextCursor,
-    items: items.map(({ card, total }) => ({
+    items: items.map(({ card, total, place }) => ({
       ...card,
-      instantBooking: card.instantBooking && !overdueIds.includes(card.id),
+      instantBooking: isIn(instant, place),
       withDriver: takesDriver(card, wish),
       totalMRU: String(total),
     })),

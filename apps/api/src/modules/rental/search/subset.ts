@@ -6,21 +6,22 @@ const WORD_BITS = 30;
 const wordOf = (place: number): number => Math.floor(place / WORD_BITS);
 const bitOf = (place: number): number => 1 << (place % WORD_BITS);
 
-/** The items at these places of a list of this length. */
-export function subsetAt(length: number, places: readonly number[]): Subset {
-  const subset = new Array<number>(Math.ceil(length / WORD_BITS)).fill(0);
-  for (const place of places) subset[wordOf(place)] = (subset[wordOf(place)] ?? 0) | bitOf(place);
-  return subset;
+export function emptySubset(length: number): Subset {
+  return new Array<number>(Math.ceil(length / WORD_BITS)).fill(0);
+}
+
+export function addTo(subset: Subset, place: number): void {
+  subset[wordOf(place)] = (subset[wordOf(place)] ?? 0) | bitOf(place);
+}
+
+export function isIn(subset: Subset, place: number): boolean {
+  return ((subset[wordOf(place)] ?? 0) & bitOf(place)) !== 0;
 }
 
 export function subsetWhere<Item>(items: readonly Item[], test: (item: Item) => boolean): Subset {
-  const places: number[] = [];
-  items.forEach((item, place) => test(item) && places.push(place));
-  return subsetAt(items.length, places);
-}
-
-export function itemsIn<Item>(subset: Subset, items: readonly Item[]): Item[] {
-  return items.filter((_, place) => (subset[wordOf(place)] ?? 0) & bitOf(place));
+  const subset = emptySubset(items.length);
+  items.forEach((item, place) => test(item) && addTo(subset, place));
+  return subset;
 }
 
 export function intersection(first: Subset, second: Subset): Subset {
