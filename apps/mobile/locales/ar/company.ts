@@ -14,7 +14,7 @@ export const company: Arabic<typeof english> = {
       manager: 'ويدير أيضًا الرحلات والأسعار والفريق ويرى الإيرادات',
     },
     agency: {
-      driver: 'يرى عمليات التسليم والإرجاع لليوم',
+      driver: 'عضو في الفريق، دون اطلاع على الإيجارات',
       clerk: 'ويرد أيضًا على الطلبات ويسلّم المركبات',
       manager: 'ويدير أيضًا المركبات والأسعار والفريق ويرى الإيرادات',
     },
@@ -127,6 +127,10 @@ export const company: Arabic<typeof english> = {
         delay: 'إعلان تأخير',
         withdraw_seats: 'رُد الثمن لضيق المركبة',
         cancel: 'إلغاء الرحلة',
+      },
+      ticket: {
+        unboard: 'أُلغي الصعود',
+        withdraw: 'سُحب المقعد',
       },
       counter_sale: {
         create: 'بيع',

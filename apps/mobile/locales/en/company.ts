@@ -11,7 +11,7 @@ export const company = {
       manager: 'Also sets trips, prices and the team, and sees the money',
     },
     agency: {
-      driver: 'Sees the day’s pick-ups and returns',
+      driver: 'Is on the team, with no access to rentals',
       clerk: 'Also answers requests and hands vehicles over',
       manager: 'Also sets vehicles, prices and the team, and sees the money',
     },
@@ -124,6 +124,10 @@ export const company = {
         delay: 'Delay announced',
         withdraw_seats: 'Refunded: vehicle too small',
         cancel: 'Trip cancelled',
+      },
+      ticket: {
+        unboard: 'Boarding undone',
+        withdraw: 'Seat withdrawn',
       },
       counter_sale: {
         create: 'Sale',

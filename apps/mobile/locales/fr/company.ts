@@ -14,7 +14,7 @@ export const company: French<typeof english> = {
       manager: 'En plus : gère les trajets, les prix et l’équipe, et voit les recettes',
     },
     agency: {
-      driver: 'Voit les départs et les retours du jour',
+      driver: 'Fait partie de l’équipe, sans accès aux locations',
       clerk: 'En plus : répond aux demandes et remet les véhicules',
       manager: 'En plus : gère les véhicules, les prix et l’équipe, et voit les recettes',
     },
@@ -128,6 +128,10 @@ export const company: French<typeof english> = {
         delay: 'Retard annoncé',
         withdraw_seats: 'Remboursé faute de place',
         cancel: 'Trajet annulé',
+      },
+      ticket: {
+        unboard: 'Embarquement annulé',
+        withdraw: 'Place retirée',
       },
       counter_sale: {
         create: 'Vente',

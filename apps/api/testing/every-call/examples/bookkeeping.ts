@@ -3,9 +3,10 @@ import { getMoney, getStatement, listTakings } from '@intercity/core/contract/sa
 import { dayOf, MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { example, onRecord, type Example } from '../example';
 
-// Each company gets an answer, from its own records alone.
 export const BOOKKEEPING_EXAMPLES: Example[] = [
-  ...onRecord('trip', 'anyone', [listStaffActions]),
+  ...onRecord('trip', ['carrier'], [listStaffActions]),
+  ...onRecord('vehicle', ['agency'], [listStaffActions]),
+  ...onRecord('request', ['agency'], [listStaffActions]),
   ...[getMoney, listTakings, getStatement].map((call) =>
     example(call, 'anyone', async (scene) => {
       await scene.ticket();

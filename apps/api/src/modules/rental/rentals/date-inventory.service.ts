@@ -77,9 +77,9 @@ export const dateInventory: Inventory = {
     await tellRenter(tx, order, 'confirmed');
     if (order.userId) await tellAgency(tx, order, 'paid');
   },
-  describe: ({ db }, ids) =>
+  describe: ({ db }, agencyId, ids) =>
     db.many<Source>(
-      `SELECT 'vehicle' AS kind, id, concat_ws(' ', make, model, year) AS name, plate FROM vehicles WHERE id = ANY($1)`,
-      [ids],
+      `SELECT 'vehicle' AS kind, id, concat_ws(' ', make, model, year) AS name, plate FROM vehicles WHERE id = ANY($1) AND agency_id = $2`,
+      [ids, agencyId],
     ),
 };

@@ -3,19 +3,26 @@ import type { StaffAction } from '@intercity/core/contract/sales/history';
 import { z } from 'zod';
 import type { Scope } from '../../../context';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
+import { found } from '../../../refusal';
 import { staffName } from '../../identity';
+import { sourcesOf } from '../money/money.service';
 
 const entryKey = z.tuple([z.string().regex(/^\d{1,15}$/)]);
 
 /** Scans are left out: the manifest has them, and they would bury the rest. */
 export async function staffActionsOn(
-  { db }: Scope,
+  scope: Scope,
   organizationId: string,
   recordId: string,
   { limit, cursor }: PageRequest,
 ): Promise<Page<StaffAction>> {
+  const order = await scope.db.maybe(`SELECT 1 FROM orders WHERE id = $1 AND organization_id = $2`, [
+    recordId,
+    organizationId,
+  ]);
+  found(order ?? (await sourcesOf(scope, organizationId, [recordId])).get(recordId));
   const [before = null] = cursor ? readCursor(cursor, entryKey) : [];
-  const actions = await db.many<StaffAction>(
+  const actions = await scope.db.many<StaffAction>(
     `SELECT a.id::text, a.action, a.created_at AS at, ${staffName('a.actor_id')} AS by,
             CASE jsonb_typeof(a.details -> 'seats') WHEN 'array' THEN a.details -> 'seats' ELSE '[]' END AS seats,
             a.details ->> 'totalMRU' AS total_mru

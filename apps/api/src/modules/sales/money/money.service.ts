@@ -58,10 +58,10 @@ export async function readMoney(scope: Scope, organizationId: string, period: Da
   };
 }
 
-/** These trips and vehicles, by id. */
-export async function sourcesOf(scope: Scope, ids: string[]): Promise<Map<string, Source>> {
+/** The company's trips and vehicles among these, by id. */
+export async function sourcesOf(scope: Scope, organizationId: string, ids: string[]): Promise<Map<string, Source>> {
   const sources = await Promise.all(
-    Object.values(scope.inventories).map((inventory) => inventory.describe(scope, ids)),
+    Object.values(scope.inventories).map((inventory) => inventory.describe(scope, organizationId, ids)),
   );
   return new Map(sources.flat().map((source) => [source.id, source]));
 }
@@ -81,6 +81,7 @@ export async function takingsBySource(
   const { items, nextCursor } = pageFrom(rows, query.limit, (row) => [netTakings(row), row.id]);
   const sources = await sourcesOf(
     scope,
+    organizationId,
     items.map(({ id }) => id),
   );
   return {

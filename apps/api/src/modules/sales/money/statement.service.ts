@@ -77,7 +77,7 @@ export async function writeCompanyStatement(
   let totals = AMOUNTS.map(() => '0');
   for (const week of weeks) {
     const lines = await scope.db.many<Line>(SELECT_LINES, periodValues(orgId, week));
-    const sources = await sourcesOf(scope, [...new Set(lines.flatMap(({ inventoryId }) => inventoryId ?? []))]);
+    const sources = await sourcesOf(scope, orgId, [...new Set(lines.flatMap(({ inventoryId }) => inventoryId ?? []))]);
     parts.push(
       csvOf(
         lines.map((line) => cellsOf(line, sources.get(line.inventoryId ?? ''), lang)),

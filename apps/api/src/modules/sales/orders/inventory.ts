@@ -13,8 +13,8 @@ export interface Inventory {
   retake(tx: Tx, order: StoredOrder): Promise<boolean>;
   /** The order has just been paid. */
   confirm(tx: Tx, order: StoredOrder): Promise<void>;
-  /** Names the trips or vehicles among these ids, for a company's accounts. */
-  describe(scope: Scope, ids: string[]): Promise<Source[]>;
+  /** Names a company's own trips or vehicles among these ids. */
+  describe(scope: Scope, organizationId: string, ids: string[]): Promise<Source[]>;
   seatsByDay?(scope: Scope, organizationId: string, start: Instant, end: Instant): Promise<SeatsOfDay[]>;
 }
 

@@ -2,8 +2,11 @@ import type { SeatsOfDay, Source } from '@intercity/core/contract/sales/money';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope } from '../../../context';
 
-export function describeTrips({ db }: Scope, ids: string[]): Promise<Source[]> {
-  return db.many(`SELECT 'trip' AS kind, id, origin_city, dest_city, depart_at FROM trips WHERE id = ANY($1)`, [ids]);
+export function describeTrips({ db }: Scope, carrierId: string, ids: string[]): Promise<Source[]> {
+  return db.many(
+    `SELECT 'trip' AS kind, id, origin_city, dest_city, depart_at FROM trips WHERE id = ANY($1) AND carrier_id = $2`,
+    [ids, carrierId],
+  );
 }
 
 export function seatsByDay({ db }: Scope, carrierId: string, start: Instant, end: Instant): Promise<SeatsOfDay[]> {
