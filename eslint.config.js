@@ -35,6 +35,15 @@ export default defineConfig(
           selector: 'ImportDeclaration[source.value="zod"][importKind="value"] > ImportSpecifier',
           message: "Keep schemas in core, and write `import * as z from 'zod'` there.",
         },
+        {
+          selector:
+            ':not(ImportSpecifier, FunctionDeclaration, JSXExpressionContainer) > Identifier[name="reloadScreen"]',
+          message: 'This is for pull to refresh. A write names what it changes: `updates`, `invalidates` or `changes`.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name="PanResponder"]',
+          message: 'A ScrollView on Android takes its drags. Use react-native-gesture-handler.',
+        },
       ],
     },
   },

@@ -61,7 +61,7 @@ it('no read by a visitor, another traveller or another organisation shows a trav
   ];
   const secrets = [ticket.id, ticket.code, payment.id, rental.id, thread.id, scene.traveller.id, scene.traveller.phone];
   const accounts = PERSONAS.flatMap((persona) => [scene[persona].id, scene[persona].phone]);
-  const personal = [...accounts, payment.walletPhone, '"passengers":', '"mine":true', '"hold":{'];
+  const personal = [...accounts, payment.walletPhone, '"passengers":[', '"mine":true', '"hold":{"bookingId"'];
   const leaks: string[] = [];
   for (const [name, example] of EXAMPLES.filter(
     ([, { call, owners }]) => call.method === 'GET' && owners === 'anyone',

@@ -30,6 +30,13 @@ const screens = Object.entries(
   ]),
 ).map(([path, load]) => [path, { default: onDemand(() => withItsWords(load)) }] as const);
 
+const ON_THE_WAY_TO_A_PURCHASE = /traveller\/(trips\/(index|compare|.*seats)|checkout|ticket|vehicles\/.*index)/;
+
+/** One at a time, so that a tap never waits for more than one. */
+export async function prepareCoreScreens(): Promise<void> {
+  for (const [path, screen] of screens) if (ON_THE_WAY_TO_A_PURCHASE.test(path)) await screen.default.preload();
+}
+
 const files = new Map(
   [...Object.entries(framing), ...screens].map(([path, file]) => [path.replace('../app', '.'), file]),
 );

@@ -69,7 +69,7 @@ export function useApiQuery<C extends Call>(
   return useQuery<ResponseOf<C>>({
     ...useReadOptions(options),
     queryKey: keyOf(call, request),
-    queryFn: ({ signal }) => api(call, request, { signal, conditional: poll !== undefined }),
+    queryFn: ({ signal }) => api(call, request, { signal, conditional: true }),
     refetchInterval: typeof poll === 'function' ? ({ state }) => poll(state.data) : poll,
   });
 }

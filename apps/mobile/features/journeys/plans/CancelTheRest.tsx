@@ -12,8 +12,8 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/Toast';
 import { subjectTitle } from '@/features/sales';
-import { reloadScreen } from '@/lib/api/cache';
-import { api } from '@/lib/api/client';
+import { announce } from '@/lib/api/changes';
+import { write } from '@/lib/api/write';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -76,13 +76,13 @@ export function CancelTheRest({ orders }: { orders: AnyOrder[] }): ReactNode {
   const cancel = useMutation({
     async mutationFn() {
       for (const { order, refundMRU } of refunds)
-        await api(CANCEL_CALLS[order.kind], { params: { id: order.id }, body: { expectedRefundMRU: refundMRU } });
+        await write(CANCEL_CALLS[order.kind], { params: { id: order.id }, body: { expectedRefundMRU: refundMRU } });
     },
     onSuccess() {
       setOpen(false);
       toast(t('journey.rest.done'));
     },
-    onSettled: reloadScreen,
+    onSettled: () => announce('orders', 'payments', 'points'),
   });
   if (refunds.length === 0) return null;
   const label = t('journey.rest.action', { count: refunds.length });
