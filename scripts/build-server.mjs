@@ -10,7 +10,10 @@ const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'ut
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: { intercity: 'apps/api/src/cli.ts' },
+  entryPoints: {
+    intercity: 'apps/api/src/cli.ts',
+    'encoder-process': 'apps/api/src/modules/identity/photos/encoder-process.js',
+  },
   outdir,
   bundle: true,
   // Each command loads only its own part, so `serve` never loads the demo.

@@ -82,9 +82,10 @@ async function nameOfCall(argument: ts.Node): Promise<string> {
 }
 
 const entries: [string, string[]][] = [];
-for (const route of everything.filter(ts.isCallExpression))
-  if (route.expression.getText() === 'route')
-    entries.push([await nameOfCall(route.arguments[0]!), codesReachedFrom(route)]);
+for (const route of everything.filter(ts.isCallExpression)) {
+  const [call] = route.arguments;
+  if (call && route.expression.getText() === 'route') entries.push([await nameOfCall(call), codesReachedFrom(route)]);
+}
 const list = Object.fromEntries(entries.sort(([first], [second]) => first.localeCompare(second, 'en')));
 
 if (!process.argv.includes('--check'))

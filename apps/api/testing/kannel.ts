@@ -1,12 +1,14 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { freePort } from './cluster';
+import { manualBlock } from './manual';
 
+const PASSWORD = 'p&ss $word';
 // Where Debian's kannel and kannel-extras put them.
 const [BEARERBOX, SMSBOX, FAKE_CENTRE] = ['/usr/sbin/bearerbox', '/usr/sbin/smsbox', '/usr/lib/kannel/test/fakesmsc'];
 export const hasKannel = [BEARERBOX, SMSBOX, FAKE_CENTRE].every((program) => existsSync(program));
@@ -15,34 +17,20 @@ export interface Kannel {
   settings: Record<'KANNEL_URL' | 'KANNEL_USERNAME' | 'KANNEL_PASSWORD' | 'SMS_SENDER', string>;
   /** What reached the SMS centre. A long message comes as numbered parts, in any order. */
   delivered: { from: string; to: string; coding: string; text: string; part?: number; parts?: number }[];
+  /** Cuts the link to the SMS centre during `work`, and then kills Kannel and starts it again. */
+  crashAfterOutage(work: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
-function configuration([admin, boxes, centre, sending]: number[]): string {
-  return `
-group = core
-admin-port = ${String(admin)}
-admin-interface = 127.0.0.1
-admin-password = unused
-smsbox-port = ${String(boxes)}
-smsbox-interface = 127.0.0.1
-
+/** The manual's file, with a fake SMS centre for the mobile network. */
+function configuration([admin, boxes, centre, sending]: [number, number, number, number], queue: string): string {
+  const replacements = { 13000: admin, 13001: boxes, 13013: sending, '/var/spool/kannel': queue, '…': PASSWORD };
+  return `${manualBlock('wallets-and-sms.md', '# /etc/kannel/', replacements)}
 group = smsc
 smsc = fake
-port = ${String(centre)}
+port = ${centre}
 our-host = 127.0.0.1
 connect-allow-ip = 127.0.0.1
-
-group = smsbox
-bearerbox-host = 127.0.0.1
-sendsms-interface = 127.0.0.1
-sendsms-port = ${String(sending)}
-
-group = sendsms-user
-username = intercity
-password = "p&ss word"
-max-messages = 6
-concatenation = true
 `;
 }
 
@@ -67,7 +55,8 @@ export async function startKannel(): Promise<Kannel> {
   const folder = await mkdtemp(join(tmpdir(), 'intercity-kannel-'));
   const file = join(folder, 'kannel.conf');
   const ports = await Promise.all([freePort(), freePort(), freePort(), freePort()]);
-  await writeFile(file, configuration(ports));
+  await mkdir(join(folder, 'queue'));
+  await writeFile(file, configuration(ports, join(folder, 'queue')));
   const delivered: Kannel['delivered'] = [];
   const children: ChildProcess[] = [];
 
@@ -86,23 +75,37 @@ export async function startKannel(): Promise<Kannel> {
     });
   }
 
-  await start(BEARERBOX, [file], [/entering mainloop/]);
-  await start(
-    FAKE_CENTRE,
-    ['-H', '127.0.0.1', '-r', String(ports[2]), '-m', '0', '1 2 text unused'],
-    [/fakesmsc starting/],
-  );
-  await start(SMSBOX, [file], [/Connected to bearerbox/]);
+  async function startAll(): Promise<void> {
+    await start(BEARERBOX, [file], [/entering mainloop/]);
+    await start(
+      FAKE_CENTRE,
+      ['-H', '127.0.0.1', '-r', String(ports[2]), '-m', '0', '1 2 text unused'],
+      [/fakesmsc starting/],
+    );
+    await start(SMSBOX, [file], [/Connected to bearerbox/]);
+  }
+  async function kill(...programs: string[]): Promise<void> {
+    const chosen = children.filter(({ spawnfile }) => programs.includes(spawnfile));
+    await Promise.all(chosen.map(async (child) => child.kill('SIGKILL') && once(child, 'exit')));
+  }
+
+  await startAll();
   return {
     settings: {
       KANNEL_URL: `http://127.0.0.1:${ports[3]}`,
       KANNEL_USERNAME: 'intercity',
-      KANNEL_PASSWORD: 'p&ss word',
+      KANNEL_PASSWORD: PASSWORD,
       SMS_SENDER: 'Intercity',
     },
     delivered,
+    async crashAfterOutage(work) {
+      await kill(FAKE_CENTRE);
+      await work();
+      await kill(BEARERBOX, SMSBOX);
+      await startAll();
+    },
     async stop() {
-      await Promise.all(children.map(async (child) => child.kill('SIGKILL') && once(child, 'exit')));
+      await kill(BEARERBOX, SMSBOX, FAKE_CENTRE);
       await rm(folder, { recursive: true });
     },
   };

@@ -48,7 +48,7 @@ export async function startProgram(
   const folder = await mkdtemp(join(tmpdir(), `intercity-${name}-`));
   // Started as root, some become another user.
   await chmod(folder, 0o755);
-  const child = spawn(findProgram(name)!, prepare(folder), { cwd: folder, stdio: ['ignore', 'ignore', 'pipe'] });
+  const child = spawn(findProgram(name) ?? name, prepare(folder), { cwd: folder, stdio: ['ignore', 'ignore', 'pipe'] });
   const ended = once(child, 'close');
   let output = '';
   child.stderr.setEncoding('utf8').on('data', (text: string) => (output += text));

@@ -11,7 +11,7 @@ export async function startSeaweedFs(): Promise<{ settings: Record<string, strin
   const ports: Record<string, number> = {};
   for (const part of ['master', 'volume', 'filer', 's3'])
     for (const flag of [`-${part}.port`, `-${part}.port.grpc`]) ports[flag] = await freePort();
-  const { stop } = await startProgram('weed', ports['-s3.port']!, (folder) => {
+  const { stop } = await startProgram('weed', Number(ports['-s3.port']), (folder) => {
     const identity = {
       name: 'api',
       credentials: [{ accessKey: ACCESS_KEY, secretKey: SECRET_KEY }],

@@ -40,7 +40,7 @@ export function dispatch(context: Context, route: Route, limits?: RateLimits): R
       query: call.query && validated(call.query, withoutBlanks(request.query)),
       body: call.body && validated(call.body, request.body ?? {}),
     };
-    const handle = async (file?: Buffer): Promise<unknown> =>
+    const handle = (file?: Buffer): unknown =>
       key
         ? handleOnce(context, route, { ...incoming, file }, key)
         : route.handle(context, { ...incoming, file } as never);

@@ -10,7 +10,7 @@ const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 10_000 };
 
 // With three of anyone's uploads at most in the common line, the next person never waits behind a whole album.
-const ownUploads = turnsAt('one user’s uploads', { atOnce: 3, longest: 24, waitMs: 45_000 });
+const ownUploads = turnsAt('one user’s uploads', { atOnce: 3, longest: 24, waitMs: 80_000 });
 const encoder = turnsAt('the photo encoder', { atOnce: 1, longest: 40, waitMs: 20_000 });
 
 function receive(field: string, folder: string, request: Request, response: Response): Promise<string> {
@@ -28,10 +28,10 @@ function receive(field: string, folder: string, request: Request, response: Resp
 }
 
 /** A file waits on disk, however slowly it arrives, and only one at a time is in memory. */
-export function withUpload<Result>(
+export function withUpload(
   { field, userId, request, response }: { field: string; userId: string; request: Request; response: Response },
-  handle: (file: Buffer) => Promise<Result>,
-): Promise<Result> {
+  handle: (file: Buffer) => unknown,
+): Promise<unknown> {
   return ownUploads.take(userId, async () => {
     const folder = await mkdtemp(join(tmpdir(), 'intercity-upload-'));
     try {

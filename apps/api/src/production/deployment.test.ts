@@ -145,11 +145,16 @@ describe.skipIf(!binaries || !hasKannel || !hasPrograms('nginx', 'openssl', 'pgb
       expect(await everything(clientOf(url, traveller.accessToken, THROUGH_PROXY))).toEqual(before.answers);
     });
 
-    it('keep the wallets’ secret paths out of nginx’s log while the API is down', async () => {
+    it('keep secret paths and queries out of nginx’s log while the API is down', async () => {
       await server.stop();
-      for (const path of ['/wallets/click/notifications/the-secret?mobile=36123456', '/pay/1/the-secret', '/cities'])
+      for (const path of [
+        '/wallets/click/notifications/the-secret?mobile=36123456',
+        '/pay/1/the-secret',
+        '/cities?q=the-secret',
+        '/health',
+      ])
         expect((await fetch(nginx.url + path)).status).toBe(502);
-      await expect.poll(nginx.output).toContain('/cities');
+      await expect.poll(nginx.output).toContain('/health');
       expect(nginx.output()).not.toContain('the-secret');
     });
   },

@@ -24,7 +24,6 @@ const key = z
 const productionSettings = commonSettings
   .extend({
     DATABASE_URL: databaseUrl,
-    DATA_DIR: z.string().optional(),
     TOKEN_KEY: key,
     DATA_KEY: key,
     TICKET_KEY: key,
@@ -44,7 +43,7 @@ async function refuseChangedKeys(db: Sql, keys: Keys): Promise<void> {
 }
 
 export async function startProduction(variables: NodeJS.ProcessEnv): Promise<RunningServer> {
-  const folderSettings = z.object(variables.S3_URL ? {} : { DATA_DIR: z.string() });
+  const folderSettings = z.object({ DATA_DIR: variables.S3_URL ? z.string().default('') : z.string() });
   const settings = readSettings(productionSettings.and(folderSettings), variables);
   const log = createLogger(settings.LOG_LEVEL ?? 'info');
   const keys = await loadKeys({
@@ -64,7 +63,7 @@ export async function startProduction(variables: NodeJS.ProcessEnv): Promise<Run
       wallets: configuredWallets(settings),
       sms: kannelGateway(settings),
       signInCodes: smsCodes,
-      photoFiles: configuredBucket(settings) ?? photoFolder(await openDataFolder(settings.DATA_DIR!)),
+      photoFiles: configuredBucket(settings) ?? photoFolder(await openDataFolder(settings.DATA_DIR)),
       rateLimits: true,
       log,
     },

@@ -11,7 +11,7 @@ export const requiredBucketSettings = z.object({
     .transform((url) => url.replace(/\/+$/, '')),
   S3_ACCESS_KEY_ID: z.string(),
   S3_SECRET_ACCESS_KEY: z.string(),
-  S3_REGION: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
 });
 
 /** Join it to the other settings with `.and()`. Once one of the three is given, all are needed. */
@@ -25,7 +25,6 @@ export const bucketSettings = requiredBucketSettings.partial().superRefine(
 );
 
 export function configuredBucket(settings: z.output<typeof bucketSettings>): FileStore | undefined {
-  const { S3_URL: url, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
-  if (!url || !accessKeyId || !secretAccessKey) return undefined;
-  return s3Bucket({ url, accessKeyId, secretAccessKey, region: settings.S3_REGION ?? 'us-east-1' });
+  const complete = requiredBucketSettings.safeParse(settings).data;
+  return complete && s3Bucket(complete);
 }

@@ -19,6 +19,11 @@ const upload = async () => agency.call(uploadVehiclePhoto, { file: await sampleP
 const open = (params: { id: string }) => api.anonymous.attempt(getVehiclePhoto, { params, query: {} });
 const inFolder = () => readdirSync(join(api.dataDir, 'photos'));
 
+it('half a bucket’s settings are refused by name, and a bucket needs no folder', async () => {
+  const { output } = await intercity.run({ S3_URL: 'http://127.0.0.1/photos' }, 'serve');
+  expect(output.match(/S3_\w+|DATA_DIR/g)).toEqual(['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']);
+});
+
 describe.skipIf(!hasPrograms('weed'))('with SeaweedFS for a bucket', () => {
   let store;
   beforeAll(async () => void (store = await startSeaweedFs()));

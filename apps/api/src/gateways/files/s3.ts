@@ -5,21 +5,27 @@ import type { FileStore } from './file-store';
 
 const TIMEOUT_MS = 10_000;
 
-export interface Bucket {
+interface BucketSettings {
   /** With the bucket's name in its host or its path. */
-  url: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
+  S3_URL: string;
+  S3_REGION: string;
+  S3_ACCESS_KEY_ID: string;
+  S3_SECRET_ACCESS_KEY: string;
 }
 
 /** A private bucket of any S3-compatible store. */
-export function s3Bucket({ url, ...account }: Bucket): FileStore {
-  const client = new AwsClient({ ...account, service: 's3', retries: 2 });
+export function s3Bucket(settings: BucketSettings): FileStore {
+  const client = new AwsClient({
+    region: settings.S3_REGION,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    service: 's3',
+    retries: 2,
+  });
 
   async function call(method: string, name: string, bytes?: Buffer): Promise<Buffer | undefined> {
     const { ok, status, answer } = await client
-      .fetch(`${url}/${name}`, {
+      .fetch(`${settings.S3_URL}/${name}`, {
         method,
         body: bytes && new Uint8Array(bytes),
         // The store then refuses bytes that were changed on the way.

@@ -54,7 +54,7 @@ export async function readPhoto(scope: Scope, photoId: string, size: PhotoSize):
 
 export async function readPublicPhoto(scope: Scope, photoId: string, size: PhotoSize): Promise<Buffer> {
   found(
-    await scope.db.maybe(
+    await scope.db.maybe<{ id: string }>(
       `SELECT id FROM photos WHERE id = $1 AND agency_id IS NOT NULL AND NOT is_private AND (was_used AND uses = 0) IS NOT TRUE`,
       [photoId],
     ),

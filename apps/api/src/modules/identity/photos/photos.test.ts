@@ -84,13 +84,16 @@ it('refuses whatever is not a whole photo of a sane size, and stores nothing', a
   expect(await storedFiles()).toEqual(before);
 });
 
-it('refuses, by its header alone, an interlaced 16-bit PNG that would not fit in memory', async () => {
-  const png = await plain(80, 80).toColourspace('rgb16').png({ progressive: true }).toBuffer();
-  expect((await upload(png)).status).toBe(201);
-  for (const sizeAt of [16, 20]) png.writeUInt32BE(8000, sizeAt);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  expect(await upload(png)).toMatchObject({ code: 'photo_too_many_pixels', details: { maxPixels: 13_333_333 } });
-});
+it.each([true, false])(
+  'refuses, by its header alone, a 16-bit PNG that would not fit in memory (interlaced: %s)',
+  async (progressive) => {
+    const png = await plain(80, 80).toColourspace('rgb16').png({ progressive }).toBuffer();
+    expect((await upload(png)).status).toBe(201);
+    for (const sizeAt of [16, 20]) png.writeUInt32BE(8000, sizeAt);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    expect(await upload(png)).toMatchObject({ code: 'photo_too_many_pixels', details: { maxPixels: 8_333_333 } });
+  },
+);
 
 it("lets a vehicle show only its own agency's uploads", async () => {
   const { id: own } = (await upload(jpeg)).body;

@@ -34,7 +34,7 @@ export async function readThread({ db }: Scope, threadId: string, authorId?: str
 
 export async function readThreadPhoto(scope: Scope, reader: Caller, photoId: string, size: PhotoSize): Promise<Buffer> {
   found(
-    await scope.db.maybe(
+    await scope.db.maybe<{ id: string }>(
       `SELECT id FROM photos WHERE id = $1 AND (user_id = $2 OR ($3 AND EXISTS (SELECT FROM support_messages WHERE photo_id = $1)))`,
       [photoId, reader.id, reader.roles.includes('support')],
     ),
