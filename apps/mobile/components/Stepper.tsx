@@ -39,15 +39,7 @@ export function Stepper({ label, hint, onHint, value, min, max, onChange }: Prop
   );
   return (
     <Inline gap="xs">
-      <Stack grow>
-        {onHint ? (
-          <Touchable aria-label={hint} onPress={onHint}>
-            {name}
-          </Touchable>
-        ) : (
-          name
-        )}
-      </Stack>
+      <Stack grow>{onHint ? <Touchable onPress={onHint}>{name}</Touchable> : name}</Stack>
       <IconButton
         icon={Minus}
         variant={variant}
