@@ -29,12 +29,13 @@ export const TIMETABLE_EXAMPLES: Example[] = [
   ...onRecord('trip', ['carrier'], [getCarrierTrip]),
   ...onRecord('trip', ['carrier'], [cancelTrip]),
   ...onRecord('trip', ['carrier'], [delayTrip], { minutes: 30, reason: 'breakdown', expectedMinutes: 0 }),
-  ...onRecord('trip', ['carrier'], [previewTripEdit, editTrip], {
-    following: true,
-    fareMRU: 600,
-    layout,
-    pickupZone: ZONE,
-  }),
+  ...[previewTripEdit, editTrip].map((call) =>
+    example(call, ['carrier'], async (scene) => {
+      const { id: bookingId, tripId, seats } = await scene.ticket();
+      const refund = seats.map((seat) => ({ bookingId, seat }));
+      return { params: { id: tripId }, body: { following: true, fareMRU: 600, layout, pickupZone: ZONE, refund } };
+    }),
+  ),
   ...onRecord('trip', ['carrier'], [setTripStatus], { status: 'boarding' }),
   example(repeatTrip, ['carrier'], async (scene) => ({
     params: { id: (await scene.trip()).id },

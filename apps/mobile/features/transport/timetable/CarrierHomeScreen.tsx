@@ -12,7 +12,6 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
-import { Chip } from '@/components/Chip';
 import { Empty } from '@/components/Empty';
 import { Inline } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';

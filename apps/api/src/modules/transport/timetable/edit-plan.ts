@@ -94,9 +94,9 @@ function ticketNews(booking: StoredBooking, tickets: Ticket[], was: Trip, leg: T
 
 /** Tickets follow their towns, whatever the numbers of those stops become. */
 function onNewStops(booking: StoredBooking, before: Trip, after: Trip): StoredBooking {
-  const { originCity, destCity } = legOf(booking, before);
+  const { originCity, destCity, departAt } = legOf(booking, before);
   const stretch = findStretch(after, originCity, destCity);
-  if (!stretch) throw new Refusal('towns_locked', { departAt: before.departAt, originCity, destCity });
+  if (!stretch) throw new Refusal('towns_locked', { originCity, destCity, departAt });
   return { ...booking, tickets: booking.tickets.map((ticket) => ({ ...ticket, ...stretch })) };
 }
 

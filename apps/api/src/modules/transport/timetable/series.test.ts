@@ -106,7 +106,7 @@ it('a series edit that one trip’s tickets forbid changes no trip, and names th
   await passengerOn(api, trips[3].id, ['3A'], { origin: 'aleg' });
   expect(await send(editTrip, first, { following: true, stops: [] })).toMatchObject({
     code: 'towns_locked',
-    details: { departAt: trips[3].departAt },
+    details: { originCity: 'aleg', departAt: plusMinutes(trips[3].departAt, 230) },
   });
   expect((await send(getCarrierTrip, first)).body.stops).toEqual(first.stops);
 });

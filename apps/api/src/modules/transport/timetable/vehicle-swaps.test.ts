@@ -88,6 +88,15 @@ it('a vehicle that is too small is refused until staff have chosen enough passen
   await expectSms(api, '+22236000071', 'annule : 6A. Votre remboursement vous attend au guichet');
 });
 
+it('a swap refunds no one for whom there is room, and no passenger of another trip', async () => {
+  const [trip, rivals] = [await publishTrip(carrier), await publishTrip(await api.staff('carrier'))];
+  const passengers = [await passengerOn(api, trip.id, ['3A']), await passengerOn(api, rivals.id, ['3A'])];
+  const refund = passengers.map(({ ticket }) => ({ bookingId: ticket.id, seat: '3A' }));
+  expect((await edit(trip, { layout: MINIBUS, refund })).status).toBe(200);
+  for (const passenger of passengers)
+    expect(await passenger.readTicket()).toMatchObject({ status: 'confirmed', refundedMRU: '0' });
+});
+
 it('a hold is reseated and can still be paid, or gives way to those who have paid', async () => {
   const trip = await publishTrip(carrier);
   const [first, second] = [await api.traveller(), await api.traveller()];

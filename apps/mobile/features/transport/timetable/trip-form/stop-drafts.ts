@@ -94,6 +94,8 @@ export function withStop(draft: RouteDraft, stop: Stop): StopDraft[] {
   const set = stopDraftOf(stop, proposalsFor(draft));
   if (draft.stops.some(({ city }) => city === stop.city))
     return draft.stops.map((other) => (other.city === stop.city ? set : other));
-  const next = servedStops(draft).find(({ afterMin }) => afterMin > stop.afterMin);
+  const listed = listedStops(draft);
+  const previous = listed.map(({ isServed, afterMin }) => isServed && afterMin < stop.afterMin).lastIndexOf(true);
+  const next = listed.slice(previous + 1).find(({ afterMin }) => afterMin > stop.afterMin);
   return inserted(draft.stops, set, ({ city }) => city === next?.city);
 }
