@@ -1,4 +1,5 @@
 import { reminderTime } from '@intercity/core/rules/transport/reminders';
+import { expectedDeparture } from '@intercity/core/rules/transport/stops';
 import { useEffect } from 'react';
 import { useAgenda } from '../plans/agenda';
 import { subjectTitle } from '@/features/sales';
@@ -20,6 +21,7 @@ export function DepartureReminders(): null {
     const now = serverNow();
     const tickets = data.upcoming
       .filter((order) => order.kind === 'booking')
+      .map((booking) => ({ ...booking, startsAt: expectedDeparture(booking.trip) }))
       .filter(({ status, startsAt }) => status === 'confirmed' && startsAt > now);
     void scheduleAlerts(
       tickets.map(({ id, subject, startsAt, seats }) => ({
