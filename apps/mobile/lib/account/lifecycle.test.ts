@@ -7,7 +7,7 @@ import { cacheAnswer, cachedAnswer, keyOf, queryClient } from '../api/cache';
 import { api } from '../api/client';
 import { closeOfflineCache } from '../api/offline-cache';
 import * as transport from '../api/transport';
-import { restoreSession, signIn, signOut } from './lifecycle';
+import { restoreSession, signIn } from './lifecycle';
 import { useSession } from '../session/store';
 
 const ALL = { query: {} };

@@ -19,6 +19,11 @@ async function expectOnScreen(...texts: (string | null | undefined)[]) {
 }
 
 describe('a traveller’s phone from release 0.1.0, offline', () => {
+  test('the payment that was under way reopens, and says not to pay again', async () => {
+    phone.open('/');
+    await expectOnScreen(t('checkout.money.cannotConfirm'));
+  });
+
   test.each(tickets)('the ticket for $seats opens with its QR, its code and its passengers', async (ticket) => {
     phone.open(`/traveller/ticket/${ticket.id}`);
     expect(await screen.findByLabelText(t('ticket.qr'))).toBeOnTheScreen();
@@ -51,6 +56,7 @@ describe('a traveller’s phone from release 0.1.0, offline', () => {
   const journeyId = tickets.find(({ pickupPoint }) => pickupPoint)?.id;
   const threadId = keptAnswers<{ id: string }>(storage, '/threads/:id')[0]?.id;
   test.each([
+    ['the last search', '/traveller', FORMATS.fr.day('2026-12-20')],
     ['the profile', '/traveller/profile', 'Voyageuse Témoin'],
     ['the list of bookings', '/traveller/bookings', 'Nouadhibou'],
     ['the list of payments', '/traveller/payments', money(1671)],

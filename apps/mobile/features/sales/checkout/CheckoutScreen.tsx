@@ -9,7 +9,7 @@ import { announce } from '@/lib/api/changes';
 import { useSecondsLeft } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { MoneyBanner } from '../money/MoneyNotice';
-import { forgetPayment } from '../money/sent-payment';
+import { forgetPayment, useSentPayment } from '../money/sent-payment';
 import type { CheckoutSlots } from './checkout-slots';
 import { CheckoutEnded } from './CheckoutEnded';
 import { ConfirmChange } from './ConfirmChange';
@@ -29,10 +29,11 @@ async function leave(checkout: Checkout, { keepOrder, paidHref }: CheckoutSlots)
   void announce('orders', 'payments', 'points');
 }
 
-function Loading({ query }: { query: Loadable<unknown> }): ReactNode {
+function Loading({ query, children }: { query: Loadable<unknown>; children?: ReactNode }): ReactNode {
   const t = useT();
   return (
     <Screen title={t('checkout.title')}>
+      {children}
       <QueryView query={query}>{() => <SkeletonCards />}</QueryView>
     </Screen>
   );
@@ -82,7 +83,10 @@ function CheckoutStep({ checkout, followed, slots }: Props): ReactNode {
 
 /** The one checkout, for up to five bookings and rentals. Its state is the server's, so reopening it resumes it. */
 export function CheckoutScreen(slots: CheckoutSlots): ReactNode {
-  const followed = useFollowedCheckout(useLocalSearchParams<{ id: string }>().id);
-  if (!followed.data) return <Loading query={followed} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const followed = useFollowedCheckout(id);
+  // An earlier release noted its payment without the orders.
+  const mayBePaid = useSentPayment()?.orderId === id && Boolean(followed.error);
+  if (!followed.data) return <Loading query={followed}>{mayBePaid && <MoneyBanner state="unconfirmed" />}</Loading>;
   return <CheckoutStep checkout={followed.data} followed={followed} slots={slots} />;
 }
