@@ -69,7 +69,7 @@ export function CheckoutEnded({ checkout, payment, Retake }: Props): ReactNode {
       <Button label={t('common.goHome')} onPress={() => router.dismissTo('/traveller')} />
     );
   return (
-    <Screen title={t('checkout.title')} footer={footer}>
+    <Screen compact title={t('checkout.title')} footer={footer}>
       <Empty
         icon={TimerOff}
         tone="warning"

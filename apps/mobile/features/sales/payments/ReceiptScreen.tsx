@@ -88,7 +88,12 @@ export function ReceiptScreen(): ReactNode {
   const query = usePayment(useLocalSearchParams<{ id: string }>().id);
   const { data } = query;
   const share = data && (
-    <IconButton icon={Share2} label={t('common.share')} onPress={() => void shareText(receiptText(data, t, format))} />
+    <IconButton
+      icon={Share2}
+      variant="plain"
+      label={t('common.share')}
+      onPress={() => void shareText(receiptText(data, t, format))}
+    />
   );
   return (
     <Screen compact title={t('checkout.receipt.title')} action={share} onRefresh={query.refetch}>

@@ -12,6 +12,7 @@ import { useWallets } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { useOnline } from '@/lib/online';
+import { useUserIfAny } from '@/lib/session/user';
 import { readTravellers } from '../search/trip-search';
 import { SEAT_ROW_HEIGHT, SeatGrid } from '../seats/SeatGrid';
 import { SeatLegend } from '../seats/SeatLegend';
@@ -39,17 +40,23 @@ interface CabinProps {
 
 function Cabin({ map, partySize, selection, scroller }: CabinProps): ReactNode {
   const t = useT();
-  const { chosen, suggested, checkoutBeingPaid, select, toggle } = selection;
+  const { chosen, suggested, checkoutBeingPaid, select, toggle, whenHeld } = selection;
+  const isVisitor = useUserIfAny() === null;
   const canChoose = useOnline() && !checkoutBeingPaid;
   const gridTop = useRef(0);
   const looks = new Map(map.seats.map((seat) => [seat.code, lookOf(seat, chosen)]));
   const available = [...looks.values()].filter((look) => look === 'free' || look === 'chosen').length;
   const ownsSeats = [...looks.values()].includes('owned');
 
-  const takeSuggested = (): void => {
-    select(suggested);
+  const showSuggested = (): void => {
     const row = Math.min(...suggested.map((seat) => seatPosition(seat).row));
     scroller.current?.scrollTo({ y: gridTop.current + (row - 1) * SEAT_ROW_HEIGHT });
+  };
+  const takeSuggested = (): void => {
+    select(suggested);
+    // A closing sign-in sheet gives the focus back to this button, which would scroll the seats away again.
+    if (isVisitor) void whenHeld(suggested).then((held) => held && showSuggested());
+    else showSuggested();
   };
   return (
     <>

@@ -15,9 +15,9 @@ interface Listener {
 export interface HoldSender {
   wanted: () => string[] | null;
   select: (seats: string[]) => void;
-  hasSent: () => boolean;
-  /** Resolves once the latest selection is answered: true if nothing was refused on the way. */
-  settled: () => Promise<boolean>;
+  hasHeld: () => boolean;
+  /** Resolves once the latest selection is answered: with the hold, or null if anything was refused on the way. */
+  settled: () => Promise<Hold | null>;
 }
 
 const RETRY_DELAYS_MS = [500, 1500, 3000, 6000];
@@ -32,7 +32,8 @@ export function createHoldSender(
   { onWanted, onHeld, onRefused }: Listener,
 ): HoldSender {
   let wanted: string[] | null = null;
-  let sending: Promise<boolean> | undefined;
+  let held: Hold | null = null;
+  let sending = Promise.resolve(true);
 
   function want(seats: string[] | null): void {
     wanted = seats;
@@ -44,7 +45,8 @@ export function createHoldSender(
     let wasGranted = true;
     for (let seats = wanted; seats; seats = wanted) {
       try {
-        onHeld(await api(holdSeats, { body: { ...target, seats } }));
+        held = await api(holdSeats, { body: { ...target, seats } });
+        onHeld(held);
         if (wanted === seats) want(null);
       } catch (error) {
         const delay =
@@ -64,8 +66,8 @@ export function createHoldSender(
 
   return {
     wanted: () => wanted,
-    hasSent: () => sending !== undefined,
-    settled: () => (wanted && sending) ?? Promise.resolve(true),
+    hasHeld: () => held !== null,
+    settled: async () => (!wanted || (await sending) ? held : null),
     select(seats) {
       const isIdle = wanted === null;
       want(seats);

@@ -6,7 +6,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { toast } from '@/components/Toast';
 import { useJourneyLink, useSentPayment } from '@/features/sales';
 import { errorMessage } from '@/lib/api/error-message';
-import { cacheAnswer, cachedAnswer, invalidate, keyOf, queryClient } from '@/lib/api/cache';
+import { cacheAnswer, cachedAnswer, invalidate } from '@/lib/api/cache';
 import { announce } from '@/lib/api/changes';
 import { useNow } from '@/lib/clock';
 import { currentLanguage, translator } from '@/lib/i18n/language';
@@ -60,7 +60,6 @@ function withLost(map: SeatMap, lost: string[]): SeatMap {
 /** Shows at once what a write has told us. A poll that began before it would undo that, and is dropped. */
 function amendMap(leg: Leg, amend: (map: SeatMap) => SeatMap): void {
   const request = legRequest(leg);
-  void queryClient.cancelQueries({ queryKey: keyOf(getSeatMap, request) }, { revert: false, silent: true });
   const map = cachedAnswer(getSeatMap, request);
   if (map) cacheAnswer(getSeatMap, request, amend(map));
 }
@@ -144,8 +143,8 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
     checkoutBeingPaid: sent?.orders.some(({ id }) => id === lastHold?.bookingId) ? sent.orderId : null,
     async whenHeld(seats) {
       // A hold from an earlier visit may be between other stops, or for another purpose.
-      if (!sender.wanted() && !(hold && sender.hasSent())) select(seats);
-      return (await sender.settled()) ? (cachedAnswer(getSeatMap, legRequest(wish))?.hold?.bookingId ?? null) : null;
+      if (!sender.wanted() && !(hold && sender.hasHeld())) select(seats);
+      return (await sender.settled())?.bookingId ?? null;
     },
   };
 }

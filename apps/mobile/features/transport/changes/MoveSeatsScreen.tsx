@@ -1,4 +1,4 @@
-import type { Booking, SeatMap } from '@intercity/core/contract/transport/bookings';
+import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { changeObstacle, isLiveTicket } from '@intercity/core/rules/transport/changes';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -35,13 +35,18 @@ function Mover({ booking }: { booking: Booking }): ReactNode {
     toast(t('ticket.move.done'));
     goBack();
   });
-  const seatOf = (from: string): string => targets[from] ?? from;
+  const stateOf = (code: string): SeatLook =>
+    seats.includes(code) ? 'free' : (map.data?.seats.find((seat) => seat.code === code)?.state ?? 'taken');
+  // A seat that someone else has taken meanwhile is no longer a target.
+  const seatOf = (from: string): string => {
+    const to = targets[from];
+    return to && stateOf(to) === 'free' ? to : from;
+  };
   const moves = seats.flatMap((from) => (seatOf(from) === from ? [] : { from, to: seatOf(from) }));
 
-  const lookOf = ({ seats: all }: SeatMap, code: string): SeatLook => {
+  const lookOf = (code: string): SeatLook => {
     if (code === seatOf(mover)) return 'chosen';
-    if (seats.map(seatOf).includes(code)) return 'owned';
-    return seats.includes(code) ? 'free' : (all.find((seat) => seat.code === code)?.state ?? 'taken');
+    return seats.map(seatOf).includes(code) ? 'owned' : stateOf(code);
   };
   const choose = (code: string): void => {
     move.reset();
@@ -85,7 +90,7 @@ function Mover({ booking }: { booking: Booking }): ReactNode {
       )}
       <SeatLegend looks={seats.length > 1 ? ['free', 'chosen', 'held', 'taken', 'owned'] : undefined} />
       <QueryView query={map}>
-        {(loaded) => <SeatGrid layout={loaded.layout} lookOf={(code) => lookOf(loaded, code)} onPress={choose} />}
+        {(loaded) => <SeatGrid layout={loaded.layout} lookOf={lookOf} onPress={choose} />}
       </QueryView>
     </Screen>
   );
