@@ -27,7 +27,8 @@ const SELECT_LINES = `
   )
   SELECT l.*, o.id AS "order", concat_ws(' ', o.subject->>'originCity', o.subject->>'destCity', o.subject->>'vehicle',
          to_char(o.starts_at, 'YYYY-MM-DD HH24:MI')) AS subject
-  FROM lines l JOIN orders o ON o.id = l.order_id WHERE l.time >= $2 AND l.time < $3 ORDER BY l.time, l.entry DESC, o.id`;
+  FROM lines l JOIN orders o ON o.id = l.order_id WHERE l.time >= $2 AND l.time < $3
+  ORDER BY l.time, l.entry DESC, o.id, l.wallet, l.reference, l.amount`;
 
 function net(takings: Amount, refunds: Amount): (Amount | null)[] {
   return compareAmounts(takings, refunds) >= 0
