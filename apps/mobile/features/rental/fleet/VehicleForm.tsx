@@ -9,7 +9,7 @@ import {
   type Vehicle,
   type VehicleFields,
 } from '@intercity/core/contract/rental/vehicles';
-import { COMMON_MAKES, commonModelsOf } from '@intercity/core/rules/rental/vehicle-names';
+import { COMMON_MAKES, commonModelsOf } from '@intercity/core/rules/vehicle-names';
 import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { FormField } from '@/components/FormField';

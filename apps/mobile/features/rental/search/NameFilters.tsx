@@ -1,5 +1,5 @@
 import type { FacetOption } from '@intercity/core/contract/rental/search';
-import { isSpeltWith } from '@intercity/core/rules/rental/vehicle-names';
+import { isSpeltWith } from '@intercity/core/rules/vehicle-names';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Field } from '@/components/Field';

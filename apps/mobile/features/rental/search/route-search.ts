@@ -8,7 +8,7 @@ import {
   type VehicleSort,
 } from '@intercity/core/contract/rental/search';
 import { readTown } from '@intercity/core/rules/towns';
-import { asFilterValue, readMake, readModel } from '@intercity/core/rules/rental/vehicle-names';
+import { asFilterValue, readMake, readModel } from '@intercity/core/rules/vehicle-names';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWish, type Wish } from '../vehicle/choice';
 import { usePlannedTown } from './town';

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { RentalHandover } from '@/features/rental';
 import { OrderHeading, OrderStatusPill, PriceLines } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
@@ -61,6 +62,7 @@ function OrderDetails({ file }: { file: OrderFile }): ReactNode {
         )}
         <PriceLines lines={file.lines} totalMRU={file.totalMRU} />
       </Card>
+      {file.kind === 'rental' && <RentalHandover rentalId={file.partOf ?? file.id} />}
       {file.payments.length > 0 && (
         <Section title={t('common.tabs.payments')}>
           {file.payments.map((payment) => (

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { readMake, readModel, type VehicleName } from '../../rules/rental/vehicle-names';
+import { readMake, readModel, type VehicleName } from '../../rules/vehicle-names';
 import { defineCall } from '../call';
 import {
   amount,

@@ -5,6 +5,7 @@ import { found, Refusal } from '../../../refusal';
 import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
 import { cancelOrder, endOrder } from '../../sales';
+import { isVehicleOverdue } from '../fleet/blocks.service';
 import { acceptRequest } from '../rentals/acceptance.service';
 import { giveCashBack } from '../rentals/cancellation.service';
 import { readRental } from '../rentals/rental-views.service';
@@ -51,6 +52,8 @@ export const noShow: Step = {
   name: 'no_show',
   isDone: (rental) => rental.noShow,
   async take(tx, rental) {
+    // The renter could not have had it.
+    if (await isVehicleOverdue(tx, rental.inventoryId)) throw new Refusal('vehicle_still_out');
     await tx.db.run(`UPDATE rentals SET no_show = true WHERE id = $1`, [rental.id]);
     await cancelOrder(tx, rental, 'provider', '0');
   },

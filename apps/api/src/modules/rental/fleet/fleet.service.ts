@@ -7,7 +7,7 @@ import {
   type VehicleFields,
 } from '@intercity/core/contract/rental/vehicles';
 import { withTermChanges } from '@intercity/core/rules/rental/terms';
-import { readMake, readModel } from '@intercity/core/rules/rental/vehicle-names';
+import { readMake, readModel } from '@intercity/core/rules/vehicle-names';
 import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { insertRows, updateRow } from '../../../db/rows';

@@ -58,7 +58,7 @@ it('a pick-up opens 24 hours before the start and closes at the end', async () =
   expect(await agency.attempt(pickUpRental, { params })).toMatchObject({ status: 409, code: 'pickup_too_late' });
 });
 
-it('a vehicle is with one renter at a time', async () => {
+it('a vehicle is with one renter at a time, and the one who waits for it is no no-show', async () => {
   const { agency, vehicle, params: first } = await newDeal(api, 'confirmed', { inHours: 3, hours: 2 });
   const params = await rentVehicle(await api.traveller(), agency, vehicle.id, { inHours: 6 });
   expect((await agency.attempt(pickUpRental, { params })).code).toBe('vehicle_promised');
@@ -68,6 +68,7 @@ it('a vehicle is with one renter at a time', async () => {
     code: 'vehicle_still_out',
     details: { rentalId: first.id },
   });
+  expect((await agency.attempt(markNoShow, { params })).code).toBe('vehicle_still_out');
   await agency.call(returnRental, { params: first });
   expect((await agency.call(pickUpRental, { params })).status).toBe('active');
 });

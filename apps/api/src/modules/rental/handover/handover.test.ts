@@ -2,10 +2,12 @@ import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/id
 import { getHandoverPhoto, uploadHandoverPhoto } from '@intercity/core/contract/rental/handover';
 import { pickUpRental, returnRental } from '@intercity/core/contract/rental/rentals';
 import { editVehicle } from '@intercity/core/contract/rental/vehicles';
+import { completeDeletion, requestDeletion } from '@intercity/core/contract/support/deletion';
 import { plusMinutes } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { PHOTO } from '../../../../testing/every-call/scene';
 import { newDeal } from '../../../../testing/rental-deal';
+import { rentalNow } from '../../../../testing/rentals';
 import { startTestApi } from '../../../../testing/test-api';
 
 const api = await startTestApi();
@@ -79,3 +81,25 @@ it.each([uploadHandoverPhoto, uploadVehiclePhoto])(
     expect((await api.anonymous.attempt(getVehiclePhoto, { params: { id } })).status).toBe(404);
   },
 );
+
+it('deleting the renter’s account erases the notes, the destination and the photos, and keeps the readings', async () => {
+  const { agency, renter, params } = await newDeal(api, 'confirmed', {
+    inHours: 3,
+    destination: 'atar',
+    note: 'Ask for me',
+  });
+  const photo = await agency.call(uploadHandoverPhoto, { file: PHOTO });
+  const body = { odometerKm: 100, photos: [photo.id], note: 'Licence seen' };
+  for (const step of [pickUpRental, returnRental]) await agency.call(step, { params, body });
+  await renter.call(requestDeletion);
+  await (await api.agent()).call(completeDeletion, { params: renter });
+  await api.advance(25 * 60);
+  const blank = { odometerKm: 100, photos: [], note: '' };
+  expect(await rentalNow(agency, params)).toMatchObject({
+    destination: null,
+    note: '',
+    pickedUp: blank,
+    returned: blank,
+  });
+  expect(await api.context.photoFiles.read(`${photo.id}-small.webp`)).toBeFalsy();
+});

@@ -1,6 +1,7 @@
 import { getMe } from '@intercity/core/contract/identity/accounts';
-import { cancelRental } from '@intercity/core/contract/rental/rentals';
+import { cancelRental, extendRental } from '@intercity/core/contract/rental/rentals';
 import { editVehicle } from '@intercity/core/contract/rental/vehicles';
+import { shiftPeriod } from '@intercity/core/rules/rental/rental';
 import { expect, it } from 'vitest';
 import { paymentNow, payWith, startRealWalletApi } from '../../../../testing/real-wallets';
 import { askForVehicle, rentalNow, takenPeriods } from '../../../../testing/rentals';
@@ -58,4 +59,30 @@ it.each([
     status: 'cancelled',
     refunds: [{ amountMRU: '5850', status: 'owed' }],
   });
+});
+
+it.each([
+  ['lengthens a rental that still stands', () => undefined, { days: 3, refunds: [] }],
+  [
+    'is refunded once the rental is cancelled',
+    (renter, params) => renter.call(cancelRental, { params }),
+    { days: 2, refunds: [{ amountMRU: '3000' }] },
+  ],
+])('money that comes late for an extension %s', async (_, meanwhile, outcome) => {
+  const [agency, renter] = [await api.staff('agency'), await api.traveller()];
+  const params = await askForVehicle(renter, (await publishVehicle(agency, { instantBooking: true })).id);
+  bankily.conduct = { payment: () => ({}), check: () => ({}) };
+  await payWith(renter, params, 'bankily');
+  const extension = await renter.call(extendRental, {
+    params,
+    body: { end: shiftPeriod(params, 1).end, usePoints: false },
+  });
+  await api.advance(119);
+  bankily.conduct = { payment: () => ({ drop: 'answer' }), check: () => ({ drop: 'request' }) };
+  const payment = await payWith(renter, extension, 'bankily');
+  await api.advance(2);
+  await meanwhile(renter, params);
+  bankily.conduct.check = () => ({});
+  await api.advance(60);
+  expect({ ...(await rentalNow(renter, params)), ...(await paymentNow(renter, payment)) }).toMatchObject(outcome);
 });

@@ -2,7 +2,7 @@ import type { FacetOption, VehicleFilters, VehicleResults } from '@intercity/cor
 import { FUEL_POLICIES, INSURANCES } from '@intercity/core/contract/rental/terms';
 import { FUELS, TRANSMISSIONS, VEHICLE_TYPES } from '@intercity/core/contract/rental/vehicles';
 import { lengthBand } from '@intercity/core/rules/rental/price';
-import { asFilterValue } from '@intercity/core/rules/rental/vehicle-names';
+import { asFilterValue } from '@intercity/core/rules/vehicle-names';
 import type { Availability } from './availability.service';
 import type { Listing } from './catalogue.service';
 import { passing, sievesOf, sift, type ListedFilter, type Sieves, type Wanted } from './filters';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import makes from '../../data/vehicle-makes.json';
+import makes from '../data/vehicle-makes.json';
 import { commonModelsOf, isSpeltWith, readMake, readModel } from './vehicle-names';
 
 it.each(['toyota', 'TOYOTA ', 'تويوتا', 'تُويُوتَا', '\u200fتويوتـا'])('reads "%s" as Toyota', (typed) => {

@@ -1,5 +1,5 @@
-import makes from '../../data/vehicle-makes.json';
-import { foldSpelling, tidyLine } from '../text';
+import makes from '../data/vehicle-makes.json';
+import { foldSpelling, tidyLine } from './text';
 
 /** A make or a model. All its spellings share one `key`, which reads back as itself. */
 export interface VehicleName {
