@@ -16,8 +16,8 @@ function press(page: Page, name: string) {
 }
 
 /** Opens a decision's sheet, fills it in, and confirms it. */
-async function decide(page: Page, name: string, fields: Record<string, string>, opener = name) {
-  await page.getByRole('button', { name: opener, exact: true }).first().click();
+async function decide(page: Page, name: string, fields: Record<string, string>) {
+  await page.getByRole('button', { name, exact: true }).first().click();
   const sheet = page.getByRole('dialog');
   for (const [label, value] of Object.entries(fields)) await sheet.getByLabel(label, { exact: true }).fill(value);
   await sheet.getByRole('button', { name, exact: true }).click();
@@ -59,7 +59,11 @@ test('a traveller reviews a trip and complains with a photo; an agent looks it u
   await (
     await chooser
   ).setFiles({ name: 'coach.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await samplePhoto()) });
-  await expect(page.getByRole('img', { name: t('fleet.photos.numbered', { number: 1 }) })).toBeVisible();
+  const attached = page.getByRole('img', { name: t('support.thread.photo') });
+  await expect(attached).toBeVisible();
+  // Both outlive a restart.
+  await page.reload();
+  await expect(attached).toHaveJSProperty('naturalWidth', 400);
   await press(page, t('support.thread.send'));
   await expect(page.getByText(t('support.thread.waiting'))).toBeVisible();
 
@@ -79,20 +83,50 @@ test('a traveller reviews a trip and complains with a photo; an agent looks it u
 
   await press(desk, 'كانت الحافلة حارة');
   await expect(desk.getByRole('img', { name: fr('support.thread.photo') })).toHaveJSProperty('naturalWidth', 400);
+  await press(desk, fr('support.thread.photo'));
+  await expect(desk.getByRole('dialog').getByRole('img', { name: fr('support.thread.photo') })).toBeVisible();
+  await desk.keyboard.press('Escape');
+  await expect(desk.getByRole('dialog')).toBeHidden();
   await desk.getByLabel(fr('support.queue.reply')).fill('أعدنا إليك 150 أوقية');
   await press(desk, fr('support.thread.send'));
   await expect(desk.getByRole('log')).toContainText('أعدنا إليك');
   await press(desk, fr('support.queue.closeThread'));
   await expect(desk.getByRole('button', { name: fr('support.queue.closeThread') })).toBeHidden();
 
-  await page.goto('/app/traveller');
-  await press(page, t('profile.inbox.bell', { unread: 2 }));
-  await press(page, 'أعدنا إليك');
+  await page.goto('/app/traveller/help');
+  await press(page, 'كانت الحافلة حارة');
   await expect(page.getByText(t('support.thread.reopens'))).toBeVisible();
   await page.goBack();
+  await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+  // The reply and the closing were read in their thread, which leaves the refund.
+  await press(page, t('profile.inbox.bell', { unread: 1 }));
   await expect(page.getByText(t('profile.inbox.unread'), { exact: true })).toHaveCount(1);
   await press(page, t('profile.inbox.readAll'));
   await expect(page.getByText(t('profile.inbox.unread'), { exact: true })).toHaveCount(0);
+});
+
+test('an agent cancels one passenger, and a refund of all the rest cancels the ticket too', async ({ demo, open }) => {
+  const [carrier, { api, user }] = [await demo.account('20000001'), await demo.account()];
+  const trip = await publishTrip(carrier.api, { originCity: 'boutilimit', destCity: 'guerou' });
+  const params = await bookSeats(api, trip.id, ['3A', '3B']);
+  await payOrder(api, params);
+  await demo.advance(1);
+
+  const { page, t } = await open({ as: AGENT, path: '/support/lookup' });
+  await page.getByRole('textbox').fill(user.phone);
+  await page.getByRole('textbox').press('Enter');
+  await press(page, 'Boutilimit');
+  await press(page, t('support.order.close'));
+  await page.getByRole('checkbox', { name: '3A' }).click();
+  await page.getByLabel(t('support.money.reason')).fill('Malade');
+  await press(page, t('support.order.closeSome'));
+  await expect(page.getByText('Malade')).toBeVisible();
+  expect(await api.call(getBooking, { params })).toMatchObject({ seats: ['3A'], refundedMRU: '500' });
+
+  await decide(page, t('support.money.refund'), { [t('support.money.reason')]: 'Le reste' });
+  expect(await api.call(getBooking, { params })).toMatchObject({ status: 'cancelled', refundedMRU: '1000' });
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Boutilimit' })).toContainText(/annulé/i);
 });
 
 test('an agent confirms an unsettled payment and pays out refunds, which their payer then sees', async ({ open }) => {
@@ -102,12 +136,8 @@ test('an agent confirms an unsettled payment and pays out refunds, which their p
   await expect(page.getByText(t('support.queue.empty'))).toBeVisible();
   await press(page, t('common.back'));
   await press(page, t('support.queue.refunds'));
-  await decide(
-    page,
-    t('support.money.markPaid'),
-    { [t('support.money.reference')]: 'BK-771' },
-    t('support.money.payOut'),
-  );
+  await press(page, t('support.money.payOut'));
+  await decide(page, t('support.money.markPaid'), { [t('support.money.reference')]: 'BK-771' });
   await expect(page.getByText(t('support.queue.empty'))).toBeVisible();
 
   const payer = await open({ as: '46009001', path: '/notifications' });
@@ -149,7 +179,7 @@ test('a traveller edits the profile, gets a promotion and asks for deletion, whi
     page.waitForResponse((response) => response.request().method() === 'PATCH'),
     page.getByRole('tab', { name: 'English' }).click(),
   ]);
-  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign out', exact: true })).toBeVisible();
   await page.goto('/app/notifications');
   await expect(page.getByText('Atar English')).toBeVisible();
 

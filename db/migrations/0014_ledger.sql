@@ -10,17 +10,18 @@ CREATE DOMAIN ledger_account AS text
 CREATE TABLE ledger_entries (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   kind text NOT NULL
-    CHECK (kind IN ('payment', 'sale', 'refund', 'refund_paid', 'credit', 'discount', 'commission', 'payout', 'opening')),
+    CHECK (kind IN ('payment', 'sale', 'refund', 'refund_paid', 'refund_repeated', 'credit', 'discount', 'commission', 'payout',
+                    'opening')),
   from_account ledger_account NOT NULL,
   to_account ledger_account NOT NULL CHECK (to_account <> from_account),
   amount_mru numeric(14, 2) NOT NULL CHECK (amount_mru > 0),
-  organization_id uuid REFERENCES organizations CHECK ((organization_id IS NULL) = (kind = 'payment')),
+  organization_id uuid REFERENCES organizations CHECK ((organization_id IS NULL) = (kind IN ('payment', 'refund_repeated'))),
   order_id uuid REFERENCES orders,
   payment_id uuid REFERENCES payments,
   refund_id uuid REFERENCES refunds,
   -- The member of staff who took or gave the money.
   actor_id uuid REFERENCES users,
-  -- Of a pay-out's transfer.
+  -- Of the transfer, for a pay-out or a refund that was sent twice.
   reference text,
   created_at timestamptz NOT NULL
 );
@@ -55,3 +56,4 @@ CREATE INDEX ledger_by_organization ON ledger_entries (organization_id, created_
 CREATE INDEX ledger_by_order ON ledger_entries (order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX ledger_by_payment ON ledger_entries (payment_id) WHERE order_id IS NOT NULL;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON ledger_entries FOR EACH ROW EXECUTE FUNCTION refuse_change();
+CREATE INDEX repeated_refunds ON ledger_entries (refund_id) WHERE kind = 'refund_repeated';

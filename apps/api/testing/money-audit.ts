@@ -74,7 +74,7 @@ const BREACHES = {
     HAVING sum(greatest(amount, 0)) <> r.amount_mru OR sum(amount) <> CASE r.status WHEN 'owed' THEN r.amount_mru ELSE 0 END`,
   'balances, the operator’s share and refunds that do not add up to the wallets’ records': `
     SELECT 'all' WHERE (SELECT coalesce(sum("amountMRU"), 0) FROM debits)
-      <> (SELECT coalesce(sum(amount), 0) FROM sides WHERE account IN ('seller', 'operator', 'paid_out'))
+      <> (SELECT coalesce(sum(amount), 0) FROM sides WHERE account IN ('seller', 'operator', 'paid_out') AND kind <> 'refund_repeated')
        + (SELECT coalesce(sum(amount_mru), 0) FROM refunds WHERE counter_id IS NULL)`,
   'refunds beyond their payment': `
     SELECT p.id FROM payments p LEFT JOIN refunds r ON r.payment_id = p.id GROUP BY p.id

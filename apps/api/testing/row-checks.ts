@@ -50,9 +50,11 @@ function withChecks(checker: ts.TypeChecker, file: ts.SourceFile): string {
     node.forEachChild(visit);
     if (!ts.isCallExpression(node) || !ts.isPropertyAccessExpression(node.expression)) return;
     const rows = READS.includes(node.expression.name.text) && checker.getAwaitedType(checker.getTypeAtLocation(node));
-    if (!rows) return;
+    const schema = rows ? schemaOf(checker, rows) : '';
+    // A query that only asks whether a row exists claims no columns.
+    if (!schema.includes('$z.object')) return;
     const at = `${file.fileName}:${file.getLineAndCharacterOfPosition(node.getStart()).line + 1}`;
-    checks.push({ end: node.end, source: `.then($check(${JSON.stringify(at)}, () => ${schemaOf(checker, rows)}))` });
+    checks.push({ end: node.end, source: `.then($check(${JSON.stringify(at)}, () => ${schema}))` });
   }
   visit(file);
   const checked = checks.reduceRight(

@@ -1,9 +1,18 @@
-import { useUser } from './session/user';
+import * as z from 'zod';
+import { createStored } from './stored';
 
-const drafts = new Map<string, string>();
+const useDrafts = createStored('drafts', z.object({ texts: z.record(z.string(), z.string().optional()) }), {
+  texts: {},
+});
 
-/** Keeps unsent text while the app is open, so that leaving a screen loses nothing. */
+export async function restoreDrafts(): Promise<void> {
+  await useDrafts.persist.rehydrate();
+}
+
+/** Keeps what is typed and not yet sent, so that neither leaving a screen nor a restart loses it. */
 export function useDraft(name: string): { text: string; keep: (text: string) => void } {
-  const key = `${useUser().id} ${name}`;
-  return { text: drafts.get(key) ?? '', keep: (text) => void drafts.set(key, text) };
+  return {
+    text: useDrafts(({ texts }) => texts[name] ?? ''),
+    keep: (text) => useDrafts.setState(({ texts }) => ({ texts: { ...texts, [name]: text || undefined } })),
+  };
 }

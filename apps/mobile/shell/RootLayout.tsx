@@ -12,6 +12,7 @@ import { SignInHost } from '@/features/identity/onboarding/SignInHost';
 import { useVisit } from '@/features/identity/onboarding/look-around';
 import { queryClient } from '@/lib/api/cache';
 import { startCrashReports } from '@/lib/crash-reports';
+import { restoreDrafts } from '@/lib/drafts';
 import { restoreLanguage, useDirection } from '@/lib/i18n/language';
 import { watchConnection } from '@/lib/online';
 import { restoreSession } from '@/lib/account/lifecycle';
@@ -26,10 +27,12 @@ void SplashScreen.preventAutoHideAsync();
 function useRestored(): boolean {
   const [isRestored, setRestored] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), restoreLanguage(), useVisit.persist.rehydrate()]).then(() => {
-      setRestored(true);
-      void SplashScreen.hideAsync();
-    });
+    void Promise.allSettled([restoreSession(), restoreLanguage(), restoreDrafts(), useVisit.persist.rehydrate()]).then(
+      () => {
+        setRestored(true);
+        void SplashScreen.hideAsync();
+      },
+    );
   }, []);
   return isRestored;
 }

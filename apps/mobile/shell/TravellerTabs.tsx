@@ -56,7 +56,11 @@ function TabBar({ active, onChoose }: { active?: string; onChoose: (name: string
 
 function Guard({ name, children }: { name: string; children: ReactNode }): ReactNode {
   const tab = TABS.find((each) => each.name === name);
-  return useUserIfAny() || !tab || tab.name === 'index' ? children : <VisitorTab tab={tab.name} icon={tab.icon} />;
+  return useUserIfAny() || !tab || tab.name === 'index' || tab.name === 'help' ? (
+    children
+  ) : (
+    <VisitorTab tab={tab.name} icon={tab.icon} />
+  );
 }
 
 export function TravellerTabs(): ReactNode {

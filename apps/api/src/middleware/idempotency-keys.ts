@@ -56,7 +56,7 @@ async function eraseAnswers({ db }: Tx, userId: string): Promise<void> {
 
 export const idempotencyModule: Module = {
   routes: [],
-  eraseUser: eraseAnswers,
+  eraseRepayment: (tx, { userId }) => eraseAnswers(tx, userId),
   dueWork: [
     pruning('idempotency_keys', 'created_at < $1', KEPT_MINUTES),
     pruning('idempotency_keys', `user_id = '${NOBODY}' AND created_at < $1`, KEPT_MINUTES_FOR_NOBODY),

@@ -6,6 +6,12 @@ import type { Inventory, JourneyLinker } from './sales';
 
 export type DueWork = (context: Context) => Promise<void>;
 
+export interface OrdersToErase {
+  userId: string;
+  settledIds: string[];
+  openIds: string[];
+}
+
 /** All that one part of the product adds to the server. */
 export interface Module {
   routes: readonly Route[];
@@ -19,4 +25,6 @@ export interface Module {
   jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;
   /** Erases what this module's tables and files hold about a user whose account is being deleted. `phone` is the one that it had. */
   eraseUser?: (tx: Tx, userId: string, phone: string) => Promise<void>;
+  /** Erases what it would take to repay a deleted user's orders. It is called again as those that are open get settled. */
+  eraseRepayment?: (tx: Tx, orders: OrdersToErase) => Promise<void>;
 }

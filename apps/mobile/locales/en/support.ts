@@ -2,8 +2,60 @@ export const support = {
   hours: 'Our team answers seven days a week.',
   ask: 'Write to support',
   needHelp: 'Need help with this?',
-  none: 'No conversations yet',
   noneHint: 'A payment, a ticket, a lost bag: tell us what happened.',
+  questions: {
+    title: 'Common questions',
+    pay: {
+      ask: 'How do I pay?',
+      answer:
+        'With Bankily or another wallet shown at the checkout. Your seats are held for {{hold}} from the first one that you pick.',
+    },
+    debited: {
+      ask: 'I was debited, but I have no ticket',
+      answer:
+        'Do not pay again. We keep checking with your wallet, and you get either the ticket or a full refund. Payments shows where it stands.',
+    },
+    relative: {
+      ask: 'Can I book for others, or have someone pay?',
+      answer:
+        'Yes. A booking takes up to {{seats}} seats, each with its own name, and you can send a passenger’s ticket by SMS. At the checkout, you can send a relative what their wallet needs.',
+    },
+    cancel: {
+      ask: 'Can I cancel or change my ticket?',
+      answer:
+        'Yes, from the ticket. More than {{hours}} hours before departure, cancelling any passenger is free, and a change costs only the difference in fare. After that nothing is refunded. Changing seats is free until boarding.',
+    },
+    refund: {
+      ask: 'How do I get my refund?',
+      answer:
+        'Our team sends it to the wallet that paid, and you are told when it has gone. A ticket bought for cash is refunded at the carrier’s counter.',
+    },
+    delay: {
+      ask: 'What if my trip is late or cancelled?',
+      answer:
+        'You are told in the app and by SMS. If the delay is over {{delay}}, you can cancel free until the coach leaves your stop. A cancelled trip is refunded in full.',
+    },
+    offline: {
+      ask: 'Does my ticket open with no network?',
+      answer:
+        'Yes, it is kept on this phone. If the battery dies, the code under the QR is enough to board, so note it down.',
+    },
+    pickup: {
+      ask: 'How does home pick-up work?',
+      answer:
+        'Where a trip offers it, put a pin on your home before paying. The fee is for the whole booking. Be ready {{ready}} before departure.',
+    },
+    points: {
+      ask: 'How do points work?',
+      answer:
+        'You earn a point for each {{spent}} paid in the app. {{points}} points take {{worth}} off, up to {{percent}}% of the price.',
+    },
+    rental: {
+      ask: 'How do I rent a vehicle?',
+      answer:
+        'Send a request, and pay once the agency accepts. It answers within {{answer}}, or at once for instant booking. The deposit and any extras are settled at the agency.',
+    },
+  },
   thread: {
     general: 'General question',
     title: 'Conversation',
@@ -69,11 +121,20 @@ export const support = {
     },
     history: 'History',
     close: 'Cancel this booking',
+    closeSome: 'Cancel these passengers',
     closeHint: 'Its seats or dates are freed, and the traveller is told.',
   },
   money: {
     refund: 'Refund',
-    refundHint: 'The booking stays valid. To end it too, cancel it instead.',
+    refundHint: 'The booking stays valid.',
+    cancelToo: 'Cancel the booking too',
+    giveUp: 'Give it up',
+    giveUpHint: 'Only if you have not sent the money. Another agent can then take it.',
+    taken: '{{name}} took this refund ({{time}}). Do not send it.',
+    takeOver: 'Take it over',
+    takeOverHint: 'First check on the statement that {{name}} has not sent it since {{time}}.',
+    hadSent: 'I had already sent it',
+    referenceOf: 'It is that of the refund of {{amount}} for {{subject}} ({{time}}).',
     amount: 'Amount to refund',
     upTo: 'Up to {{amount}}',
     reason: 'Reason',
@@ -100,6 +161,9 @@ export const support = {
     refund_grant: 'Refund decided',
     refund_owed: 'Refund owed',
     refund_claim: 'Payout taken on',
+    refund_release: 'Payout given up',
+    refund_take_over: 'Payout taken over',
+    refund_repeated: 'Refund sent a second time',
     refund_pay: 'Payout recorded',
     refund_paid: 'Refund paid',
     ended_traveller: 'Cancelled by the traveller',

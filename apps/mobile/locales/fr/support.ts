@@ -5,8 +5,60 @@ export const support: French<typeof english> = {
   hours: 'Notre équipe répond sept jours sur sept.',
   ask: 'Écrire à l’assistance',
   needHelp: 'Besoin d’aide ?',
-  none: 'Aucune conversation',
   noneHint: 'Un paiement, un billet, un bagage oublié : dites-nous ce qui s’est passé.',
+  questions: {
+    title: 'Questions fréquentes',
+    pay: {
+      ask: 'Comment payer ?',
+      answer:
+        'Avec Bankily ou un autre portefeuille proposé au paiement. Vos places sont gardées {{hold}} à partir de la première choisie.',
+    },
+    debited: {
+      ask: 'J’ai été débité, mais je n’ai pas de billet',
+      answer:
+        'Ne payez pas une seconde fois. Nous continuons de vérifier auprès de votre portefeuille : vous aurez le billet ou un remboursement intégral. Suivez-le dans Paiements.',
+    },
+    relative: {
+      ask: 'Puis-je réserver pour d’autres, ou faire payer un proche ?',
+      answer:
+        'Oui. Une réservation compte jusqu’à {{seats}} places, chacune à son nom, et vous pouvez envoyer le billet d’un passager par SMS. Au paiement, vous pouvez envoyer à un proche ce qu’il lui faut pour payer.',
+    },
+    cancel: {
+      ask: 'Puis-je annuler ou modifier mon billet ?',
+      answer:
+        'Oui, depuis le billet. Plus de {{hours}} heures avant le départ, annuler un passager est gratuit et un changement ne coûte que la différence de tarif. Ensuite, rien n’est remboursé. Changer de place est gratuit jusqu’à l’embarquement.',
+    },
+    refund: {
+      ask: 'Comment suis-je remboursé ?',
+      answer:
+        'Notre équipe envoie l’argent au portefeuille qui a payé, et vous prévient quand c’est fait. Un billet payé en espèces est remboursé au guichet du transporteur.',
+    },
+    delay: {
+      ask: 'Et si mon trajet est retardé ou annulé ?',
+      answer:
+        'Vous êtes prévenu dans l’application et par SMS. Au-delà de {{delay}} de retard, vous annulez sans frais jusqu’à ce que le car quitte votre arrêt. Un trajet annulé est remboursé en entier.',
+    },
+    offline: {
+      ask: 'Mon billet s’ouvre-t-il sans réseau ?',
+      answer:
+        'Oui, il est gardé sur ce téléphone. Si la batterie est vide, le code sous le QR suffit pour monter : notez-le.',
+    },
+    pickup: {
+      ask: 'Comment marche la prise en charge à domicile ?',
+      answer:
+        'Quand un trajet la propose, placez un repère sur votre domicile avant de payer. Le tarif vaut pour toute la réservation. Soyez prêt {{ready}} avant le départ.',
+    },
+    points: {
+      ask: 'Comment marchent les points ?',
+      answer:
+        'Vous gagnez un point par {{spent}} payés dans l’application. {{points}} points donnent {{worth}} de réduction, jusqu’à {{percent}} % du prix.',
+    },
+    rental: {
+      ask: 'Comment louer un véhicule ?',
+      answer:
+        'Envoyez une demande et payez quand l’agence accepte. Elle répond sous {{answer}}, ou aussitôt en réservation immédiate. La caution et les suppléments se règlent à l’agence.',
+    },
+  },
   thread: {
     general: 'Question générale',
     title: 'Conversation',
@@ -72,11 +124,20 @@ export const support: French<typeof english> = {
     },
     history: 'Historique',
     close: 'Annuler cette réservation',
+    closeSome: 'Annuler ces passagers',
     closeHint: 'Ses places ou ses dates sont libérées, et le voyageur est prévenu.',
   },
   money: {
     refund: 'Rembourser',
-    refundHint: 'La réservation reste valable. Pour y mettre fin, annulez-la plutôt.',
+    refundHint: 'La réservation reste valable.',
+    cancelToo: 'Annuler aussi la réservation',
+    giveUp: 'Y renoncer',
+    giveUpHint: 'Seulement si vous n’avez pas envoyé l’argent. Un autre agent pourra le prendre.',
+    taken: '{{name}} a pris ce remboursement ({{time}}). Ne l’envoyez pas.',
+    takeOver: 'Le reprendre',
+    takeOverHint: 'Vérifiez d’abord sur le relevé que {{name}} ne l’a pas envoyé depuis {{time}}.',
+    hadSent: 'Je l’avais déjà envoyé',
+    referenceOf: 'C’est celle du remboursement de {{amount}} pour {{subject}} ({{time}}).',
     amount: 'Montant à rembourser',
     upTo: 'Jusqu’à {{amount}}',
     reason: 'Motif',
@@ -103,6 +164,9 @@ export const support: French<typeof english> = {
     refund_grant: 'Remboursement décidé',
     refund_owed: 'Remboursement dû',
     refund_claim: 'Versement pris en charge',
+    refund_release: 'Versement abandonné',
+    refund_take_over: 'Versement repris',
+    refund_repeated: 'Remboursement envoyé une seconde fois',
     refund_pay: 'Versement enregistré',
     refund_paid: 'Remboursement versé',
     ended_traveller: 'Annulée par le voyageur',

@@ -3,7 +3,15 @@ export { callerOfSession, endAllSessions } from './accounts/sessions.service';
 export type { SignInCodes } from './accounts/sign-in-attempts.service';
 export { smsCodes } from './accounts/sign-in-codes.service';
 export { readAccessToken } from './accounts/tokens';
-export { changePhone, ensureUser, readUser, setStaffRole, updateUser } from './accounts/users.service';
+export {
+  changePhone,
+  ensureUser,
+  forgetDeletionRequest,
+  noteDeletionRequest,
+  readUser,
+  setStaffRole,
+  updateUser,
+} from './accounts/users.service';
 export { recordStaffAction } from './audit/audit.service';
 export { identityModules } from './modules';
 export type { Notice } from './notifications/notice';

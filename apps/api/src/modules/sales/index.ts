@@ -5,6 +5,7 @@ export {
   refundCancelledPart,
   type Canceller,
 } from './cancellations/cancellation.service';
+export { holdingsOfOrder } from './ledger/ledger.service';
 export { salesModules } from './modules';
 export type { Inventory } from './orders/inventory';
 export { linkOrder, type JourneyLinker } from './orders/journey-link';
@@ -18,6 +19,7 @@ export {
   createOrder,
   isOwnedBy,
   liveOrdersOn,
+  readOrder,
   readOwnOrder,
   rescheduleOrder,
   reviseOrder,
@@ -37,8 +39,15 @@ export { saySubject } from './orders/wording';
 export { lockReference } from './payments/attempt-limits.service';
 export { payInCash } from './payments/attempts.service';
 export { confirmWithoutPayment } from './payments/confirmation.service';
-export { paymentsOfOrder, presentPayment, SELECT_PAYMENTS, type PaymentRow } from './payments/history.service';
+export {
+  paymentsFor,
+  paymentsOfOrder,
+  presentPayment,
+  SELECT_PAYMENTS,
+  type PaymentRow,
+} from './payments/history.service';
 export { lockOrdersWithMoneyOf, markRefundPaid, refundPayment } from './payments/refunds.service';
 export { settleAsFailed, settleAsPaid } from './payments/settlement.service';
 export { findPayment, type StoredPayment } from './payments/stored-payment';
+export { findTransfer, recordRepeatedTransfer } from './payments/transfers.service';
 export { commentsOn } from './reviews/comments.service';

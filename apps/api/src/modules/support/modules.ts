@@ -1,6 +1,7 @@
 import type { Module } from '../module';
-import { supportModule } from './support.routes';
+import { deskModule } from './desk/desk.routes';
+import { threadsModule } from './threads/threads.routes';
 import { deletionModule } from './deletion/deletion.routes';
 import { newNumberModule } from './new-number/new-number.routes';
 
-export const supportModules: readonly Module[] = [supportModule, deletionModule, newNumberModule];
+export const supportModules: readonly Module[] = [threadsModule, deskModule, deletionModule, newNumberModule];

@@ -1,6 +1,8 @@
 export { isShownTo, presentBookings } from './bookings/booking-views.service';
 export { tellBuyer } from './bookings/passenger-news.service';
-export { SELECT_BOOKINGS, type StoredBooking } from './bookings/stored-booking';
+export { readBooking, SELECT_BOOKINGS, type StoredBooking } from './bookings/stored-booking';
+export { partyOf } from './bookings/tickets.service';
+export { cancelPassengers } from './changes/changes.service';
 export { transportModules } from './modules';
 export { findTripsBetween } from './search/trip-search.service';
 export { readTrips } from './trips/trips.service';

@@ -30,9 +30,9 @@ export const IDENTITY_EXAMPLES: Example[] = [
     markNotificationsRead,
     ['traveller'],
     async (scene) => {
-      await scene.ticket();
+      const about = (await scene.ticket()).id;
       return {
-        body: { ids: (await scene.traveller.call(listNotifications, { query: {} })).items.map(({ id }) => id) },
+        body: { about, ids: (await scene.traveller.call(listNotifications, { query: {} })).items.map(({ id }) => id) },
       };
     },
     {

@@ -31,8 +31,12 @@ const AGENT_EXAMPLES = [
     text: 'It is on its way.',
   }),
   ...onRecord('ticket', ['agent'], [desk.getOrderFile, desk.closeOrder], { reason: 'Asked by phone' }),
-  ...onRecord('payment', ['agent'], [desk.grantRefund], { reason: 'Delay' }),
-  ...onRecord('owedRefund', ['agent'], [desk.claimRefund]),
+  example(desk.grantRefund, ['agent'], async (scene) => ({
+    params: { id: (await scene.payment()).id },
+    body: { reason: 'Delay', orderId: (await scene.ticket()).id },
+  })),
+  ...onRecord('owedRefund', ['agent'], [desk.claimRefund], { takeOverFrom: randomUUID() }),
+  ...onRecord('owedRefund', ['agent'], [desk.releaseRefund]),
   example(desk.payOutRefund, ['agent'], async (scene) => ({
     params: { id: (await scene.owedRefund()).id },
     body: { reference: randomUUID() },

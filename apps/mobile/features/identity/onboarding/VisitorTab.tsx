@@ -11,7 +11,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';
 import { chooseLanguage } from './choose-language';
 
 interface Props {
-  tab: 'bookings' | 'payments' | 'help' | 'profile';
+  tab: 'bookings' | 'payments' | 'profile';
   icon: Glyph;
 }
 

@@ -28,10 +28,10 @@ export function AgentThreadScreen(): ReactNode {
   const query = useApiQuery(getQueuedThread, { params }, { poll: THREAD_POLL_MS });
   const afterChange = {
     invalidates: [listQueuedThreads, getQueueCounts],
-    onSuccess: (thread: Thread) => cacheAnswer(getQueuedThread, { params }, thread),
+    updates: (thread: Thread) => cacheAnswer(getQueuedThread, { params }, thread),
   };
   const answer = useApiMutation(answerThread, afterChange);
-  const close = useApiMutation(closeThread, afterChange);
+  const close = useApiMutation(closeThread, { ...afterChange, onError: () => query.refetch() });
   const about = ({ customer, orderId }: Thread): ReactNode => (
     <Card gap="sm">
       <CustomerRow customer={customer} />
@@ -49,7 +49,7 @@ export function AgentThreadScreen(): ReactNode {
   );
   return (
     <Conversation query={query} form={form} forAgent about={about}>
-      {({ status }) => (
+      {({ status, messages }) => (
         <>
           <ErrorBanner error={close.error} />
           {status !== 'closed' && (
@@ -57,7 +57,7 @@ export function AgentThreadScreen(): ReactNode {
               variant="secondary"
               label={t('support.queue.closeThread')}
               busy={close.isPending}
-              onPress={() => close.mutate({ params })}
+              onPress={() => close.mutate({ params, body: { expectedMessages: messages.length } })}
             />
           )}
         </>

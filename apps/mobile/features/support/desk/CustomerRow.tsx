@@ -5,8 +5,8 @@ import { Row } from '@/components/Row';
 import { CallRow } from '@/features/sales';
 import { useT } from '@/lib/i18n/language';
 
-export function CustomerRow({ customer }: { customer: Customer | null }): ReactNode {
+export function CustomerRow({ customer }: { customer: Omit<Customer, 'id'> | null }): ReactNode {
   const t = useT();
   if (customer?.phone) return <CallRow flat name={customer.name} phone={customer.phone} />;
-  return <Row flat icon={UserRound} title={t(customer ? 'support.order.deleted' : 'support.order.counterSale')} />;
+  return <Row flat icon={UserRound} title={customer?.name || t('support.order.deleted')} />;
 }

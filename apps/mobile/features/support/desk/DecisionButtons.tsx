@@ -1,55 +1,35 @@
-import { completeDeletion } from '@intercity/core/contract/support/deletion';
-import {
-  claimRefund,
-  closeOrder,
-  confirmPayment,
-  grantRefund,
-  payOutRefund,
-  rejectPayment,
-} from '@intercity/core/contract/support/desk';
-import type { Amount } from '@intercity/core/rules/money';
-import { useState, type ReactNode } from 'react';
-import { ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import type { Call, RequestOf } from '@intercity/core/contract/call';
+import { transfer } from '@intercity/core/contract/sales/transfers';
+import type { confirmPayment, payOutRefund } from '@intercity/core/contract/support/desk';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
-import { toast } from '@/components/Toast';
-import { useApiMutation } from '@/lib/api/hooks';
+import { subjectTitle } from '@/features/sales';
+import { hasCode } from '@/lib/api/api-error';
 import { useCheckedForm } from '@/lib/form';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { AFTER_DECISION } from './queues';
+import { useDecision } from './queues';
+import { SheetButton } from './SheetButton';
 
 interface Decision {
   label: string;
-  message: string;
+  message?: string;
 }
 
-/** A button that opens its sheet. The sheet is mounted anew each time, so that it starts from the present figures. */
-function SheetButton({
-  label,
-  danger,
-  children,
-}: {
-  label: string;
-  danger?: boolean;
-  children: (close: () => void) => ReactNode;
-}): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Button small variant={danger ? 'dangerLink' : 'secondary'} label={label} onPress={() => setOpen(true)} />
-      {isOpen && children(() => setOpen(false))}
-    </>
-  );
-}
-
-function useSaved(onClose: () => void): () => void {
+function EarlierTransfer({ error }: { error: unknown }): ReactNode {
   const t = useT();
-  return () => {
-    toast(t('common.saved'));
-    onClose();
+  const format = useFormat();
+  const earlier = hasCode(error, 'reference_used') && transfer.safeParse(error.details).data;
+  if (!earlier) return null;
+  const { amountMRU, subject, paidAt } = earlier;
+  const facts = {
+    amount: format.money(amountMRU),
+    subject: subjectTitle(subject, format),
+    time: format.dayTime(paidAt),
   };
+  return <Banner tone="warning" message={t('support.money.referenceOf', facts)} />;
 }
 
 interface ReferenceProps extends Decision {
@@ -59,7 +39,7 @@ interface ReferenceProps extends Decision {
 
 function ReferenceSheet({ label, message, call, id, onClose }: ReferenceProps & { onClose: () => void }): ReactNode {
   const t = useT();
-  const decide = useApiMutation(call, { ...AFTER_DECISION, onSuccess: useSaved(onClose) });
+  const decide = useDecision(call, onClose);
   const { control, submit, busy, error } = useCheckedForm({
     schema: call.body,
     defaultValues: { reference: '' },
@@ -85,6 +65,7 @@ function ReferenceSheet({ label, message, call, id, onClose }: ReferenceProps & 
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <EarlierTransfer error={decide.error} />
     </ConfirmSheet>
   );
 }
@@ -94,101 +75,19 @@ export function ReferenceButton(props: ReferenceProps): ReactNode {
   return <SheetButton label={props.label}>{(close) => <ReferenceSheet {...props} onClose={close} />}</SheetButton>;
 }
 
-/** Reserves the refund for this agent before telling them to send it. */
-export function PayoutButton({ id, message }: { id: string; message: string }): ReactNode {
-  const t = useT();
-  const claim = useApiMutation(claimRefund, AFTER_DECISION);
-  return (
-    <>
-      <ErrorBanner error={claim.error} />
-      <Button
-        small
-        variant="secondary"
-        label={t('support.money.payOut')}
-        busy={claim.isPending}
-        onPress={() => claim.mutate({ params: { id } })}
-      />
-      {claim.isSuccess && (
-        <ReferenceSheet
-          call={payOutRefund}
-          id={id}
-          label={t('support.money.markPaid')}
-          message={message}
-          onClose={claim.reset}
-        />
-      )}
-    </>
-  );
+interface FinalProps<C extends Call> extends Decision {
+  call: C;
+  request: RequestOf<C>;
 }
 
-interface RefundProps extends Decision {
-  call: typeof grantRefund | typeof closeOrder;
-  id: string;
-  refundableMRU: Amount;
-  danger?: boolean;
-}
-
-function RefundSheet({
+function FinalSheet<C extends Call>({
   label,
   message,
   call,
-  id,
-  refundableMRU,
-  danger,
+  request,
   onClose,
-}: RefundProps & { onClose: () => void }): ReactNode {
-  const t = useT();
-  const format = useFormat();
-  const decide = useApiMutation(call, { ...AFTER_DECISION, onSuccess: useSaved(onClose) });
-  const { control, submit, busy, error } = useCheckedForm({
-    schema: call.body,
-    defaultValues: { amountMRU: refundableMRU, reason: '' },
-    errorFields: { refund_exceeds_payment: 'amountMRU' },
-    onSubmit: (body) => decide.mutateAsync({ params: { id }, body }),
-  });
-  return (
-    <ConfirmSheet
-      visible
-      title={label}
-      message={message}
-      confirmLabel={label}
-      danger={danger}
-      busy={busy}
-      error={error}
-      onConfirm={submit}
-      onClose={onClose}
-    >
-      {refundableMRU !== '0' && (
-        <FormField
-          control={control}
-          name="amountMRU"
-          label={t('support.money.amount')}
-          hint={t('support.money.upTo', { amount: format.money(refundableMRU) })}
-          suffix={t('common.currency')}
-          inputMode="numeric"
-        />
-      )}
-      <FormField control={control} name="reason" label={t('support.money.reason')} />
-    </ConfirmSheet>
-  );
-}
-
-/** For a decision that takes an amount to refund, and a reason. */
-export function RefundButton(props: RefundProps): ReactNode {
-  return (
-    <SheetButton label={props.label} danger={props.danger}>
-      {(close) => <RefundSheet {...props} onClose={close} />}
-    </SheetButton>
-  );
-}
-
-interface FinalProps extends Decision {
-  call: typeof rejectPayment | typeof completeDeletion;
-  id: string;
-}
-
-function FinalSheet({ label, message, call, id, onClose }: FinalProps & { onClose: () => void }): ReactNode {
-  const decide = useApiMutation(call, { ...AFTER_DECISION, onSuccess: useSaved(onClose) });
+}: FinalProps<C> & { onClose: () => void }): ReactNode {
+  const decide = useDecision(call, onClose);
   return (
     <ConfirmSheet
       visible
@@ -198,14 +97,14 @@ function FinalSheet({ label, message, call, id, onClose }: FinalProps & { onClos
       confirmLabel={label}
       busy={decide.isPending}
       error={decide.error}
-      onConfirm={() => decide.mutate({ params: { id } })}
+      onConfirm={() => decide.mutate(request)}
       onClose={onClose}
     />
   );
 }
 
-/** For a decision that takes nothing, and cannot be undone. */
-export function FinalButton(props: FinalProps): ReactNode {
+/** For a decision that takes nothing but a second thought. */
+export function FinalButton<C extends Call>(props: FinalProps<C>): ReactNode {
   return (
     <SheetButton label={props.label} danger>
       {(close) => <FinalSheet {...props} onClose={close} />}

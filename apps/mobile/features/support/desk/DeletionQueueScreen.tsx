@@ -38,7 +38,7 @@ function DeletionCard({ request: { id, customer, dueAt, unsettledOrderIds } }: {
       {unsettledOrderIds.length === 0 && (
         <FinalButton
           call={completeDeletion}
-          id={id}
+          request={{ params: { id: id } }}
           label={t('support.deletion.complete')}
           message={t('support.deletion.completeHint', { name: customer.name || phone })}
         />

@@ -37,7 +37,7 @@ function Results({ q }: { q: string }): ReactNode {
           <OrderHeading order={order} />
           <Inline justify="space-between">
             <Text color="mutedOnTint" userText>
-              {order.customer?.name}
+              {(order.customer ?? order.cashBuyer)?.name}
             </Text>
             <OrderStatusPill status={order.status} />
           </Inline>

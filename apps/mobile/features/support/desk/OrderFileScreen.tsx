@@ -1,4 +1,4 @@
-import { closeOrder, getOrderFile, type OrderEvent, type OrderFile } from '@intercity/core/contract/support/desk';
+import { getOrderFile, type OrderEvent, type OrderFile } from '@intercity/core/contract/support/desk';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,14 +18,17 @@ import { useT } from '@/lib/i18n/language';
 import type { TextKey } from '@/locales/translator';
 import { ThreadCard } from '../threads/ThreadCard';
 import { CustomerRow } from './CustomerRow';
-import { RefundButton } from './DecisionButtons';
 import { PaymentFile } from './PaymentFile';
+import { RefundSheet } from './RefundSheet';
+import { SheetButton } from './SheetButton';
 
 function EventLine({ event: { at, action, actorName, amountMRU, note } }: { event: OrderEvent }): ReactNode {
   const t = useT();
   const format = useFormat();
   const title = t(`support.event.${action.replace('.', '_')}` as TextKey, {
-    defaultValue: t('support.event.staff', { action }),
+    defaultValue: t(`company.history.actions.${action}` as TextKey, {
+      defaultValue: t('support.event.staff', { action }),
+    }),
   });
   return (
     <Stack gap="none">
@@ -48,12 +51,11 @@ function EventLine({ event: { at, action, actorName, amountMRU, note } }: { even
 function OrderDetails({ file }: { file: OrderFile }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const paid = file.payments.find(({ id, walletPhone }) => id === file.paymentId && walletPhone !== null);
   return (
     <>
       <Card>
         <OrderHeading order={file} />
-        <CustomerRow customer={file.customer} />
+        <CustomerRow customer={file.customer ?? file.cashBuyer} />
         {file.code !== null && (
           <KeyValue label={t('support.order.code')} value={format.code(groupTicketCode(file.code))} />
         )}
@@ -66,7 +68,19 @@ function OrderDetails({ file }: { file: OrderFile }): ReactNode {
       {file.payments.length > 0 && (
         <Section title={t('common.tabs.payments')}>
           {file.payments.map((payment) => (
-            <PaymentFile key={payment.id} payment={payment} refundableMRU={payment.refundableMRU} />
+            <PaymentFile
+              key={payment.id}
+              payment={payment}
+              claims={file.claims}
+              action={
+                payment.refundableMRU !== '0' &&
+                payment.walletPhone !== null && (
+                  <SheetButton label={t('support.money.refund')}>
+                    {(close) => <RefundSheet file={file} payment={payment} onClose={close} />}
+                  </SheetButton>
+                )
+              }
+            />
           ))}
         </Section>
       )}
@@ -85,14 +99,9 @@ function OrderDetails({ file }: { file: OrderFile }): ReactNode {
         </Card>
       </Section>
       {file.closable && (
-        <RefundButton
-          danger
-          call={closeOrder}
-          id={file.id}
-          refundableMRU={paid?.refundableMRU ?? '0'}
-          label={t('support.order.close')}
-          message={t('support.order.closeHint')}
-        />
+        <SheetButton danger label={t('support.order.close')}>
+          {(close) => <RefundSheet file={file} onClose={close} />}
+        </SheetButton>
       )}
     </>
   );

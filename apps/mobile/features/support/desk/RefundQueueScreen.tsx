@@ -9,7 +9,9 @@ export function RefundQueueScreen(): ReactNode {
   const refunds = useApiPages(listOwedRefunds, { query: {} }, { poll: QUEUE_POLL_MS });
   return (
     <QueueList queue="refunds" query={refunds}>
-      {(refund) => <PaymentFile payment={refund.payment} refunds={[refund]} />}
+      {(refund) => (
+        <PaymentFile payment={refund.payment} refunds={[refund]} claims={refund.claim ? [refund.claim] : []} />
+      )}
     </QueueList>
   );
 }

@@ -1,11 +1,14 @@
-import { uploadThreadPhoto, writeToSupport } from '@intercity/core/contract/support/threads';
+import { getThreadPhoto, uploadThreadPhoto, writeToSupport } from '@intercity/core/contract/support/threads';
 import Camera from 'lucide-react-native/icons/camera';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
+import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { PhotoPicker } from '@/features/identity';
 import { useDraft } from '@/lib/drafts';
 import { useCheckedForm } from '@/lib/form';
@@ -22,18 +25,18 @@ interface Props {
 export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
   const t = useT();
   const draft = useDraft(draftName);
-  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const { text: photoId, keep: keepPhoto } = useDraft(`${draftName} photo`);
   const [isAttaching, setAttaching] = useState(false);
   const [isUploading, setUploading] = useState(false);
   const { control, submit, busy, error, setValue } = useCheckedForm({
     schema: writeToSupport.body,
     defaultValues: { text: draft.text },
-    toInput: ({ text }) => ({ text, photoId: photoIds[0] }),
+    toInput: ({ text }) => ({ text, photoId: photoId || undefined }),
     onSubmit: async (message): Promise<void> => {
       await onSend(message);
       draft.keep('');
       setValue('text', '');
-      setPhotoIds([]);
+      keepPhoto('');
       setAttaching(false);
     },
   });
@@ -50,17 +53,31 @@ export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
         style={styles.text}
         onChangeText={draft.keep}
       />
+      {photoId !== '' && (
+        <Inline>
+          <PrivatePhoto small call={getThreadPhoto} params={{ id: photoId }} label={t('support.thread.photo')} />
+          <IconButton
+            icon={X}
+            label={t('common.remove', { name: t('support.thread.photo') })}
+            onPress={() => keepPhoto('')}
+          />
+        </Inline>
+      )}
       {isAttaching && (
         <PhotoPicker
           upload={uploadThreadPhoto}
           hint={t('support.thread.photoHint')}
-          value={photoIds}
-          onChange={setPhotoIds}
+          value={[]}
+          onChange={([id = '']) => {
+            keepPhoto(id);
+            setUploading(false);
+            setAttaching(false);
+          }}
           onBusyChange={setUploading}
         />
       )}
       <Inline align="stretch">
-        {!forAgent && !isAttaching && (
+        {!forAgent && !isAttaching && photoId === '' && (
           <Button
             small
             variant="secondary"

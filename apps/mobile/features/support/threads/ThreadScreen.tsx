@@ -7,7 +7,7 @@ import { ORDER_ICONS, orderHref } from '@/features/sales';
 import { useT } from '@/lib/i18n/language';
 import { Conversation } from './Conversation';
 import { MessageForm } from './MessageForm';
-import { useThread, useWriteToSupport } from './queries';
+import { useMarkSeen, useThread, useWriteToSupport } from './queries';
 
 function AboutOrder({ thread: { subject, orderId } }: { thread: Thread }): ReactNode {
   const t = useT();
@@ -27,6 +27,7 @@ export function ThreadScreen(): ReactNode {
   const t = useT();
   const params = { id: useLocalSearchParams<{ id: string }>().id };
   const query = useThread(params.id);
+  useMarkSeen(query.data);
   const write = useWriteToSupport();
   const form = <MessageForm draftName={`thread ${params.id}`} onSend={(body) => write.mutateAsync({ params, body })} />;
   return (

@@ -1,19 +1,30 @@
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { Empty } from '@/components/Empty';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useT } from '@/lib/i18n/language';
+import { askToSignIn } from '@/lib/session/sign-in-request';
+import { useUserIfAny } from '@/lib/session/user';
+import { Questions } from './Questions';
 import { ThreadCard } from './ThreadCard';
 import { useThreads } from './queries';
 
+function OwnThreads(): ReactNode {
+  const t = useT();
+  return (
+    <PagedList query={useThreads()} empty={<Text color="muted">{t('support.noneHint')}</Text>}>
+      {(thread) => <ThreadCard thread={thread} />}
+    </PagedList>
+  );
+}
+
 export function ThreadsScreen(): ReactNode {
   const t = useT();
-  const threads = useThreads();
+  const isSignedIn = useUserIfAny() !== null;
   return (
     <Screen
       back={false}
@@ -21,15 +32,15 @@ export function ThreadsScreen(): ReactNode {
       subtitle={t('support.hours')}
       onRefresh={reloadScreen}
       footer={
-        <Button icon={SquarePen} label={t('support.ask')} onPress={() => router.push('/traveller/threads/new')} />
+        <Button
+          icon={SquarePen}
+          label={t(isSignedIn ? 'support.ask' : 'onboarding.visitor.help')}
+          onPress={isSignedIn ? () => router.push('/traveller/threads/new') : askToSignIn}
+        />
       }
     >
-      <PagedList
-        query={threads}
-        empty={<Empty icon={MessageCircle} title={t('support.none')} message={t('support.noneHint')} />}
-      >
-        {(thread) => <ThreadCard thread={thread} />}
-      </PagedList>
+      {isSignedIn && <OwnThreads />}
+      <Questions />
     </Screen>
   );
 }

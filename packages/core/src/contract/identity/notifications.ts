@@ -38,11 +38,11 @@ export const listNotifications = defineCall({
 });
 
 export const markNotificationsRead = defineCall({
-  summary: 'Mark these notifications read, or all of them',
+  summary: 'Mark these notifications read, or those that link to one record, or all of them',
   method: 'POST',
   path: '/notifications/read',
   access: 'signed_in',
-  body: z.object({ ids: z.array(idInput).max(100).optional() }),
+  body: z.object({ ids: z.array(idInput).max(100).optional(), about: idInput.optional() }),
   response: z.object({ unreadCount: z.int() }),
 });
 

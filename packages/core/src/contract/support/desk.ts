@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { compact } from '../../rules/text';
 import { defineCall } from '../call';
-import { amount, amountInput, byId, done, instant, lineInput, pageOf, pageQuery } from '../fields';
+import { amount, amountInput, byId, done, id, idInput, instant, lineInput, pageOf, pageQuery } from '../fields';
 import { order, payment, refund } from '../sales';
+import { booking, seatsInput } from '../transport';
 import { customer, threadSummary } from './threads';
 
 export const getQueueCounts = defineCall({
@@ -13,8 +14,12 @@ export const getQueueCounts = defineCall({
   response: z.object({ threads: z.int(), refunds: z.int(), payments: z.int(), deletions: z.int() }),
 });
 
-/** A counter sale has no customer, and only a confirmed booking has a code. */
-const foundOrder = order.extend({ customer: customer.nullable(), code: z.string().nullable() });
+/** A sale for cash has a buyer in place of a customer, and only a confirmed booking has a code. */
+const foundOrder = order.extend({
+  customer: customer.nullable(),
+  cashBuyer: customer.omit({ id: true }).nullable(),
+  code: z.string().nullable(),
+});
 export type FoundOrder = z.output<typeof foundOrder>;
 
 export const lookUpOrders = defineCall({
@@ -39,8 +44,24 @@ const orderEvent = z.object({
 });
 export type OrderEvent = z.output<typeof orderEvent>;
 
+/** The agent who is sending a refund, and the one from whom they took it over. */
+const refundClaim = z.object({
+  refundId: id,
+  agentId: id,
+  agentName: z.string().nullable(),
+  takenAt: instant,
+  takenFrom: id.nullable(),
+});
+export type RefundClaim = z.output<typeof refundClaim>;
+
 const orderFile = foundOrder.extend({
   closable: z.boolean(),
+  /** Those who can be cancelled one by one. */
+  passengers: z.array(
+    booking.shape.passengers.element.pick({ seat: true, name: true, fareMRU: true, discountMRU: true }),
+  ),
+  claims: z.array(refundClaim),
+  /** `refundableMRU` is what this order still has of the payment. */
   payments: z.array(payment.extend({ refundableMRU: amount })),
   threads: z.array(threadSummary),
   /** Oldest first. */
@@ -62,12 +83,16 @@ const reasonInput = lineInput(300);
 const referenceBody = z.object({ reference: lineInput(100).transform(compact) });
 
 export const closeOrder = defineCall({
-  summary: 'Cancel an order that is not over, and refund this much, by default all that is left',
+  summary: 'Cancel an order that is not over, or the passengers in these seats, and refund this much, by default all',
   method: 'POST',
   path: '/support/orders/:id/close',
   access: ['support'],
   params: byId,
-  body: z.object({ amountMRU: wholeAmountInput(0).optional(), reason: reasonInput }),
+  body: z.object({
+    amountMRU: wholeAmountInput(0).optional(),
+    reason: reasonInput,
+    seats: seatsInput.min(1, 'no_seats').optional(),
+  }),
   response: orderFile,
 });
 
@@ -77,12 +102,17 @@ export const grantRefund = defineCall({
   path: '/support/payments/:id/refunds',
   access: ['support'],
   params: byId,
-  body: z.object({ amountMRU: wholeAmountInput(1).optional(), reason: reasonInput }),
+  body: z.object({
+    amountMRU: wholeAmountInput(1).optional(),
+    reason: reasonInput,
+    /** Where it paid for several orders, the one whose seller bears the refund. */
+    orderId: idInput.optional(),
+  }),
   response: orderFile,
   status: 201,
 });
 
-const owedRefund = refund.extend({ payment });
+const owedRefund = refund.extend({ payment, claim: refundClaim.nullable() });
 export type OwedRefund = z.output<typeof owedRefund>;
 
 export const listOwedRefunds = defineCall({
@@ -95,8 +125,19 @@ export const listOwedRefunds = defineCall({
 });
 
 export const claimRefund = defineCall({
-  summary: 'Reserve an owed refund for half an hour before sending it, so that no other agent sends it too',
+  summary: 'Take an owed refund before sending it, so that no other agent sends it too',
   method: 'POST',
+  path: '/support/refunds/:id/claim',
+  access: ['support'],
+  params: byId,
+  /** The agent who has it, once the statement shows that they have not sent it. */
+  body: z.object({ takeOverFrom: idInput.optional() }),
+  response: done,
+});
+
+export const releaseRefund = defineCall({
+  summary: 'Give up a refund that the caller has taken and not sent',
+  method: 'DELETE',
   path: '/support/refunds/:id/claim',
   access: ['support'],
   params: byId,
@@ -104,7 +145,7 @@ export const claimRefund = defineCall({
 });
 
 export const payOutRefund = defineCall({
-  summary: 'Record that an owed refund was sent, with the wallet’s reference',
+  summary: 'Record a refund’s transfer, with the wallet’s reference; a second transfer is recorded too',
   method: 'POST',
   path: '/support/refunds/:id/paid',
   access: ['support'],

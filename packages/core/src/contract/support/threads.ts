@@ -1,6 +1,16 @@
 import * as z from 'zod';
 import { defineCall } from '../call';
-import { byId, choiceInput, id, idInput, instant, pageOf, pageQuery, paragraphInput } from '../fields';
+import {
+  byId,
+  choiceInput,
+  id,
+  idInput,
+  instant,
+  pageOf,
+  pageQuery,
+  paragraphInput,
+  wholeNumberInput,
+} from '../fields';
 import { orderSubject } from '../sales';
 import { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from '../identity';
 
@@ -135,10 +145,12 @@ export const answerThread = defineCall({
 });
 
 export const closeThread = defineCall({
-  summary: 'Close a thread',
+  summary: 'Close a thread, and tell its author',
   method: 'POST',
   path: '/support/threads/:id/close',
   access: ['support'],
   params: byId,
+  /** With the number of messages that the agent was shown, it stays open if another has come. */
+  body: z.object({ expectedMessages: wholeNumberInput(0, 1e6).optional() }),
   response: thread,
 });

@@ -1,4 +1,4 @@
-export { booking, type Booking } from './bookings';
+export { booking, seatsInput, type Booking } from './bookings';
 export { transportErrors } from './errors';
 export { tripOffer, tripQuery, type TripOffer } from './search';
 export { trip } from './trips';

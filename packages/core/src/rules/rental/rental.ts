@@ -10,7 +10,7 @@ export interface Period {
 export const MAX_RENTAL_DAYS = 90;
 export const MAX_OPEN_REQUESTS = 3;
 const NOTICE_MINUTES = 2 * MINUTES_PER_HOUR;
-const RESPONSE_MINUTES = 2 * MINUTES_PER_HOUR;
+export const RESPONSE_MINUTES = 2 * MINUTES_PER_HOUR;
 
 /** Any part of a day counts as a day. */
 export function rentalDays({ start, end }: Period): number {

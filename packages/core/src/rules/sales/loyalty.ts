@@ -2,8 +2,8 @@ import Big from 'big.js';
 import type { Amount } from '../money';
 
 const POINTS_PER_OUGUIYA_OFF = 2;
-const OUGUIYA_PER_POINT_EARNED = 100;
-const DISCOUNT_CAP = '0.3';
+export const OUGUIYA_PER_POINT_EARNED = 100;
+export const DISCOUNT_CAP = '0.3';
 
 const floor = (value: Big): number => value.round(0, Big.roundDown).toNumber();
 

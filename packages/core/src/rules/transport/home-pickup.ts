@@ -3,7 +3,7 @@ import { isInsideZone, type Point } from '../geo';
 import { plusMinutes, type Instant } from '../time';
 import { expectedDeparture } from './stops';
 
-const READY_MINUTES_BEFORE_DEPARTURE = 45;
+export const READY_MINUTES_BEFORE_DEPARTURE = 45;
 
 type Timed = Pick<Trip, 'departAt' | 'delayMin'>;
 

@@ -69,8 +69,21 @@ export async function changePhone({ db }: Tx, userId: string, phone: string): Pr
 export async function eraseAccount({ db }: Tx, userId: string): Promise<void> {
   await db.run(`DELETE FROM sign_in_attempts WHERE phone = (SELECT phone FROM users WHERE id = $1)`, [userId]);
   await db.run(`DELETE FROM sessions WHERE user_id = $1`, [userId]);
-  await db.run(`DELETE FROM idempotency_keys WHERE user_id = $1`, [userId]);
   await db.run(`UPDATE users SET phone = NULL, name = '', roles = '{}', org_id = NULL, level = NULL WHERE id = $1`, [
     userId,
   ]);
+}
+
+/** Asking again keeps the first time, which it returns. */
+export async function noteDeletionRequest({ db, now }: Tx, userId: string): Promise<string> {
+  const { requestedAt } = await db.one<{ requestedAt: string }>(
+    `UPDATE users SET deletion_requested_at = coalesce(deletion_requested_at, $2) WHERE id = $1
+     RETURNING deletion_requested_at AS requested_at`,
+    [userId, now()],
+  );
+  return requestedAt;
+}
+
+export async function forgetDeletionRequest({ db }: Tx, userId: string): Promise<void> {
+  await db.run(`UPDATE users SET deletion_requested_at = NULL WHERE id = $1`, [userId]);
 }

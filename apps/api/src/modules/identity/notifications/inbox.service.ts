@@ -39,10 +39,15 @@ export async function readInbox(
 }
 
 /** Returns how many are still unread. */
-export async function markRead(scope: Scope, userId: string, ids: string[] | undefined): Promise<number> {
+export async function markRead(
+  scope: Scope,
+  userId: string,
+  { ids, about }: { ids?: string[]; about?: string },
+): Promise<number> {
   await scope.db.run(
-    `UPDATE notifications SET read_at = $3 WHERE user_id = $1 AND read_at IS NULL AND ($2::uuid[] IS NULL OR id = ANY($2))`,
-    [userId, ids ?? null, scope.now()],
+    `UPDATE notifications SET read_at = $3 WHERE user_id = $1 AND read_at IS NULL AND ($2::uuid[] IS NULL OR id = ANY($2))
+       AND ($4::text IS NULL OR link ->> 'id' = $4)`,
+    [userId, ids ?? null, scope.now(), about ?? null],
   );
   return countUnread(scope, userId);
 }

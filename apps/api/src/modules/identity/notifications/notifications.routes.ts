@@ -21,7 +21,7 @@ export const notificationsModule: Module = {
   routes: [
     route(listNotifications, (context, { caller, query }) => readInbox(context, caller, query)),
     route(markNotificationsRead, async (context, { caller, body }) => ({
-      unreadCount: await markRead(context, caller.id, body.ids),
+      unreadCount: await markRead(context, caller.id, body),
     })),
     route(
       sendPromotion,

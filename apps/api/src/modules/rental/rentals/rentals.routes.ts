@@ -11,7 +11,7 @@ import type { Module } from '../../module';
 import { toAgency } from './agency.notices';
 import { cancelAsRenterOrAgency } from './cancellation.service';
 import { dateInventory } from './date-inventory.service';
-import { eraseRenter } from './erasure.service';
+import { eraseRenter, eraseWalkIn } from './erasure.service';
 import { askToExtend } from './extensions.service';
 import { listOwnRentals, readRental } from './rental-views.service';
 import { toRenter } from './renter.notices';
@@ -21,6 +21,7 @@ export const rentalsModule: Module = {
   inventory: dateInventory,
   notices: [...Object.values(toAgency), ...Object.values(toRenter)],
   eraseUser: eraseRenter,
+  eraseRepayment: eraseWalkIn,
   routes: [
     route(
       requestRental,

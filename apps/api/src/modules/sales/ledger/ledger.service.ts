@@ -6,7 +6,8 @@ export type LedgerAccount =
   'payer' | 'payment' | 'seller' | 'till' | 'wallet_refunds' | 'cash_refunds' | 'operator' | 'paid_out';
 
 export interface Movement {
-  kind: 'payment' | 'sale' | 'refund' | 'refund_paid' | 'credit' | 'discount' | 'commission' | 'payout';
+  kind:
+    'payment' | 'sale' | 'refund' | 'refund_paid' | 'refund_repeated' | 'credit' | 'discount' | 'commission' | 'payout';
   from: LedgerAccount;
   to: LedgerAccount;
   /** A negative amount moves the other way. */

@@ -6,6 +6,7 @@ import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
+import type { OrdersToErase } from '../../module';
 import { attemptOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
 export interface PaymentRow extends StoredPayment {
@@ -88,13 +89,15 @@ export async function paymentHistory(scope: Scope, userId: string, request: Page
   return { ...page, items: page.items.map((payment) => presentPayment(scope, payment)) };
 }
 
-/** Every attempt at paying an order, and any payment whose money was carried to it, oldest first. */
+/** SQL for the ids of every attempt at paying an order, and of any payment whose money was carried to it. */
+export const paymentsFor = (orderId: string): string => `
+  SELECT payments.id FROM checkout_items JOIN payments USING (checkout_id) WHERE order_id = ${orderId}
+  UNION SELECT payment_id FROM ledger_entries WHERE order_id = ${orderId} AND payment_id IS NOT NULL`;
+
+/** Oldest first. */
 export async function paymentsOfOrder(scope: Scope, orderId: string): Promise<Payment[]> {
   const payments = await scope.db.many<PaymentRow>(
-    `${SELECT_PAYMENTS} WHERE p.id IN (
-       SELECT payments.id FROM checkout_items JOIN payments USING (checkout_id) WHERE order_id = $1
-       UNION SELECT payment_id FROM ledger_entries WHERE order_id = $1
-     ) ORDER BY p.created_at`,
+    `${SELECT_PAYMENTS} WHERE p.id IN (${paymentsFor('$1')}) ORDER BY p.created_at`,
     [orderId],
   );
   return payments.map((payment) => presentPayment(scope, payment));
@@ -112,12 +115,12 @@ export async function lastWalletUsed(
   return last && walletPhone ? { wallet: last.wallet, walletPhone } : null;
 }
 
-/** Forgets a deleted user's wallet numbers, except where money is, or may yet be, owed to one. */
-export async function eraseWalletNumbers({ db }: Tx, userId: string | null): Promise<void> {
+/** An agent's reasons go too: they are free text, and may name the traveller. */
+export async function eraseWalletNumbers({ db }: Tx, { userId, openIds }: OrdersToErase): Promise<void> {
   await db.run(
-    `UPDATE payments p SET wallet_phone_sealed = NULL, wallet_digest = NULL FROM users u
-     WHERE p.user_id = $1 AND u.id = p.user_id AND u.phone IS NULL AND p.next_check_at IS NULL AND NOT p.needs_review
-       AND NOT EXISTS (SELECT FROM refunds r WHERE r.payment_id = p.id AND r.status = 'owed')`,
-    [userId],
+    `WITH reasons AS (UPDATE refunds r SET note = NULL FROM payments p WHERE p.id = r.payment_id AND p.user_id = $1)
+     UPDATE payments SET wallet_phone_sealed = NULL, wallet_digest = NULL
+     WHERE user_id = $1 AND id NOT IN (${paymentsFor('ANY($2)')})`,
+    [userId, openIds],
   );
 }

@@ -19,7 +19,7 @@ import { walletLanes } from './wallet-answers.service';
 export const paymentsModule: Module = {
   notices: [refundOwed, refundPaid],
   dueWork: walletLanes,
-  eraseUser: eraseWalletNumbers,
+  eraseRepayment: eraseWalletNumbers,
   routes: [
     route(listWallets, async (context, { caller }) => ({
       items: context.wallets.map(({ offer }) => offer),

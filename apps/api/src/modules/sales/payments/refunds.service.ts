@@ -9,7 +9,6 @@ import { lockOrders } from '../orders/locks.service';
 import { readOrder } from '../orders/orders.service';
 import { updateOrder } from '../orders/order-updates.service';
 import { moneyKept, type StoredOrder } from '../orders/stored-order';
-import { eraseWalletNumbers } from './history.service';
 import { refundOwed, refundPaid } from './payments.notices';
 import { accountsOf, gatewayOf, type StoredPayment } from './stored-payment';
 
@@ -69,7 +68,6 @@ export async function markRefundPaid(
     shares.map((share) => ({ ...share, ...paid })),
   );
   await notify(tx, payment.userId, refundPaid, facts, { screen: 'payment', id: paymentId });
-  await eraseWalletNumbers(tx, payment.userId);
 }
 
 /** Owes these shares of one payment back to its payer, as one refund, and tells them. */
@@ -138,12 +136,21 @@ export async function lockOrdersWithMoneyOf(tx: Tx, { id, userId, parts }: Store
   );
 }
 
-/** Gives back part of one payment, from whichever orders have its money. Lock them with `lockOrdersWithMoneyOf`. */
+/**
+ * Gives back this much of one payment, or all that is left, from one order or from whichever have its money. Returns the
+ * amount. Lock them with `lockOrdersWithMoneyOf`.
+ */
 export async function refundPayment(
   tx: Tx,
   paymentId: string,
-  refund: Pick<OrderRefund, 'amountMRU' | 'reason' | 'note'>,
-): Promise<void> {
-  for (const { orderId, amountMRU } of drawOn(await holdingsOfPayment(tx, paymentId), refund.amountMRU))
-    await refundOrder(tx, await readOrder(tx, orderId), { ...refund, amountMRU, paymentId });
+  { orderId, amountMRU, ...grounds }: Omit<Grounds, 'subject'> & { orderId?: string; amountMRU?: Amount },
+): Promise<Amount> {
+  const holdings = (await holdingsOfPayment(tx, paymentId)).filter(
+    (held) => held.orderId === (orderId ?? held.orderId),
+  );
+  if (holdings.length === 0) throw new Refusal('refund_exceeds_payment');
+  const drawn = amountMRU ? drawOn(holdings, amountMRU) : holdings;
+  for (const held of drawn)
+    await refundOrder(tx, await readOrder(tx, held.orderId), { ...grounds, amountMRU: held.amountMRU, paymentId });
+  return sumAmounts(drawn.map((held) => held.amountMRU));
 }

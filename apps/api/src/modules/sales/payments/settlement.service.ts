@@ -12,7 +12,6 @@ import { updateOrder } from '../orders/order-updates.service';
 import { pointsToReserve } from '../orders/orders.service';
 import { CANCELLATION_REASONS, type StoredOrder } from '../orders/stored-order';
 import { confirmOrders } from './confirmation.service';
-import { eraseWalletNumbers } from './history.service';
 import { oweRefund } from './refunds.service';
 import { accountsOf, attemptOf, lockOrdersOf, type StoredPayment } from './stored-payment';
 
@@ -127,5 +126,4 @@ export async function settleAsFailed(
   );
   if (changed === 0) return;
   await reviewAttempts(tx, orders);
-  await eraseWalletNumbers(tx, key.userId);
 }

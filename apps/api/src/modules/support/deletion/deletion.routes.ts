@@ -7,11 +7,11 @@ import {
 import { transact } from '../../../context';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { eraseDueAccounts, eraseSettledAccount } from './erasure.service';
+import { eraseDueAccounts, eraseSettledAccount, finishErasures } from './erasure.service';
 import { dropDeletionRequest, queuedDeletions, recordDeletionRequest } from './requests.service';
 
 export const deletionModule: Module = {
-  dueWork: [eraseDueAccounts],
+  dueWork: [eraseDueAccounts, finishErasures],
   routes: [
     route(requestDeletion, (context, { caller }) => transact(context, (tx) => recordDeletionRequest(tx, caller.id))),
     route(withdrawDeletion, async (context, { caller }) => {

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { getMe, updateMe, verifyCode } from '@intercity/core/contract/identity/accounts';
 import { getBooking, getSeatMap, holdSeats, priceBooking } from '@intercity/core/contract/transport/bookings';
-import { sellAtCounter } from '@intercity/core/contract/transport/counter';
+import { listCashRefunds, payCashRefund, sellAtCounter } from '@intercity/core/contract/transport/counter';
 import {
   completeDeletion,
   listDeletionRequests,
@@ -18,10 +18,11 @@ import {
   payOutRefund,
 } from '@intercity/core/contract/support/desk';
 import { answerThread, openThread, uploadThreadPhoto } from '@intercity/core/contract/support/threads';
+import { cancelTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
 import { getTrip } from '@intercity/core/contract/transport/trips';
 import { MINUTES_PER_DAY, minutesBetween } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
-import { buyTicket, payOrder, publishTrip } from '../../../../testing/purchases';
+import { bookSeats, buyTicket, payOrder, publishTrip } from '../../../../testing/purchases';
 import { rentVehicle } from '../../../../testing/rentals';
 import { board, samplePhoto, walletsNeedingSupport } from '../../../../testing/support';
 import { startTestApi } from '../../../../testing/test-api';
@@ -59,7 +60,8 @@ async function stillStored(values: string[]): Promise<string[]> {
 
 async function payAllRefunds() {
   for (const { id } of (await agent.call(listOwedRefunds, { query: {} })).items)
-    await agent.call(payOutRefund, { params: { id }, body: { reference: 'OUT-1' } });
+    await agent.call(payOutRefund, { params: { id }, body: { reference: `OUT-${id}` } });
+  await api.advance(0);
 }
 
 it('leaves nothing personal in the database or the files once an agent completes a deletion, and keeps the payments', async () => {
@@ -177,4 +179,61 @@ it('leaves a vehicle that is out on day 30 with its agency, which no longer sees
     renter: { phone: null },
   });
   expect((await agency.call(returnRental, { params })).status).toBe('returned');
+});
+
+/** A trip that is past its published arrival on the leaver's 30th day, and has not left. */
+async function leaverWithLateCoach() {
+  const leaver = await api.traveller();
+  await leaver.call(requestDeletion);
+  return { leaver, trip: await publishTrip(carrier, { inMinutes: 30 * MINUTES_PER_DAY - 120, durationMin: 100 }) };
+}
+
+it.each(['cancelled', 'arrived'])(
+  'keeps a wallet number past day 30 until its late coach is %s, and any refund paid',
+  async (fate) => {
+    const [{ leaver, trip }, wallet] = [await leaverWithLateCoach(), '+22236440011'];
+    await payOrder(leaver, await bookSeats(leaver, trip.id, ['2A']), wallet);
+    await api.advance(30 * MINUTES_PER_DAY);
+    expect(await stillStored([leaver.phone, wallet])).toEqual([wallet]);
+
+    if (fate === 'arrived') await carrier.call(setTripStatus, { params: trip, body: { status: fate } });
+    else await carrier.call(cancelTrip, { params: trip });
+    await api.advance(1);
+    const { items: owed } = await agent.call(listOwedRefunds, { query: {} });
+    expect(owed.map(({ payment }) => payment.walletPhone)).toEqual(fate === 'arrived' ? [] : [wallet]);
+    await payAllRefunds();
+    expect(await stillStored([wallet])).toEqual([]);
+  },
+);
+
+it('tells a deleted counter buyer that their late coach is cancelled, and forgets them once they have their cash', async () => {
+  const [{ leaver, trip }, name] = [await leaverWithLateCoach(), 'Acheteur Fictif'];
+  const sale = await carrier.call(sellAtCounter, { params: trip, body: { seats: ['2A'], name, phone: leaver.phone } });
+  await api.advance(30 * MINUTES_PER_DAY);
+  expect((await leaver.attempt(getMe)).status).toBe(401);
+  await carrier.call(cancelTrip, { params: trip });
+  await expect
+    .poll(() => api.sentSms.flatMap(({ to, text }) => (to === leaver.phone ? text : [])).join(), { timeout: 30_000 })
+    .toContain('annulé');
+  expect((await carrier.call(listCashRefunds, { query: {} })).items).toMatchObject([{ name, phone: leaver.phone }]);
+  await carrier.call(payCashRefund, { params: sale });
+  await api.advance(0);
+  expect(await stillStored([name, leaver.phone])).toEqual([]);
+});
+
+it('erases an agent’s note on a counter sale with its buyer’s account, and the answers that staff were given', async () => {
+  const [leaver, name] = [await api.traveller(), 'Cliente Fictive'];
+  const keyed = (key: string) => ({ headers: { 'idempotency-key': key } });
+  const body = { seats: ['2A'], name, phone: leaver.phone };
+  const sale = await carrier.call(sellAtCounter, { params: await publishTrip(carrier), body, ...keyed('sale') });
+  await agent.call(closeOrder, {
+    params: sale,
+    body: { reason: `${name} a appelé du ${leaver.phone}` },
+    ...keyed('close'),
+  });
+  await leaver.call(requestDeletion);
+  await api.advance(30 * MINUTES_PER_DAY);
+  await carrier.call(payCashRefund, { params: sale, ...keyed('cash') });
+  await api.advance(0);
+  expect(await stillStored([name, leaver.phone])).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { transact, type Context, type Scope, type Tx } from '../../../context';
 import { found, Refusal } from '../../../refusal';
 import { lockAccount, recordStaffAction } from '../../identity';
 import { cancellationTerms, cancelOrder, lockOrder, type StoredOrder } from '../../sales';
-import { AWAITS_DELETION, unsettledOrderIds } from './requests.service';
+import { AWAITS_DELETION, isUnsettled, ordersOf, unsettledOrderIds } from './requests.service';
 
 /** Locks the account, and gives its due date if it still waits to be deleted. */
 async function lockRequest(tx: Tx, userId: string): Promise<Instant | undefined> {
@@ -21,10 +21,32 @@ async function lockDueRequest(tx: Tx, userId: string): Promise<boolean> {
   return dueAt !== undefined && dueAt <= tx.now();
 }
 
+async function eraseWhatIsSettled(tx: Tx, userId: string): Promise<void> {
+  await lockAccount(tx, userId);
+  const orders = await tx.db.many<{ id: string; isOpen: boolean }>(
+    `SELECT o.id, ${isUnsettled('$2')} AS is_open FROM unfinished_erasures e JOIN orders o ON o.id = e.order_id WHERE e.user_id = $1`,
+    [userId, tx.now()],
+  );
+  const settledIds = orders.flatMap(({ id, isOpen }) => (isOpen ? [] : id));
+  const openIds = orders.flatMap(({ id, isOpen }) => (isOpen ? id : []));
+  for (const { eraseRepayment } of tx.modules) await eraseRepayment?.(tx, { userId, settledIds, openIds });
+  await tx.db.run(`DELETE FROM unfinished_erasures WHERE user_id = $1 AND order_id = ANY($2)`, [userId, settledIds]);
+}
+
+export async function finishErasures(context: Context): Promise<void> {
+  const due = await context.db.many<{ userId: string }>(
+    `SELECT DISTINCT user_id FROM unfinished_erasures e WHERE NOT (SELECT ${isUnsettled('$1')} FROM orders o WHERE o.id = e.order_id)`,
+    [context.now()],
+  );
+  for (const { userId } of due) await context.inBackground(transact(context, (tx) => eraseWhatIsSettled(tx, userId)));
+}
+
 /** The areas are listed with accounts first: the others tell a deleted user by the missing phone. */
 async function erase(tx: Tx, userId: string, agentId: string | null): Promise<void> {
   const { phone } = await tx.db.one<{ phone: string }>(`SELECT phone FROM users WHERE id = $1`, [userId]);
+  await tx.db.run(`INSERT INTO unfinished_erasures SELECT $1, id FROM (${ordersOf('$1', '$2')}) own`, [userId, phone]);
   for (const { eraseUser } of tx.modules) await eraseUser?.(tx, userId, phone);
+  await eraseWhatIsSettled(tx, userId);
   await recordStaffAction(tx, agentId, 'account.delete', userId);
 }
 
@@ -44,7 +66,7 @@ async function cancellableOrders(scope: Scope, userId: string): Promise<StoredOr
 }
 
 async function eraseRegardless(context: Context, userId: string): Promise<void> {
-  // One transaction for each order, since a transaction may lock only one trip or vehicle.
+  // One transaction for each order, so that one stuck trip holds up no other.
   for (const { id } of await cancellableOrders(context, userId)) {
     await transact(context, async (tx) => {
       if (!(await lockDueRequest(tx, userId))) return;

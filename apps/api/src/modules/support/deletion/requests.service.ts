@@ -5,36 +5,43 @@ import { deletionDueAt } from '@intercity/core/rules/support/deletion';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Scope, Tx } from '../../../context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { lockLiveAccount } from '../../identity';
+import { forgetDeletionRequest, lockLiveAccount, noteDeletionRequest } from '../../identity';
+import { paymentsFor } from '../../sales';
 
 /** SQL condition on `users`. */
 export const AWAITS_DELETION = `deletion_requested_at IS NOT NULL AND phone IS NOT NULL`;
 
 export async function recordDeletionRequest(tx: Tx, userId: string): Promise<DeletionRequest> {
   await lockLiveAccount(tx, userId);
-  const { requestedAt } = await tx.db.one<{ requestedAt: Instant }>(
-    `UPDATE users SET deletion_requested_at = coalesce(deletion_requested_at, $2) WHERE id = $1
-     RETURNING deletion_requested_at AS requested_at`,
-    [userId, tx.now()],
-  );
+  const requestedAt = await noteDeletionRequest(tx, userId);
   return { id: userId, requestedAt, dueAt: deletionDueAt(requestedAt) };
 }
 
 export async function dropDeletionRequest(tx: Tx, userId: string): Promise<void> {
   await lockLiveAccount(tx, userId);
-  await tx.db.run(`UPDATE users SET deletion_requested_at = NULL WHERE id = $1`, [userId]);
+  await forgetDeletionRequest(tx, userId);
 }
 
-/** The user's orders that are not over, or whose money is still in doubt or owed. */
+/** SQL for the ids of a person's orders: their account's, and those bought for cash under their number. */
+export const ordersOf = (userId: string, phone: string): string => `
+  SELECT id FROM orders WHERE user_id = ${userId}
+  UNION SELECT id FROM counter_sales WHERE phone = ${phone}
+  UNION SELECT id FROM rentals WHERE walk_in_phone = ${phone}`;
+
+/** SQL condition on `orders o`: it is not over, however late it runs, or its money is still in doubt or owed. */
+export const isUnsettled = (now: string): string => `(
+  coalesce(o.expires_at > ${now}, false)
+  OR EXISTS (
+    SELECT FROM orders whole WHERE id = coalesce(o.part_of, o.id) AND status IN ('confirmed', 'used', 'active')
+      AND NOT EXISTS (SELECT FROM trips WHERE id = whole.inventory_id AND status IN ('arrived', 'cancelled')))
+  OR EXISTS (
+    SELECT FROM payments p LEFT JOIN refunds r ON r.payment_id = p.id
+    WHERE p.id IN (${paymentsFor('o.id')}) AND (p.next_check_at IS NOT NULL OR p.needs_review OR r.status = 'owed')))`;
+
 export async function unsettledOrderIds({ db, now }: Scope, userId: string): Promise<string[]> {
   const orders = await db.many<{ id: string }>(
-    `SELECT id FROM orders o WHERE user_id = $1 AND (
-       expires_at > $2 OR status = 'active' OR (status IN ('confirmed', 'used') AND ends_at > $2)
-       OR EXISTS (
-         SELECT FROM checkout_items i JOIN payments p USING (checkout_id) LEFT JOIN refunds r ON r.payment_id = p.id
-         WHERE i.order_id = o.id AND (p.next_check_at IS NOT NULL OR p.needs_review OR r.status = 'owed')
-       )
-     ) ORDER BY created_at`,
+    `SELECT id FROM orders o WHERE id IN (${ordersOf('$1', '(SELECT phone FROM users WHERE id = $1)')}) AND ${isUnsettled('$2')}
+     ORDER BY created_at`,
     [userId, now()],
   );
   return orders.map(({ id }) => id);

@@ -19,9 +19,11 @@ const RECORDED_EVENTS = `
     UNION ALL SELECT created_at, 4, 'refund_owed', NULL, amount_mru, note FROM r
     UNION ALL SELECT paid_at, 5, 'refund_paid', NULL, amount_mru, reference FROM r WHERE paid_at IS NOT NULL
     UNION ALL
+    SELECT created_at, 5, kind, NULL, amount_mru, reference FROM ledger_entries WHERE kind = 'refund_repeated' AND refund_id IN (SELECT id FROM r)
+    UNION ALL
     SELECT a.created_at, 2, a.action, nullif(u.name, ''), NULL, c.reason
     FROM audit_log a LEFT JOIN users u ON u.id = a.actor_id
-    LEFT JOIN order_closures c ON c.order_id = a.target_id AND a.action = 'order.close'
+    LEFT JOIN order_closures c ON c.order_id = a.target_id AND a.action = 'order.close' AND c.created_at = a.created_at
     WHERE a.action <> '${ORDER_VIEWED}' AND a.target_id IN (SELECT $1::uuid UNION ALL SELECT id FROM p UNION ALL SELECT id FROM r)
     UNION ALL SELECT a.created_at, 2, a.action, NULL, NULL, NULL FROM audit_log a JOIN o ON o.inventory_id = a.target_id WHERE a.action = 'trip.cancel'
   ) events ORDER BY at, step`;

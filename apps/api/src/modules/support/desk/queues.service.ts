@@ -7,6 +7,7 @@ import { pageByTime, type PageRequest } from '../../../db/paging';
 import { found } from '../../../refusal';
 import { AWAITS_DELETION } from '../deletion/requests.service';
 import { presentPayment, SELECT_PAYMENTS, type PaymentRow } from '../../sales';
+import { claimsOn } from './payouts.service';
 
 export function countQueues({ db }: Scope): Promise<ResponseOf<typeof getQueueCounts>> {
   return db.one(
@@ -30,9 +31,17 @@ export async function owedRefunds(scope: Scope, request: PageRequest): Promise<P
   const payments = await scope.db.many<PaymentRow>(`${SELECT_PAYMENTS} WHERE id = ANY($1)`, [
     page.items.map(({ paymentId }) => paymentId),
   ]);
+  const claims = await claimsOn(
+    scope,
+    page.items.map(({ id }) => id),
+  );
   const items = page.items.map(({ id, paymentId }) => {
     const payment = presentPayment(scope, found(payments.find((candidate) => candidate.id === paymentId)));
-    return { ...found(payment.refunds.find((refund) => refund.id === id)), payment };
+    return {
+      ...found(payment.refunds.find((refund) => refund.id === id)),
+      payment,
+      claim: claims.find(({ refundId }) => refundId === id) ?? null,
+    };
   });
   return { ...page, items };
 }

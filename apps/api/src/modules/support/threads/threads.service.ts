@@ -2,7 +2,7 @@ import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { openThread, ThreadStatus } from '@intercity/core/contract/support/threads';
 import { tidyLine } from '@intercity/core/rules/text';
 import { transact, type Context, type Tx } from '../../../context';
-import { found, invalidField } from '../../../refusal';
+import { found, invalidField, Refusal } from '../../../refusal';
 import {
   assertOwnPhotos,
   eraseUserPhotos,
@@ -13,8 +13,8 @@ import {
   storePhoto,
 } from '../../identity';
 import { findPayment, readOwnOrder } from '../../sales';
-import { supportReplied } from '../support.notices';
-import { PREVIEW_LENGTH } from './thread-views.service';
+import { supportReplied, threadClosed } from './threads.notices';
+import { PREVIEW_LENGTH, readThread } from './thread-views.service';
 
 // A thread is written under its author's lock.
 
@@ -93,17 +93,14 @@ export async function reply(tx: Tx, agentId: string, threadId: string, text: str
   await addMessage(tx, threadId, { id: agentId, isSupport: true }, { text });
 }
 
-export async function endThread(tx: Tx, agentId: string, threadId: string): Promise<void> {
-  await lockThread(tx, threadId);
-  if (await setStatus(tx, threadId, 'closed')) await recordStaffAction(tx, agentId, 'thread.close', threadId);
+export async function endThread(tx: Tx, agentId: string, threadId: string, expectedMessages = Infinity): Promise<void> {
+  const authorId = await lockThread(tx, threadId);
+  if ((await readThread(tx, threadId)).messages.length > expectedMessages) throw new Refusal('unread_message');
+  if (!(await setStatus(tx, threadId, 'closed'))) return;
+  await notify(tx, authorId, threadClosed, {}, { screen: 'thread', id: threadId });
+  await recordStaffAction(tx, agentId, 'thread.close', threadId);
 }
 
-/** An agent's reasons go too: they are free text, and may name the traveller. */
-export async function eraseSupportRecords({ db }: Tx, userId: string): Promise<void> {
+export async function eraseThreads({ db }: Tx, userId: string): Promise<void> {
   await db.run(`DELETE FROM support_threads WHERE user_id = $1`, [userId]);
-  await db.run(`DELETE FROM order_closures c USING orders o WHERE o.id = c.order_id AND o.user_id = $1`, [userId]);
-  await db.run(
-    `UPDATE refunds r SET note = NULL FROM payments p WHERE p.id = r.payment_id AND p.user_id = $1 AND r.note IS NOT NULL`,
-    [userId],
-  );
 }

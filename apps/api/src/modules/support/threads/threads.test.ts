@@ -108,3 +108,13 @@ it('opens a photo to its author, to support once it is sent, and to no one else'
   expect((await agent.attempt(getThreadPhoto, request)).headers.get('cache-control')).toBe('no-store');
   expect((await api.anonymous.attempt(getVehiclePhoto, request)).status).toBe(404);
 });
+
+it('stays open when its author writes just before the agent closes it, and a real closing is told', async () => {
+  const traveller = await api.traveller();
+  const params = await traveller.call(openThread, { body: { text: 'Mon sac' } });
+  await traveller.call(writeToSupport, { params, body: { text: 'Et ma valise' } });
+  expect((await agent.attempt(closeThread, { params, body: { expectedMessages: 1 } })).code).toBe('unread_message');
+  expect((await traveller.call(getThread, { params })).status).toBe('open');
+  await agent.call(closeThread, { params, body: { expectedMessages: 2 } });
+  expect((await traveller.call(listNotifications, { query: {} })).items).toMatchObject([{ key: 'thread_closed' }]);
+});

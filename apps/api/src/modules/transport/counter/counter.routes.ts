@@ -17,14 +17,15 @@ import type { Module } from '../../module';
 import { route } from '../../route';
 import { recordCashRefund, voidSale } from './cash-refunds.service';
 import { claimForCounter, claimsOn, releaseClaim } from './claims.service';
-import { eraseCounterBuyer, sellForCash } from './counter.service';
+import { eraseCounterBuyer, eraseCounterPassengers, sellForCash } from './counter.service';
 import { cashRefundsDue, readOwnSale, salesOn } from './sale-views.service';
 import { sendTicketSms, textOwnTicket, TICKET_SMS_JOB } from './ticket-messages.service';
 
 const DONE = { ok: true } as const;
 
 export const counterModule: Module = {
-  eraseUser: eraseCounterBuyer,
+  eraseUser: eraseCounterPassengers,
+  eraseRepayment: eraseCounterBuyer,
   jobs: { [TICKET_SMS_JOB]: sendTicketSms },
   dueWork: [
     pruning('counter_claims', 'expires_at < $1', 0),

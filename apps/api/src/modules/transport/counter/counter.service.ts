@@ -6,6 +6,7 @@ import { isYetToBoard, tripBetween } from '@intercity/core/rules/transport/stops
 import type { Tx } from '../../../context';
 import { insertRows } from '../../../db/rows';
 import { Refusal } from '../../../refusal';
+import type { OrdersToErase } from '../../module';
 import type { Staff } from '../../route';
 import { recordStaffAction } from '../../identity';
 import { openBooking } from '../bookings/bookings.service';
@@ -45,13 +46,14 @@ export async function sellForCash(
   return readOwnSale(tx, staff.orgId, order.id);
 }
 
-/** A counter sale is tied to an account only by its phone number. */
-export async function eraseCounterBuyer(tx: Tx, userId: string, phone: string): Promise<void> {
-  const sales = await tx.db.many<{ id: string }>(
-    `UPDATE counter_sales SET name = '', phone = NULL WHERE phone = $1 RETURNING id`,
-    [phone],
-  );
+/** The buyer's own name and number stay for as long as they may have to be told of a refund. */
+export async function eraseCounterPassengers(tx: Tx, userId: string, phone: string): Promise<void> {
+  const sales = await tx.db.many<{ id: string }>(`SELECT id FROM counter_sales WHERE phone = $1`, [phone]);
   const saleIds = sales.map(({ id }) => id);
   await erasePassengersOf(tx, saleIds);
   await tx.db.run(`DELETE FROM ticket_messages WHERE user_id = $1 OR booking_id = ANY($2)`, [userId, saleIds]);
+}
+
+export async function eraseCounterBuyer({ db }: Tx, { settledIds }: OrdersToErase): Promise<void> {
+  await db.run(`UPDATE counter_sales SET name = '', phone = NULL WHERE id = ANY($1)`, [settledIds]);
 }
