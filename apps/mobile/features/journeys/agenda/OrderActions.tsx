@@ -43,7 +43,7 @@ export function OrderActions({ order, isPast }: { order: ListedOrder; isPast: bo
   return (
     <>
       {order.status === 'pending_payment' && <PayButton small order={order} />}
-      {isPast && <ReviewAction order={order} />}
+      {isPast && order.userId !== null && <ReviewAction order={order} />}
       <Inline wrap justify="space-between" style={styles.links}>
         {isTracked && link(Radio, t('journey.track'), trackingHref(order.tripId))}
         {isPast && link(Repeat, t('journey.list.again'), againHref(order, now))}

@@ -3,6 +3,7 @@ import type { moveAccount } from '@intercity/core/contract/support/new-number';
 import type { Tx } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { changePhone, endAllSessions, lockAccount, notify, recordStaffAction, type Notice } from '../../identity';
+import { moveCounterSales } from '../../transport';
 import { eraseSettledAccount } from '../deletion/erasure.service';
 import { recordDeletionRequest } from '../deletion/requests.service';
 
@@ -51,10 +52,13 @@ export async function moveToNumber(
   if (account.roles.includes('support')) throw new Refusal('forbidden');
   if (occupant) {
     if (occupant.hasOrders || occupant.roles.length > 1) throw new Refusal('number_in_use');
+    // Erasing the occupant would erase the counter sales to its number.
+    await moveCounterSales(tx, newPhone, phone);
     await recordDeletionRequest(tx, occupant.id);
     await eraseSettledAccount(tx, agentId, occupant.id);
   }
   await changePhone(tx, account.id, newPhone);
+  await moveCounterSales(tx, phone, newPhone);
   await endAllSessions(tx, account.id);
   await notify(tx, account.id, accountMoved, {}, null);
   await recordStaffAction(tx, agentId, 'account.move', account.id);

@@ -1,6 +1,7 @@
 import { verifyCode } from '@intercity/core/contract/identity/accounts';
 import { getAgenda, listOrders } from '@intercity/core/contract/journeys/journeys';
 import { listPayments } from '@intercity/core/contract/sales/payments';
+import { moveAccount } from '@intercity/core/contract/support/new-number';
 import { syncScans } from '@intercity/core/contract/transport/boarding';
 import {
   cancelBooking,
@@ -148,4 +149,17 @@ it('a traveller texts one passenger’s paid ticket to a Mauritanian number, thr
   expect(others.filter((outcome) => outcome === 'sent')).toHaveLength(17);
   await api.advance(24 * 60);
   expect(await text('10B')).toBe('sent');
+});
+
+it('an account that moves to a new number has the counter tickets of both, and the old number has none', async () => {
+  const [trip, old, next] = [await publishTrip(carrier), await api.traveller(), await api.traveller()];
+  for (const [seat, { phone }] of Object.entries({ '3A': old, '3B': next }))
+    await carrier.call(sellAtCounter, { params: trip, body: { seats: [seat], name: 'Client fictif', phone } });
+  await (await api.agent()).call(moveAccount, { body: { phone: old.phone, newPhone: next.phone } });
+  const namesAt = async ({ phone }) => {
+    const { accessToken } = await api.anonymous.call(verifyCode, { body: { phone, code: DEMO_CODE } });
+    const { items } = await clientOf(api.url, accessToken).call(listBookings, { query: {} });
+    return items.map(({ passengers }) => passengers[0].name);
+  };
+  expect([await namesAt(next), await namesAt(old)]).toEqual([['Client fictif', 'Client fictif'], []]);
 });
