@@ -9,6 +9,7 @@ export const tracking: Arabic<typeof english> = {
   hidden: 'لا يوجد موقع حديث',
   lastSeen: 'شوهدت آخر مرة الساعة {{time}}، {{age}}. أقرب مدينة: {{town}}.',
   eta: 'الوصول المتوقع',
+  reaches: 'المرور المتوقع في {{town}}',
   planned: 'الوصول المقرر',
   left: 'المسافة المتبقية',
   km: '{{km}} كم',

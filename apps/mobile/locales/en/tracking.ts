@@ -6,6 +6,7 @@ export const tracking = {
   hidden: 'No recent position',
   lastSeen: 'Last seen at {{time}}, {{age}}. Nearest town: {{town}}.',
   eta: 'Estimated arrival',
+  reaches: 'Expected at {{town}}',
   planned: 'Scheduled arrival',
   left: 'Road left',
   km: '{{km}} km',

@@ -9,6 +9,7 @@ export const tracking: French<typeof english> = {
   hidden: 'Pas de position récente',
   lastSeen: 'Vu pour la dernière fois à {{time}}, {{age}}. Ville la plus proche : {{town}}.',
   eta: 'Arrivée estimée',
+  reaches: 'Passage estimé à {{town}}',
   planned: 'Horaire annoncé',
   left: 'Route restante',
   km: '{{km}} km',

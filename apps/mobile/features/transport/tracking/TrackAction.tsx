@@ -12,6 +12,6 @@ export function TrackAction({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const now = useNow();
   if (!booking.code || booking.endedBy !== null || whyUntracked(booking.trip, now)) return null;
-  const open = (): void => router.push(`/traveller/trips/${booking.tripId}/tracking`);
+  const open = (): void => router.push(`/traveller/trips/${booking.tripId}/tracking?bookingId=${booking.id}`);
   return <Banner tone="progress" icon={Radio} title={t('tracking.title')} onPress={open} />;
 }

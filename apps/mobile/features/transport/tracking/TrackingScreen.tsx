@@ -1,5 +1,7 @@
 import { getTracking, type Tracking } from '@intercity/core/contract/transport/tracking';
 import { roadLine } from '@intercity/core/rules/transport/road-progress';
+import { townById } from '@intercity/core/rules/towns';
+import { isClosed } from '@intercity/core/rules/transport/timetable';
 import { positionState, trackingOpensAt } from '@intercity/core/rules/transport/tracking';
 import { useLocalSearchParams } from 'expo-router';
 import Bus from 'lucide-react-native/icons/bus';
@@ -21,6 +23,7 @@ import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { DelayNotice } from '../booking/DelayNotice';
 import { useAge } from './use-age';
 
 const POLL_MS = 10_000;
@@ -32,7 +35,7 @@ function Whereabouts({ tracking }: { tracking: Tracking }): ReactNode {
   const format = useFormat();
   const now = useNow(5000);
   const ageOf = useAge();
-  const { trip, position, lastSeen, etaAt, kmLeft = 0, reason = 'no_position' } = tracking;
+  const { trip, position, lastSeen, etaAt, boardingEtaAt, route = [], kmLeft = 0, reason = 'no_position' } = tracking;
   if (!lastSeen) {
     const message = t(`tracking.unavailable.${reason}.message`, { when: format.dayTime(trackingOpensAt(trip)) });
     return <Empty icon={Bus} title={t(`tracking.unavailable.${reason}.title`)} message={message} />;
@@ -47,8 +50,13 @@ function Whereabouts({ tracking }: { tracking: Tracking }): ReactNode {
     });
     return <Empty icon={MapPinOff} tone="warning" title={t('tracking.hidden')} message={message} />;
   }
-  const road = roadLine(trip.originCity, trip.destCity);
-  const ends = road.filter((_, index) => index === 0 || index === road.length - 1);
+  const road = roadLine(route);
+  // The destination comes first, and so has the first choice of room for its name.
+  const ends = [trip.destCity, trip.originCity].map((town) => ({
+    point: townById(town),
+    kind: 'dot' as const,
+    name: format.town(town),
+  }));
   return (
     <>
       {state === 'delayed' && (
@@ -59,17 +67,25 @@ function Whereabouts({ tracking }: { tracking: Tracking }): ReactNode {
         height={MAP_HEIGHT}
         fit={[...road, position]}
         route={road}
-        markers={[...ends.map((point) => ({ point, kind: 'dot' as const })), { point: position, kind: 'coach' }]}
+        markers={[...ends, { point: position, kind: 'coach' }]}
       />
       <Card gap="sm">
         <Inline align="flex-start">
           <Stack gap="none" grow>
-            <Text color="muted">{t('tracking.eta')}</Text>
+            <Text color="muted">
+              {t('tracking.eta')} · {format.town(trip.destCity)}
+            </Text>
             <Text variant="amount">{format.time(etaAt)}</Text>
           </Stack>
           {state === 'live' && <Pill tone="success" icon={Radio} label={t('tracking.live')} />}
         </Inline>
         <Divider />
+        {boardingEtaAt && (
+          <KeyValue
+            label={t('tracking.reaches', { town: format.town(trip.originCity) })}
+            value={format.time(boardingEtaAt)}
+          />
+        )}
         <KeyValue label={t('tracking.planned')} value={format.time(trip.arriveAt)} />
         <KeyValue label={t('tracking.left')} value={t('tracking.km', { km: format.number(kmLeft) })} />
         <KeyValue label={t('tracking.updated')} value={age} />
@@ -81,8 +97,8 @@ function Whereabouts({ tracking }: { tracking: Tracking }): ReactNode {
 export function TrackingScreen(): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getTracking, { params: { id } }, { poll: POLL_MS });
+  const { id, bookingId } = useLocalSearchParams<{ id: string; bookingId?: string }>();
+  const query = useApiQuery(getTracking, { params: { id }, query: { bookingId } }, { poll: POLL_MS });
   const trip = query.data?.trip;
   return (
     <Screen
@@ -90,8 +106,9 @@ export function TrackingScreen(): ReactNode {
       subtitle={trip && format.route(trip.originCity, trip.destCity)}
       onRefresh={query.refetch}
     >
+      {trip && !isClosed(trip) && <DelayNotice trip={trip} />}
       <QueryView query={query}>{(tracking) => <Whereabouts tracking={tracking} />}</QueryView>
-      {trip && <CallRow name={trip.carrier.name} phone={trip.carrier.phone} />}
+      {trip && <CallRow name={format.company(trip.carrier)} phone={trip.carrier.phone} />}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { withCorner } from './pickup-zone';
-import { pointWithKmLeft, roadKmLeft } from './road-progress';
+import { placeOnRoute, pointAtKm } from './road-progress';
 import { roadBetween } from '../roads';
 import { plusMinutes } from '../time';
 import { inNewOuguiya, isUnusualFare } from './timetable';
 import { TOWNS } from '../towns';
 import { positionState } from './tracking';
+import { sortOutPositions } from './trail';
 
 const SEEDED = { seed: 7 };
 const NOON = '2027-03-10T12:00:00.000Z';
@@ -15,11 +16,11 @@ const townPairs = fc.shuffledSubarray(
   { minLength: 2, maxLength: 2 },
 );
 
-it('a point on any road is found again at its own distance from the end', () => {
+it('a point on any road is found again at its own distance from the start', () => {
   fc.assert(
     fc.property(townPairs, fc.nat(100), ([from = '', to = ''], percent) => {
-      const kmLeft = (roadBetween(from, to).km * percent) / 100;
-      expect(roadKmLeft(from, to, pointWithKmLeft(from, to, kmLeft))).toBeCloseTo(kmLeft, 3);
+      const km = (roadBetween(from, to).km * percent) / 100;
+      expect(placeOnRoute([from, to], pointAtKm([from, to], km)).km).toBeCloseTo(km, 1);
     }),
     SEEDED,
   );
@@ -61,4 +62,29 @@ it.each([
   [15.01, 'hidden'],
 ])('a position %d minutes old is %s', (minutes, state) => {
   expect(positionState(NOON, plusMinutes(NOON, minutes))).toBe(state);
+});
+
+it('of a drive along any road with stray positions among its own, just its own are kept', () => {
+  const strays = fc.array(fc.record({ after: fc.nat(38), north: fc.constantFrom(-18, -3, 3, 40) }), { maxLength: 9 });
+  fc.assert(
+    fc.property(townPairs, fc.nat(130), strays, ([from = '', to = ''], speedKmh, wrong) => {
+      const at = (minutes: number) => ({
+        ...pointAtKm([from, to], Math.min(roadBetween(from, to).km, (speedKmh * minutes) / 60)),
+        speedKmh,
+        recordedAt: plusMinutes(NOON, minutes),
+      });
+      const drive = Array.from({ length: 40 }, (_, minutes) => at(minutes));
+      const jumps = wrong.map(({ after, north }) => ({ ...at(after + 0.5), lat: at(after).lat + north }));
+      expect(sortOutPositions({}, [...jumps, ...drive]).kept).toEqual(drive);
+    }),
+    SEEDED,
+  );
+});
+
+it('on a road taken there and back, a coach is on its way there until it has left the stop at the end', () => {
+  const route = ['nouakchott', 'aleg', 'boutilimit'];
+  const { km } = roadBetween('nouakchott', 'aleg');
+  const point = pointAtKm(route, km - 20);
+  expect(placeOnRoute(route, point).km).toBeCloseTo(km - 20);
+  expect(placeOnRoute(route, point, km).km).toBeCloseTo(km + 20);
 });

@@ -11,7 +11,7 @@ import { cancelOrder } from '../../sales';
 import { newsOf, tellBuyer } from '../bookings/passenger-news.service';
 import { readBooking } from '../bookings/stored-booking';
 import { tripCancelled } from '../bookings/trip-news.notices';
-import { forgetPositions } from '../tracking/tracking.service';
+import { DUE_AT, forgetPositions } from '../tracking/positions.service';
 import { recordProgress } from '../trips/departures.service';
 import { lockOwnTrip } from '../trips/own-trips.service';
 import { takeOffSale, updateTrip } from '../trips/trip-writes.service';
@@ -74,8 +74,7 @@ export async function cancelOwnTrips(
 export async function closeForgottenTrips(context: Context): Promise<void> {
   const closed = await context.db.many<{ id: string }>(
     `UPDATE trips SET status = 'arrived' WHERE id IN (
-       SELECT id FROM trips WHERE status IN ('scheduled', 'boarding', 'en_route') AND depart_at <= $1
-         AND greatest(depart_at + make_interval(mins => delay_min), departed_at) + make_interval(mins => duration_min) <= $1
+       SELECT id FROM trips t WHERE status IN ('scheduled', 'boarding', 'en_route') AND depart_at <= $1 AND ${DUE_AT} <= $1
        FOR NO KEY UPDATE SKIP LOCKED)
      RETURNING id`,
     [plusMinutes(context.now(), -FORGOTTEN_AFTER_MINUTES)],

@@ -1,13 +1,17 @@
 import { getTracking, reportPositions } from '@intercity/core/contract/transport/tracking';
+import { transact } from '../../../context';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { readTracking, recordPositions } from './tracking.service';
+import { recordPositions } from './positions.service';
+import { readTracking } from './tracking.service';
 
 export const trackingModule: Module = {
   routes: [
-    route(reportPositions, async (context, { caller, body }) => ({
-      isTracked: await recordPositions(context, caller.orgId, body.tripId, body.positions),
-    })),
-    route(getTracking, (context, { caller, params }) => readTracking(context, caller, params.id)),
+    route(reportPositions, (context, { caller, body }) =>
+      transact(context, (tx) => recordPositions(tx, caller, body), body.tripId),
+    ),
+    route(getTracking, (context, { caller, params, query }) =>
+      readTracking(context, caller, params.id, query.bookingId),
+    ),
   ],
 };

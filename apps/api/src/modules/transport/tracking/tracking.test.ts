@@ -46,9 +46,9 @@ it('acceptance 11: a position is delayed after 3 minutes, and after 16 only the 
   expect(hidden.position).toBeUndefined();
 });
 
-it('case 15: fixes sent late and twice are kept once, and the age counts from the newest, not from its upload', async () => {
+it('fixes sent late and twice are kept once, and the age counts from the newest, not from its upload', async () => {
   const { trip, track, report } = await trackedTrip(30);
-  const buffered = [fixAt('chami', 5), fixAt('nouakchott', 9), fixAt('nouakchott', 7)];
+  const buffered = [{ ...fixAt('nouakchott', 5), lat: 18.12 }, fixAt('nouakchott', 9), fixAt('nouakchott', 7)];
   await report(...buffered);
   await report(...buffered);
   const { state, ageSeconds, position } = await track();
@@ -59,7 +59,7 @@ it('case 15: fixes sent late and twice are kept once, and the age counts from th
 
 it('tracking runs from an hour before departure until arrival, and a fast clock cannot keep it live', async () => {
   const { trip, track, report, setStatus } = await trackedTrip(65);
-  expect(await report(fixAt('nouakchott'))).toEqual({ isTracked: false });
+  expect(await report(fixAt('nouakchott'))).toEqual({ isTracked: false, reason: 'too_early' });
   expect(await track()).toMatchObject({ state: 'unavailable', reason: 'too_early' });
   await api.advance(6);
   expect(await track()).toMatchObject({ state: 'unavailable', reason: 'no_position' });
