@@ -1,2 +1,3 @@
 import './features/transport/drive/location-task';
+import './shell/background-refresh';
 import 'expo-router/entry';

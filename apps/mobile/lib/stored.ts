@@ -37,6 +37,13 @@ export function createStored<State extends object>(
   return useStored;
 }
 
+/** A store that is written before it has been read back would lose what the last run left in it. */
+export async function whenRestored(store: {
+  persist: { hasHydrated: () => boolean; rehydrate: () => unknown };
+}): Promise<void> {
+  if (!store.persist.hasHydrated()) await store.persist.rehydrate();
+}
+
 /** Erases by key, so that it also reaches the records of screens that were never loaded. */
 export async function eraseStorage(): Promise<void> {
   const isPersonal = (key: string): boolean => key.startsWith(storageKey('')) && !OUTLIVE_THE_ACCOUNT.includes(key);

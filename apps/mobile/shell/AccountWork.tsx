@@ -1,6 +1,7 @@
 import { getMe, updateMe, type User } from '@intercity/core/contract/identity/accounts';
 import { useEffect, type ReactNode } from 'react';
 import { NotificationRunner } from '@/features/identity';
+import { InterruptedPickRunner } from '@/features/identity/photos/interrupted-pick';
 import { DepartureReminders, OfflineOrdersRunner } from '@/features/journeys';
 import { CarrierWork } from '@/features/transport';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
@@ -28,6 +29,7 @@ export function AccountWork({ user }: { user: User }): ReactNode {
   return (
     <>
       <NotificationRunner />
+      <InterruptedPickRunner />
       <DepartureReminders />
       <OfflineOrdersRunner />
       {user.roles.includes('carrier_staff') && <CarrierWork />}

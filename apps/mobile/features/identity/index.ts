@@ -2,7 +2,7 @@ export { COMPANY_SECTIONS } from './company/sections';
 export { DemoBanner } from './demo/DemoBanner';
 export { NotificationBell } from './notifications/NotificationBell';
 export { NotificationRunner } from './notifications/NotificationRunner';
-export { scheduleAlerts } from './notifications/push-gateway';
+export { scheduleAlerts, showAlert } from './notifications/system-alerts';
 export { VisitorHeader } from './onboarding/VisitorHeader';
 export { PhotoPicker } from './photos/PhotoPicker';
 export { ProfileScreen } from './profile/ProfileScreen';

@@ -28,6 +28,6 @@ export const drive = {
   otherPhone: 'Another phone is sharing this trip’s position',
   otherPhoneHint: 'Only one can. If you take over, the other stops and is told.',
   takeOver: 'Take over',
-  takenOver: 'Another phone has taken over, so this one has stopped sharing.',
+  taken_over: 'Another phone has taken over, so this one has stopped sharing.',
   interrupted: 'Sharing has stopped, since the phone’s location is no longer available. Start it again.',
 };

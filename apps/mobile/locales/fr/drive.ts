@@ -32,6 +32,6 @@ export const drive: French<typeof english> = {
   otherPhone: 'Un autre téléphone partage la position de ce trajet',
   otherPhoneHint: 'Un seul peut le faire. Si vous prenez le relais, l’autre s’arrête et en est averti.',
   takeOver: 'Prendre le relais',
-  takenOver: 'Un autre téléphone a pris le relais : celui-ci ne partage plus sa position.',
+  taken_over: 'Un autre téléphone a pris le relais : celui-ci ne partage plus sa position.',
   interrupted: 'Le partage s’est arrêté, car la localisation du téléphone n’est plus disponible. Relancez-le.',
 };

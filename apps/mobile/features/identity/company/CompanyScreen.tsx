@@ -1,3 +1,4 @@
+import { uploadLogo } from '@intercity/core/contract/identity/company';
 import type { Office, Organization } from '@intercity/core/contract/identity/organizations';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,6 +17,7 @@ import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { wasPicking } from '../photos/interrupted-pick';
 import { DetailsSheet } from './DetailsSheet';
 import { LogoSheet } from './LogoSheet';
 import { OfficeSheet } from './OfficeSheet';
@@ -24,7 +26,7 @@ import { useCompany } from './queries';
 function Details({ company }: { company: Organization }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const [sheet, setSheet] = useState<'details' | 'logo'>();
+  const [sheet, setSheet] = useState<'details' | 'logo' | undefined>(wasPicking(uploadLogo) ? 'logo' : undefined);
   const close = (): void => setSheet(undefined);
   const shownName = format.company(company);
   const otherName = shownName === company.name ? company.nameAr : company.name;

@@ -22,7 +22,7 @@ export function NotificationRunner(): ReactNode {
     if (!tap) return;
     useTap.setState({ tap: null });
     if (tap.notificationId) markRead({ body: { ids: [tap.notificationId] } });
-    router.push(tap.link ? linkHref(tap.link) : '/notifications');
+    router.push(tap.link ? linkHref(tap.link) : (tap.href ?? '/notifications'));
   }, [markRead, tap]);
 
   return null;

@@ -26,6 +26,7 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useApiMutation, useApiPages } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
+import { AlertSettingsNotice } from './AlertSettingsNotice';
 import { linkHref } from './links';
 
 const ICONS = { trip: Bus, rental: CarFront, promo: Tag, support: LifeBuoy };
@@ -69,6 +70,7 @@ export function NotificationsScreen(): ReactNode {
   );
   return (
     <Screen title={t('home.notifications')} action={readAll} onRefresh={reloadScreen}>
+      <AlertSettingsNotice />
       <ErrorBanner error={markRead.error} />
       <PagedList
         query={notifications}

@@ -17,7 +17,9 @@ export function linkHref({ screen, id }: NotificationLink): Href {
 export interface Tap {
   /** Missing for a reminder, which the phone made by itself. */
   notificationId?: string;
-  link: NotificationLink | null;
+  link?: NotificationLink | null;
+  /** For a screen that the server's links do not name. */
+  href?: Href;
 }
 
 /** The system notification that was last tapped, until its screen is open. It can wait for a sign-in. */

@@ -1,4 +1,4 @@
 import { pollingGateway } from './inbox-watch';
 
 /** A browser shows no alerts: the bell and the list carry the news. */
-export const pushGateway = pollingGateway(() => undefined);
+export const pushGateway = pollingGateway(() => Promise.resolve());

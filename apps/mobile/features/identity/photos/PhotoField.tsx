@@ -1,8 +1,10 @@
+import { useUnstableGlobalHref } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { FieldValues, KeepStateOptions } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -14,7 +16,8 @@ import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
-import { choosePhotos, takePhoto, type PickedPhoto } from './device-photos';
+import { choosePhotos, recoverPhotos, takePhoto, type PickedPhoto } from './device-photos';
+import { claimInterruptedPick, whilePicking } from './interrupted-pick';
 import { UploadRow } from './UploadRow';
 import { useUploads, type UploadCall } from './uploads';
 
@@ -29,6 +32,8 @@ export interface PhotoFieldProps {
   max?: number;
   /** True while a photo is on its way or has failed: a form saved then would leave it behind. */
   onBusyChange?: (isBusy: boolean) => void;
+  /** The form around it, which is filled in again if Android ends the app for the camera. */
+  form?: { getValues(): FieldValues; reset(values: never, options: KeepStateOptions): void };
 }
 
 export function PhotoField({
@@ -40,8 +45,10 @@ export function PhotoField({
   onChange,
   max = 1,
   onBusyChange,
+  form,
 }: PhotoFieldProps): ReactNode {
   const t = useT();
+  const href = useUnstableGlobalHref();
   const [localUris, setLocalUris] = useState<Record<string, string>>({});
   const [isCameraOff, setCameraOff] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -58,8 +65,25 @@ export function PhotoField({
     setProblem(picked.length > room ? t('fleet.photos.tooMany', { max }) : undefined);
     picked.slice(0, room).forEach(send);
   };
-  const take = (): void => void takePhoto().then(accept, () => setCameraOff(true));
-  const choose = (): void => void choosePhotos(room).then(accept, () => setProblem(t('errors.not_a_photo')));
+  const pick = (picker: typeof takePhoto, onFailure: () => void): void => {
+    const open = {
+      href,
+      uploadPath: upload.path,
+      values: form?.getValues(),
+      unsent: uploads.map(({ photo }) => photo),
+    };
+    whilePicking(open, picker).then(accept, onFailure);
+  };
+  const refuse = (): void => setProblem(t('errors.not_a_photo'));
+  const take = (): void => pick(takePhoto, () => setCameraOff(true));
+  const choose = (): void => pick(() => choosePhotos(room), refuse);
+  const resume = useEffectEvent((): void => {
+    const interrupted = claimInterruptedPick(upload);
+    if (!interrupted) return;
+    form?.reset(interrupted.values as never, { keepDefaultValues: true });
+    recoverPhotos().then((photos) => accept([...interrupted.unsent, ...photos]), refuse);
+  });
+  useEffect(() => resume(), []);
   const without = (id: string): string[] => value.filter((other) => other !== id);
 
   return (

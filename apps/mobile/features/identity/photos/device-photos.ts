@@ -1,17 +1,19 @@
 import { LARGE_PHOTO_EDGE } from '@intercity/core/contract/identity/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import type { LocalFile } from '@/lib/api/file-part';
+import { askInTurn } from '@/lib/permissions';
 
 export type PickedPhoto = Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>;
 
 export async function takePhoto(): Promise<PickedPhoto[] | 'denied'> {
-  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  if (!(await askInTurn(requestCameraPermissionsAsync)).granted) return 'denied';
   return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
 }
 
@@ -23,6 +25,12 @@ export async function choosePhotos(limit: number): Promise<PickedPhoto[]> {
     selectionLimit: limit,
   });
   return assets ?? [];
+}
+
+/** What Android's picker gave after the app that had opened it was ended. */
+export async function recoverPhotos(): Promise<PickedPhoto[]> {
+  const result = await getPendingResultAsync();
+  return (result && 'assets' in result && result.assets) || [];
 }
 
 /** The server cannot read HEIC, and a weak network should not carry pixels that the server would drop. */

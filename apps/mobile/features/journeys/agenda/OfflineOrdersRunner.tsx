@@ -17,12 +17,12 @@ async function fetchFirstPage<C extends Call>(call: C, request: RequestOf<C>): P
   return page;
 }
 
-async function keepAgenda(): Promise<null> {
+export async function keepAgenda(): Promise<null> {
   await keepReceipts((await refreshAgenda()).upcoming);
   return null;
 }
 
-async function keepHistory(): Promise<null> {
+export async function keepHistory(): Promise<null> {
   const askedAt = Date.now();
   const [orders, payments] = await Promise.all([
     fetchFirstPage(listOrders, PAST_ORDERS),

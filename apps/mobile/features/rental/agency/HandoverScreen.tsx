@@ -135,6 +135,7 @@ function HandoverForm({ rental, step }: { rental: Rental; step: Step }): ReactNo
             value={field.value}
             onChange={field.onChange}
             onBusyChange={setUploading}
+            form={form}
           />
         )}
       />

@@ -101,6 +101,7 @@ export function VehicleForm({ title, initial, save }: Props): ReactNode {
             value={field.value}
             onChange={field.onChange}
             onBusyChange={setUploading}
+            form={form}
           />
         )}
       />

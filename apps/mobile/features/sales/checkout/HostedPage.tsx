@@ -3,9 +3,9 @@ import type { Payment } from '@intercity/core/contract/sales/payments';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { openOutside } from '@/components/open-outside';
 import { shareText } from '@/components/share';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -36,11 +36,7 @@ export function HostedPage({ checkout, payment, url, isOverdue }: Props): ReactN
     <>
       {!isOverdue && (
         <>
-          <Button
-            icon={ExternalLink}
-            label={t('checkout.page.open', { wallet })}
-            onPress={() => void Linking.openURL(url)}
-          />
+          <Button icon={ExternalLink} label={t('checkout.page.open', { wallet })} onPress={() => openOutside(url)} />
           <Button
             variant="secondary"
             icon={Share2}

@@ -1,6 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { openOutside } from '@/components/open-outside';
 import { Row } from '@/components/Row';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -14,7 +14,7 @@ export function CallRow({ name, phone, flat }: { name: string; phone: string; fl
       icon={Phone}
       title={t('ticket.call', { name })}
       subtitle={format.phone(phone)}
-      onPress={() => void Linking.openURL(`tel:${phone}`)}
+      onPress={() => openOutside(`tel:${phone}`)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { useConnection } from '@/lib/online';
 import { uuid } from '@/lib/uuid';
-import { whenRestored } from '../staff/stored-work';
+import { whenRestored } from '@/lib/stored';
 import { downloadManifest } from './manifests';
 import { queueRecord, recordsOn, useScanQueue } from './scan-queue';
 

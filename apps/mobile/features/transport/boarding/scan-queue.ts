@@ -13,9 +13,8 @@ import { invalidate } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { useSession } from '@/lib/session/store';
-import { createStored } from '@/lib/stored';
+import { createStored, whenRestored } from '@/lib/stored';
 import { uuid } from '@/lib/uuid';
-import { whenRestored } from '../staff/stored-work';
 import { KEPT_DAYS } from './manifests';
 
 /** A ticket that this phone let on board, or whose boarding it undid. */

@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { useOnline } from '@/lib/online';
 import { useUser } from '@/lib/session/user';
 import { tripLine } from '../staff/trip-line';
 import { WithManifest } from '../staff/WithManifest';
@@ -27,20 +28,31 @@ function KeepPageOpen(): ReactNode {
   return <Banner message={t('drive.keepOpen')} />;
 }
 
-function Sharing(): ReactNode {
+/** What keeps the position from the travellers, though sharing is on. */
+function useHindrance(): 'putBack' | 'noFix' | 'buffers' | 'doubted' | null {
+  const now = useNow();
+  const isOnline = useOnline();
+  const { standing, lastFixAt, unsent } = useDrive();
+  if (standing === 'too_early') return 'putBack';
+  if (lastFixAt !== null && positionState(lastFixAt, now) !== 'live') return 'noFix';
+  if (!isOnline || (unsent[0] && positionState(unsent[0].recordedAt, now) !== 'live')) return 'buffers';
+  return standing === 'impossible' ? 'doubted' : null;
+}
+
+function Sharing({ opensAt }: { opensAt: string }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const now = useNow();
   const { lastFixAt, unsent } = useDrive();
-  const hasFix = lastFixAt !== null && positionState(lastFixAt, now) === 'live';
+  const hindrance = useHindrance();
+  const state = hindrance ? 'notSending' : lastFixAt ? 'sharing' : 'searching';
   return (
     <>
       <Card>
         <Empty
           icon={Navigation}
-          tone={hasFix ? 'success' : 'warning'}
-          title={t(hasFix ? 'drive.sharing' : 'drive.searching')}
-          message={t('drive.buffers')}
+          tone={state === 'sharing' ? 'success' : 'warning'}
+          title={t(`drive.${state}`)}
+          message={t(`drive.${hindrance ?? 'buffers'}`, { when: opensAt })}
         />
         <KeyValue label={t('drive.lastFix')} value={lastFixAt ? format.time(lastFixAt) : '—'} />
         <KeyValue label={t('drive.unsent')} value={format.number(unsent.length)} />
@@ -58,17 +70,28 @@ function Drive({ trip }: { trip: Trip }): ReactNode {
   const reason = whyUntracked(trip, useNow());
   const [obstacle, setObstacle] = useState<DriveObstacle | null>(null);
   const isSharing = drive.isSharing && drive.tripId === trip.id;
-  const start = (): void => void startDriving(trip.id, user.id).then(setObstacle);
+  const stoppedBy = drive.tripId === trip.id && !isSharing && !reason ? drive.standing : null;
+  const hasRival = stoppedBy === 'other_phone' || stoppedBy === 'taken_over';
+  const opensAt = format.dayTime(trackingOpensAt(trip));
+  const start = (): void => {
+    setObstacle(null);
+    void startDriving(trip.id, user.id, hasRival).then(setObstacle);
+  };
   const footer = isSharing ? (
     <Button variant="secondary" label={t('drive.stop')} onPress={() => void stopDriving()} />
   ) : (
-    <Button icon={Navigation} label={t('drive.start')} disabled={reason !== null} onPress={start} />
+    <Button
+      icon={Navigation}
+      label={t(hasRival ? 'drive.takeOver' : 'drive.start')}
+      disabled={reason !== null}
+      onPress={start}
+    />
   );
   return (
     <Screen title={t('drive.title')} subtitle={tripLine(trip, format)} footer={footer}>
       {obstacle && (
         <Banner tone="danger" title={t('drive.blocked')} message={t(`drive.${obstacle}`)}>
-          {obstacle === 'denied' && !isWeb && (
+          {obstacle !== 'unavailable' && !isWeb && (
             <Button
               small
               variant="secondary"
@@ -78,16 +101,18 @@ function Drive({ trip }: { trip: Trip }): ReactNode {
           )}
         </Banner>
       )}
-      {reason && (
-        <Banner
-          message={t(reason === 'too_early' ? 'drive.tooEarly' : 'drive.over', {
-            when: format.dayTime(trackingOpensAt(trip)),
-          })}
-        />
+      {reason && !isSharing && (
+        <Banner message={t(reason === 'too_early' ? 'drive.tooEarly' : 'drive.over', { when: opensAt })} />
+      )}
+      {stoppedBy === 'other_phone' && (
+        <Banner tone="warning" title={t('drive.otherPhone')} message={t('drive.otherPhoneHint')} />
+      )}
+      {(stoppedBy === 'taken_over' || stoppedBy === 'interrupted') && (
+        <Banner tone="warning" message={t(`drive.${stoppedBy}`)} />
       )}
       {drive.isSharing && !isSharing && !reason && <Banner tone="warning" message={t('drive.otherTrip')} />}
       {isSharing ? (
-        <Sharing />
+        <Sharing opensAt={opensAt} />
       ) : (
         <Card>
           <Empty icon={Navigation} title={t('drive.off')} message={t('drive.purpose')} />

@@ -1,10 +1,11 @@
-import * as Location from 'expo-location';
+import { hasServicesEnabledAsync } from 'expo-location';
+import { askForLocation, type LocationAccess } from '@/lib/location';
 import { useSession } from '@/lib/session/store';
-import { whenRestored } from '../staff/stored-work';
+import { whenRestored } from '@/lib/stored';
 import { startLocationUpdates, stopLocationUpdates } from './location-updates';
-import { NO_DRIVE, sendPositions, useDrive } from './position-buffer';
+import { breakOffDrive, NO_DRIVE, sendPositions, useDrive } from './position-buffer';
 
-export type DriveObstacle = 'denied' | 'unavailable';
+export type DriveObstacle = Exclude<LocationAccess, 'precise'>;
 
 /** What is not yet sent is still sent later. */
 export async function stopDriving(): Promise<void> {
@@ -13,19 +14,12 @@ export async function stopDriving(): Promise<void> {
   await sendPositions();
 }
 
-/** Null once the position is being shared. */
-export async function startDriving(tripId: string, userId: string): Promise<DriveObstacle | null> {
-  await whenRestored(useDrive);
+async function startLocating(onAllowed?: () => void): Promise<DriveObstacle | null> {
   try {
-    const { status, granted } = await Location.requestForegroundPermissionsAsync();
-    if (status === Location.PermissionStatus.DENIED) return 'denied';
-    if (!granted || !(await Location.hasServicesEnabledAsync())) return 'unavailable';
-    useDrive.setState((drive) => ({
-      ...(drive.tripId === tripId ? drive : NO_DRIVE),
-      tripId,
-      userId,
-      isSharing: true,
-    }));
+    const access = await askForLocation();
+    if (access !== 'precise') return access;
+    if (!(await hasServicesEnabledAsync())) return 'unavailable';
+    onAllowed?.();
     await startLocationUpdates();
     return null;
   } catch {
@@ -34,11 +28,26 @@ export async function startDriving(tripId: string, userId: string): Promise<Driv
   }
 }
 
+/** Null unless the phone's location is in the way. It starts with no network too; the server has its say once it is reached. */
+export async function startDriving(tripId: string, userId: string, takeOver = false): Promise<DriveObstacle | null> {
+  await whenRestored(useDrive);
+  const started = { tripId, userId, isSharing: true, standing: takeOver ? 'taking_over' : 'asking' } as const;
+  const obstacle = await startLocating(
+    () => void useDrive.setState((drive) => ({ ...(drive.tripId === tripId ? drive : NO_DRIVE), ...started })),
+  );
+  if (obstacle) return obstacle;
+  await sendPositions();
+  if (!useDrive.getState().isSharing) await stopLocationUpdates();
+  return null;
+}
+
 /** After a restart, carries on with the signed-in user's drive, and ends anyone else's. */
 export async function resumeDriving(): Promise<void> {
   await whenRestored(useDrive);
-  const { tripId, userId, isSharing } = useDrive.getState();
-  if (!isSharing || !tripId) return;
-  const isOwn = userId === useSession.getState().user?.id;
-  if (!isOwn || !userId || (await startDriving(tripId, userId))) await stopDriving();
+  const { userId, isSharing } = useDrive.getState();
+  if (!isSharing) return;
+  if (userId !== useSession.getState().user?.id) return stopDriving();
+  if (!(await startLocating())) return;
+  await breakOffDrive('interrupted');
+  await stopDriving();
 }

@@ -1,19 +1,22 @@
+import type { ResponseOf } from '@intercity/core/contract/call';
 import { id, instant, point } from '@intercity/core/contract/fields';
 import { MAX_POSITIONS_PER_REPORT, reportPositions, type Position } from '@intercity/core/contract/transport/tracking';
 import { minutesBetween } from '@intercity/core/rules/time';
 import { POSITION_INTERVAL_SECONDS } from '@intercity/core/rules/transport/tracking';
 import * as z from 'zod';
+import { showAlert } from '@/features/identity';
 import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
+import { currentLanguage, translator } from '@/lib/i18n/language';
+import { isPrecise } from '@/lib/location';
 import { useSession } from '@/lib/session/store';
-import { createStored } from '@/lib/stored';
-import { whenRestored } from '../staff/stored-work';
+import { createStored, whenRestored } from '@/lib/stored';
 
 /** As expo-location and the browser both give it. */
 export interface Fix {
   timestamp: number;
-  coords: { latitude: number; longitude: number; speed: number | null };
+  coords: { latitude: number; longitude: number; speed: number | null; accuracy: number | null };
 }
 
 const drive = z.object({
@@ -21,12 +24,30 @@ const drive = z.object({
   /** Whose position it is. Anyone else's session ends the drive. */
   userId: id.nullable(),
   isSharing: z.boolean(),
+  /** The first two await the server's answer, the next three are its answers, and the rest say why sharing stopped. */
+  standing: z.enum([
+    'asking',
+    'taking_over',
+    'heard',
+    'too_early',
+    'impossible',
+    'other_phone',
+    'taken_over',
+    'interrupted',
+  ]),
   unsent: z.array(point.extend({ speedKmh: z.number(), recordedAt: instant })),
   lastFixAt: instant.nullable(),
 });
 type Drive = z.output<typeof drive>;
 
-export const NO_DRIVE: Drive = { tripId: null, userId: null, isSharing: false, unsent: [], lastFixAt: null };
+export const NO_DRIVE: Drive = {
+  tripId: null,
+  userId: null,
+  isSharing: false,
+  standing: 'asking',
+  unsent: [],
+  lastFixAt: null,
+};
 export const useDrive = createStored('drive', drive, NO_DRIVE);
 
 const KMH_PER_METRE_A_SECOND = 3.6;
@@ -42,31 +63,53 @@ function positionOf({ timestamp, coords }: Fix): Position {
   return { lat: coords.latitude, lng: coords.longitude, speedKmh, recordedAt };
 }
 
+/** Tells the driver too, whose screen is most likely locked. */
+export function breakOffDrive(standing: 'taken_over' | 'interrupted'): Promise<void> {
+  useDrive.setState({ isSharing: false, standing });
+  const t = translator(currentLanguage());
+  const href = `/carrier/trips/${useDrive.getState().tripId}/drive` as const;
+  return showAlert({ id: `drive ${serverNow()}`, title: t('drive.off'), body: t(`drive.${standing}`), href });
+}
+
+type Answer = ResponseOf<typeof reportPositions>;
+
+async function heed({ isTracked, reason }: Answer): Promise<void> {
+  const { isSharing, standing } = useDrive.getState();
+  if (!isSharing) return;
+  if (reason === 'too_early' || reason === 'impossible') useDrive.setState({ standing: reason });
+  else if (isTracked) useDrive.setState({ standing: 'heard' });
+  else if (reason !== 'other_phone') useDrive.setState(NO_DRIVE);
+  else if (standing === 'asking') useDrive.setState({ isSharing: false, standing: reason });
+  else await breakOffDrive('taken_over');
+}
+
 let isSending = false;
 
 /** Never rejects: without a network, the positions stay for the next try. */
 export async function sendPositions(): Promise<void> {
   await whenRestored(useDrive);
-  const { tripId, userId, unsent: positions } = useDrive.getState();
-  if (isSending || !tripId || positions.length === 0 || userId !== useSession.getState().user?.id) return;
+  const { tripId, userId, isSharing, standing, unsent: positions } = useDrive.getState();
+  const takeOver = isSharing && standing === 'taking_over';
+  const hasNews = positions.length > 0 || takeOver || (isSharing && standing === 'asking');
+  if (isSending || !tripId || !hasNews || userId !== useSession.getState().user?.id) return;
   isSending = true;
-  const isTracked = await api(reportPositions, { body: { tripId, positions } }).then(
-    (answer) => answer.isTracked,
-    (error: unknown) => (hasCode(error, 'forbidden', 'not_found') ? false : null),
+  const answer = await api(reportPositions, { body: { tripId, positions, takeOver } }).catch((error: unknown) =>
+    hasCode(error, 'forbidden', 'not_found') ? { isTracked: false } : null,
   );
   isSending = false;
-  if (isTracked === null || useDrive.getState().tripId !== tripId) return;
-  useDrive.setState(({ unsent }) =>
-    isTracked ? { unsent: unsent.filter((position) => !positions.includes(position)) } : NO_DRIVE,
-  );
+  if (!answer || useDrive.getState().tripId !== tripId) return;
+  useDrive.setState(({ unsent }) => ({ unsent: unsent.filter((position) => !positions.includes(position)) }));
+  await heed(answer);
+  // For a fix that came meanwhile.
+  await sendPositions();
 }
 
-/** Keeps one fix for each interval and tries to send them. Returns whether more are wanted. */
+/** Keeps one precise fix for each interval and tries to send them. Returns whether more are wanted. */
 export async function recordFixes(fixes: readonly Fix[]): Promise<boolean> {
   await whenRestored(useDrive);
   if (useDrive.getState().userId !== useSession.getState().user?.id) useDrive.setState(NO_DRIVE);
   const before = useDrive.getState();
-  for (const position of fixes.map(positionOf)) {
+  for (const position of fixes.filter(({ coords }) => isPrecise(coords)).map(positionOf)) {
     const { isSharing, unsent, lastFixAt } = useDrive.getState();
     if (!isSharing || (lastFixAt && Math.abs(minutesBetween(lastFixAt, position.recordedAt)) < LEAST_GAP_MINUTES))
       continue;

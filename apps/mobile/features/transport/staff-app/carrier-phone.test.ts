@@ -28,6 +28,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual<object>('expo-location'),
   requestForegroundPermissionsAsync: () => Promise.resolve({ status: 'granted', granted: true }),
+  getForegroundPermissionsAsync: () => Promise.resolve({ status: 'granted', granted: true }),
   hasServicesEnabledAsync: () => Promise.resolve(true),
   hasStartedLocationUpdatesAsync: () => Promise.resolve(true),
   startLocationUpdatesAsync: jest.fn(),

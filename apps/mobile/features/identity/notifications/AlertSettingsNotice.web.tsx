@@ -1,0 +1,4 @@
+/** A browser shows no alerts, whatever its settings. */
+export function AlertSettingsNotice(): null {
+  return null;
+}
