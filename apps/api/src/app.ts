@@ -2,6 +2,7 @@ import type { Call } from '@intercity/core/contract/call';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import express, { type Express } from 'express';
 import type { Context } from './context';
+import { appLinks, type PhoneApp } from './middleware/app-links';
 import { allowOrigins, pageHeaders } from './middleware/browser-policy';
 import { dispatch } from './middleware/dispatch';
 import { errorEnvelope } from './middleware/error-envelope';
@@ -16,9 +17,14 @@ export interface TrustedSources {
   trustedProxies?: string[];
   /** Other sites whose pages may call the API. */
   allowedOrigins?: string[];
+  /** The app that may open this server's links. */
+  phoneApp?: PhoneApp;
 }
 
-export function createApp(context: Context, { trustedProxies = [], allowedOrigins = [] }: TrustedSources): Express {
+export function createApp(
+  context: Context,
+  { trustedProxies = [], allowedOrigins = [], phoneApp }: TrustedSources,
+): Express {
   const app = express().disable('x-powered-by').disable('etag').set('trust proxy', trustedProxies);
   app.use(recordRequests(context));
   app.use((_request, response, next) => {
@@ -42,6 +48,7 @@ export function createApp(context: Context, { trustedProxies = [], allowedOrigin
   // Not on the API's answers or the app's scripts, where they do nothing and a weak network pays for every byte.
   app.use(/^(?!\/app\/assets\/)/, pageHeaders);
   for (const module of context.modules) if (module.pages) app.use(module.pages(context));
+  if (phoneApp) app.use(appLinks(phoneApp));
   app.use(webApp());
   app.use(() => {
     throw new Refusal('not_found');

@@ -48,6 +48,11 @@ export function serverOptions(settings: z.output<typeof commonSettings>): Server
       settings.METRICS_PORT === undefined ? undefined : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
     trustedProxies: settings.TRUST_PROXY,
     allowedOrigins: settings.ALLOWED_ORIGINS,
+    phoneApp: {
+      id: settings.APP_ID,
+      androidCertificates: settings.ANDROID_CERT_SHA256,
+      appleTeamId: settings.APPLE_TEAM_ID,
+    },
   };
 }
 

@@ -38,6 +38,21 @@ export const commonSettings = z.object({
       ),
     )
     .default([]),
+  APP_ID: z.string().default('mr.intercity.app'),
+  ANDROID_CERT_SHA256: commaList
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 pairs of hexadecimal digits, joined by colons'),
+      ),
+    )
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'must be 10 capitals or digits')
+    .optional(),
 });
 
 /** Reads settings from the environment, naming every one that is missing or wrong. An empty value is a missing one. */

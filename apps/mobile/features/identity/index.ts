@@ -5,6 +5,7 @@ export { NotificationRunner } from './notifications/NotificationRunner';
 export { scheduleAlerts, showAlert } from './notifications/system-alerts';
 export { VisitorHeader } from './onboarding/VisitorHeader';
 export { PhotoPicker } from './photos/PhotoPicker';
+export { wasPicking } from './photos/interrupted-pick';
 export { ProfileScreen } from './profile/ProfileScreen';
 export { StaffHeader, TravellerHeader } from './roles/RoleHeader';
 export { homeOf } from './roles/role-homes';

@@ -45,7 +45,7 @@ export function OrderActions({ order, isPast }: { order: ListedOrder; isPast: bo
       {order.status === 'pending_payment' && <PayButton small order={order} />}
       {isPast && order.userId !== null && <ReviewAction order={order} />}
       <Inline wrap justify="space-between" style={styles.links}>
-        {isTracked && link(Radio, t('journey.track'), trackingHref(order.tripId))}
+        {isTracked && link(Radio, t('journey.track'), trackingHref(order))}
         {isPast && link(Repeat, t('journey.list.again'), againHref(order, now))}
         {isPast && order.journeyId && link(Route, t('journey.short'), journeyHref(order.journeyId))}
         {order.cancellation && (

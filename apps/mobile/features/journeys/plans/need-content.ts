@@ -79,7 +79,7 @@ export function pressingContent(pressing: Pressing, now: Instant, t: Translate, 
   }
   const { trip, pickupPoint } = order;
   const ticket = { label: t('home.now.ticket'), href: orderHref(order) };
-  const tracking = whyUntracked(trip, now) ? [] : [{ label: t('journey.track'), href: trackingHref(trip.id) }];
+  const tracking = whyUntracked(trip, now) ? [] : [{ label: t('journey.track'), href: trackingHref(order) }];
   if (need === 'track') {
     const detail = t('home.now.arrives', { time: format.time(plusMinutes(trip.arriveAt, trip.delayMin)) });
     const lead = t(trip.status === 'en_route' ? 'home.now.track' : 'home.now.aboard');

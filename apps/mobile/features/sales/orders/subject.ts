@@ -18,6 +18,6 @@ export function receiptHref(id: string): Href {
   return { pathname: '/traveller/receipt/[id]', params: { id } };
 }
 
-export function trackingHref(tripId: string): Href {
-  return { pathname: '/traveller/trips/[id]/tracking', params: { id: tripId } };
+export function trackingHref({ id, tripId }: { id: string; tripId: string }): Href {
+  return { pathname: '/traveller/trips/[id]/tracking', params: { id: tripId, bookingId: id } };
 }

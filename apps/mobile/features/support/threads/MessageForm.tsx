@@ -9,7 +9,7 @@ import { FormField } from '@/components/FormField';
 import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
 import { PrivatePhoto } from '@/components/PrivatePhoto';
-import { PhotoPicker } from '@/features/identity';
+import { PhotoPicker, wasPicking } from '@/features/identity';
 import { useDraft } from '@/lib/drafts';
 import { useCheckedForm } from '@/lib/form';
 import { useT } from '@/lib/i18n/language';
@@ -26,9 +26,9 @@ export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
   const t = useT();
   const draft = useDraft(draftName);
   const { text: photoId, keep: keepPhoto } = useDraft(`${draftName} photo`);
-  const [isAttaching, setAttaching] = useState(false);
+  const [isAttaching, setAttaching] = useState(wasPicking(uploadThreadPhoto));
   const [isUploading, setUploading] = useState(false);
-  const { control, submit, busy, error, setValue } = useCheckedForm({
+  const { control, submit, busy, error, setValue, getValues, reset } = useCheckedForm({
     schema: writeToSupport.body,
     defaultValues: { text: draft.text },
     toInput: ({ text }) => ({ text, photoId: photoId || undefined }),
@@ -74,6 +74,7 @@ export function MessageForm({ draftName, forAgent, onSend }: Props): ReactNode {
             setAttaching(false);
           }}
           onBusyChange={setUploading}
+          form={{ getValues, reset }}
         />
       )}
       <Inline align="stretch">

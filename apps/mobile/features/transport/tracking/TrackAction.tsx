@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
+import { trackingHref } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 
@@ -12,6 +13,6 @@ export function TrackAction({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const now = useNow();
   if (!booking.code || booking.endedBy !== null || whyUntracked(booking.trip, now)) return null;
-  const open = (): void => router.push(`/traveller/trips/${booking.tripId}/tracking?bookingId=${booking.id}`);
+  const open = (): void => router.push(trackingHref(booking));
   return <Banner tone="progress" icon={Radio} title={t('tracking.title')} onPress={open} />;
 }
