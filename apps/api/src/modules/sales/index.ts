@@ -26,6 +26,7 @@ export {
   type NewOrder,
   type Revision,
 } from './orders/orders.service';
+export { readShownOrder } from './orders/shown-orders.service';
 export {
   cancellationTerms,
   cancelsFree,

@@ -34,9 +34,9 @@ function SaleCard({ sale, trip, onVoid }: { sale: CounterSale; trip: Trip; onVoi
   const format = useFormat();
   const language = useLanguage();
   const facts = [
+    format.code(groupTicketCode(sale.code)),
     format.route(sale.originCity, sale.destCity),
     format.seats(sale.seats),
-    format.code(groupTicketCode(sale.code)),
   ];
   return (
     <Card gap="xs">

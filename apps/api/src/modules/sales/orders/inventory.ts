@@ -13,6 +13,8 @@ export interface Inventory {
   retake(tx: Tx, order: StoredOrder): Promise<boolean>;
   /** The order has just been paid. */
   confirm(tx: Tx, order: StoredOrder): Promise<void>;
+  /** Whether a user may read an order that has no owner, such as a counter sale to their number. */
+  showsTo?(scope: Scope, order: StoredOrder, userId: string): Promise<boolean>;
   /** Names a company's own trips or vehicles among these ids. */
   describe(scope: Scope, organizationId: string, ids: string[]): Promise<Source[]>;
   seatsByDay?(scope: Scope, organizationId: string, start: Instant, end: Instant): Promise<SeatsOfDay[]>;

@@ -4,16 +4,15 @@ import { route } from '../../route';
 import type { Module } from '../../module';
 import { endOverdueOrders, lockOwnOrder } from './locks.service';
 import { orderClosed } from './orders.notices';
-import { readOwnOrder, reviseOrder } from './orders.service';
+import { reviseOrder } from './orders.service';
+import { readShownOrder } from './shown-orders.service';
 import { presentOrder } from './stored-order';
 
 export const ordersModule: Module = {
   notices: [orderClosed],
   dueWork: [endOverdueOrders],
   routes: [
-    route(getOrder, async (context, { caller, params }) =>
-      presentOrder(await readOwnOrder(context, caller.id, params.id), context.now()),
-    ),
+    route(getOrder, (context, { caller, params }) => readShownOrder(context, caller.id, params.id)),
     route(setOrderPoints, (context, { caller, params, body }) =>
       transact(context, async (tx) =>
         presentOrder(await reviseOrder(tx, await lockOwnOrder(tx, caller.id, params.id), body), tx.now()),

@@ -12,7 +12,7 @@ import {
   recordStaffAction,
   storePhoto,
 } from '../../identity';
-import { findPayment, readOwnOrder } from '../../sales';
+import { findPayment, readShownOrder } from '../../sales';
 import { supportReplied, threadClosed } from './threads.notices';
 import { PREVIEW_LENGTH, readThread } from './thread-views.service';
 
@@ -53,7 +53,7 @@ async function lockThread(tx: Tx, threadId: string): Promise<string> {
 
 /** A thread about a payment is also about the order that it paid for. */
 async function orderInQuestion(tx: Tx, userId: string, { orderId, paymentId }: NewThread): Promise<string | null> {
-  if (!paymentId) return orderId ? (await readOwnOrder(tx, userId, orderId)).id : null;
+  if (!paymentId) return orderId ? (await readShownOrder(tx, userId, orderId)).id : null;
   const payment = await findPayment(tx, paymentId);
   const { parts } = found(payment?.userId === userId && payment);
   if (orderId && !parts.some((part) => part.orderId === orderId)) throw invalidField('orderId', 'invalid');

@@ -9,6 +9,7 @@ import { found } from '../../../refusal';
 import { notify } from '../../identity';
 import { rescheduleOrder, type Inventory } from '../../sales';
 import { timesOn } from '../trips/order-times';
+import { isShownTo } from './booking-views.service';
 import { bookingConfirmed } from './bookings.notices';
 import { legOf, readBooking, withBookingAndTrip, type StoredBooking } from './stored-booking';
 import {
@@ -67,6 +68,10 @@ export const seatInventory: Inventory = {
   kind: 'booking',
   describe: describeTrips,
   seatsByDay,
+
+  async showsTo({ db }, order, userId) {
+    return Boolean(await db.maybe(`SELECT FROM orders o WHERE o.id = $1 AND ${isShownTo('$2')}`, [order.id, userId]));
+  },
 
   async release({ db }, order) {
     await db.run(
