@@ -32,7 +32,7 @@ async function leave(checkout: Checkout, { keepOrder, paidHref }: CheckoutSlots)
 function Loading({ query, children }: { query: Loadable<unknown>; children?: ReactNode }): ReactNode {
   const t = useT();
   return (
-    <Screen title={t('checkout.title')}>
+    <Screen compact title={t('checkout.title')}>
       {children}
       <QueryView query={query}>{() => <SkeletonCards />}</QueryView>
     </Screen>
@@ -64,7 +64,7 @@ function CheckoutStep({ checkout, followed, slots }: Props): ReactNode {
   const firstOffer = wallets.data?.items[0];
   if (!wallets.data || !firstOffer)
     return (
-      <Screen title={t('checkout.title')}>
+      <Screen compact title={t('checkout.title')}>
         <MoneyBanner state={checkout.moneyState} />
         <QueryView query={wallets}>{() => <Banner tone="warning" message={t('checkout.noWallet')} />}</QueryView>
       </Screen>

@@ -64,6 +64,8 @@ export async function cancelOwnPassengers(
   if (isWholeParty(booking, leaving)) return cancelOwnOrder(tx, booking, expectedRefundMRU);
   const terms = cancellationTerms(booking, tx.now());
   if (!terms) throw new Refusal('not_cancellable');
+  const staying = partyOf(booking.tickets).filter((ticket) => !leaving.includes(ticket));
+  if (staying.every(({ fareMRU }) => fareMRU === '0')) throw new Refusal('adult_required');
   const { amountMRU: refundMRU, points } = paidFor(leaving, terms.refundMRU);
   const shown = { ...terms, refundMRU, points };
   assertRefundAsShown(shown, expectedRefundMRU);

@@ -71,3 +71,10 @@ it('a receipt names each ticket that its money was carried to', async () => {
     ],
   });
 });
+
+it('a child who travels free keeps no seat without the adult who paid', async () => {
+  const [trip, traveller] = [await publishTrip(carrier, { childPercent: 0 }), await api.traveller()];
+  const params = await buyTicket(traveller, trip.id, ['3A', '3B'], { children: 1 });
+  expect((await traveller.attempt(cancelBooking, { params, body: { seats: ['3A'] } })).code).toBe('adult_required');
+  expect((await traveller.call(cancelBooking, { params, body: { seats: ['3B'] } })).seats).toEqual(['3A']);
+});
