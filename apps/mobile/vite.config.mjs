@@ -1,4 +1,5 @@
 // The web build. Metro bundles the phones, but it cannot give two screens a chunk of their own or drop unused code.
+import { readFileSync } from 'node:fs';
 import { defineConfig } from 'vite';
 
 const BASE_URL = '/app';
@@ -14,10 +15,26 @@ const plainSvg = {
   },
 };
 
+/** A library's `require` would keep all of React Native. Each such file gets only the parts that it names. */
+const namedParts = {
+  name: 'named-parts',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native(-web)?$/ },
+    handler(_id, importer, { kind }) {
+      if (kind !== 'require-call') return null;
+      const uses = [...readFileSync(importer, 'utf8').matchAll(/(?<!const |var )\breact_native_\d\b(?:\.(\w+))?/g)];
+      const names = [...new Set(uses.map(([, name]) => name))].sort();
+      return names.length > 0 && names.every(Boolean) ? `\0parts:${names.join()}` : null;
+    },
+  },
+  load: { filter: { id: /^.parts:/ }, handler: (id) => `export { ${id.split(':')[1]} } from 'react-native-web';` },
+};
+
 export default defineConfig(({ mode }) => ({
   root: `${import.meta.dirname}/web`,
   base: `${BASE_URL}/`,
-  plugins: [plainSvg],
+  plugins: [plainSvg, namedParts],
   // What Expo's own bundler tells React Native's libraries.
   define: {
     __DEV__: JSON.stringify(mode === 'development'),
