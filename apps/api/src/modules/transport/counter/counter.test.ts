@@ -20,7 +20,7 @@ import { bookSeats, payOrder, publishTrip, WITH_STOPS } from '../../../../testin
 import { hire } from '../../../../testing/staff';
 import { startTestApi } from '../../../../testing/test-api';
 import { transact } from '../../../context';
-import { eraseCounterBuyer } from './counter.service';
+import { eraseCounterBuyer, eraseCounterPassengers } from './counter.service';
 
 const api = await startTestApi();
 const carrier = await api.staff('carrier');
@@ -81,8 +81,11 @@ it('a cancelled trip’s cash is listed until it is given back, once, and its bu
 
 it('deleting an account erases the counter sales made to its number', async () => {
   const [trip, traveller] = [await publishTrip(carrier), await api.traveller()];
-  await sell(trip.id, ['3A'], traveller.phone);
-  await transact(api.context, (tx) => eraseCounterBuyer(tx, traveller.id, traveller.phone));
+  const sale = await sell(trip.id, ['3A'], traveller.phone);
+  await transact(api.context, async (tx) => {
+    await eraseCounterPassengers(tx, traveller.id, traveller.phone);
+    await eraseCounterBuyer(tx, { settledIds: [sale.id] });
+  });
   expect((await carrier.call(getManifest, { params: { id: trip.id } })).passengers).toMatchObject([
     { name: '', bookedBy: '' },
   ]);
