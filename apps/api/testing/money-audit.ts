@@ -14,7 +14,11 @@ const FACTS = `
   WITH debits AS (SELECT * FROM jsonb_to_recordset($2) AS d("paymentId" uuid, reference text, "amountMRU" numeric)),
        late AS (SELECT unnest($3::uuid[]) AS id),
        live AS (SELECT * FROM orders WHERE ended_by IS NULL AND (expires_at IS NULL OR expires_at > $1)),
-       owned AS (SELECT id, inventory_id, starts_at, ends_at, jsonb_array_elements_text(subject -> 'seats') AS seat FROM live WHERE kind = 'booking'),
+       owned AS (
+         SELECT o.id, inventory_id, jsonb_array_elements_text(subject -> 'seats') AS seat,
+                int4range(array_position(towns, subject ->> 'originCity'), array_position(towns, subject ->> 'destCity')) AS way
+         FROM live o JOIN trips t ON t.id = inventory_id,
+              LATERAL (SELECT t.origin_city || ARRAY(SELECT jsonb_array_elements(t.stops) ->> 'city') || t.dest_city AS towns) calls),
        taken AS (SELECT * FROM payments WHERE succeeded_at IS NOT NULL AND wallet <> 'cash'),
        sides AS (SELECT e.*, account, amount FROM ledger_entries e,
                  LATERAL (VALUES (to_account, amount_mru), (from_account, -amount_mru)) side (account, amount)),
@@ -33,7 +37,7 @@ const PICKUP_FEE = `coalesce((jsonb_path_query_first(o.lines, '$[*] ? (@.kind ==
 const BREACHES = {
   'a seat with two owners': `
     SELECT inventory_id || seat FROM owned a JOIN owned b USING (inventory_id, seat)
-    WHERE a.id < b.id AND a.starts_at < b.ends_at AND b.starts_at < a.ends_at`,
+    WHERE a.id < b.id AND a.way && b.way`,
   'a seat map that differs from the bookings': `
     SELECT coalesce(o.id, c.booking_id) FROM owned o
     FULL JOIN (SELECT * FROM tickets WHERE state = 'sold' OR (state = 'held' AND expires_at > $1)) c ON (c.booking_id, c.seat) = (o.id, o.seat)
