@@ -1,7 +1,7 @@
 import { listPayments } from '@intercity/core/contract/sales/payments';
 import { dayOf, instantAt, plusDays, plusMinutes } from '@intercity/core/rules/time';
 import { bookSeats, payOrder, publishTrip } from '../apps/api/testing/purchases';
-import { continueToCheckout, payButton, payForTicket, seat, ticketQr } from './support/buying';
+import { continueToCheckout, countInputs, payButton, payForTicket, seat, ticketQr } from './support/buying';
 import { expect, test } from './support/fixtures';
 
 test('a returning traveller gets from Home to a ticket in 5 taps, with no typing, even on a new phone', async ({
@@ -15,11 +15,7 @@ test('a returning traveller gets from Home to a ticket in 5 taps, with no typing
 
   const visit = await open({ as: account });
   const { page, t, format } = visit;
-  await page.evaluate(() => {
-    const inputs: string[] = [];
-    Object.assign(window, { inputs });
-    for (const type of ['pointerdown', 'keydown']) document.addEventListener(type, () => inputs.push(type), true);
-  });
+  await countInputs(visit);
   await page
     .getByRole('button', { name: format.route('guerou', 'chami') })
     .filter({ hasText: t('search.fromFare', { fare: format.money(500) }) })

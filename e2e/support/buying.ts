@@ -59,3 +59,12 @@ export async function cutNetwork({ page }: Visit): Promise<void> {
     (route) => route.abort(),
   );
 }
+
+/** Notes each tap and key from now on. Read them with `page.evaluate('inputs')`. */
+export function countInputs({ page }: Visit): Promise<void> {
+  return page.evaluate(() => {
+    const inputs: string[] = [];
+    Object.assign(window, { inputs });
+    for (const type of ['pointerdown', 'keydown']) document.addEventListener(type, () => inputs.push(type), true);
+  });
+}

@@ -28,7 +28,7 @@ export async function ticketForTwo(traveller: Client, trip: Trip, link: JourneyL
   return traveller.call(getBooking, { params: { id: booking.id } });
 }
 
-/** From a checkout that asks for this amount to the ticket or the reservation. */
+/** From a checkout that asks for this amount to the ticket, the reservation or the journey. */
 export async function payAtCheckout({ page, t, format, api }: Visit & Account, amount: number): Promise<void> {
   await expect(page.getByRole('heading', { name: t('checkout.title'), exact: true })).toBeVisible();
   await Promise.all([
@@ -36,7 +36,7 @@ export async function payAtCheckout({ page, t, format, api }: Visit & Account, a
     page.getByRole('button', { name: t('checkout.pay', { amount: format.money(amount) }) }).click(),
   ]);
   await skipWalletDelay(api);
-  await expect(page).toHaveURL(/\/(ticket|rentals)\//);
+  await expect(page).toHaveURL(/\/(ticket|rentals|journeys)\//);
 }
 
 /** From a seat map to the ticket. */

@@ -1,11 +1,14 @@
 export { BookingOptions } from './booking/BookingOptions';
 export { RetakeSeats } from './booking/RetakeSeats';
+export { SeatMapScreen, type SeatMapSlots } from './booking/SeatMapScreen';
 export { sayDelay } from './booking/delay';
-export { dropHold, keepTicket } from './booking/queries';
+export { dropHold, keepTicket, legOf, retakeSeats, useBooking } from './booking/queries';
 export { CARRIER_SECTIONS } from './desk-sections';
 export { TripResultsScreen } from './search/TripResultsScreen';
 export { TripSearchForm } from './search/TripSearchForm';
 export { openResults, openSeats } from './search/links';
+export { paramsOf, type Flow, type Travellers, type TripSearch } from './search/trip-search';
+export type { Leg } from './seats/leg';
 export { CarrierWork } from './staff-app/CarrierWork';
 export { TicketScreen } from './ticket/TicketScreen';
 export { departurePlace } from './ticket/wording';

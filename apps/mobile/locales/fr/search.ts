@@ -11,6 +11,9 @@ export const search: French<typeof english> = {
     to: 'Arrivée',
     swap: 'Inverser les villes',
     day: 'Date',
+    return: 'Retour',
+    addReturn: '+ Ajouter',
+    oneWay: 'Aller simple',
     passengers: 'Passagers',
     addChildren: 'Avec des enfants\u00a0?',
     adults: 'Adultes',
@@ -80,15 +83,16 @@ export const search: French<typeof english> = {
       carrier: 'Compagnie',
     },
   },
+  chooseReturn: 'Continuer vers le retour',
   change: {
     title: 'Avec une correspondance',
     terms:
-      'Vous achetez deux billets séparés, l’un après l’autre. Le second véhicule n’attend pas si le premier est en retard.',
+      'Deux billets, retenus ensemble et payés en une fois. Le second véhicule n’attend pas si le premier est en retard.',
     twoTickets: '2 billets',
     totalFor: 'Total pour {{passengers}}',
     wait: '{{duration}} d’attente à {{town}}',
     night: 'Une nuit à {{town}} ({{duration}})',
-    start: 'Réserver le premier billet',
+    start: 'Réserver les deux billets',
   },
   compare: {
     title: 'Comparatif',

@@ -1,74 +1,23 @@
 import {
-  cancelBooking,
-  getBooking,
-  holdSeats,
-  priceBooking,
-  type Booking,
-} from '@intercity/core/contract/transport/bookings';
-import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
-import { getAgenda, getJourney, listOrders, type Journey } from '@intercity/core/contract/journeys/journeys';
-import { getOffers, getPartyVehicle, listReplacements } from '@intercity/core/contract/journeys/offers';
-import { pickUpRental, returnRental, type Rental } from '@intercity/core/contract/rental/rentals';
-import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
-import type { Trip } from '@intercity/core/contract/transport/trips';
+  getAgenda,
+  getJourney,
+  joinOrders,
+  listOrders,
+  separateOrder,
+} from '@intercity/core/contract/journeys/journeys';
+import { getOffers, listReplacements } from '@intercity/core/contract/journeys/offers';
+import { cancelRental, declineRental, pickUpRental, returnRental } from '@intercity/core/contract/rental/rentals';
+import { cancelBooking, holdSeats, namePassengers } from '@intercity/core/contract/transport/bookings';
+import { setTripStatus } from '@intercity/core/contract/transport/timetable';
+import { basketAfter } from '@intercity/core/rules/journeys/basket';
 import { journeyTotals, journeyTowns } from '@intercity/core/rules/journeys/journey';
-import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
-import { adviceKey, mostPressing } from '@intercity/core/rules/journeys/urgent-needs';
-import { dayOf, instantAt, minutesBetween, plusDays, plusMinutes } from '@intercity/core/rules/time';
+import { plusMinutes } from '@intercity/core/rules/time';
 import { describe, expect, it } from 'vitest';
-import { bookSeats, payOrder, publishTrip } from '../../../testing/purchases';
-import { askForVehicle, rentVehicle } from '../../../testing/rentals';
-import { startTestApi, type TestUser } from '../../../testing/test-api';
-import { publishVehicle } from '../../../testing/vehicles';
+import { buy, ids, journeyOf, offersOf, startJourneyScene } from '../../../testing/journeys';
+import { bookSeats } from '../../../testing/purchases';
+import { askForVehicle } from '../../../testing/rentals';
 
-const api = await startTestApi();
-const carrier = await api.staff('carrier');
-const agency = await api.staff('agency');
-
-const now = (): string => api.context.now();
-const at = (inDays: number, time: string): string => instantAt(plusDays(dayOf(now()), inDays), time);
-const advanceTo = (instant: string): Promise<void> => api.advance(Math.ceil(minutesBetween(now(), instant)));
-const ids = (items: { id: string }[]): string[] => items.map(({ id }) => id);
-
-/** Six hours, at 500 MRU a seat. */
-const trip = (originCity: string, destCity: string, departAt: string, changes = {}): Promise<Trip> =>
-  publishTrip(carrier, { originCity, destCity, departAt, durationMin: 360, ...changes });
-
-async function buy(
-  traveller: TestUser,
-  { id: tripId }: Trip,
-  link: JourneyLink = {},
-  seats = ['3A', '3B'],
-): Promise<Booking> {
-  const { bookingId } = await traveller.call(holdSeats, { body: { tripId, seats, ...link } });
-  const booking = await traveller.call(priceBooking, { body: { bookingId: String(bookingId), usePoints: false } });
-  await payOrder(traveller, booking);
-  return traveller.call(getBooking, { params: { id: booking.id } });
-}
-
-const journeyOf = (traveller: TestUser, { id }: { id: string }): Promise<Journey> =>
-  traveller.call(getJourney, { params: { id } });
-const offersOf = (traveller: TestUser, { id }: { id: string }, query = {}) =>
-  traveller.call(getOffers, { params: { id }, query });
-const adviceOf = async (traveller: TestUser, order: { id: string }) =>
-  journeyAdvice(await journeyOf(traveller, order), now()).map(({ cause, booking, effects }) => ({
-    cause,
-    about: booking.id,
-    effects: effects.map(({ order: { id }, kind }) => [id, kind]),
-  }));
-const needOf = async (traveller: TestUser, read: string[] = []) =>
-  mostPressing(await traveller.call(getAgenda), now(), read)?.need;
-
-/** Out on day 3 from 07:00 to 13:00, a vehicle from 13:00 for a day, and back on day 4 at 15:00. */
-async function roundTrip(city: string): Promise<{ traveller: TestUser; out: Booking; rental: Rental; back: Booking }> {
-  const traveller = await api.traveller();
-  const out = await buy(traveller, await trip('nouakchott', city, at(3, '07:00')));
-  const vehicle = await publishVehicle(agency, { city });
-  const period = { start: at(3, '13:00'), end: at(4, '13:00') };
-  const rental = await rentVehicle(traveller, agency, vehicle.id, { ...period, usePoints: false, fromOrderId: out.id });
-  const back = await buy(traveller, await trip(city, 'nouakchott', at(4, '15:00')), { fromOrderId: rental.id });
-  return { traveller, out, rental, back };
-}
+const { advanceTo, agency, api, at, carrier, needsOf, now, roundTrip, trip } = await startJourneyScene();
 
 describe('journeys', () => {
   it('orders made from one another form one timeline with one total, which no one else can read or join', async () => {
@@ -98,8 +47,14 @@ describe('journeys', () => {
     const leg = await buy(traveller, first, { fromOrderId: String(lapsed.bookingId) });
     const journey = await journeyOf(traveller, leg);
     expect(journey).toMatchObject({ orders: [{ id: leg.id }], nextLeg: { id: second.id, pax: 2, isOnSale: true } });
-    expect(await needOf(traveller)).toBe('next_leg');
-    expect(await offersOf(traveller, leg)).toEqual({ vehicles: null, there: null, back: null });
+    expect((await needsOf(traveller))[0]).toBe('next_leg');
+    expect(await offersOf(traveller, leg)).toEqual({
+      vehicles: null,
+      shorterVehicles: null,
+      there: null,
+      onward: null,
+      back: null,
+    });
 
     const onward = await buy(traveller, second, { fromOrderId: leg.id });
     expect(await journeyOf(traveller, journey)).toMatchObject({
@@ -120,137 +75,61 @@ describe('journeys', () => {
       journeys: [],
     });
   });
-});
 
-describe('advice', () => {
-  it('a cancelled trip strands what follows, ranks the trips that fit first, and is settled by one of them', async () => {
-    const { traveller, out, rental, back } = await roundTrip('zouerat');
-    const tooLate = await trip('nouakchott', 'zouerat', at(3, '08:00'));
-    const inTime = await trip('nouakchott', 'zouerat', at(2, '22:00'));
-    await trip('nouakchott', 'zouerat', at(3, '06:00'), { layout: { rows: 1, cols: 1 } });
-    await carrier.call(cancelTrip, { params: { id: out.tripId } });
+  it('orders bought apart are joined, and any of them, the first too, leaves while the rest stay together', async () => {
+    const { traveller, out, rental, back } = await roundTrip('ouadane');
+    const apart = await buy(traveller, await trip('nouakchott', 'rosso', at(6, '07:00')));
+    const join = () => traveller.call(joinOrders, { params: { id: apart.id }, body: { orderId: back.id } });
+    expect(ids((await join()).orders)).toEqual(ids([out, rental, back, apart]));
+    expect(await join()).toEqual(await journeyOf(traveller, out));
 
-    expect(await adviceOf(traveller, back)).toEqual([
-      {
-        cause: 'cancelled',
-        about: out.id,
-        effects: [
-          [rental.id, 'stranded'],
-          [back.id, 'stranded'],
-        ],
-      },
-    ]);
-    expect(journeyTotals(await journeyOf(traveller, out))).toMatchObject({ totalMRU: '4000', refundedMRU: '1000' });
-    expect(await needOf(traveller)).toBe('rearrange');
-    expect(ids((await traveller.call(listReplacements, { params: { id: out.id } })).trips)).toEqual([
-      inTime.id,
-      tooLate.id,
-    ]);
-
-    const late = await buy(traveller, tooLate, { fromOrderId: out.id });
-    expect(await adviceOf(traveller, out)).toEqual([
-      { cause: 'replaced', about: late.id, effects: [[rental.id, 'missed']] },
-    ]);
-    await traveller.call(cancelBooking, { params: { id: late.id }, body: {} });
-    await buy(traveller, inTime, { fromOrderId: out.id });
-    expect(await adviceOf(traveller, out)).toEqual([]);
-  });
-
-  it('a moved trip names only the orders that it now misses or cuts short', async () => {
-    const { traveller, out, rental, back } = await roundTrip('tidjikja');
-    const move = (booking: Booking, departAt: string) =>
-      carrier.call(editTrip, { params: { id: booking.tripId }, body: { departAt } });
-    await move(out, at(3, '06:00'));
-    expect(await adviceOf(traveller, out)).toEqual([{ cause: 'moved', about: out.id, effects: [] }]);
-    const read = journeyAdvice(await journeyOf(traveller, out), now()).map(adviceKey);
-    expect([await needOf(traveller), await needOf(traveller, read)]).toEqual(['rearrange', undefined]);
-
-    await move(out, at(3, '14:00'));
-    await move(back, at(4, '09:00'));
-    expect(await adviceOf(traveller, out)).toEqual([
-      { cause: 'moved', about: out.id, effects: [[rental.id, 'missed']] },
-      { cause: 'moved', about: back.id, effects: [[rental.id, 'overrun']] },
-    ]);
-  });
-
-  it('a single ticket whose trip is cancelled gets advice too', async () => {
-    const traveller = await api.traveller();
-    const booking = await buy(traveller, await trip('nouakchott', 'kaedi', at(3, '07:00')));
-    await carrier.call(cancelTrip, { params: { id: booking.tripId } });
-    expect(await traveller.call(getAgenda)).toMatchObject({ upcoming: [], journeys: [{ id: booking.id }] });
-    expect(await needOf(traveller)).toBe('rearrange');
-  });
-});
-
-describe('offers', () => {
-  it('a ticket offers the vehicles that are free on arrival and hold the party, and then the trips after the rental', async () => {
-    const traveller = await api.traveller();
-    const city = 'chinguetti';
-    const seats = ['3A', '3B', '4A', '4B', '5A'];
-    const out = await buy(traveller, await trip('nouakchott', city, at(3, '07:10')), {}, seats);
-    const [early, late] = [
-      await trip(city, 'nouakchott', at(4, '08:00')),
-      await trip(city, 'nouakchott', at(5, '08:00')),
-    ];
-    const free = await publishVehicle(agency, { city });
-    await publishVehicle(agency, { city, dayRateMRU: 4000 });
-    await publishVehicle(agency, { city, type: 'car', seats: 4, dayRateMRU: 1000 });
-    const taken = await publishVehicle(agency, { city, dayRateMRU: 2000 });
-    await askForVehicle(await api.traveller(), taken.id, { start: at(4, '10:00'), end: at(5, '10:00') });
-
-    const period = { start: at(3, '13:30'), end: at(4, '13:30') };
-    const offers = await offersOf(traveller, out);
-    expect(offers.vehicles).toEqual({
-      city,
-      ...period,
-      minSeats: 5,
-      types: [{ type: '4x4', count: 2, fromDayMRU: '3000', photo: null }],
+    for (const [leaving, staying] of [
+      [apart, [out, rental, back]],
+      [rental, [out, back]],
+      [out, [back]],
+      [out, [back]],
+    ] as const) {
+      expect(ids((await traveller.call(separateOrder, { params: { id: leaving.id } })).orders)).toEqual([leaving.id]);
+      expect(ids((await journeyOf(traveller, back)).orders)).toEqual(ids(staying));
+    }
+    expect(await traveller.call(getAgenda)).toMatchObject({
+      upcoming: Array(4).fill({ status: 'confirmed', journeyId: null }),
+      journeys: [],
     });
-    expect(offers.back).toMatchObject({ pax: 5, trips: [{ id: early.id, totalMRU: '2500' }, { id: late.id }] });
-
-    await askForVehicle(traveller, free.id, { ...period, fromOrderId: out.id });
-    expect(await offersOf(traveller, out)).toMatchObject({ vehicles: null, back: { trips: [{ id: late.id }] } });
-    const back = await buy(traveller, late, { fromOrderId: out.id });
-    for (const order of [out, back])
-      expect(await offersOf(traveller, order)).toEqual({ vehicles: null, there: null, back: null });
   });
 
-  it('a rental in another town offers the trips that arrive before its start and leave after its end', async () => {
+  it('a changed booking stays in its journey and counts once, and a lone one does not become a journey', async () => {
+    const { traveller, out, back } = await roundTrip('boutilimit');
+    const later = await trip('boutilimit', 'nouakchott', at(5, '15:00'), { fareMRU: 600 });
+    const changed = await buy(traveller, later, { replaces: back.id });
+    const journey = await journeyOf(traveller, changed);
+    expect([journey.id, journeyTowns(journey)]).toEqual([out.id, ['nouakchott', 'boutilimit', 'nouakchott']]);
+    expect(journeyTotals(journey)).toEqual({ totalMRU: '5200', toPayMRU: '0', refundedMRU: '0' });
+
+    await traveller.call(separateOrder, { params: { id: changed.id } });
+    expect((await traveller.call(getAgenda)).upcoming.at(-1)).toMatchObject({ id: changed.id, journeyId: null });
+    expect(journeyTotals(await journeyOf(traveller, out)).totalMRU).toBe('4000');
+  });
+
+  it('the way back takes the passengers of the way out, and a second choice of it outdoes the first', async () => {
     const traveller = await api.traveller();
-    const city = 'nema';
-    const [dayBefore, inTime] = [await trip('kiffa', city, at(2, '07:00')), await trip('kiffa', city, at(3, '06:00'))];
-    await trip('kiffa', city, at(3, '06:01'));
-    await trip(city, 'kiffa', at(4, '11:00'));
-    const after = await trip(city, 'kiffa', at(4, '13:00'));
-    const vehicle = await publishVehicle(agency, { city });
-    const rental = await askForVehicle(traveller, vehicle.id, { start: at(3, '12:00'), end: at(4, '12:00') });
-
-    const { there, back } = await offersOf(traveller, rental, { home: 'kiffa' });
-    expect([ids(there?.trips ?? []), ids(back?.trips ?? [])]).toEqual([[inTime.id, dayBefore.id], [after.id]]);
-    expect(await offersOf(traveller, rental, { home: city })).toMatchObject({ there: null, back: null });
-    await buy(traveller, after, { fromOrderId: rental.id });
-    expect(await offersOf(traveller, rental)).toMatchObject({ there: { origin: 'kiffa', pax: 2 }, back: null });
-  });
-
-  it('a party is offered the cheapest vehicle with a driver that also seats the driver', async () => {
-    const city = 'selibaby';
-    await publishVehicle(agency, { city, seats: 5, dayRateMRU: 1000 });
-    await publishVehicle(agency, { city, seats: 9, dayRateMRU: 1000, driverOption: 'self' });
-    const van = await publishVehicle(agency, { city, seats: 9, dayRateMRU: 3001 });
-    await publishVehicle(agency, { city, seats: 9, dayRateMRU: 5000 });
-    const ask = (pax: number) =>
-      api.anonymous.call(getPartyVehicle, { query: { origin: city, date: dayOf(at(3, '08:00')), pax } });
-    expect((await ask(5)).offer).toMatchObject({ vehicleId: van.id, perDayMRU: '4001', perPersonMRU: '800' });
-    expect((await ask(9)).offer).toBeNull();
-  });
-
-  it('late in the evening that vehicle is for the next morning, and not for the middle of the night', async () => {
-    await publishVehicle(agency, { city: 'bassikounou' });
-    await advanceTo(at(1, '22:00'));
-    const { offer } = await api.anonymous.call(getPartyVehicle, {
-      query: { origin: 'bassikounou', date: dayOf(now()) },
+    const out = await bookSeats(traveller, (await trip('nouakchott', 'atar', at(3, '07:00'))).id, ['3A', '3B'], {
+      children: 1,
     });
-    expect(offer?.start).toBe(at(1, '08:00'));
+    await traveller.call(namePassengers, {
+      params: { id: out.id },
+      body: { passengers: [{ seat: '3B', name: 'Mariem', idNumber: 'B123' }] },
+    });
+    const holdBack = async (time: string, children: number) =>
+      bookSeats(traveller, (await trip('atar', 'nouakchott', at(5, time))).id, ['5A', '5B'], {
+        fromOrderId: out.id,
+        children,
+      });
+    const [first, second] = [await holdBack('07:00', 1), await holdBack('09:00', 0)];
+    expect(first.passengers[1]).toMatchObject({ seat: '5B', name: 'Mariem', idNumber: 'B123', kind: 'child' });
+    expect(second.passengers[1]).toMatchObject({ name: '', kind: 'adult' });
+    const { basket, outdone } = basketAfter(await journeyOf(traveller, second), [second.id], now());
+    expect([ids(basket), ids(outdone)]).toEqual([[second.id, out.id], [first.id]]);
   });
 });
 
@@ -281,20 +160,20 @@ describe('one list of orders', () => {
   it('Home follows a journey from paying to returning the vehicle, and a late coach stays upcoming', async () => {
     const { traveller, out, rental, back } = await roundTrip('aleg');
     const upcoming = async () => ids((await traveller.call(getAgenda)).upcoming);
-    expect(await needOf(traveller)).toBeUndefined();
+    expect(await needsOf(traveller)).toEqual([]);
     await bookSeats(traveller, back.tripId, ['6A']);
-    expect(await needOf(traveller)).toBe('pay');
+    expect((await needsOf(traveller))[0]).toBe('pay');
     await advanceTo(plusMinutes(out.startsAt, -45));
-    expect(await needOf(traveller)).toBe('board');
+    expect((await needsOf(traveller))[0]).toBe('board');
     await carrier.call(setTripStatus, { params: { id: out.tripId }, body: { status: 'en_route' } });
-    expect(await needOf(traveller)).toBe('track');
+    expect((await needsOf(traveller))[0]).toBe('track');
     await advanceTo(plusMinutes(out.endsAt, 60));
     expect(await upcoming()).toEqual([out.id, rental.id, back.id]);
     await carrier.call(setTripStatus, { params: { id: out.tripId }, body: { status: 'arrived' } });
-    expect(await needOf(traveller)).toBe('collect');
+    expect((await needsOf(traveller))[0]).toBe('collect');
     await agency.call(pickUpRental, { params: { id: rental.id } });
     await advanceTo(plusMinutes(rental.end, -60));
-    expect(await needOf(traveller)).toBe('return');
+    expect((await needsOf(traveller))[0]).toBe('return');
     await advanceTo(plusMinutes(back.endsAt, 1));
     expect(await upcoming()).toEqual([rental.id]);
     await agency.call(returnRental, { params: { id: rental.id } });
@@ -303,5 +182,31 @@ describe('one list of orders', () => {
       rental.id,
       out.id,
     ]);
+  });
+
+  it('Home shows a hold that is running out before a coach that boards later, and both', async () => {
+    const traveller = await api.traveller();
+    await buy(traveller, await trip('nouakchott', 'rosso', plusMinutes(now(), 15)));
+    const later = await trip('nouakchott', 'atar', at(3, '07:00'));
+    await bookSeats(traveller, later.id, ['3A']);
+    expect(await needsOf(traveller)).toEqual(['pay', 'board']);
+    await api.advance(11);
+    await bookSeats(traveller, later.id, ['3A']);
+    expect(await needsOf(traveller)).toEqual(['board', 'pay']);
+  });
+
+  it('Home shows a journey’s rental that the agency cancelled or declined, until it is read or replaced', async () => {
+    const { traveller, out, rental } = await roundTrip('oualata');
+    await agency.call(cancelRental, { params: { id: rental.id }, body: {} });
+    expect([await needsOf(traveller), await needsOf(traveller, [rental.id])]).toEqual([['lost_rental'], []]);
+    expect((await offersOf(traveller, out)).vehicles).not.toBeNull();
+    const request = await askForVehicle(traveller, rental.vehicleId, {
+      start: rental.start,
+      end: rental.end,
+      fromOrderId: out.id,
+    });
+    expect(await needsOf(traveller)).toEqual([]);
+    await agency.call(declineRental, { params: { id: request.id }, body: {} });
+    expect(await needsOf(traveller, [rental.id])).toEqual(['lost_rental']);
   });
 });

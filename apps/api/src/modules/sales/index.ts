@@ -5,6 +5,7 @@ export {
   refundCancelledPart,
   type Canceller,
 } from './cancellations/cancellation.service';
+export { presentCheckout, priceCheckout } from './checkouts/checkouts.service';
 export { holdingsOfOrder } from './ledger/ledger.service';
 export { salesModules } from './modules';
 export type { Inventory } from './orders/inventory';

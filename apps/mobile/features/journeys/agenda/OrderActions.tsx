@@ -1,6 +1,6 @@
 import type { ListedOrder } from '@intercity/core/contract/journeys/journeys';
 import { earliestRentalStart, shiftPeriod } from '@intercity/core/rules/rental/rental';
-import { dayOf, MINUTES_PER_DAY, minutesBetween, type Instant } from '@intercity/core/rules/time';
+import { MINUTES_PER_DAY, minutesBetween, type Instant } from '@intercity/core/rules/time';
 import { whyUntracked } from '@intercity/core/rules/transport/tracking';
 import { router, type Href } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
@@ -16,14 +16,17 @@ import { journeyHref } from '../plans/hrefs';
 import { CancelOrder, PayButton, ReviewAction, trackingHref } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
+import { paramsOf } from '@/features/transport';
 import { CANCEL_CALLS } from '../plans/cancel-calls';
+import { searchInPlaceOf } from '../plans/rebooking';
 
 /** The same route and party, or the same vehicle for as long, on the first day that can still be booked. */
 function againHref(order: ListedOrder, now: Instant): Href {
   if (order.kind === 'booking') {
-    const { originCity: origin, destCity: dest, departAt } = order.trip;
-    const date = dayOf(departAt > now ? departAt : now);
-    return { pathname: '/traveller/trips', params: { origin, dest, date, pax: order.seats.length } };
+    const { origin, dest, date, from, ...party } = searchInPlaceOf(order, now);
+    // A leg that ended before it was travelled leaves a gap in its journey, which the new one fills.
+    const flow = order.endsAt > now && order.endedBy !== null && { from };
+    return { pathname: '/traveller/trips', params: { origin, dest, date, ...paramsOf({ ...party, ...flow }) } };
   }
   const daysLate = Math.ceil(minutesBetween(order.start, earliestRentalStart(now)) / MINUTES_PER_DAY);
   const period = shiftPeriod(order, Math.max(0, daysLate));

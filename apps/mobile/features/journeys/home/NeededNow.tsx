@@ -1,4 +1,4 @@
-import { mostPressing } from '@intercity/core/rules/journeys/urgent-needs';
+import { pressingNeeds } from '@intercity/core/rules/journeys/urgent-needs';
 import type { ReactNode } from 'react';
 import { useAgenda } from '../plans/agenda';
 import { useReadAdvice } from '../plans/read-advice';
@@ -12,6 +12,7 @@ export function NeededNow(): ReactNode {
   const agenda = useAgenda().data;
   const now = useNow(TICK_MS);
   const { keys } = useReadAdvice();
-  const pressing = agenda && mostPressing(agenda, now, keys);
-  return pressing ? <PressingCard pressing={pressing} /> : null;
+  const needs = agenda ? pressingNeeds(agenda, now, keys) : [];
+  // The first has a card, and the others a row each, so that the search stays within reach.
+  return needs.map((pressing, index) => <PressingCard key={index} pressing={pressing} brief={index > 0} />);
 }

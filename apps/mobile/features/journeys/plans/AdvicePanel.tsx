@@ -1,8 +1,10 @@
 import type { Journey } from '@intercity/core/contract/journeys/journeys';
 import { listReplacements } from '@intercity/core/contract/journeys/offers';
 import type { TripOffer } from '@intercity/core/contract/transport/search';
-import { isLive, isSameLeg } from '@intercity/core/rules/journeys/journey';
-import { clashes, type Advice } from '@intercity/core/rules/journeys/journey-advice';
+import type { Booking } from '@intercity/core/contract/transport/bookings';
+import { clashes } from '@intercity/core/rules/journeys/clashes';
+import { hasStandIn, isLive, isSameLeg } from '@intercity/core/rules/journeys/journey';
+import type { Advice } from '@intercity/core/rules/journeys/journey-advice';
 import { adviceKey } from '@intercity/core/rules/journeys/urgent-needs';
 import { useEffect, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
@@ -16,8 +18,9 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { markAdviceRead } from './read-advice';
+import { searchInPlaceOf } from './rebooking';
 import { TripChoices } from './TripChoices';
-import { adviceTitle } from './wording';
+import { adviceTitle, sayEffect } from './wording';
 import { CANCEL_CALLS } from './cancel-calls';
 
 interface Props {
@@ -25,11 +28,13 @@ interface Props {
   advice: Advice;
 }
 
-function Replacements({ journey, advice: { booking } }: Props): ReactNode {
+/** Other trips for one leg. */
+export function Replacements({ journey, booking }: { journey: Journey; booking: Booking }): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
   const query = useApiQuery(listReplacements, { params: { id: booking.id } });
+  const flow = searchInPlaceOf(booking, now);
   const hasOtherSteps = journey.orders.some((order) => isLive(order) && !isSameLeg(journey.orders, order, booking));
   const fitOf = (trip: TripOffer): ReactNode => {
     const names = clashes(journey, booking, trip, now).map(({ order }) => subjectTitle(order.subject, format));
@@ -39,14 +44,20 @@ function Replacements({ journey, advice: { booking } }: Props): ReactNode {
   };
   return (
     <Section title={t('journey.advice.alternatives')}>
-      <QueryView query={query}>
-        {(choices) => <TripChoices choices={choices} from={booking.id} noteOf={fitOf} />}
-      </QueryView>
+      <Text variant="label" color="muted">
+        {[
+          subjectTitle(booking.subject, format),
+          isLive(booking) && t(flow.replaces ? 'journey.advice.inPlace' : 'journey.advice.inAddition'),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      <QueryView query={query}>{(choices) => <TripChoices choices={choices} flow={flow} noteOf={fitOf} />}</QueryView>
     </Section>
   );
 }
 
-/** What happened to one trip and to its money, what that upsets, and the other trips that could be taken. */
+/** What happened to one trip and to its money, and what that upsets. */
 export function AdvicePanel({ journey, advice }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
@@ -56,13 +67,14 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
 
   const tone = cause === 'cancelled' ? 'danger' : 'warning';
   const message = t(`journey.advice.why.${cause}`, {
-    carrier: booking.trip.carrier.name,
+    carrier: format.company(booking.trip.carrier),
+    arrival: format.dayTime(booking.endsAt),
     when: format.dayTime(booking.startsAt),
     was: format.dayTime(booking.soldDepartAt ?? booking.startsAt),
     amount: format.money(booking.refundedMRU),
   });
   const others = journey.orders.filter((order) => isLive(order) && order.id !== booking.id);
-  const hasStandIn = others.some((order) => isSameLeg(journey.orders, order, booking));
+  const isDoubled = hasStandIn(journey, booking);
   return (
     <>
       <Banner tone={tone} title={adviceTitle(advice, t, format)} message={message}>
@@ -71,26 +83,18 @@ export function AdvicePanel({ journey, advice }: Props): ReactNode {
             {t('journey.advice.affects', { count: effects.length })}
           </Text>
         )}
-        {effects.map(({ order, kind }) => (
-          <Text key={order.id} tone={tone}>
-            •{' '}
-            {t(`journey.advice.effect.${kind}`, {
-              name: subjectTitle(order.subject, format),
-              when: format.dayTime(kind === 'overrun' ? order.endsAt : order.startsAt),
-            })}
+        {effects.map((effect) => (
+          <Text key={effect.order.id} tone={tone}>
+            • {sayEffect(effect, t, format)}
           </Text>
         ))}
         {effects.length === 0 && others.length > 0 && (
           <Text weight="bold" tone={tone}>
-            {t(hasStandIn ? 'journey.advice.twoTickets' : 'journey.advice.restHolds')}
+            {t(isDoubled ? 'journey.advice.twoTickets' : 'journey.advice.restHolds')}
           </Text>
         )}
       </Banner>
-      {hasStandIn ? (
-        <CancelOrder call={CANCEL_CALLS.booking} order={booking} />
-      ) : (
-        <Replacements journey={journey} advice={advice} />
-      )}
+      {isDoubled && <CancelOrder call={CANCEL_CALLS.booking} order={booking} />}
     </>
   );
 }

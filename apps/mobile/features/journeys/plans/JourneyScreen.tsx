@@ -1,7 +1,8 @@
 import { getJourney, type Journey } from '@intercity/core/contract/journeys/journeys';
 import { isLive, journeyTotals } from '@intercity/core/rules/journeys/journey';
-import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
+import { journeyAdvice, lostRentals } from '@intercity/core/rules/journeys/journey-advice';
 import { orderToComplete } from '@intercity/core/rules/journeys/journey-gaps';
+import { openLegs } from '@intercity/core/rules/journeys/repair';
 import { router, useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -18,9 +19,11 @@ import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { AdvicePanel } from './AdvicePanel';
+import { AdvicePanel, Replacements } from './AdvicePanel';
 import { CancelTheRest } from './CancelTheRest';
+import { LostRental } from './LostRental';
 import { OrderOffers } from './OrderOffers';
+import { RepairCard } from './RepairCard';
 import { Timeline } from './Timeline';
 import { journeySummary, journeyTitle } from './wording';
 
@@ -58,18 +61,32 @@ function Steps({ journey }: { journey: Journey }): ReactNode {
   const t = useT();
   const now = useNow();
   const advice = journeyAdvice(journey, now);
+  const upset = advice.flatMap(({ booking, effects }) => [
+    booking,
+    ...effects.flatMap(({ order, kind }) => (kind === 'stranded' ? [] : order)),
+  ]);
+  const isBroken = advice.some(({ cause, effects }) => cause === 'cancelled' || effects.length > 0);
   const offered = orderToComplete(journey);
   return (
     <>
       <Overview journey={journey} />
+      {lostRentals(journey, now).map((rental) => (
+        <LostRental key={rental.id} rental={rental} />
+      ))}
       {advice.map((piece) => (
         <AdvicePanel key={piece.booking.id} journey={journey} advice={piece} />
       ))}
+      {isBroken && <RepairCard journey={journey} />}
+      {openLegs(journey, now)
+        .filter((leg) => upset.includes(leg))
+        .map((leg) => (
+          <Replacements key={leg.id} journey={journey} booking={leg} />
+        ))}
       {advice.length > 0 && <CancelTheRest orders={journey.orders.filter(isLive)} />}
       <Section title={t('journey.timeline')}>
         <Timeline journey={journey} effects={advice.flatMap(({ effects }) => effects)} />
       </Section>
-      {advice.length === 0 && offered && <OrderOffers order={offered} />}
+      {!isBroken && offered && <OrderOffers order={offered} />}
     </>
   );
 }

@@ -6,19 +6,24 @@ import { Card } from '@/components/Card';
 import { Countdown } from '@/components/Countdown';
 import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
+import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { tones } from '@/components/tokens';
-import { PayButton, useSentPayment, withSentPayment } from '@/features/sales';
+import { goToCheckout, PayButton, useSentPayment, withSentPayment } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { pressingContent } from './need-content';
 
 /** Something that needs the traveller now, with the way to deal with it. */
-export function PressingCard({ pressing }: { pressing: Pressing }): ReactNode {
+export function PressingCard({ pressing, brief }: { pressing: Pressing; brief?: boolean }): ReactNode {
   const sent = useSentPayment();
   const known = pressing.need === 'pay' ? { ...pressing, order: withSentPayment(pressing.order, sent) } : pressing;
   const { tone, icon, lead, title, detail, actions } = pressingContent(known, useNow(), useT(), useFormat());
+  const countdown = pressing.need === 'pay' && <Countdown variant="strong" tone={tone} until={pressing.until} />;
+  const open = (): void =>
+    pressing.need === 'pay' ? goToCheckout(pressing.order) : actions[0] && router.push(actions[0].href);
+  if (brief) return <Row icon={icon} tone={tone} title={lead} subtitle={title} trailing={countdown} onPress={open} />;
   return (
     <Card style={{ backgroundColor: tones[tone].background }}>
       <Stack gap="xs">
@@ -27,7 +32,7 @@ export function PressingCard({ pressing }: { pressing: Pressing }): ReactNode {
           <Text role="heading" aria-level={2} variant="label" weight="bold" tone={tone} grow>
             {lead}
           </Text>
-          {pressing.need === 'pay' && <Countdown variant="strong" tone={tone} until={pressing.until} />}
+          {countdown}
         </Inline>
         <Stack gap="none">
           <Text variant="heading">{title}</Text>

@@ -18,22 +18,29 @@ export function OrderOffers({ order }: { order: AnyOrder }): ReactNode {
   const { origin, partySize } = usePlan();
   const isWanted = useOnline() && isLive(order) && (order.kind === 'rental' || order.code !== null);
   const query = order.kind === 'rental' ? { home: origin ?? undefined, pax: partySize } : {};
-  const offers = useApiQuery(getOffers, { params: { id: order.id }, query }, { enabled: isWanted }).data;
+  const offers = useApiQuery(
+    getOffers,
+    { params: { id: order.id }, query },
+    { enabled: isWanted, follows: ['orders'] },
+  ).data;
   if (!isWanted || !offers) return null;
-  const { vehicles, there, back } = offers;
+  const { vehicles, shorterVehicles } = offers;
   return (
     <>
-      {vehicles && <VehicleChoices choices={vehicles} from={order.id} />}
-      {there && (
-        <Section title={t('journey.offers.getThere', { route: format.route(there.origin, there.dest) })}>
-          <TripChoices choices={there} from={order.id} />
-        </Section>
-      )}
-      {back && (
-        <Section title={t('journey.offers.comeBack', { route: format.route(back.origin, back.dest) })}>
-          <TripChoices choices={back} from={order.id} />
-        </Section>
-      )}
+      <VehicleChoices choices={[vehicles, shorterVehicles].filter((choices) => choices !== null)} from={order.id} />
+      {(['there', 'onward', 'back'] as const).map((way) => {
+        const choices = offers[way];
+        return (
+          choices && (
+            <Section
+              key={way}
+              title={t(`journey.offers.${way}`, { route: format.route(choices.origin, choices.dest) })}
+            >
+              <TripChoices choices={choices} flow={{ from: order.id }} />
+            </Section>
+          )
+        );
+      })}
     </>
   );
 }

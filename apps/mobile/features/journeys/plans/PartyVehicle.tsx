@@ -1,6 +1,7 @@
 import { getPartyVehicle } from '@intercity/core/contract/journeys/offers';
-import type { TripOffer, TripQuery } from '@intercity/core/contract/transport/search';
-import { compareAmounts } from '@intercity/core/rules/money';
+import { searchTrips, type TripOffer } from '@intercity/core/contract/transport/search';
+import { compareAmounts, shareOf, sumAmounts, type Amount } from '@intercity/core/rules/money';
+import { rentalDays } from '@intercity/core/rules/rental/rental';
 import { roadBetween } from '@intercity/core/rules/roads';
 import { MINUTES_PER_HOUR } from '@intercity/core/rules/time';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
@@ -17,6 +18,7 @@ import { Photo } from '@/components/Photo';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
+import type { TripSearch } from '@/features/transport';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
@@ -24,11 +26,12 @@ import { useT } from '@/lib/i18n/language';
 const LARGE_PARTY = 4;
 
 interface Props {
-  search: TripQuery;
+  search: TripSearch;
   trips: readonly TripOffer[];
-  /** The order that the search continues. */
-  from: string | undefined;
 }
+
+const lowestTotal = (trips: readonly TripOffer[], pax: number): Amount | undefined =>
+  trips.flatMap((trip) => (hasRoom(trip, pax) ? trip.totalMRU : [])).sort(compareAmounts)[0];
 
 function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: string[] }): ReactNode {
   const [main, ...notes] = lines;
@@ -51,23 +54,31 @@ function Price({ icon, label, lines }: { icon: Glyph; label: string; lines: stri
 }
 
 /** For a large party, or when no trip has room: the cheapest vehicle with a driver, beside the cheapest seats. */
-export function PartyVehicle({ search, trips, from }: Props): ReactNode {
+export function PartyVehicle({ search, trips }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const { origin, dest, date, pax } = search;
-  const [cheapest] = trips
-    .filter((trip) => hasRoom(trip, pax))
-    .sort((one, other) => compareAmounts(one.totalMRU, other.totalMRU));
-  const isWanted = pax >= LARGE_PARTY || !cheapest;
-  const offer = useApiQuery(getPartyVehicle, { query: { origin, date, pax } }, { enabled: isWanted }).data?.offer;
-  if (!isWanted || !offer) return null;
+  const { origin, dest, date, pax, children, from } = search;
+  const returnDate = search.returnDate && (search.returnDate > date ? search.returnDate : date);
+  const seatsOut = lowestTotal(trips, pax);
+  const isWanted = pax >= LARGE_PARTY || !seatsOut;
+  const offer = useApiQuery(getPartyVehicle, { query: { origin, dest, date, returnDate, pax } }, { enabled: isWanted })
+    .data?.offer;
+  const wayBack = { origin: dest, dest: origin, date: returnDate ?? date, pax, children };
+  const tripsBack = useApiQuery(searchTrips, { query: wayBack }, { enabled: Boolean(offer && returnDate) }).data?.items;
+  if (!isWanted || !offer || (returnDate && !tripsBack)) return null;
 
   const { vehicleId: id, start, end } = offer;
   const road = roadBetween(origin, dest);
   const perPerson = (amount: string): string[] =>
     pax > 1 ? [t('journey.party.perPerson', { amount: format.money(amount) })] : [];
-  const seats = cheapest
-    ? [format.money(cheapest.totalMRU), t('journey.party.oneWay'), ...perPerson(cheapest.fareMRU)]
+  const seatsBack = returnDate ? lowestTotal(tripsBack ?? [], pax) : '0';
+  const fares = seatsOut && seatsBack && sumAmounts([seatsOut, seatsBack]);
+  const seats = fares
+    ? [
+        format.money(fares),
+        t(returnDate ? 'journey.party.bothWays' : 'journey.party.oneWay'),
+        ...perPerson(shareOf(fares, pax)),
+      ]
     : [t('journey.party.noSeats'), t('journey.party.thatDay')];
   return (
     <Section title={t('journey.party.title')}>
@@ -79,7 +90,8 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
               {offer.title}
             </Text>
             <Text variant="label" color="muted">
-              {t('common.seats', { count: offer.seats })} · {offer.agencyName}
+              {t('common.seats', { count: offer.seats })} ·{' '}
+              {format.company({ name: offer.agencyName, nameAr: offer.agencyNameAr })}
             </Text>
           </Stack>
         </Inline>
@@ -88,11 +100,20 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
           <Price
             icon={CarFront}
             label={t('rental.withDriver')}
-            lines={[format.money(offer.perDayMRU), t('journey.party.perDay'), ...perPerson(offer.perPersonMRU)]}
+            lines={[
+              format.money(offer.totalMRU),
+              t('common.days', { count: rentalDays(offer) }),
+              ...perPerson(offer.perPersonMRU),
+            ]}
           />
         </Inline>
         <Text variant="label" color="muted">
-          {t('journey.party.covers', { start: format.dayTime(start), town: format.town(origin) })}
+          {t('journey.party.covers', {
+            start: format.dayTime(start),
+            end: format.dayTime(end),
+            town: format.town(origin),
+          })}
+          {offer.extraKmMRU !== '0' && ` ${t('journey.party.extraKm', { amount: format.money(offer.extraKmMRU) })}`}
         </Text>
         <Text variant="label" weight="semibold" color="mutedOnTint">
           {t('journey.party.road', {
@@ -106,7 +127,10 @@ export function PartyVehicle({ search, trips, from }: Props): ReactNode {
           variant="secondary"
           label={t('journey.party.open')}
           onPress={() =>
-            router.push({ pathname: '/traveller/vehicles/[id]', params: { id, start, end, withDriver: 'true', from } })
+            router.push({
+              pathname: '/traveller/vehicles/[id]',
+              params: { id, start, end, withDriver: 'true', destination: dest, from },
+            })
           }
         />
       </Card>

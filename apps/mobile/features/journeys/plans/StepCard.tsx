@@ -1,14 +1,16 @@
 import type { Booking } from '@intercity/core/contract/transport/bookings';
-import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journeys';
+import type { AnyOrder, NextLeg } from '@intercity/core/contract/journeys/journeys';
 import type { Rental } from '@intercity/core/contract/rental/rentals';
 import { isLive } from '@intercity/core/rules/journeys/journey';
-import type { Effect } from '@intercity/core/rules/journeys/journey-advice';
+import type { Effect } from '@intercity/core/rules/journeys/clashes';
 import { lineAmount } from '@intercity/core/rules/money';
 import { dayOf, type Instant } from '@intercity/core/rules/time';
+import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider, Inline, Stack } from '@/components/Layout';
@@ -16,10 +18,11 @@ import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { orderHref, OrderPill, subjectTitle } from '@/features/sales';
+import { orderHref, OrderPill, sellerName, subjectTitle } from '@/features/sales';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { nextLegHref } from './hrefs';
+import { useForgetNextLeg } from './queries';
 
 type Leg = Pick<Booking['trip'], 'originCity' | 'destCity' | 'departAt' | 'arriveAt'>;
 
@@ -60,14 +63,16 @@ function BookingStep({ booking }: { booking: Booking }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { trip, soldDepartAt } = booking;
+  const [departAt, arriveAt] = expectedTimes(trip);
+  const wasAt = soldDepartAt ?? (trip.delayMin > 0 ? trip.departAt : null);
   return (
     <>
-      <LegTimes leg={trip} isOff={!isLive(booking)} />
+      <LegTimes leg={{ ...trip, departAt, arriveAt }} isOff={!isLive(booking)} />
       <Text variant="label" color="muted">
-        {trip.carrier.name} · {format.seats(booking.seats)}
+        {format.company(trip.carrier)} · {format.seats(booking.seats)}
       </Text>
-      {soldDepartAt && isLive(booking) && (
-        <Pill tone="warning" label={t('journey.movedFrom', { when: format.dayTime(soldDepartAt) })} />
+      {wasAt && isLive(booking) && (
+        <Pill tone="warning" label={t('journey.movedFrom', { when: format.dayTime(wasAt) })} />
       )}
     </>
   );
@@ -96,7 +101,7 @@ function RentalStep({ rental }: { rental: Rental }): ReactNode {
         isOff={!isLive(rental)}
       />
       <Text variant="label" color="muted">
-        {rental.subject.provider} · {format.town(rental.city)}
+        {sellerName(rental.subject, format)} · {format.town(rental.city)}
       </Text>
     </>
   );
@@ -105,7 +110,7 @@ function RentalStep({ rental }: { rental: Rental }): ReactNode {
 export function StepCard({ order, effect }: { order: AnyOrder; effect: Effect | undefined }): ReactNode {
   const t = useT();
   const format = useFormat();
-  const isRefunded = order.refundedMRU !== '0';
+  const isRefunded = order.refundedMRU !== '0' && !isLive(order);
   return (
     <Card gap="sm" onPress={() => router.push(orderHref(order))}>
       {order.kind === 'booking' ? <BookingStep booking={order} /> : <RentalStep rental={order} />}
@@ -121,17 +126,28 @@ export function StepCard({ order, effect }: { order: AnyOrder; effect: Effect | 
   );
 }
 
-export function NextLegCard({ leg }: { leg: NonNullable<Journey['nextLeg']> }): ReactNode {
+export function NextLegCard({ leg }: { leg: NextLeg }): ReactNode {
   const t = useT();
   const format = useFormat();
+  const forget = useForgetNextLeg();
+  const isBookable = leg.isOnSale && (leg.problem ?? 'moved') === 'moved';
   return (
     <Card gap="sm" style={styles.unbooked}>
-      <LegTimes leg={leg} isOff={!leg.isOnSale} />
+      <LegTimes leg={leg} isOff={!isBookable} />
       <Text variant="label" color="muted">
-        {leg.carrierName} · {format.money(lineAmount(leg.fareMRU, leg.pax))}
+        {format.company({ name: leg.carrierName, nameAr: leg.carrierNameAr })} ·{' '}
+        {format.money(lineAmount(leg.fareMRU, leg.pax))}
       </Text>
-      <Pill tone="warning" label={t(leg.isOnSale ? 'journey.nextLeg.unbooked' : 'journey.nextLeg.offSale')} />
-      <Button small label={t('journey.nextLeg.action')} onPress={() => router.push(nextLegHref(leg))} />
+      <Pill tone="warning" label={t(`journey.nextLeg.${leg.problem ?? 'unbooked'}`)} />
+      {isBookable && <Button small label={t('journey.nextLeg.action')} onPress={() => router.push(nextLegHref(leg))} />}
+      <ErrorBanner error={forget.error} />
+      <Button
+        small
+        variant="link"
+        label={t('journey.nextLeg.forget')}
+        busy={forget.isPending}
+        onPress={() => forget.mutate({ params: { id: leg.afterOrderId } })}
+      />
     </Card>
   );
 }

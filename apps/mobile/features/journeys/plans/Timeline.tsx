@@ -1,6 +1,6 @@
 import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journeys';
-import { endTown, isLive, isUpcoming, startTown } from '@intercity/core/rules/journeys/journey';
-import type { Effect } from '@intercity/core/rules/journeys/journey-advice';
+import { endTown, expectedStart, isLive, isUpcoming, startTown } from '@intercity/core/rules/journeys/journey';
+import type { Effect } from '@intercity/core/rules/journeys/clashes';
 import { MINUTES_PER_DAY, minutesBetween } from '@intercity/core/rules/time';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -64,14 +64,10 @@ function Wait({ town, from, until }: { town: string; from: string; until: string
   );
 }
 
-export function Timeline({
-  journey: { orders, nextLeg },
-  effects,
-}: {
-  journey: Journey;
-  effects: Effect[];
-}): ReactNode {
+export function Timeline({ journey, effects }: { journey: Journey; effects: Effect[] }): ReactNode {
   const now = useNow();
+  const { nextLeg } = journey;
+  const orders = journey.orders.filter(({ replacedById }) => replacedById === null);
   const toneOf = (order: AnyOrder, effect: Effect | undefined): Tone => {
     if (order.endedBy === 'provider') return 'danger';
     if (!isUpcoming(order, now)) return 'neutral';
@@ -82,7 +78,7 @@ export function Timeline({
       {orders.map((order, index) => {
         const effect = effects.find((affected) => affected.order.id === order.id);
         const next = orders.slice(index + 1).find(isLive);
-        const onward = next ? startTown(next) === endTown(order) && next.startsAt : nextLeg?.departAt;
+        const onward = next ? startTown(next) === endTown(order) && expectedStart(next) : nextLeg?.departAt;
         return (
           <Stop
             key={order.id}

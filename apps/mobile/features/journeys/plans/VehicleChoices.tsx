@@ -1,5 +1,5 @@
 import type { VehicleChoices as Choices } from '@intercity/core/contract/journeys/offers';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,20 +11,23 @@ import { space } from '@/components/tokens';
 import { openVehicles } from '@/features/rental';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
+import { StayLength } from './StayLength';
 
 /** One tile for each type of vehicle that is free on arrival. Each opens the rental search, filled in. */
-export function VehicleChoices({ choices: { types, ...search }, from }: { choices: Choices; from: string }): ReactNode {
+export function VehicleChoices({ choices, from }: { choices: Choices[]; from: string }): ReactNode {
   const t = useT();
   const format = useFormat();
+  const [end, setEnd] = useState<string>();
+  const chosen = choices.find((choice) => choice.end === end) ?? choices[0];
+  if (!chosen) return null;
+  const { types, ...search } = chosen;
   const open = (filter = {}): void => openVehicles({ ...search, ...filter, from });
   return (
     <Section
       title={t('journey.offers.vehicles', { town: format.town(search.city) })}
       action={<Button small variant="link" label={t('home.seeAll')} onPress={open} />}
     >
-      <Text variant="label" color="muted" style={styles.period}>
-        {t('journey.offers.freeFrom', { start: format.dayTime(search.start), end: format.dayTime(search.end) })}
-      </Text>
+      <StayLength choices={choices} chosen={chosen} onChoose={(choice) => setEnd(choice.end)} />
       <Strip>
         {types.map(({ type, count, fromDayMRU, photo }) => (
           <Card key={type} gap="none" style={styles.tile} onPress={() => open({ type })}>
@@ -46,7 +49,6 @@ export function VehicleChoices({ choices: { types, ...search }, from }: { choice
 }
 
 const styles = StyleSheet.create({
-  period: { marginTop: -space.md },
   tile: { width: 164, padding: space.none, overflow: 'hidden', alignSelf: 'stretch', justifyContent: 'flex-start' },
   photo: { aspectRatio: 16 / 9 },
   caption: { padding: space.md },

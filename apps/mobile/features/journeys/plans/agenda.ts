@@ -10,7 +10,7 @@ import { getRental } from '@intercity/core/contract/rental/rentals';
 import { isBooking } from '@intercity/core/rules/journeys/journey';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { keepEach, KEPT, keyOf, queryClient } from '@/lib/api/cache';
+import { cachedAnswer, FRESH_MS, keepEach, KEPT, keyOf, queryClient } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 
 const PAYING_POLL_MS = 3000;
@@ -40,8 +40,8 @@ const AGENDA = queryOptions({
   meta: { follows: ['orders', 'payments'] },
 });
 
-export function refreshAgenda(): Promise<Agenda> {
-  return queryClient.query(AGENDA);
+export function refreshAgenda(staleTime = FRESH_MS): Promise<Agenda> {
+  return queryClient.query({ ...AGENDA, staleTime });
 }
 
 /** Reloads when its screen comes into view. A `passive` reader only follows what others load. */
@@ -54,6 +54,13 @@ export function useAgenda({ passive = false } = {}): UseQueryResult<Agenda> {
   });
 }
 
+const journeyOf = (orderId: string, agenda: Agenda | undefined): Journey | undefined =>
+  agenda?.journeys.find(({ orders }) => orders.some(({ id }) => id === orderId));
+
 export function useJourneyOf(orderId: string): Journey | undefined {
-  return useAgenda().data?.journeys.find(({ orders }) => orders.some(({ id }) => id === orderId));
+  return journeyOf(orderId, useAgenda().data);
+}
+
+export function knownJourneyOf(orderId: string): Journey | undefined {
+  return journeyOf(orderId, cachedAnswer(getAgenda, {}));
 }

@@ -31,14 +31,28 @@ interface Content {
 
 function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Translate, format: Format): Content {
   if (pressing.need === 'next_leg') {
-    const { leg } = pressing;
+    const { leg, journey } = pressing;
     return {
       tone: 'warning',
       icon: Route,
-      lead: t('home.now.next_leg'),
+      lead: t(leg.problem ? `journey.nextLeg.${leg.problem}` : 'home.now.next_leg'),
       title: format.route(leg.originCity, leg.destCity),
-      detail: `${format.dayTime(leg.departAt)} · ${leg.carrierName}`,
-      actions: [{ label: t('journey.nextLeg.action'), href: nextLegHref(leg) }],
+      detail: `${format.dayTime(leg.departAt)} · ${format.company({ name: leg.carrierName, nameAr: leg.carrierNameAr })}`,
+      actions: [
+        ...(leg.problem ? [] : [{ label: t('journey.nextLeg.action'), href: nextLegHref(leg) }]),
+        { label: t('journey.advice.open'), href: journeyHref(journey.id) },
+      ],
+    };
+  }
+  if (pressing.need === 'lost_rental') {
+    const { rental, journey } = pressing;
+    return {
+      tone: 'danger',
+      icon: TriangleAlert,
+      lead: t('home.now.rearrange'),
+      title: t('journey.lostRental.title', { name: subjectTitle(rental.subject, format) }),
+      detail: orderPeriod(rental, format),
+      actions: [{ label: t('journey.advice.open'), href: journeyHref(journey.id) }],
     };
   }
   const { advice, journey } = pressing;

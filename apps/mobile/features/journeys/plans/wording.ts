@@ -1,5 +1,6 @@
 import type { Journey } from '@intercity/core/contract/journeys/journeys';
-import { journeyTowns } from '@intercity/core/rules/journeys/journey';
+import type { Effect } from '@intercity/core/rules/journeys/clashes';
+import { expectedStart, journeyTowns, stepsOf } from '@intercity/core/rules/journeys/journey';
 import type { Advice } from '@intercity/core/rules/journeys/journey-advice';
 import { dayOf } from '@intercity/core/rules/time';
 import { subjectTitle } from '@/features/sales';
@@ -14,7 +15,9 @@ export function journeyTitle(journey: Journey, t: Translate, format: Format): st
 }
 
 /** "10 mars – 13 mars · 3 étapes" */
-export function journeySummary({ orders, nextLeg }: Journey, t: Translate, format: Format): string {
+export function journeySummary(journey: Journey, t: Translate, format: Format): string {
+  const { nextLeg } = journey;
+  const orders = stepsOf(journey);
   const times = orders.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]);
   const days = [...times, ...(nextLeg ? [nextLeg.arriveAt] : [])].map(dayOf).sort();
   const span = [...new Set([...days.slice(0, 1), ...days.slice(-1)])].map(format.dayMonth).join(' – ');
@@ -23,4 +26,11 @@ export function journeySummary({ orders, nextLeg }: Journey, t: Translate, forma
 
 export function adviceTitle({ cause, booking }: Advice, t: Translate, format: Format): string {
   return t(`journey.advice.${cause}`, { route: subjectTitle(booking.subject, format) });
+}
+
+export function sayEffect({ order, kind }: Effect, t: Translate, format: Format): string {
+  return t(`journey.advice.effect.${kind}`, {
+    name: subjectTitle(order.subject, format),
+    when: format.dayTime(kind === 'overrun' ? order.endsAt : expectedStart(order)),
+  });
 }

@@ -1,5 +1,6 @@
 import type { AnyOrder } from '@intercity/core/contract/journeys/journeys';
 import type { ReactNode } from 'react';
+import { ArrangeRow } from '../plans/ArrangeRow';
 import { OrderJourneyRow } from '../plans/JourneyNotice';
 import { OrderOffers } from '../plans/OrderOffers';
 
@@ -8,6 +9,7 @@ export function RelatedToOrder({ order }: { order: AnyOrder }): ReactNode {
     <>
       <OrderJourneyRow orderId={order.id} />
       <OrderOffers order={order} />
+      <ArrangeRow orderId={order.id} />
     </>
   );
 }

@@ -74,7 +74,7 @@ export function Basket({ checkout, slots }: BasketProps): ReactNode {
             order={order}
             action={hasSeveral && <Remove order={order} checkout={checkout} slots={slots} />}
           />
-          <Options order={order} />
+          <Options order={order} checkout={checkout} />
           {hasSeveral && (
             <>
               <Divider />

@@ -6,7 +6,7 @@ import type { ComponentType } from 'react';
 /** What a higher area adds to the checkout, which itself knows only orders. */
 export interface CheckoutSlots {
   /** Under an order's heading: what can still be chosen for it. */
-  Options: ComponentType<{ order: Order }>;
+  Options: ComponentType<{ order: Order; checkout: Checkout }>;
   /** Under the orders: something to add before paying, through `gatherCheckout` and `showCheckout`. */
   Offer?: ComponentType<{ checkout: Checkout }>;
   /** The way on, once the time to pay has run out for the `lapsed` bookings. The `rest` are still held. */

@@ -2,8 +2,8 @@ import { idInput } from '@intercity/core/contract/fields';
 import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
 import { useLocalSearchParams } from 'expo-router';
 
-/** The route's `from` and `then`, for a request's body. A mangled link still lets the traveller buy. */
+/** The route's `from`, for a request's body. A mangled link still lets the traveller buy. */
 export function useJourneyLink(): JourneyLink {
-  const { from, then } = useLocalSearchParams<{ from?: string; then?: string }>();
-  return { fromOrderId: idInput.safeParse(from).data, thenTripId: idInput.safeParse(then).data };
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  return { fromOrderId: idInput.safeParse(from).data };
 }

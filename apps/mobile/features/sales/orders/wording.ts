@@ -1,14 +1,11 @@
 import type { Order, OrderSubject, PriceLine } from '@intercity/core/contract/sales/orders';
 import { isWhole } from '@intercity/core/rules/money';
 import { sellerNames } from '@intercity/core/rules/sales/seller';
-import type { Instant } from '@intercity/core/rules/time';
+import { plusMinutes, type Instant } from '@intercity/core/rules/time';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/language';
 
-export interface OrderSummary extends Pick<Order, 'subject' | 'startsAt' | 'endsAt'> {
-  /** A delay moves a booking's end but not its start, so the published arrival is shown where it is known. */
-  trip?: { arriveAt: Instant };
-}
+export type OrderSummary = Pick<Order, 'subject' | 'startsAt' | 'endsAt'>;
 
 /** "Nouakchott → Atar", or the vehicle's name. */
 export function subjectTitle(subject: OrderSubject, format: Format): string {
@@ -25,9 +22,10 @@ export function subjectDetail(subject: OrderSubject, format: Format): string {
   return `${what} · ${sellerName(subject, format)}`;
 }
 
-export function orderPeriod({ subject, startsAt, endsAt, trip }: OrderSummary, format: Format): string {
+/** A trip's published times, whatever its delay. */
+export function orderPeriod({ subject, startsAt, endsAt }: OrderSummary, format: Format): string {
   return subject.kind === 'booking'
-    ? `${format.day(startsAt)} · ${format.timeRange(startsAt, trip?.arriveAt ?? endsAt)}`
+    ? `${format.day(startsAt)} · ${format.timeRange(startsAt, plusMinutes(endsAt, -(subject.delayMin ?? 0)))}`
     : `${format.dayTime(startsAt)} – ${format.dayTime(endsAt)}`;
 }
 

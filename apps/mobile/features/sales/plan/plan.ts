@@ -10,6 +10,8 @@ const planSchema = z.object({
   destination: z.string().nullable(),
   day: z.string(),
   returnDay: z.string().nullable(),
+  /** Whether Travel looks for a way back too. A rental's last day alone does not ask for one. */
+  isRoundTrip: z.boolean().optional(),
   /** The seats wanted, of which `children` are for children. Infants have none. */
   partySize: z.int(),
   children: z.int().optional(),

@@ -9,6 +9,7 @@ import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { PassengersRow } from './PassengersRow';
+import { haveSamePassengers } from './same-passengers';
 import { legOf, useBooking, useTrip } from './queries';
 
 function PickupRow({ booking }: { booking: Booking }): ReactNode {
@@ -39,13 +40,24 @@ function LostPickup({ replacedId }: { replacedId: string }): ReactNode {
   return useBooking(replacedId).data?.pickupPoint && <Banner tone="warning" message={t('booking.pickup.notCarried')} />;
 }
 
-/** What only a booking has at the checkout: its passengers and a home pick-up. */
-export function BookingOptions({ bookingId }: { bookingId: string }): ReactNode {
+interface Props {
+  bookingId: string;
+  /** The checkout's bookings in order, this one included. */
+  allIds: string[];
+}
+
+/** What only a booking has at the checkout: its passengers, named once for all the legs that they share, and a home pick-up. */
+export function BookingOptions({ bookingId, allIds: [firstId = bookingId, ...laterIds] }: Props): ReactNode {
   const booking = useBooking(bookingId).data;
-  if (!booking) return null;
+  const first = useBooking(firstId).data;
+  if (!booking || !first) return null;
   return (
     <>
-      <PassengersRow booking={booking} />
+      {bookingId === firstId ? (
+        <PassengersRow booking={booking} laterIds={laterIds} />
+      ) : (
+        !haveSamePassengers(booking, first) && <PassengersRow booking={booking} />
+      )}
       {booking.replacesId && !booking.pickupPoint && <LostPickup replacedId={booking.replacesId} />}
       <PickupRow booking={booking} />
     </>

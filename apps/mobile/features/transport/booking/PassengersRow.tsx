@@ -9,7 +9,7 @@ import { usePartyName } from '../search/party-name';
 import { PassengersSheet } from './PassengersSheet';
 
 /** The optional names and ID numbers, folded into one row. */
-export function PassengersRow({ booking }: { booking: Booking }): ReactNode {
+export function PassengersRow({ booking, laterIds = [] }: { booking: Booking; laterIds?: string[] }): ReactNode {
   const t = useT();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
@@ -26,7 +26,7 @@ export function PassengersRow({ booking }: { booking: Booking }): ReactNode {
         subtitle={party.pax + party.infants > 1 ? `${partyName} · ${who}` : who}
         onPress={() => setOpen(true)}
       />
-      {isOpen && <PassengersSheet booking={booking} onClose={() => setOpen(false)} />}
+      {isOpen && <PassengersSheet booking={booking} laterIds={laterIds} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { PassengerFields, type TypedPassenger } from './PassengerFields';
 import { useCompanions, useNamePassengers } from './queries';
+import { copyPassengers } from './same-passengers';
 
 const isAmong = (people: { name: string }[], name: string): boolean =>
   people.some((person) => foldSpelling(person.name) === foldSpelling(name));
@@ -22,12 +23,20 @@ function editsOf(passenger: TypedPassenger, before: Record<string, unknown> = {}
   );
 }
 
+interface Props {
+  booking: Booking;
+  /** The other legs of its checkout. Those with the same passengers get the same edits. */
+  laterIds: string[];
+  onClose: () => void;
+}
+
 /** Closing it saves what was typed. If that fails it stays open, and only then offers to discard it. */
-export function PassengersSheet({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactNode {
+export function PassengersSheet({ booking, laterIds, onClose }: Props): ReactNode {
   const t = useT();
   const user = useUser();
   const companions = useCompanions().data?.items ?? [];
   const save = useNamePassengers();
+  const [before] = useState(booking);
   const [opened] = useState(() =>
     booking.passengers.map(({ seat, name, idNumber, kind, infantName }) => ({
       seat,
@@ -44,7 +53,8 @@ export function PassengersSheet({ booking, onClose }: { booking: Booking; onClos
       passengers: passengers.map((passenger, index) => editsOf(passenger, opened[index])),
     }),
     async onSubmit(body) {
-      await save.mutateAsync({ params: { id: booking.id }, body });
+      const saved = await save.mutateAsync({ params: { id: booking.id }, body });
+      for (const id of laterIds) await copyPassengers(id, before, saved);
       onClose();
     },
   });

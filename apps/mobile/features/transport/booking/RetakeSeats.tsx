@@ -34,9 +34,8 @@ export function RetakeSeats({ lapsed, rest }: { lapsed: Order[]; rest: Order[] }
   const isOnline = useOnline();
   const retake = useMutation({
     async mutationFn() {
-      const orders = [...rest];
-      for (const { id } of lapsed) orders.push(await retakeSeats(id));
-      return gatherCheckout(orders);
+      const { orders } = await retakeSeats(lapsed);
+      return gatherCheckout([...orders, ...rest]);
     },
     onSuccess: showCheckout,
   });

@@ -1,4 +1,4 @@
-import { priceBooking } from '@intercity/core/contract/transport/bookings';
+import { priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { isWhole, type Amount } from '@intercity/core/rules/money';
 import { partyTotal } from '@intercity/core/rules/transport/offers';
@@ -11,7 +11,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Countdown } from '@/components/Countdown';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { FollowPayment, goToCheckout, useJourneyLink } from '@/features/sales';
+import { FollowPayment, useJourneyLink } from '@/features/sales';
 import { hasCode } from '@/lib/api/api-error';
 import { write } from '@/lib/api/write';
 import { useFormat } from '@/lib/format';
@@ -26,13 +26,18 @@ function fareOf(trip: Trip, pax: number, { children = 0 }: SeatWish): Amount {
   return partyTotal(trip, { pax, children: Math.min(children, pax - 1) });
 }
 
-interface Props {
+export interface FooterSlot {
+  /** Leads on, once the seats are held and priced. */
+  onHeld: (booking: Booking, wish: SeatWish) => Promise<void>;
+}
+
+interface Props extends FooterSlot {
   trip: Trip;
   wish: SeatWish;
   selection: SeatSelection;
 }
 
-export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
+export function SeatMapFooter({ trip, wish, selection, onHeld }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
@@ -43,7 +48,7 @@ export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
     async mutationFn() {
       setAsking(false);
       const bookingId = await whenHeld(seats);
-      if (bookingId) goToCheckout(await write(priceBooking, { body: { bookingId, ...link } }, REVISED));
+      if (bookingId) await onHeld(await write(priceBooking, { body: { bookingId, ...link } }, REVISED), wish);
     },
   });
 
@@ -107,7 +112,7 @@ export function SeatMapFooter({ trip, wish, selection }: Props): ReactNode {
         )}
       </Inline>
       <Button
-        label={t('common.continue')}
+        label={t(wish.returnDate ? 'search.chooseReturn' : 'common.continue')}
         busy={proceed.isPending}
         disabled={seats.length === 0 || !isOnline}
         onPress={() => (unseated > 0 ? setAsking(true) : proceed.mutate())}

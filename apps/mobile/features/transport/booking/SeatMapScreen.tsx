@@ -1,8 +1,9 @@
 import type { SeatMap } from '@intercity/core/contract/transport/bookings';
+import type { Trip } from '@intercity/core/contract/transport/trips';
 import { seatPosition } from '@intercity/core/rules/transport/seats';
 import { useLocalSearchParams } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useRef, type ComponentType, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -21,7 +22,12 @@ import { DelayNotice } from './DelayNotice';
 import { ForeignNumberNotice } from './ForeignNumberNotice';
 import { useTrip } from './queries';
 import { useSeatSelection, type SeatSelection, type SeatWish } from './seat-selection';
-import { SeatMapFooter } from './SeatMapFooter';
+import { SeatMapFooter, type FooterSlot } from './SeatMapFooter';
+
+export interface SeatMapSlots extends FooterSlot {
+  /** Above the seats: how this trip sits with the traveller's other bookings. */
+  Notice: ComponentType<{ trip: Trip; wish: SeatWish }>;
+}
 
 const ignore = (): void => undefined;
 
@@ -83,7 +89,7 @@ function Cabin({ map, partySize, selection, scroller }: CabinProps): ReactNode {
   );
 }
 
-function SeatPicker({ wish }: { wish: SeatWish }): ReactNode {
+function SeatPicker({ wish, Notice, onHeld }: SeatMapSlots & { wish: SeatWish }): ReactNode {
   const t = useT();
   const format = useFormat();
   const tripQuery = useTrip(wish);
@@ -101,11 +107,12 @@ function SeatPicker({ wish }: { wish: SeatWish }): ReactNode {
         trip &&
         `${format.day(trip.departAt)} · ${format.timeRange(trip.departAt, trip.arriveAt)} · ${format.company(trip.carrier)}`
       }
-      footer={trip && <SeatMapFooter trip={trip} wish={wish} selection={selection} />}
+      footer={trip && <SeatMapFooter trip={trip} wish={wish} selection={selection} onHeld={onHeld} />}
     >
       <QueryView query={tripQuery}>
         {(loaded) => (
           <>
+            <Notice trip={loaded} wish={wish} />
             <DelayNotice trip={loaded} />
             {!wish.replaces && <ForeignNumberNotice trip={loaded} />}
             <QueryView query={selection.map}>
@@ -118,8 +125,8 @@ function SeatPicker({ wish }: { wish: SeatWish }): ReactNode {
   );
 }
 
-export function SeatMapScreen(): ReactNode {
+export function SeatMapScreen(slots: SeatMapSlots): ReactNode {
   const params = useLocalSearchParams<{ id: string } & Record<string, string>>();
   const wish = { tripId: params.id, ...readTravellers(params) };
-  return <SeatPicker key={JSON.stringify(wish)} wish={wish} />;
+  return <SeatPicker key={JSON.stringify(wish)} wish={wish} {...slots} />;
 }

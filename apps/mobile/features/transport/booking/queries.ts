@@ -1,3 +1,4 @@
+import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import type { Order } from '@intercity/core/contract/sales/orders';
 import {
   getBooking,
@@ -8,6 +9,7 @@ import {
   priceBooking,
   type Booking,
 } from '@intercity/core/contract/transport/bookings';
+import { holdLegs } from '@intercity/core/contract/transport/legs';
 import { getTrip } from '@intercity/core/contract/transport/trips';
 import { followRevision } from '@/features/sales';
 import { cacheAnswer, cachedAnswer } from '@/lib/api/cache';
@@ -69,7 +71,7 @@ export function useNamePassengers(): Write<typeof namePassengers> {
   return useApiMutation(namePassengers, REVISED);
 }
 
-async function readBooking(id: string): Promise<Booking> {
+export async function readBooking(id: string): Promise<Booking> {
   return cachedAnswer(getBooking, { params: { id } }) ?? api(getBooking, { params: { id } });
 }
 
@@ -79,10 +81,20 @@ export async function dropHold(bookingId: string): Promise<void> {
   await write(holdSeats, { body: { tripId, seats: [] } }, { invalidates: [getSeatMap] });
 }
 
-/** Holds an expired booking's seats again, each for the same passenger. Its pick-up and its points carry over. */
-export async function retakeSeats(bookingId: string): Promise<Order> {
-  const expired = await readBooking(bookingId);
-  const { seats, passengers, replacesId: replaces } = expired;
-  const hold = await write(holdSeats, { body: { ...legOf(expired), seats, replaces, fromOrderId: bookingId } });
-  return write(priceBooking, { body: { bookingId: hold.bookingId ?? '', passengers } }, { updates: cacheBooking });
+/** Holds expired bookings' seats again, all or none, each for the same passenger. Pick-ups and points carry over. */
+export async function retakeSeats(lapsed: Order[]): Promise<Checkout> {
+  const expired = await Promise.all(lapsed.map(({ id }) => readBooking(id)));
+  const legs = expired.map((booking) => ({
+    ...legOf(booking),
+    seats: booking.seats,
+    replaces: booking.replacesId,
+    fromOrderId: booking.id,
+  }));
+  const checkout = await write(holdLegs, { body: { legs } }, { changes: ['orders'] });
+  for (const { id: bookingId } of checkout.orders) {
+    const { tripId } = await readBooking(bookingId);
+    const passengers = expired.find((booking) => booking.tripId === tripId)?.passengers;
+    await write(priceBooking, { body: { bookingId, passengers } }, { updates: cacheBooking });
+  }
+  return checkout;
 }

@@ -1,5 +1,5 @@
 import { getSeatMap, type SeatMap } from '@intercity/core/contract/transport/bookings';
-import { bestSeatsTogether } from '@intercity/core/rules/transport/best-seats';
+import { suggestedSeats } from '@intercity/core/rules/transport/best-seats';
 import { compareSeats, MAX_SEATS_PER_BOOKING } from '@intercity/core/rules/transport/seats';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
@@ -64,11 +64,6 @@ function amendMap(leg: Leg, amend: (map: SeatMap) => SeatMap): void {
   if (map) cacheAnswer(getSeatMap, request, amend(map));
 }
 
-function suggestedSeats({ seats, usedElsewhere }: SeatMap, count: number): string[] {
-  const free = seats.flatMap(({ code, state, mine }) => (state === (mine ? 'held' : 'free') ? code : []));
-  return bestSeatsTogether(free, count, usedElsewhere);
-}
-
 /** The wish is read once: key the screen by it. */
 export function useSeatSelection(asked: SeatWish): SeatSelection {
   const [wish] = useState(asked);
@@ -127,8 +122,8 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
   );
   const suggested = useMemo(() => (map.data ? suggestedSeats(map.data, pax) : []), [map.data, pax]);
   const picked = wanted ?? (hold ? heldSeats(map.data) : []);
-  // Whoever changes a trip came for another time, and need not pick seats again.
-  const isProposal = replaces !== null && !wanted && !lastHold && suggested.length > 0;
+  // Whoever changes a trip, or adds a leg to one, need not pick seats again.
+  const isProposal = Boolean(replaces ?? wish.from) && !wanted && !lastHold && suggested.length > 0;
 
   return {
     map,

@@ -1,9 +1,10 @@
+import type { Connection } from '@intercity/core/contract/transport/search';
 import { connectionBadges } from '@intercity/core/rules/transport/connections';
 import type { Day } from '@intercity/core/rules/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Route from 'lucide-react-native/icons/route';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Empty } from '@/components/Empty';
 import { QueryView } from '@/components/QueryView';
@@ -18,7 +19,12 @@ import { useDayName } from './day-name';
 import { useAlternatives } from './queries';
 import type { TripSearch } from './trip-search';
 
-interface Props {
+export interface ConnectionSlot {
+  /** Under a trip with a change: the way to book both of its legs. */
+  BookConnection: ComponentType<{ connection: Connection; search: TripSearch }>;
+}
+
+interface Props extends ConnectionSlot {
   search: TripSearch;
   /** The day has trips, but none with room for the party. */
   isFull: boolean;
@@ -27,7 +33,7 @@ interface Props {
 }
 
 /** What to do when a day has nothing that the party can book. */
-export function Alternatives({ search, isFull, onChooseDay, onEdit }: Props): ReactNode {
+export function Alternatives({ search, isFull, onChooseDay, onEdit, BookConnection }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const dayName = useDayName();
@@ -82,7 +88,9 @@ export function Alternatives({ search, isFull, onChooseDay, onEdit }: Props): Re
                   connection={connection}
                   search={search}
                   badges={connectionBadges(connection, connections)}
-                />
+                >
+                  <BookConnection connection={connection} search={search} />
+                </ConnectionCard>
               ))}
             </Section>
           )}

@@ -5,7 +5,6 @@ import type { TripBadge } from '@intercity/core/rules/transport/trip-ranking';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Divider, Inline, Stack } from '@/components/Layout';
@@ -13,10 +12,8 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
 import { Fare } from './Fare';
 import { VEHICLE_GLYPHS } from './glyphs';
-import { openSeats } from './links';
 import { usePartyName } from './party-name';
 import type { TripSearch } from './trip-search';
 import { TripBadges } from './TripBadges';
@@ -52,12 +49,13 @@ interface Props {
   connection: Connection;
   search: TripSearch;
   badges: TripBadge[];
+  /** The way to book it. */
+  children: ReactNode;
 }
 
-export function ConnectionCard({ connection, search, badges }: Props): ReactNode {
+export function ConnectionCard({ connection, search, badges, children }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
-  const isOnline = useOnline();
   const passengers = usePartyName(search);
   const { first, second, gapMin, durationMin, totalMRU } = connection;
   const [[start, waitStart], [waitEnd, end]] = [expectedTimes(first), expectedTimes(second)];
@@ -88,12 +86,7 @@ export function ConnectionCard({ connection, search, badges }: Props): ReactNode
         label={t(isOvernight ? 'search.change.night' : 'search.change.wait', wait)}
       />
       <Leg leg={second} />
-      <Button
-        small
-        label={t('search.change.start')}
-        disabled={!isOnline}
-        onPress={() => openSeats(first.id, { ...search, dest: first.destCity }, second.id)}
-      />
+      {children}
     </Card>
   );
 }

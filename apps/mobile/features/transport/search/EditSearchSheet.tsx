@@ -12,11 +12,13 @@ interface Props {
 
 export function EditSearchSheet({ search, onSearch, onClose }: Props): ReactNode {
   const t = useT();
-  const { origin, dest, date, pax, children, infants } = search;
+  const { origin, dest, date, pax, children, infants, returnDate } = search;
   const [draft, setDraft] = useState<TripDraft>({
     origin,
     destination: dest,
     day: date,
+    returnDay: returnDate ?? null,
+    isRoundTrip: returnDate !== undefined,
     partySize: pax,
     children,
     infants,
@@ -25,6 +27,7 @@ export function EditSearchSheet({ search, onSearch, onClose }: Props): ReactNode
     <Sheet visible title={t('search.edit')} onClose={onClose}>
       <TripQueryFields
         draft={draft}
+        isOneWayOnly={Boolean(search.from ?? search.replaces)}
         onChange={(change) => setDraft({ ...draft, ...change })}
         onSearch={(edited) => {
           onClose();

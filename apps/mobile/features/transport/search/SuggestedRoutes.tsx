@@ -18,7 +18,7 @@ import { useDayName } from './day-name';
 import { openResults } from './links';
 import { useSuggestedRoutes } from './queries';
 import { rememberRoute, useSearchedRoutes } from './searched-routes';
-import { plannedParty } from './trip-search';
+import { plannedParty, plannedReturn } from './trip-search';
 
 const USUAL_ORIGIN = 'nouakchott';
 
@@ -43,7 +43,14 @@ export function SuggestedRoutes(): ReactNode {
   const open = ({ originCity, destCity, date }: SuggestedRoute): void => {
     changePlan({ origin: originCity, destination: destCity });
     rememberRoute(originCity, destCity);
-    openResults({ origin: originCity, dest: destCity, date: date && date > day ? date : day, ...party });
+    const firstDay = date && date > day ? date : day;
+    openResults({
+      origin: originCity,
+      dest: destCity,
+      date: firstDay,
+      ...party,
+      returnDate: plannedReturn(plan, firstDay),
+    });
   };
   const fareOf = ({ lowestFareMRU }: SuggestedRoute): string =>
     lowestFareMRU ? t('search.fromFare', { fare: format.money(lowestFareMRU) }) : '';

@@ -1,13 +1,15 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DayField } from '@/components/DayField';
 import { useOnInk } from '@/components/Hero';
 import { IconButton } from '@/components/IconButton';
-import { Stack } from '@/components/Layout';
+import { Inline, Stack } from '@/components/Layout';
+import { PickerField } from '@/components/PickerField';
 import { colors, radius, space } from '@/components/tokens';
 import { TownField } from '@/components/TownField';
 import type { Plan } from '@/features/sales';
@@ -17,19 +19,70 @@ import { useOnline } from '@/lib/online';
 import { NearestTownRow } from './NearestTownRow';
 import { PartyFields } from './PartyFields';
 import { rememberRoute } from './searched-routes';
-import { plannedParty, type TripSearch } from './trip-search';
+import { plannedParty, plannedReturn, type TripSearch } from './trip-search';
 
-export type TripDraft = Pick<Plan, 'origin' | 'destination' | 'day' | 'partySize' | 'children' | 'infants'>;
+export type TripDraft = Pick<
+  Plan,
+  'origin' | 'destination' | 'day' | 'returnDay' | 'isRoundTrip' | 'partySize' | 'children' | 'infants'
+>;
 
 interface Props {
   draft: TripDraft;
   onChange: (change: Partial<TripDraft>) => void;
   onSearch: (search: TripSearch) => void;
+  /** For a change, or a leg of a journey that has begun. */
+  isOneWayOnly?: boolean;
 }
 
-export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode {
+/** The return takes no line of its own until it is asked for. */
+function DayFields({ draft, onChange, isOneWayOnly }: Omit<Props, 'onSearch'>): ReactNode {
   const t = useT();
   const today = useToday();
+  const isOnInk = useOnInk();
+  const label = t('search.form.return');
+  const returnDay = plannedReturn(draft, draft.day);
+  return (
+    <>
+      <Inline align="stretch">
+        <DayField
+          grow
+          label={t('search.form.day')}
+          value={draft.day}
+          min={today}
+          onChange={(day) => onChange({ day })}
+        />
+        {!returnDay && !isOneWayOnly && (
+          <PickerField
+            grow
+            label={label}
+            placeholder={t('search.form.addReturn')}
+            onPress={() => onChange({ isRoundTrip: true })}
+          />
+        )}
+      </Inline>
+      {returnDay && (
+        <Inline>
+          <DayField
+            grow
+            label={label}
+            value={returnDay}
+            min={draft.day}
+            onChange={(day) => onChange({ returnDay: day })}
+          />
+          <IconButton
+            icon={X}
+            variant={isOnInk ? 'surface' : 'tint'}
+            label={t('search.form.oneWay')}
+            onPress={() => onChange({ isRoundTrip: false })}
+          />
+        </Inline>
+      )}
+    </>
+  );
+}
+
+export function TripQueryFields({ draft, onChange, onSearch, isOneWayOnly }: Props): ReactNode {
+  const t = useT();
   const isOnline = useOnline();
   const isOnInk = useOnInk();
   const [wasTried, setTried] = useState(false);
@@ -43,7 +96,7 @@ export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode
     setTried(true);
     if (!origin || !destination || isSameTown) return;
     rememberRoute(origin, destination);
-    onSearch({ origin, dest: destination, date: day, ...party });
+    onSearch({ origin, dest: destination, date: day, ...party, returnDate: plannedReturn(draft, day) });
   };
 
   return (
@@ -72,7 +125,7 @@ export function TripQueryFields({ draft, onChange, onSearch }: Props): ReactNode
           />
         </View>
       </View>
-      <DayField label={t('search.form.day')} value={day} min={today} onChange={(chosen) => onChange({ day: chosen })} />
+      <DayFields draft={draft} onChange={onChange} isOneWayOnly={isOneWayOnly} />
       <PartyFields party={party} onChange={({ pax, ...young }) => onChange({ partySize: pax, ...young })} />
       <Button
         variant={isOnInk ? 'onInk' : 'primary'}

@@ -17,7 +17,7 @@ import { reloadScreen } from '@/lib/api/cache';
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { Alternatives } from './Alternatives';
+import { Alternatives, type ConnectionSlot } from './Alternatives';
 import { DayStrip } from './DayStrip';
 import { EditSearchSheet } from './EditSearchSheet';
 import { openComparison, openSeats } from './links';
@@ -28,13 +28,11 @@ import type { TripSearch } from './trip-search';
 import { TripList, type ListView } from './TripList';
 
 /** What another flow may put into the results. */
-export interface ResultsSlots {
+export interface ResultsSlots extends ConnectionSlot {
   /** Above the days, such as the outbound trip while the return is chosen. */
-  header?: ReactNode;
+  Header: ComponentType<{ search: TripSearch }>;
   /** Another way to make the searched trip, offered beside the coaches. */
-  OtherWay?: ComponentType<{ search: TripSearch; trips: readonly TripOffer[]; from: string | undefined }>;
-  /** In place of opening the trip's seat map. */
-  onChoose?: (trip: TripOffer) => void;
+  OtherWay: ComponentType<{ search: TripSearch; trips: readonly TripOffer[] }>;
 }
 
 interface Props extends ResultsSlots {
@@ -43,7 +41,7 @@ interface Props extends ResultsSlots {
 }
 
 /** The whole results screen. It reads no route parameter, so any flow can show it. */
-export function TripResults({ search, onChange, header, OtherWay, onChoose }: Props): ReactNode {
+export function TripResults({ search, onChange, Header, OtherWay, BookConnection }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const now = useNow();
@@ -55,7 +53,7 @@ export function TripResults({ search, onChange, header, OtherWay, onChoose }: Pr
   const trips = results.data?.items.filter((trip) => expectedDeparture(trip) > now) ?? [];
   const picks = useComparePicks(trips);
   const hasSeats = trips.some((trip) => hasRoom(trip, search.pax));
-  const otherWay = OtherWay && !search.replaces && <OtherWay search={search} trips={trips} from={search.from} />;
+  const otherWay = !search.replaces && <OtherWay search={search} trips={trips} />;
   const chooseDay = (date: string): void => onChange({ date });
   const edit = (): void => setEditing(true);
 
@@ -87,14 +85,20 @@ export function TripResults({ search, onChange, header, OtherWay, onChoose }: Pr
       onRefresh={reloadScreen}
     >
       <Stack gap="sm" style={styles.wide}>
-        {header}
+        <Header search={search} />
         {search.credit && <Banner message={t('search.difference.credit', { amount: format.money(search.credit) })} />}
         <DayStrip query={search} onChoose={chooseDay} />
         <QueryView query={results}>
           {() => (
             <Stack gap="lg">
               {!hasSeats && (
-                <Alternatives search={search} isFull={trips.length > 0} onChooseDay={chooseDay} onEdit={edit} />
+                <Alternatives
+                  search={search}
+                  isFull={trips.length > 0}
+                  onChooseDay={chooseDay}
+                  onEdit={edit}
+                  BookConnection={BookConnection}
+                />
               )}
               {!hasSeats && otherWay}
               {trips.length > 0 && (
@@ -104,7 +108,7 @@ export function TripResults({ search, onChange, header, OtherWay, onChoose }: Pr
                   view={view}
                   onViewChange={setView}
                   picks={picks}
-                  onChoose={onChoose ?? (({ id }) => openSeats(id, search))}
+                  onChoose={({ id }) => openSeats(id, search)}
                 />
               )}
               {hasSeats && otherWay}

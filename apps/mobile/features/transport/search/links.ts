@@ -8,12 +8,11 @@ export function openResults(search: TripSearch): void {
   router.push({ pathname: '/traveller/trips', params: { origin, dest, date, ...paramsOf(search) } });
 }
 
-/** `then` is the second trip of a journey with a change. */
-export function openSeats(id: string, travellers: Travellers, then?: string): void {
+export function openSeats(id: string, travellers: Travellers): void {
   prefetchSeats(id, travellers);
   router.push({
     pathname: '/traveller/trips/[id]/seats',
-    params: { id, ...paramsOf(travellers), ...(then && { then }) },
+    params: { id, ...paramsOf(travellers) },
   });
 }
 

@@ -1,8 +1,9 @@
-import { amount } from '@intercity/core/contract/fields';
+import { amount, dayInput } from '@intercity/core/contract/fields';
 import { partyQuery, type Party } from '@intercity/core/contract/transport/party';
 import type { TripQuery } from '@intercity/core/contract/transport/search';
 import { stretchInput } from '@intercity/core/contract/transport/trips';
 import type { Amount } from '@intercity/core/rules/money';
+import { plusDays, type Day } from '@intercity/core/rules/time';
 import { headcountOf, partyOf } from '@intercity/core/rules/transport/party';
 import type { Plan } from '@/features/sales';
 
@@ -14,6 +15,8 @@ export interface Flow {
   replaces?: string;
   /** What that booking is worth. Prices then show as the difference from it. */
   credit?: Amount;
+  /** The day of the way back, which is chosen next. */
+  returnDate?: Day;
 }
 
 export type TripSearch = TripQuery & Flow;
@@ -21,8 +24,8 @@ export type TripSearch = TripQuery & Flow;
 export type Travellers = Party & Partial<TripSearch>;
 type RouteParams = Partial<Record<string, string>>;
 
-function readFlow({ from, replaces, credit }: RouteParams): Flow {
-  return { from, replaces, credit: amount.safeParse(credit).data };
+function readFlow({ from, replaces, credit, returnDate }: RouteParams): Flow {
+  return { from, replaces, credit: amount.safeParse(credit).data, returnDate: dayInput.safeParse(returnDate).data };
 }
 
 /** A mangled link gives one adult. */
@@ -43,9 +46,18 @@ export function plannedParty({
   return partyOf(headcountOf({ pax: partySize, children: Math.min(children, partySize - 1), infants }));
 }
 
+/** Only for a round trip. It is the next day until one is chosen, and never before the way out. */
+export function plannedReturn(
+  { isRoundTrip, returnDay }: Pick<Plan, 'isRoundTrip' | 'returnDay'>,
+  day: Day,
+): Day | undefined {
+  if (!isRoundTrip) return undefined;
+  return returnDay && returnDay >= day ? returnDay : plusDays(day, 1);
+}
+
 /** Without what is empty, so that a plain search has a plain address. */
 export function paramsOf(search: Partial<TripSearch>): Record<string, string | number> {
-  const { origin, dest, pax, children, infants, from, replaces, credit } = search;
-  const params = Object.entries({ pax, children, infants, from, replaces, credit, origin, dest });
+  const { origin, dest, pax, children, infants, from, replaces, credit, returnDate } = search;
+  const params = Object.entries({ pax, children, infants, from, replaces, credit, origin, dest, returnDate });
   return Object.fromEntries(params.flatMap(([name, value]) => (value ? [[name, value]] : [])));
 }

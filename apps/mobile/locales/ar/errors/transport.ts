@@ -9,6 +9,7 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   too_many_ticket_sms:
     'يمكن إرسال التذكرة {{perPassenger}} مرات في اليوم، و{{perAccount}} تذكرة في المجموع. أعد المحاولة غدًا أو أرسل رمزها بنفسك.',
   seat_taken: 'حُجز هذا المقعد للتو. اختر مقعدًا آخر.',
+  too_few_seats: 'لم تعد في إحدى هذه الرحلات مقاعد كافية، فلم يُحجز شيء. اختر رحلة أخرى.',
   sales_closed: 'انتهى بيع تذاكر هذه الرحلة. اختر رحلة أخرى.',
   too_many_unpaid: 'لديك حجوزات كثيرة غير مدفوعة. ادفع أحدها أو ألغِه أولًا.',
   unknown_seat: 'لا يوجد هذا المقعد في المركبة.',

@@ -9,6 +9,7 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   too_many_ticket_sms:
     'A ticket can be sent {{perPassenger}} times a day, and {{perAccount}} tickets in all. Try again tomorrow, or pass its code on yourself.',
   seat_taken: 'Seat just taken. Choose another.',
+  too_few_seats: 'One of these trips no longer has enough seats, so nothing was held. Choose another.',
   sales_closed: 'This trip is no longer on sale. Choose another departure.',
   too_many_unpaid: 'You have too many unpaid bookings. Pay for or cancel one first.',
   unknown_seat: 'This vehicle has no such seat.',

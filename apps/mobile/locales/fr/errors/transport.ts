@@ -9,6 +9,7 @@ export const transportErrorTexts: Record<keyof typeof transportErrors, string> =
   too_many_ticket_sms:
     'Un billet peut être envoyé {{perPassenger}} fois par jour, et {{perAccount}} billets en tout. Réessayez demain, ou transmettez son code vous-même.',
   seat_taken: 'Cette place vient d’être prise. Choisissez-en une autre.',
+  too_few_seats: 'L’un de ces trajets n’a plus assez de places\u00a0: rien n’a été retenu. Choisissez-en un autre.',
   sales_closed: 'Ce trajet n’est plus en vente. Choisissez un autre départ.',
   too_many_unpaid: 'Vous avez trop de réservations non payées. Payez-en ou annulez-en une d’abord.',
   unknown_seat: 'Cette place n’existe pas dans ce véhicule.',

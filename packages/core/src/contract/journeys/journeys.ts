@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { booking, trip } from '../transport';
 import { defineCall } from '../call';
-import { byId, choiceInput, id, pageOf, pageQuery } from '../fields';
+import { byId, choiceInput, id, idInput, pageOf, pageQuery } from '../fields';
 import { ORDER_KINDS } from '../sales';
 import { rental } from '../rental';
 
@@ -13,15 +13,25 @@ const inJourney = { journeyId: id.nullable() };
 const listedOrder = z.discriminatedUnion('kind', [booking.extend(inJourney), rental.extend(inJourney)]);
 export type ListedOrder = z.output<typeof listedOrder>;
 
+const nextLeg = trip
+  .pick({ id: true, originCity: true, destCity: true, departAt: true, arriveAt: true, fareMRU: true })
+  .extend({
+    carrierName: z.string(),
+    carrierNameAr: z.string().nullable(),
+    isOnSale: z.boolean(),
+    /** What has become of it since it was chosen. `missed`: the first leg no longer arrives in time for it. */
+    problem: z.enum(['cancelled', 'missed', 'full', 'moved']).nullable(),
+    afterOrderId: id,
+    pax: z.int(),
+  });
+export type NextLeg = z.output<typeof nextLeg>;
+
 const journey = z.object({
   id,
-  /** Earliest first, without those that ended unpaid. */
+  /** Earliest first. Of those that ended unpaid, only a declined rental is kept. */
   orders: z.array(anyOrder),
-  /** The second leg of a trip with a change, until it is booked. */
-  nextLeg: trip
-    .pick({ id: true, originCity: true, destCity: true, departAt: true, arriveAt: true, fareMRU: true })
-    .extend({ carrierName: z.string(), isOnSale: z.boolean(), afterOrderId: id, pax: z.int() })
-    .nullable(),
+  /** The second leg of a trip with a change, at its expected times, until it is booked. */
+  nextLeg: nextLeg.nullable(),
 });
 export type Journey = z.output<typeof journey>;
 
@@ -57,6 +67,34 @@ export const getJourney = defineCall({
   summary: 'A journey, by its id or by that of any of its orders',
   method: 'GET',
   path: '/journeys/:id',
+  access: 'signed_in',
+  params: byId,
+  response: journey,
+});
+
+export const joinOrders = defineCall({
+  summary: 'Bring an order that was bought apart, with the rest of its own journey, into this one',
+  method: 'POST',
+  path: '/journeys/:id/orders',
+  access: 'signed_in',
+  params: byId,
+  body: z.object({ orderId: idInput }),
+  response: journey,
+});
+
+export const separateOrder = defineCall({
+  summary: 'Take an order out of its journey, which cancels nothing; answers its own journey of one',
+  method: 'DELETE',
+  path: '/orders/:id/journey',
+  access: 'signed_in',
+  params: byId,
+  response: journey,
+});
+
+export const forgetNextLeg = defineCall({
+  summary: 'Give up a journey’s second leg that is not booked',
+  method: 'DELETE',
+  path: '/journeys/:id/next-leg',
   access: 'signed_in',
   params: byId,
   response: journey,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idInput } from '../fields';
+import { idInput, townInput } from '../fields';
 
 /** A link never stands in the way of a purchase: one that does not fit, such as another traveller's, is left out. */
 export const journeyLink = z.object({
@@ -7,5 +7,7 @@ export const journeyLink = z.object({
   fromOrderId: idInput.optional(),
   /** The second leg of a trip with a change, to be bought next. */
   thenTripId: idInput.optional(),
+  /** Where that leg is left: by default, the end of its trip. It is boarded where this one ends. */
+  thenDest: townInput.optional(),
 });
 export type JourneyLink = z.output<typeof journeyLink>;

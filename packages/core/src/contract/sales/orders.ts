@@ -46,6 +46,8 @@ export const orderSubject = z.discriminatedUnion('kind', [
     originCity: z.string(),
     destCity: z.string(),
     seats: z.array(z.string()),
+    /** Only for a delayed trip. The order's end includes it, and its start does not. */
+    delayMin: z.int().optional(),
   }),
   seller.extend({ kind: z.literal('rental'), city: z.string(), vehicle: z.string() }),
 ]);

@@ -6,6 +6,7 @@ export const transportErrors = {
   cash_already_given: [409, 'Someone else has given this cash back; see details.by and details.at.'],
   too_many_ticket_sms: [429, 'This ticket, or this account, has reached its messages for the day.'],
   seat_taken: [409, 'A seat was just taken.'],
+  too_few_seats: [409, 'One of the trips has too few seats for the party, so none was held; see details.tripId.'],
   sales_closed: [409, 'This trip is no longer on sale.'],
   too_many_unpaid: [409, 'Pay for or drop one of your unpaid bookings first.'],
   unknown_seat: [422, 'The vehicle has no such seat.'],

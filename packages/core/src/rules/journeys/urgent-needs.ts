@@ -1,8 +1,8 @@
 import type { Booking } from '../../contract/transport';
-import type { Agenda, AnyOrder, Journey } from '../../contract/journeys/journeys';
+import type { Agenda, AnyOrder, Journey, NextLeg } from '../../contract/journeys/journeys';
 import type { Rental } from '../../contract/rental';
-import { isBooking, isUpcoming } from './journey';
-import { journeyAdvice, type Advice } from './journey-advice';
+import { expectedStart, isBooking, isLive, isUpcoming } from './journey';
+import { journeyAdvice, lostRentals, type Advice } from './journey-advice';
 import { REMINDER_MINUTES } from '../transport';
 import { MINUTES_PER_HOUR, minutesBetween, type Instant } from '../time';
 
@@ -13,18 +13,16 @@ export type Pressing =
   | { need: 'board' | 'track'; order: Booking }
   | { need: 'collect' | 'return'; order: Rental }
   | { need: 'rearrange'; journey: Journey; advice: Advice }
-  | { need: 'next_leg'; journey: Journey; leg: NonNullable<Journey['nextLeg']> };
-
-/** By what waiting would cost: a coach leaves for good, a hold lapses in minutes, and tracking only informs. */
-const URGENCY = ['board', 'pay', 'rearrange', 'next_leg', 'return', 'collect', 'track'] satisfies Pressing['need'][];
+  | { need: 'lost_rental'; journey: Journey; rental: Rental }
+  | { need: 'next_leg'; journey: Journey; leg: NextLeg };
 
 function needOfOrder(order: AnyOrder, now: Instant): Pressing[] {
   const isWithin = (minutes: number, instant: Instant): boolean => minutesBetween(now, instant) <= minutes;
   if (order.status === 'requested') return [];
   if (order.expiresAt !== null) return [{ need: 'pay', order, until: order.expiresAt }];
   if (isBooking(order)) {
-    if (order.status === 'used' || order.trip.status === 'en_route') return [{ need: 'track', order }];
-    return isWithin(REMINDER_MINUTES, order.startsAt) ? [{ need: 'board', order }] : [];
+    if (order.status === 'used' || order.trip.stopsPassed > 0) return [{ need: 'track', order }];
+    return isWithin(REMINDER_MINUTES, expectedStart(order)) ? [{ need: 'board', order }] : [];
   }
   if (order.status === 'active')
     return isWithin(VEHICLE_NOTICE_MINUTES, order.endsAt) ? [{ need: 'return', order }] : [];
@@ -33,7 +31,7 @@ function needOfOrder(order: AnyOrder, now: Instant): Pressing[] {
 
 /** Changes when the carrier changes the trip again. */
 export function adviceKey({ cause, booking }: Advice): string {
-  return `${cause} ${booking.id} ${booking.startsAt}`;
+  return `${cause} ${booking.id} ${expectedStart(booking)}`;
 }
 
 /** Advice that has been read presses only while it upsets another order and the trip's time has not passed. */
@@ -43,17 +41,51 @@ function needsOfJourney(journey: Journey, now: Instant, readAdvice: readonly str
       (advice) => !readAdvice.includes(adviceKey(advice)) || (advice.effects.length > 0 && now < advice.booking.endsAt),
     )
     .map((advice): Pressing => ({ need: 'rearrange', journey, advice }));
+  for (const rental of lostRentals(journey, now))
+    if (!readAdvice.includes(rental.id)) needs.push({ need: 'lost_rental', journey, rental });
   const leg = journey.nextLeg;
-  return leg && leg.departAt > now ? [...needs, { need: 'next_leg', journey, leg }] : needs;
+  const first = journey.orders.find((order) => order.id === leg?.afterOrderId && isLive(order));
+  return leg && first && (leg.departAt > now || isUpcoming(first, now))
+    ? [...needs, { need: 'next_leg', journey, leg }]
+    : needs;
 }
 
-/** The one thing that needs the traveller now. */
-export function mostPressing(agenda: Agenda, now: Instant, readAdvice: readonly string[]): Pressing | null {
+/** When it is too late to act. Tracking only informs, and loses nothing. */
+function lostAt(pressing: Pressing): number {
+  switch (pressing.need) {
+    case 'pay':
+      return Date.parse(pressing.until);
+    case 'board':
+    case 'collect':
+      return Date.parse(expectedStart(pressing.order));
+    case 'return':
+      return Date.parse(pressing.order.endsAt);
+    case 'rearrange':
+      return Date.parse(expectedStart(pressing.advice.booking));
+    case 'lost_rental':
+      return Date.parse(pressing.rental.startsAt);
+    case 'next_leg':
+      return Date.parse(pressing.leg.departAt);
+    case 'track':
+      return Number.MAX_SAFE_INTEGER;
+  }
+}
+
+/** A coach leaves for good and a hold lapses. Whatever else is due, or overdue, can wait this long behind them. */
+const GRACE_MS = 30 * 60_000;
+
+/** All that needs the traveller now, by what will be lost first. Orders that are paid together count once. */
+export function pressingNeeds(agenda: Agenda, now: Instant, readAdvice: readonly string[]): Pressing[] {
+  const rank = (pressing: Pressing): number =>
+    ['pay', 'board'].includes(pressing.need)
+      ? lostAt(pressing)
+      : Math.max(lostAt(pressing), Date.parse(now) + GRACE_MS);
   const needs = [
     ...agenda.upcoming.filter((order) => isUpcoming(order, now)).flatMap((order) => needOfOrder(order, now)),
     ...agenda.journeys.flatMap((journey) => needsOfJourney(journey, now, readAdvice)),
-  ];
-  const deadline = (pressing: Pressing): number => (pressing.need === 'pay' ? Date.parse(pressing.until) : 0);
-  const rank = ({ need }: Pressing): number => URGENCY.indexOf(need);
-  return needs.sort((one, other) => rank(one) - rank(other) || deadline(one) - deadline(other))[0] ?? null;
+  ].sort((one, other) => rank(one) - rank(other));
+  const checkouts = needs.map((pressing) => pressing.need === 'pay' && pressing.order.checkoutId);
+  return needs.filter(
+    (pressing, index) => pressing.need !== 'pay' || checkouts.indexOf(pressing.order.checkoutId) === index,
+  );
 }

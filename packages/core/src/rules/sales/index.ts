@@ -1,2 +1,4 @@
+export { isOverdue, isPayable } from './deadlines';
 export { pointsFor, pointsWorth } from './loyalty';
+export { mayHaveLeft } from './money-state';
 export { chargesOf, priceLine, sumLines } from './pricing';

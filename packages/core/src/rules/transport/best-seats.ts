@@ -1,3 +1,4 @@
+import type { SeatMap } from '../../contract/transport/bookings';
 import { compareSeats, seatPosition } from './seats';
 
 /** A row behind is further than the next seat, and than the seat across an aisle. */
@@ -29,4 +30,10 @@ export function bestSeatsTogether(
       .slice(0, count),
   );
   return groups.reduce((best, group) => (spread(group) < spread(best) ? group : best)).sort(compareSeats);
+}
+
+/** The best of the seats that are free or that the traveller already holds. */
+export function suggestedSeats({ seats, usedElsewhere }: SeatMap, count: number): string[] {
+  const free = seats.flatMap(({ code, state, mine }) => (state === (mine ? 'held' : 'free') ? code : []));
+  return bestSeatsTogether(free, count, usedElsewhere);
 }

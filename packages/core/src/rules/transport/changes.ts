@@ -1,9 +1,10 @@
-import type { Booking } from '../../contract/transport/bookings';
+import type { BookedPassenger, Booking } from '../../contract/transport/bookings';
 import type { Party } from '../../contract/transport/party';
 import { leastAmount, sumAmounts, type Amount } from '../money';
 import { pointsWorth } from '../sales';
-import { plusMinutes, type Instant } from '../time';
-import { expectedDeparture, isYetToBoard } from './stops';
+import type { Instant } from '../time';
+import { expectedArrival, expectedDeparture, isYetToBoard } from './stops';
+import { whyUntracked } from './tracking';
 
 export type ChangeKind = 'trip' | 'seat' | 'cancellation';
 
@@ -12,10 +13,15 @@ export function isCounterTicket({ userId }: Pick<Booking, 'userId'>): boolean {
   return userId === null;
 }
 
+/** A coach that is known to be running is not over, however late it is, until it arrives or is forgotten. */
+export function isTripOver(trip: Booking['trip'], now: Instant): boolean {
+  if (trip.status === 'arrived') return true;
+  return expectedArrival(trip) <= now && (trip.status === 'scheduled' || whyUntracked(trip, now) !== null);
+}
+
 /** A paid booking that still has a trip ahead of it. */
 export function isLiveTicket({ code, endedBy, trip }: Booking, now: Instant): boolean {
-  const isOver = trip.status === 'arrived' || plusMinutes(trip.arriveAt, trip.delayMin) <= now;
-  return code !== null && endedBy === null && !isOver;
+  return code !== null && endedBy === null && !isTripOver(trip, now);
 }
 
 /** Why the holder of a live ticket cannot make this change, or null if they can. */
@@ -33,7 +39,11 @@ export function changeObstacle(
   return kind === 'trip' ? 'late' : null;
 }
 
-export function bookedParty({ passengers }: Pick<Booking, 'passengers'>): Required<Party> {
+export function bookedParty({
+  passengers,
+}: {
+  passengers: Pick<BookedPassenger, 'kind' | 'infantName'>[];
+}): Required<Party> {
   return {
     pax: passengers.length,
     children: passengers.filter(({ kind }) => kind === 'child').length,

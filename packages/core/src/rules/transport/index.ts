@@ -1,4 +1,6 @@
+export { bookedParty, changeObstacle, fareCredit, isTripOver } from './changes';
+export { expectedTimes } from './offers';
 export { REMINDER_MINUTES } from './reminders';
 export { MAX_SEATS_PER_BOOKING } from './seats';
-export { whyUntracked } from './tracking';
+export { expectedDeparture } from './stops';
 export { hasRoom } from './trip-ranking';

@@ -1,18 +1,27 @@
 import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
 import type { getOffers, getPartyVehicle, VehicleChoices } from '@intercity/core/contract/journeys/offers';
-import { journeyGaps, rentalStartFrom, type Gaps, type Party } from '@intercity/core/rules/journeys/journey-gaps';
-import { shareOf } from '@intercity/core/rules/money';
+import {
+  journeyGaps,
+  outingDays,
+  rentalStartFrom,
+  type Party,
+  type VehicleGap,
+} from '@intercity/core/rules/journeys/journey-gaps';
+import { compareAmounts, shareOf, sumAmounts } from '@intercity/core/rules/money';
+import { outingTo } from '@intercity/core/rules/rental/destination';
 import { rentalDays, vehicleTitle } from '@intercity/core/rules/rental/rental';
-import { dayOf, instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
+import { roadBetween } from '@intercity/core/rules/roads';
+import { dayOf, daysApart, instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import { firstTravelDay } from '@intercity/core/rules/travel-day';
 import type { Scope } from '../../../context';
 import { freeOffers } from '../../rental';
 import { readJourney } from '../plans/journeys.service';
-import { tripsBack, tripsThere } from './trip-choices.service';
+import { tripsAfter, tripsThere } from './trip-choices.service';
 
 const MORNING = '08:00';
 
-async function vehicleChoices(scope: Scope, search: NonNullable<Gaps['vehicle']>): Promise<VehicleChoices | null> {
+async function vehicleChoices(scope: Scope, search: VehicleGap | undefined): Promise<VehicleChoices | null> {
+  if (!search) return null;
   const offers = await freeOffers(scope, search);
   const types = offers
     .filter((offer, index) => offers.findIndex(({ type }) => type === offer.type) === index)
@@ -31,37 +40,62 @@ export async function findOffers(
   orderId: string,
   party: Party,
 ): Promise<ResponseOf<typeof getOffers>> {
-  const { vehicle, there, back } = journeyGaps(await readJourney(scope, userId, orderId), orderId, party, scope.now());
+  const { vehicles, there, onward, back } = journeyGaps(
+    await readJourney(scope, userId, orderId),
+    orderId,
+    party,
+    scope.now(),
+  );
   return {
-    vehicles: vehicle && (await vehicleChoices(scope, vehicle)),
+    vehicles: await vehicleChoices(scope, vehicles[0]),
+    shorterVehicles: await vehicleChoices(scope, vehicles[1]),
     there: there && (await tripsThere(scope, userId, there)),
-    back: back && (await tripsBack(scope, userId, back)),
+    onward: onward && (await tripsAfter(scope, userId, onward)),
+    back: back && (await tripsAfter(scope, userId, back)),
   };
 }
 
+/** Priced for the same journey as the party's seats: every day until the vehicle is back, and every kilometre. */
 export async function findPartyVehicle(
   scope: Scope,
-  { origin, date, pax }: ParsedRequestOf<typeof getPartyVehicle>['query'],
+  { origin, dest = origin, date, returnDate = date, pax }: ParsedRequestOf<typeof getPartyVehicle>['query'],
 ): Promise<ResponseOf<typeof getPartyVehicle>> {
   const now = scope.now();
   if (date < dayOf(now)) return { offer: null };
   const start = rentalStartFrom(instantAt(date === dayOf(now) ? firstTravelDay(now) : date, MORNING), now);
-  const end = plusMinutes(start, MINUTES_PER_DAY);
+  const leavesTown = dest !== origin;
+  const days = outingDays(leavesTown ? roadBetween(origin, dest).minutes : 0, daysApart(start, returnDate));
+  const end = plusMinutes(start, days * MINUTES_PER_DAY);
   // The driver takes one of the vehicle's seats.
-  const [cheapest] = await freeOffers(scope, { city: origin, start, end, withDriver: true, minSeats: pax + 1 });
+  const search = {
+    city: origin,
+    start,
+    end,
+    withDriver: true,
+    minSeats: pax + 1,
+    ...(leavesTown && { outOfTown: true }),
+  };
+  const [cheapest] = (await freeOffers(scope, search))
+    .flatMap((vehicle) => {
+      const extra = outingTo(dest, vehicle, days)?.likelyExtra;
+      const extraKmMRU = extra ? extra.amountMRU : '0';
+      // Extra kilometres with no stated price cannot be compared with seats.
+      return extraKmMRU === null ? [] : { vehicle, extraKmMRU, totalMRU: sumAmounts([vehicle.totalMRU, extraKmMRU]) };
+    })
+    .sort((one, other) => compareAmounts(one.totalMRU, other.totalMRU));
+  if (!cheapest) return { offer: null };
+  const { vehicle, extraKmMRU, totalMRU } = cheapest;
   return {
-    offer: cheapest
-      ? {
-          vehicleId: cheapest.id,
-          title: vehicleTitle(cheapest),
-          agencyName: cheapest.agency.name,
-          seats: cheapest.seats,
-          photo: cheapest.photos[0] ?? null,
-          start,
-          end,
-          perDayMRU: cheapest.totalMRU,
-          perPersonMRU: shareOf(cheapest.totalMRU, pax),
-        }
-      : null,
+    offer: {
+      vehicleId: vehicle.id,
+      title: vehicleTitle(vehicle),
+      agencyName: vehicle.agency.name,
+      agencyNameAr: vehicle.agency.nameAr,
+      seats: vehicle.seats,
+      photo: vehicle.photos[0] ?? null,
+      ...{ start, end, totalMRU, extraKmMRU },
+      perDayMRU: shareOf(vehicle.totalMRU, days),
+      perPersonMRU: shareOf(totalMRU, pax),
+    },
   };
 }

@@ -1,21 +1,16 @@
 import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journeys';
-import type { Trip } from '@intercity/core/contract/transport/trips';
-import { endTown, isBooking, isLive, startTown } from '@intercity/core/rules/journeys/journey';
-import type { Instant } from '@intercity/core/rules/time';
-import { isOnSale } from '@intercity/core/rules/transport/stops';
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
-import { isShownTo, presentBookings, readTrips, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
+import { isShownTo, presentBookings, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
 import { presentRentals, SELECT_RENTALS, type StoredRental } from '../../rental';
+import { readNextLeg, type Onward } from './next-leg.service';
 
 /** SQL for orders `o` with their links `l`. An extension shows within its rental. */
 export const LINKED_ORDERS = `(SELECT * FROM orders WHERE part_of IS NULL) o LEFT JOIN journey_links l ON l.order_id = o.id`;
 export const JOURNEY_ID = `coalesce(l.journey_id, o.id)`;
 
-interface Step {
-  id: string;
+interface Step extends Onward {
   journeyId: string;
-  nextTripId: string | null;
 }
 
 /** In the order of their ids. */
@@ -27,27 +22,14 @@ export async function readOrders(scope: Scope, ids: string[]): Promise<AnyOrder[
   return ids.flatMap((id) => orders.filter((order) => order.id === id));
 }
 
-/** A second leg is due once the first is paid, until any booking on its route has joined the journey. */
-function nextLegAfter(first: AnyOrder, trip: Trip | undefined, orders: AnyOrder[], now: Instant): Journey['nextLeg'] {
-  if (!trip || !isBooking(first) || !isLive(first) || first.code === null || trip.departAt <= now) return null;
-  const { id, originCity, destCity, departAt, arriveAt, fareMRU } = trip;
-  if (orders.some((order) => startTown(order) === originCity && endTown(order) === destCity)) return null;
-  return {
-    ...{ id, originCity, destCity, departAt, arriveAt, fareMRU },
-    carrierName: trip.carrier.name,
-    isOnSale: isOnSale(trip, now),
-    afterOrderId: first.id,
-    pax: first.seats.length,
-  };
-}
-
-/** A fixed number of queries, however many journeys are read. */
+/** A fixed number of queries, however many journeys are read, and two for each second leg that is still to book. */
 export async function readJourneys(scope: Scope, userId: string, journeyIds: string[]): Promise<Journey[]> {
   if (journeyIds.length === 0) return [];
   const now = scope.now();
   const steps = await scope.db.many<Step>(
-    `SELECT o.id, ${JOURNEY_ID} AS journey_id, l.next_trip_id FROM ${LINKED_ORDERS}
-     WHERE ${isShownTo('$1')} AND ${JOURNEY_ID} = ANY($2) AND (o.paid_at IS NOT NULL OR o.expires_at > $3)
+    `SELECT o.id, ${JOURNEY_ID} AS journey_id, l.next_trip_id, l.next_dest, l.next_depart_at FROM ${LINKED_ORDERS}
+     WHERE ${isShownTo('$1')} AND ${JOURNEY_ID} = ANY($2)
+       AND (o.paid_at IS NOT NULL OR o.expires_at > $3 OR (o.status IN ('requested', 'declined') AND l.order_id IS NOT NULL))
      ORDER BY o.starts_at, o.id`,
     [userId, journeyIds, now],
   );
@@ -55,17 +37,15 @@ export async function readJourneys(scope: Scope, userId: string, journeyIds: str
     scope,
     steps.map(({ id }) => id),
   );
-  const nextTripIds = steps.flatMap(({ nextTripId }) => nextTripId ?? []);
-  const nextTrips = nextTripIds.length > 0 ? await readTrips(scope, nextTripIds) : [];
-  const stepOf = new Map(steps.map((step) => [step.id, step]));
-  return [...new Set(journeyIds)].map((id) => {
-    const orders = all.filter((order) => stepOf.get(order.id)?.journeyId === id);
-    const nextLegs = orders.flatMap((order) => {
-      const trip = nextTrips.find((next) => next.id === stepOf.get(order.id)?.nextTripId);
-      return nextLegAfter(order, trip, orders, now) ?? [];
-    });
-    return { id, orders, nextLeg: nextLegs[0] ?? null };
-  });
+  const journeys: Journey[] = [];
+  for (const id of new Set(journeyIds)) {
+    const own = steps.filter(({ journeyId }) => journeyId === id);
+    const orders = all.filter((order) => own.some((step) => step.id === order.id));
+    let nextLeg: Journey['nextLeg'] = null;
+    for (const step of own) nextLeg ??= await readNextLeg(scope, orders, step);
+    journeys.push({ id, orders, nextLeg });
+  }
+  return journeys;
 }
 
 /** An order that was linked to none is a journey of one. */

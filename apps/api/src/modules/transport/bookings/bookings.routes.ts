@@ -7,6 +7,7 @@ import {
   namePassengers,
   priceBooking,
 } from '@intercity/core/contract/transport/bookings';
+import { holdLegs } from '@intercity/core/contract/transport/legs';
 import { route } from '../../route';
 import type { Module } from '../../module';
 import { readUser } from '../../identity';
@@ -15,6 +16,7 @@ import { listOwnBookings, readOwnBooking } from './booking-views.service';
 import { bookingConfirmed, departureReminder } from './bookings.notices';
 import { detailBooking, renamePassengers } from './booking-details.service';
 import { lockForHolds, setHeldSeats } from './holds.service';
+import { holdAllLegs } from './legs.service';
 import { erasePassengers, pastCompanions } from './passengers.service';
 import { recordDueReminders } from './reminders.service';
 import { seatInventory } from './seat-inventory.service';
@@ -42,6 +44,9 @@ export const bookingsModule: Module = {
         },
         body.tripId,
       ),
+    ),
+    route(holdLegs, (context, { caller, body: { legs } }) =>
+      transact(context, (tx) => holdAllLegs(tx, caller.id, legs), legs[0]?.tripId),
     ),
     route(priceBooking, (context, { caller, body }) => transact(context, (tx) => detailBooking(tx, caller.id, body))),
     route(listBookings, (context, { caller, query }) => listOwnBookings(context, caller.id, query)),

@@ -1,7 +1,9 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { holdSeats } from '@intercity/core/contract/transport/bookings';
+import { MAX_UNPAID_BOOKINGS } from '@intercity/core/contract/transport/legs';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { minutesBetween } from '@intercity/core/rules/time';
+import { bookedParty } from '@intercity/core/rules/transport/changes';
 import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
 import { isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
 import type { Tx } from '../../../context';
@@ -21,7 +23,8 @@ import { holdEnds } from '../trips/order-times';
 import { askedStretch, readTrip } from '../trips/trips.service';
 import { openBooking, reviseBooking } from './bookings.service';
 import { carriedOver, seatPassengers, type Selection } from './seating';
-import { readBooking, type StoredBooking } from './stored-booking';
+import { readBooking, SELECT_BOOKINGS, type StoredBooking } from './stored-booking';
+import { partyOf } from './tickets.service';
 
 export type HoldRequest = ParsedRequestOf<typeof holdSeats>['body'];
 
@@ -30,7 +33,6 @@ export interface Buyer {
   name: string;
 }
 
-const MAX_UNPAID_BOOKINGS = 4;
 /** Unticking the only seat and ticking another within this time is a swap, which keeps the booking and its countdown. */
 const SWAP_MINUTES = 2;
 
@@ -43,6 +45,17 @@ async function resumeSwap(tx: Tx, leg: Trip, last: StoredOrder | undefined): Pro
 async function readReplaced(tx: Tx, userId: string, bookingId: string): Promise<StoredBooking> {
   const booking = await readBooking(tx, bookingId);
   return found(isOwnedBy(booking, userId) && booking);
+}
+
+/** The booking that a hold is made from, unless the hold asks for other children or infants than that one has. */
+async function readCompanion(tx: Tx, userId: string, request: HoldRequest): Promise<StoredBooking | undefined> {
+  if (!request.fromOrderId) return undefined;
+  const booking = await tx.db.maybe<StoredBooking>(`${SELECT_BOOKINGS} WHERE o.id = $1 AND o.user_id = $2`, [
+    request.fromOrderId,
+    userId,
+  ]);
+  const { children, infants } = bookedParty({ passengers: partyOf(booking?.tickets ?? []) });
+  return (request.children ?? children) === children && (request.infants ?? infants) === infants ? booking : undefined;
 }
 
 /** A new hold starts with the passengers and choices of `model`: the booking that it replaces, or one that it follows. */
@@ -63,16 +76,8 @@ function firstHold(
   });
 }
 
-/**
- * Makes the buyer's hold on a trip exactly these seats, or changes nothing. Call `lockForHolds` first. A new hold takes its
- * passengers from `companion`, if one is given.
- */
-export async function setHeldSeats(
-  tx: Tx,
-  buyer: Buyer,
-  request: HoldRequest,
-  companion?: StoredBooking,
-): Promise<StoredBooking | null> {
+/** Makes the buyer's hold on a trip exactly these seats, or changes nothing. Call `lockForHolds` first. */
+export async function setHeldSeats(tx: Tx, buyer: Buyer, request: HoldRequest): Promise<StoredBooking | null> {
   const { tripId, seats, children, infants } = request;
   const trip = await readTrip(tx, tripId);
   const { open, ended } = await unpaidOrdersOf(tx, buyer.id, 'booking');
@@ -104,7 +109,8 @@ export async function setHeldSeats(
     if (open.length >= MAX_UNPAID_BOOKINGS)
       throw new Refusal('too_many_unpaid', { bookingIds: open.map(({ id }) => id) });
     await refuseIfOrdersStayUnpaid(tx, ended);
-    const model = replaces ?? companion ?? (last && (await readBooking(tx, last.id)));
+    const model =
+      replaces ?? (await readCompanion(tx, buyer.id, request)) ?? (last && (await readBooking(tx, last.id)));
     booking = await firstHold(tx, leg, selection, { userId: buyer.id, model, replaces });
   }
   await linkOrder(tx, booking, request);

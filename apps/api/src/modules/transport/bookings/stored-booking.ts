@@ -8,6 +8,7 @@ import { findStretch, tripBetween, type Stretch } from '@intercity/core/rules/tr
 import type { Scope } from '../../../context';
 import { found } from '../../../refusal';
 import type { StoredOrder } from '../../sales';
+import { withDelay } from '../trips/order-times';
 import { SELECT_TRIPS } from '../trips/trips.service';
 import { partyOf, seatsOf, TICKETS_JSON, type Ticket } from './tickets.service';
 
@@ -74,6 +75,6 @@ export function legOf(booking: StoredBooking, trip: Trip): Trip {
 }
 
 /** What lists, receipts and notifications say of these tickets. */
-export function subjectOf({ carrier, originCity, destCity }: Trip, tickets: readonly Ticket[]): OrderSubject {
-  return { kind: 'booking', ...sellerOf(carrier), originCity, destCity, seats: seatsOf(tickets) };
+export function subjectOf({ carrier, originCity, destCity, delayMin }: Trip, tickets: readonly Ticket[]): OrderSubject {
+  return withDelay({ kind: 'booking', ...sellerOf(carrier), originCity, destCity, seats: seatsOf(tickets) }, delayMin);
 }

@@ -1,3 +1,4 @@
+import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { TOLERATED_MINUTES } from '@intercity/core/rules/transport/delays';
@@ -7,7 +8,10 @@ import type { StoredOrder } from '../../sales';
 
 // In this file a leg is the trip between an order's own stops.
 
-type OrderTimes = Pick<StoredOrder, 'startsAt' | 'endsAt' | 'expiresAt' | 'cancellableUntil' | 'isFreeToCancel'>;
+type OrderTimes = Pick<
+  StoredOrder,
+  'subject' | 'startsAt' | 'endsAt' | 'expiresAt' | 'cancellableUntil' | 'isFreeToCancel'
+>;
 
 const earlier = (one: Instant, other: Instant): Instant => (one < other ? one : other);
 const later = (one: Instant, other: Instant): Instant => (one > other ? one : other);
@@ -37,9 +41,16 @@ function cancellableUntil(order: StoredOrder, leg: Trip, trip: Trip): Instant | 
     : later(order.cancellableUntil ?? leg.departAt, expectedDeparture(leg));
 }
 
+export function withDelay(subject: OrderSubject, delayMin: number): OrderSubject {
+  if (subject.kind !== 'booking') return subject;
+  const { delayMin: _, ...onTime } = subject;
+  return delayMin > 0 ? { ...onTime, delayMin } : onTime;
+}
+
 /** A live order's times on its trip as that now runs. A cancellation that has become free stays free. */
 export function timesOn(trip: Trip, leg: Trip, order: StoredOrder, soldDepartAt: Instant): OrderTimes {
   return {
+    subject: withDelay(order.subject, leg.delayMin),
     startsAt: leg.departAt,
     endsAt: expectedArrival(leg),
     expiresAt: order.expiresAt && holdEnds(leg, order.createdAt),

@@ -1,1 +1,1 @@
-export { ResultsWithVehicle as default } from '@/features/journeys/screens/ResultsWithVehicle';
+export { ResultsInJourney as default } from '@/features/journeys/screens/ResultsInJourney';

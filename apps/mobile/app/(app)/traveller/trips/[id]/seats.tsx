@@ -1,1 +1,1 @@
-export { SeatMapScreen as default } from '@/features/transport/booking/SeatMapScreen';
+export { SeatsInJourney as default } from '@/features/journeys/screens/SeatsInJourney';
