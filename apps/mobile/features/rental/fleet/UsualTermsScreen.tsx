@@ -17,7 +17,7 @@ function UsualTermsForm({ terms }: { terms: Terms }): ReactNode {
   const [opened] = useState(termsDraftOf(terms));
   const form = useCheckedForm({
     schema: editUsualTerms.body,
-    defaultValues: { terms: opened, applyToFleet: true as boolean },
+    defaultValues: { terms: opened, applyToFleet: true },
     toInput: (draft) => ({ ...draft, terms: termsInputOf(draft.terms) }),
     onSubmit: async (checked, draft) => {
       await edit.mutateAsync({ body: { ...checked, terms: changedTerms(checked.terms, draft.terms, opened) } });

@@ -1,9 +1,8 @@
 import type { VehicleOffer, VehicleResults } from '@intercity/core/contract/rental/search';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import type { ComparePicks } from '@/components/ComparePicks';
@@ -11,6 +10,7 @@ import { Stack } from '@/components/Layout';
 import { opacity, space } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
 import { openVehicle } from '../vehicle/choice';
+import { LongList } from './LongList';
 import { OfferCard } from './OfferCard';
 import type { RouteSearch } from './route-search';
 
@@ -24,15 +24,10 @@ interface Props {
 export function OfferList({ query, results, search, picks }: Props): ReactNode {
   const t = useT();
   const list = useRef<FlashListRef<VehicleOffer>>(null);
-  const isFocused = useIsFocused();
-  const [openedId, setOpenedId] = useState<string>();
   const searchKey = JSON.stringify(search);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  const open = ({ id, withDriver }: VehicleOffer): void => {
-    setOpenedId(id);
-    openVehicle(id, { ...search, withDriver });
-  };
+  const open = ({ id, withDriver }: VehicleOffer): void => openVehicle(id, { ...search, withDriver });
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
   const footer = query.hasNextPage && (
     <Stack>
@@ -41,16 +36,11 @@ export function OfferList({ query, results, search, picks }: Props): ReactNode {
     </Stack>
   );
 
-  // In a browser the rows of a covered screen have no height, so the list would mount them all and lose its place.
-  if (!isFocused && Platform.OS === 'web') return null;
-  const openedAt = results.items.findIndex(({ id }) => id === openedId);
   return (
     <View style={[styles.frame, query.isPlaceholderData && styles.outdated]}>
-      <FlashList
+      <LongList
         ref={list}
         data={results.items}
-        // `initialScrollIndex` goes by estimated heights, and stops short.
-        onLoad={() => openedAt > 0 && void list.current?.scrollToIndex({ index: openedAt, animated: false })}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <OfferCard
@@ -61,8 +51,6 @@ export function OfferList({ query, results, search, picks }: Props): ReactNode {
             onPress={() => open(item)}
           />
         )}
-        // A new order starts at the top, instead of following the card that was in view.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={query.hasNextPage && !query.isError ? loadMore : undefined}
         onEndReachedThreshold={2}
         ListFooterComponent={footer || null}

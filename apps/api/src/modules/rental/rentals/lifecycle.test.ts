@@ -13,9 +13,8 @@ import { describe, expect, it } from 'vitest';
 import { payOrder } from '../../../../testing/purchases';
 import { noticesOf } from '../../../../testing/real-wallets';
 import { newDeal } from '../../../../testing/rental-deal';
-import { askForVehicle, periodIn, rentalNow, rentVehicle, takenPeriods } from '../../../../testing/rentals';
+import { askForVehicle, periodIn } from '../../../../testing/rentals';
 import { hasPostgres, startTestApi } from '../../../../testing/test-api';
-import { publishVehicle } from '../../../../testing/vehicles';
 
 const api = await startTestApi();
 
