@@ -85,6 +85,7 @@ export function holdLastCommit(database: Database, beforeCommit: (sql: Sql) => P
       maybe: (text, values) => loose(text, (sql) => sql.maybe(text, values)),
       one: (text, values) => loose(text, (sql) => sql.one(text, values)),
       run: (text, values) => loose(text, (sql) => sql.run(text, values)),
+      write: (text, values) => loose(text, (sql) => sql.write(text, values)),
       raw: (text, values) => loose(text, (sql) => sql.raw(text, values)),
     },
     commit: () => oneAtATime.runExclusive(() => close(beforeCommit)),

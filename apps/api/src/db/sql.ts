@@ -10,6 +10,11 @@ export interface Sql {
   one<Row>(text: string, values?: unknown[]): Promise<Row>;
   /** Returns the number of rows that were written. */
   run(text: string, values?: unknown[]): Promise<number>;
+  /**
+   * For a write whose result nothing reads. A transaction does not wait for it: it travels with the next statement, which
+   * sees its effect and, if it failed, throws its error.
+   */
+  write(text: string, values: (string | number | boolean | null | string[])[]): Promise<void>;
   /** For libraries that bring their own SQL: names and types are left as the driver gives them. */
   raw(text: string, values?: unknown[]): Promise<{ rows: Record<string, unknown>[]; rowCount: number }>;
 }
@@ -41,10 +46,17 @@ const TIMESTAMPTZ = 1184;
 const NUMERIC = 1700;
 const DATE = 1082;
 
+/** Every session is in UTC, so a time reads `2027-01-10 08:40:24.5+00`. Going through a Date costs several times more. */
+function instantOf(text: string): string {
+  const space = text.indexOf(' ');
+  const milliseconds = `${text.slice(space + 10, -3)}000`.slice(0, 3);
+  return `${text.slice(0, space)}T${text.slice(space + 1, space + 9)}.${milliseconds}Z`;
+}
+
 export const COLUMN_PARSERS: Record<number, (text: string) => unknown> = {
   [INT8]: Number,
   [DATE]: String,
-  [TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+  [TIMESTAMPTZ]: instantOf,
   [NUMERIC]: (text) => text.replace(/(\.\d*[1-9])0+$|\.0+$/, '$1'),
 };
 
@@ -79,5 +91,6 @@ export function sqlOver(query: (text: string, values: unknown[]) => Promise<Tabl
       return row;
     },
     run: async (text, values = []) => (await query(text, values)).rowCount,
+    write: async (text, values) => void (await query(text, values)),
   };
 }

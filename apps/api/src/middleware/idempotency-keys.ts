@@ -31,21 +31,22 @@ export function findFirstResult(scope: Scope, { userId, key }: OwnedKey): Promis
   );
 }
 
-/** Says whether the key was new. It waits for a transaction that is recording the same key. */
-export async function recordFirstResult(
+/**
+ * Fails its transaction if the key is in use, so that the COMMIT need not wait for an answer. It waits for a transaction
+ * that is recording the same key.
+ */
+export function recordFirstResult(
   scope: Scope,
   { userId, key }: OwnedKey,
   { requestHash, answerSealed, resultId, mayNameOthers }: FirstResult & { mayNameOthers: boolean },
-): Promise<boolean> {
-  const recorded = await scope.db.run(
-    `INSERT INTO idempotency_keys AS k (user_id, key, request_hash, answer_sealed, result_id, may_name_others, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (user_id, key) DO UPDATE
-       SET request_hash = $3, answer_sealed = $4, result_id = $5, may_name_others = $6, created_at = $7
-       WHERE k.created_at < $8`,
+): Promise<void> {
+  // Counting the lapsed row makes its deletion come first.
+  return scope.db.write(
+    `WITH lapsed AS (DELETE FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND created_at < $8 RETURNING key)
+     INSERT INTO idempotency_keys (user_id, key, request_hash, answer_sealed, result_id, may_name_others, created_at)
+     SELECT $1, $2, $3, $4, $5, $6, $7 FROM (SELECT count(*) FROM lapsed) deleted`,
     [userId, key, requestHash, answerSealed, resultId, mayNameOthers, scope.now(), oldestKept(scope, userId)],
   );
-  return recorded > 0;
 }
 
 /** Sealed answers cannot be searched, so all that may name the person go. Their keys stay, and still stop a second effect. */

@@ -70,15 +70,14 @@ async function runOnce(context: Context, keyed: KeyedWrite): Promise<unknown> {
     if (await findFirstResult({ ...context, db }, keyed)) throw new KeyIsUsed();
     key = 'new';
   }
-  const recording = (result: Pick<FirstResult, 'answerSealed' | 'resultId'>) => async (db: Sql) => {
-    const mayNameOthers = write.caller?.roles?.some((role) => role !== 'traveller') ?? true;
-    if (!(await recordFirstResult({ ...context, db }, keyed, { ...result, requestHash, mayNameOthers })))
-      throw new KeyIsUsed();
-    key = 'recorded';
-  };
   const held = holdLastCommit(context.db, assertNew);
+  async function commitWith(result: Pick<FirstResult, 'answerSealed' | 'resultId'>): Promise<void> {
+    const mayNameOthers = write.caller?.roles?.some((role) => role !== 'traveller') ?? true;
+    await held.finish((db) => recordFirstResult({ ...context, db }, keyed, { ...result, requestHash, mayNameOthers }));
+    key = 'recorded';
+  }
   const commitNow: Context['commitNow'] = (resultId) =>
-    held.finish(resultId ? recording({ resultId, answerSealed: null }) : assertNew);
+    resultId ? commitWith({ resultId, answerSealed: null }) : held.finish(assertNew);
 
   try {
     const answer = await route.handle(
@@ -87,7 +86,7 @@ async function runOnce(context: Context, keyed: KeyedWrite): Promise<unknown> {
     );
     if (key === 'recorded') return answer;
     if (route.repeats) await commitNow(idIn(answer) ?? idIn(write.params));
-    else await held.finish(recording({ resultId: null, answerSealed: context.keys.seal(JSON.stringify(answer)) }));
+    else await commitWith({ resultId: null, answerSealed: context.keys.seal(JSON.stringify(answer)) });
     return answer;
   } catch (error) {
     // What was written before a refusal stands, as a wrong code's count must. After any other failure, nothing does.

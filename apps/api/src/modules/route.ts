@@ -10,7 +10,7 @@ export interface Caller {
 }
 
 /** A caller as admission knows them. */
-export type SignedIn = Caller & { sessionId: string; level: StaffLevel | null };
+export type SignedIn = Caller & { name: string; sessionId: string; level: StaffLevel | null };
 
 export type Staff = Caller & { orgId: string };
 

@@ -22,9 +22,10 @@ export function seatPosition(code: string): { row: number; col: number } {
 /** Every seat, front to back. Blocked cells are not seats. */
 export function seatCodes(layout: Layout): string[] {
   const blocked = new Set(layout.blocked);
-  return Array.from({ length: layout.rows * layout.cols }, (_, cell) =>
-    seatCodeAt(Math.floor(cell / layout.cols), cell % layout.cols),
-  ).filter((code) => !blocked.has(code));
+  const codes: string[] = [];
+  for (let row = 0; row < layout.rows; row++)
+    for (let col = 0; col < layout.cols; col++) codes.push(seatCodeAt(row, col));
+  return codes.filter((code) => !blocked.has(code));
 }
 
 export function compareSeats(first: string, second: string): number {

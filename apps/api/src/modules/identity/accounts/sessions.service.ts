@@ -49,7 +49,7 @@ export async function closeSession(scope: Scope, refreshToken: string): Promise<
 
 export function callerOfSession({ db }: Scope, sessionId: string): Promise<SignedIn | undefined> {
   return db.maybe<SignedIn>(
-    `SELECT u.id, u.language, u.roles, u.org_id, u.level, s.id AS session_id
+    `SELECT u.id, u.name, u.language, u.roles, u.org_id, u.level, s.id AS session_id
      FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1 AND s.ended_at IS NULL`,
     [sessionId],
   );

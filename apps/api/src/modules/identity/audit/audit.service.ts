@@ -8,7 +8,7 @@ export async function recordStaffAction(
   targetId: string,
   details: object = {},
 ): Promise<void> {
-  await tx.db.run(
+  await tx.db.write(
     `INSERT INTO audit_log (actor_id, action, target_id, details, created_at, organization_id)
      VALUES ($1, $2, $3, $4, $5, (SELECT org_id FROM users WHERE id = $1))`,
     [actorId, action, targetId, JSON.stringify(details), tx.now()],

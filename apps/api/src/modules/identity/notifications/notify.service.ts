@@ -21,13 +21,21 @@ export async function notify<Facts>(
   if (userId === null) return;
   // No toggle may leave a traveller waiting for a coach that was cancelled or moved.
   const isCompulsory = notice.kind === 'trip' && notice.bySms === true;
-  const stored = await tx.db.maybe<{ id: string; readAt: string | null }>(
-    `INSERT INTO notifications (user_id, kind, key, facts, link, created_at, read_at)
+  const insert = `INSERT INTO notifications (user_id, kind, key, facts, link, created_at, read_at)
      SELECT id, $2::text, $3, $4, $5, $6::timestamptz, CASE WHEN notif_prefs ->> $2::text = 'false' AND NOT $7 THEN $6::timestamptz END
-     FROM users WHERE id = $1 AND phone IS NOT NULL RETURNING id, read_at`,
-    [userId, notice.kind, notice.key, JSON.stringify(facts), link && JSON.stringify(link), tx.now(), isCompulsory],
-  );
-  if (notice.bySms && stored?.readAt === null) await tx.jobs.send(tx.db, SMS_JOB, stored.id);
+     FROM users WHERE id = $1 AND phone IS NOT NULL RETURNING id, read_at`;
+  const values = [
+    userId,
+    notice.kind,
+    notice.key,
+    JSON.stringify(facts),
+    link && JSON.stringify(link),
+    tx.now(),
+    isCompulsory,
+  ];
+  if (!notice.bySms) return tx.db.write(insert, values);
+  const stored = await tx.db.maybe<{ id: string; readAt: string | null }>(insert, values);
+  if (stored?.readAt === null) await tx.jobs.send(tx.db, SMS_JOB, stored.id);
 }
 
 export function wordNotification(

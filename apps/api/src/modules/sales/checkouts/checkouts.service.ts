@@ -30,7 +30,7 @@ export function checkoutIdOf(orders: readonly Pick<StoredOrder, 'id'>[]): string
 export async function storeCheckout({ db }: Tx, orders: StoredOrder[]): Promise<string> {
   const checkoutId = checkoutIdOf(orders);
   if (orders.every((order) => order.checkoutId === checkoutId)) return checkoutId;
-  await db.run(
+  await db.write(
     `WITH made AS (INSERT INTO checkouts (id) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id),
           items AS (INSERT INTO checkout_items SELECT id, unnest($2::uuid[]) FROM made)
      UPDATE orders SET checkout_id = $1 WHERE id = ANY($2)`,

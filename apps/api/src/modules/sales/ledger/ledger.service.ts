@@ -33,7 +33,7 @@ export async function recordMovements(
 ): Promise<void> {
   const entries = movements.filter(({ amountMRU }) => amountMRU !== '0').map(forward);
   if (entries.length === 0) return;
-  await tx.db.run(
+  await tx.db.write(
     `INSERT INTO ledger_entries (kind, from_account, to_account, amount_mru, organization_id, order_id, payment_id, refund_id,
                                  actor_id, reference, created_at)
      SELECT *, $2 FROM json_to_recordset($1) AS entry (kind text, "from" text, "to" text, "amountMRU" numeric,

@@ -15,7 +15,7 @@ export async function recordPoints(
   entry: { userId: string | null; orderId: string | null; points: number; reason: LoyaltyEntry['reason'] },
 ): Promise<void> {
   if (entry.points === 0 || entry.userId === null) return;
-  await tx.db.run(
+  await tx.db.write(
     `INSERT INTO loyalty_entries (user_id, order_id, points, reason, created_at) VALUES ($1, $2, $3, $4, $5)`,
     [entry.userId, entry.orderId, entry.points, entry.reason, tx.now()],
   );

@@ -84,7 +84,9 @@ export async function writeCompanyStatement(
         separator,
       ),
     );
-    totals = AMOUNTS.map((column, index) => sumAmounts([totals[index] ?? '0', ...lines.map((line) => line[column])]));
+    totals = AMOUNTS.map((column, index) =>
+      sumAmounts([totals[index] ?? '0', ...lines.map((line) => line[column]).filter((amount) => amount !== '0')]),
+    );
   }
   const label = DETAILS.map((column) => (column === 'entry' ? words.total : null));
   return Buffer.from([...parts, csvOf([[...label, ...totals.map(Number)]], separator)].join(''));

@@ -10,7 +10,6 @@ import {
 import { holdLegs } from '@intercity/core/contract/transport/legs';
 import { route } from '../../route';
 import type { Module } from '../../module';
-import { readUser } from '../../identity';
 import { transact } from '../../../context';
 import { listOwnBookings, readOwnBooking } from './booking-views.service';
 import { bookingConfirmed, departureReminder } from './bookings.notices';
@@ -35,7 +34,7 @@ export const bookingsModule: Module = {
         context,
         async (tx) => {
           await lockForHolds(tx, caller.id, [body]);
-          const booking = await setHeldSeats(tx, await readUser(tx, caller.id), body);
+          const booking = await setHeldSeats(tx, caller, body);
           return {
             bookingId: booking?.id ?? null,
             seats: seatsOf(booking?.tickets ?? []),

@@ -79,8 +79,7 @@ function firstHold(
 /** Makes the buyer's hold on a trip exactly these seats, or changes nothing. Call `lockForHolds` first. */
 export async function setHeldSeats(tx: Tx, buyer: Buyer, request: HoldRequest): Promise<StoredBooking | null> {
   const { tripId, seats, children, infants } = request;
-  const trip = await readTrip(tx, tripId);
-  const { open, ended } = await unpaidOrdersOf(tx, buyer.id, 'booking');
+  const [trip, { open, ended }] = await Promise.all([readTrip(tx, tripId), unpaidOrdersOf(tx, buyer.id, 'booking')]);
   const [held, last] = [open, ended].map((orders) => orders.find(({ inventoryId }) => inventoryId === tripId));
   if (seats.length === 0) {
     if (held) await dropOrder(tx, held);

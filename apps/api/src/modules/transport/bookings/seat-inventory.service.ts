@@ -74,7 +74,7 @@ export const seatInventory: Inventory = {
   },
 
   async release({ db }, order) {
-    await db.run(
+    await db.write(
       `UPDATE tickets SET state = 'released', expires_at = NULL WHERE booking_id = $1 AND state IN ('held', 'sold')`,
       [order.id],
     );
@@ -97,8 +97,7 @@ export const seatInventory: Inventory = {
   async confirm(tx, order) {
     const booking = await readBooking(tx, order.id);
     const tickets = withParty(withDiscount(booking.tickets, order.discountMRU), () => ({ state: 'sold' }));
-    await storeTickets(tx, order, tickets);
-    const { code, subject, startsAt } = await issueQr(tx, booking);
+    const [, { code, subject, startsAt }] = await Promise.all([storeTickets(tx, order, tickets), issueQr(tx, booking)]);
     await notify(tx, order.userId, bookingConfirmed, { subject, startsAt, code }, { screen: 'booking', id: order.id });
   },
 };

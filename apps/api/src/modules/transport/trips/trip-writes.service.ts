@@ -119,10 +119,10 @@ export async function rewriteTrip(tx: Tx, trip: Trip, changes: Partial<StoredTri
   const isSameRoute = edited.originCity === trip.originCity && edited.destCity === trip.destCity;
   const routeId = isSameRoute ? trip.routeId : await routeOf(tx, trip.carrierId, edited);
   if (edited.departAt !== trip.departAt && trip.departAt <= plusMinutes(tx.now(), MINUTES_PER_DAY))
-    await tx.db.run(`UPDATE trips SET promised_at = coalesce(promised_at, depart_at) WHERE id = $1`, [trip.id]);
+    await tx.db.write(`UPDATE trips SET promised_at = coalesce(promised_at, depart_at) WHERE id = $1`, [trip.id]);
   return updateTrip(tx, trip, { ...changes, routeId }, { seatCount: seatCodes(edited.layout).length });
 }
 
 export async function takeOffSale({ db }: Scope, tripIds: string[]): Promise<void> {
-  await db.run(`DELETE FROM stretches WHERE trip_id = ANY($1)`, [tripIds]);
+  await db.write(`DELETE FROM stretches WHERE trip_id = ANY($1)`, [tripIds]);
 }
