@@ -1,9 +1,5 @@
-import {
-  FULL_TANK,
-  MAX_HANDOVER_PHOTOS,
-  readingFields,
-  uploadHandoverPhoto,
-} from '@intercity/core/contract/rental/handover';
+import { MAX_HANDOVER_PHOTOS, readingFields, uploadHandoverPhoto } from '@intercity/core/contract/rental/handover';
+import { FULL_TANK } from '@intercity/core/rules/rental/terms';
 import { returnRental, type Rental } from '@intercity/core/contract/rental/rentals';
 import { extrasAtReturn } from '@intercity/core/rules/rental/extras';
 import { vehicleTitle } from '@intercity/core/rules/rental/rental';

@@ -1,4 +1,5 @@
-import { INSURANCES, UNLIMITED_KM, type Terms } from '@intercity/core/contract/rental/terms';
+import { INSURANCES, type Terms } from '@intercity/core/contract/rental/terms';
+import { UNLIMITED_KM } from '@intercity/core/rules/rental/terms';
 import { trustedRating, winners } from '@intercity/core/rules/ranking';
 import { outingTo, type Outing } from '@intercity/core/rules/rental/destination';
 import { lengthPercent } from '@intercity/core/rules/rental/price';

@@ -1,4 +1,5 @@
-import { FULL_TANK, type Extra } from '@intercity/core/contract/rental/handover';
+import type { Extra } from '@intercity/core/contract/rental/handover';
+import { FULL_TANK } from '@intercity/core/rules/rental/terms';
 import { extrasTotal } from '@intercity/core/rules/rental/extras';
 import { MINUTES_PER_HOUR } from '@intercity/core/rules/time';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { VehicleOffer } from '@intercity/core/contract/rental/search';
-import { UNLIMITED_KM } from '@intercity/core/contract/rental/terms';
+import { UNLIMITED_KM } from '@intercity/core/rules/rental/terms';
 import { outingTo } from '@intercity/core/rules/rental/destination';
 import { lengthPercent, pricePerDay, ratesOf } from '@intercity/core/rules/rental/price';
 import { titleWithYear } from '@intercity/core/rules/rental/rental';

@@ -1,4 +1,5 @@
-import { UNLIMITED_KM, type Terms } from '@intercity/core/contract/rental/terms';
+import type { Terms } from '@intercity/core/contract/rental/terms';
+import { UNLIMITED_KM } from '@intercity/core/rules/rental/terms';
 import type { Amount } from '@intercity/core/rules/money';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Gauge from 'lucide-react-native/icons/gauge';

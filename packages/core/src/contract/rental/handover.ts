@@ -3,7 +3,6 @@ import { defineCall } from '../call';
 import { amount, byId, id, idInput, instant, paragraphInput, wholeNumberInput } from '../fields';
 import { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from '../identity';
 
-export const FULL_TANK = 8;
 export const MAX_HANDOVER_PHOTOS = 8;
 
 /** The state of the vehicle as it changed hands. */
@@ -19,7 +18,7 @@ export type Reading = z.output<typeof reading>;
 
 export const readingFields = z.object({
   odometerKm: wholeNumberInput(0, 9_999_999).optional(),
-  fuelEighths: wholeNumberInput(0, FULL_TANK).optional(),
+  fuelEighths: wholeNumberInput(0, 8).optional(),
   photos: z
     .array(idInput)
     .max(MAX_HANDOVER_PHOTOS)

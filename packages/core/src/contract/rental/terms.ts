@@ -4,7 +4,6 @@ import { amount, amountInput, choiceInput, flagInput, wholeNumberInput } from '.
 /** Bring it back as it was, bring it back full, or the agency pays for the fuel. */
 export const FUEL_POLICIES = ['same_level', 'full_to_full', 'included'] as const;
 export const INSURANCES = ['comprehensive', 'third_party', 'none'] as const;
-export const UNLIMITED_KM = 0;
 
 /** What a vehicle may do, and what the extras cost. A term that the agency has not stated is absent. */
 export const terms = z

@@ -1,11 +1,11 @@
-import { FULL_TANK, type Extra, type Reading } from '../../contract/rental/handover';
+import type { Extra, Reading } from '../../contract/rental/handover';
 import type { Rental } from '../../contract/rental/rentals';
 import type { Terms } from '../../contract/rental/terms';
 import { lineAmount, shareOf, sumAmounts, type Amount } from '../money';
 import { MINUTES_PER_HOUR, minutesBetween } from '../time';
 import { ratesOf, rentalTotal, type Priced } from './price';
 import { rentalDays } from './rental';
-import { includedKm } from './terms';
+import { FULL_TANK, includedKm } from './terms';
 
 const HOURS_PER_DAY = 24;
 

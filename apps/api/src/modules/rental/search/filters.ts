@@ -1,5 +1,5 @@
 import { FILTER_NAMES, type FilterName, type VehicleFilters } from '@intercity/core/contract/rental/search';
-import { UNLIMITED_KM } from '@intercity/core/contract/rental/terms';
+import { UNLIMITED_KM } from '@intercity/core/rules/rental/terms';
 import { lengthBand, pricePerDay } from '@intercity/core/rules/rental/price';
 import { allowsDriverChoice, takesDriver } from '@intercity/core/rules/rental/rental';
 import type { Availability } from './availability.service';
