@@ -69,9 +69,12 @@ test.describe('with its service worker', () => {
 
     await context.setOffline(true);
     const restarted = await context.newPage();
+    await page.close();
+    // A browser stops an idle worker by itself, unless a debugger is attached.
+    const workers = await context.newCDPSession(restarted);
+    await workers.send('ServiceWorker.enable');
+    await workers.send('ServiceWorker.stopAllWorkers');
     await openHome(restarted);
     await expect(nextRelease(restarted)).toHaveCount(1);
-    await page.bringToFront();
-    await openTab(page, 'profile');
   });
 });

@@ -7,14 +7,6 @@ const PRECACHE_DELAY_MS = 1500;
 
 validateWithoutEval();
 
-/** A new version waits for the next start, so that it never replaces the files of a page in use. */
-async function takeWaitingVersion(workers: ServiceWorkerContainer): Promise<void> {
-  const waiting = (await workers.getRegistration())?.waiting;
-  if (!waiting) return;
-  workers.addEventListener('controllerchange', () => window.location.reload());
-  waiting.postMessage({ type: 'SKIP_WAITING' });
-}
-
 /** A screen's file is missing: if a release has replaced this page's files, the same address opens in that release. */
 async function reloadIfReplaced(): Promise<void> {
   const scriptOf = (page: Document): unknown => page.querySelector('script[src^="/app/"]')?.getAttribute('src');
@@ -27,7 +19,6 @@ window.addEventListener('vite:preloadError', () => void reloadIfReplaced().catch
 function keepAppOffline(): (() => void) | undefined {
   // Browsers offer service workers only over HTTPS and on localhost. Without one, the app needs a network to start.
   if (__DEV__ || !('serviceWorker' in navigator)) return undefined;
-  takeWaitingVersion(navigator.serviceWorker).catch(() => undefined);
   const timer = setTimeout(
     () => void navigator.serviceWorker.register('/app/sw.js').catch(() => undefined),
     PRECACHE_DELAY_MS,
