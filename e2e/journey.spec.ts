@@ -11,8 +11,9 @@ import { bookSeats, publishTrip } from '../apps/api/testing/purchases';
 import { askForVehicle } from '../apps/api/testing/rentals';
 import { publishVehicle } from '../apps/api/testing/vehicles';
 import { countInputs, seat, ticketQr } from './support/buying';
-import { DEMO_CODE, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { buyTwoSeats, payAtCheckout, settle, ticketForTwo } from './support/journeys';
+import { askForCode, typeCode } from './support/signing-in';
 
 const findersOn = (page: Page) => ({
   button: (name: string) => page.getByRole('button', { name }),
@@ -93,6 +94,16 @@ test('seats, a 4x4 and the return bought one after the other form one journey, w
     const { items } = await api.call(listPayments, { query: {} });
     expect(items.flatMap(({ refunds }) => refunds.map(({ amountMRU }) => amountMRU))).toEqual(['996', '995', '1000']);
   });
+
+  await test.step('booked again, the cancelled trip is searched as part of its journey', async () => {
+    await page.goto('/app/traveller/bookings');
+    await page.getByRole('tab', { name: t('journey.list.past') }).click();
+    await page
+      .getByRole('group', { name: format.route('nouakchott', 'atar') })
+      .getByRole('button', { name: t('journey.list.again') })
+      .click();
+    await expect(page).toHaveURL(/pax=2&from=[\w-]{36}/);
+  });
 });
 
 test('Home shares one plan between Travel and Rent, and shows first what is needed soonest', async ({ demo, open }) => {
@@ -162,15 +173,15 @@ test('Home shares one plan between Travel and Rent, and shows first what is need
   });
 
   await test.step('the next user of the phone does not see that plan', async () => {
-    const { tokens, user } = await demo.account();
-    await page.evaluate(
-      (session) => {
-        for (const [key, value] of Object.entries(session))
-          localStorage.setItem(`intercity.${key}`, JSON.stringify(value));
-      },
-      { tokens, user },
-    );
-    await page.reload();
+    await tab(t('common.tabs.profile')).click();
+    await page.getByRole('button', { name: t('profile.signOut.action'), exact: true }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: t('profile.signOut.action') })
+      .click();
+    await askForCode(visit, (await demo.account()).user.phone);
+    await typeCode(visit);
+    await tab(t('common.tabs.home')).click();
     await expect(button(t('common.points', { count: 0 }))).toBeVisible();
     await expect(button(`${t('search.form.to')}:`)).not.toContainText(format.town('rosso'));
   });
@@ -287,7 +298,8 @@ test('My bookings opens from a link after signing in, filters by kind, cancels, 
   const rental = await askForVehicle(api, vehicle.id, { inHours: 96 });
   await settle(api, rental);
 
-  const { page, t, format } = await openSignedOut({ path: '/traveller/bookings' });
+  const visit = await openSignedOut({ locale: 'fr', path: '/traveller/bookings' });
+  const { page, t, format } = visit;
   const { button, tab, text } = findersOn(page);
   const orders = page.getByRole('group').filter({ hasText: /→|Hilux/ });
   const showKind = async (kind: 'booking' | 'rental') => {
@@ -295,9 +307,9 @@ test('My bookings opens from a link after signing in, filters by kind, cancels, 
     await chip.click();
     await expect(chip).toBeChecked();
   };
-  await page.getByRole('textbox', { name: t('onboarding.phone.label') }).fill(user.phone);
-  await button(t('onboarding.phone.submit')).click();
-  await page.getByRole('textbox', { name: t('onboarding.code.label') }).fill(DEMO_CODE);
+  await button(t('onboarding.signIn')).click();
+  await askForCode(visit, user.phone);
+  await typeCode(visit);
   await expect(orders).toContainText([format.route('bassikounou', 'nouakchott'), 'Toyota Hilux']);
 
   await test.step('a cancelled rental shows its refund, moves to the past, and can be booked again', async () => {

@@ -6,7 +6,7 @@ import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
 import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
-import { pressingNeeds } from '@intercity/core/rules/journeys/urgent-needs';
+import { urgentNeeds } from '@intercity/core/rules/journeys/urgent-needs';
 import { dayOf, instantAt, minutesBetween, plusDays } from '@intercity/core/rules/time';
 import { payOrder, publishTrip } from './purchases';
 import { rentVehicle } from './rentals';
@@ -68,7 +68,7 @@ export async function startJourneyScene(): Promise<JourneyScene> {
       effects: effects.map(({ order: { id }, kind }) => [id, kind]),
     }));
   const needsOf = async (traveller: TestUser, read: string[] = []): Promise<string[]> =>
-    pressingNeeds(await traveller.call(getAgenda), now(), read).map(({ need }) => need);
+    urgentNeeds(await traveller.call(getAgenda), now(), read).map(({ need }) => need);
 
   /** Out on day 3 from 07:00 to 13:00, a vehicle from 13:00 for a day, and back on day 4 at 15:00. */
   async function roundTrip(

@@ -84,7 +84,9 @@ export async function newScene(wallets: RealWalletApi, regulars: Regulars): Prom
     invitation: once(() => carrier.call(inviteStaff, { body: { phone: traveller.phone, level: 'clerk' } })),
     trip: once(() => publishTrip(carrier, { pickupZone: ZONE })),
     unpaidBooking: once(async () => bookSeats(traveller, (await scene.trip()).id, ['3A'])),
-    payment: once(async () => payWith(traveller, await scene.unpaidBooking(), 'bankily')),
+    payment: once(async () =>
+      payWith(traveller, await scene.unpaidBooking(), 'bankily', { walletPhone: traveller.phone }),
+    ),
     ticket: once(() => scene.payment().then(async () => bookingNow(traveller, await scene.unpaidBooking()))),
     usedTicket: once(async () => {
       const ticket = await scene.ticket();
@@ -108,7 +110,9 @@ export async function newScene(wallets: RealWalletApi, regulars: Regulars): Prom
     vehiclePhoto: once(() => agency.call(uploadVehiclePhoto, { file: PHOTO })),
     request: once(async () => askForVehicle(traveller, (await scene.vehicle()).id, { inHours: 2.1, withDriver: true })),
     paidRental: once(async () => {
-      await payWith(traveller, await agency.call(acceptRental, { params: await scene.request() }), 'bankily');
+      await payWith(traveller, await agency.call(acceptRental, { params: await scene.request() }), 'bankily', {
+        walletPhone: traveller.phone,
+      });
       return scene.request();
     }),
     activeRental: once(async () => agency.call(pickUpRental, { params: await scene.paidRental() })),

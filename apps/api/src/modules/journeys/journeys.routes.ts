@@ -12,12 +12,16 @@ import { route } from '../route';
 import type { Module } from '../module';
 import { readJourney } from './plans/journeys.service';
 import { dropNextLeg, joinJourney, joinJourneys, leaveJourney } from './plans/links.service';
+import { watchNextLegs } from './plans/next-leg-watch.service';
+import { nextLegUpset } from './plans/next-leg.notices';
 import { findOffers, findPartyVehicle } from './offers/offers.service';
 import { listOwnOrders, readAgenda } from './agenda/order-lists.service';
 import { findRepair, findReplacements } from './offers/trip-choices.service';
 
 export const journeysModule: Module = {
   joinJourney,
+  notices: [nextLegUpset],
+  dueWork: [watchNextLegs],
   routes: [
     route(listOrders, (context, { caller, query }) => listOwnOrders(context, caller.id, query)),
     route(getAgenda, (context, { caller }) => readAgenda(context, caller.id)),

@@ -20,7 +20,8 @@ export const JOURNEY_EXAMPLES: Example[] = [
   })),
   example(holdLegs, ['traveller'], async (scene) => {
     const onward = await publishTrip(scene.carrier, { originCity: 'nouadhibou', destCity: 'atar', inMinutes: 6000 });
-    const first = { tripId: (await scene.trip()).id, seats: ['4A'], replaces: (await scene.ticket()).id };
+    const { id, tripId } = await scene.ticket();
+    const first = { tripId, seats: ['4A'], replaces: id, fromOrderId: id, thenTripId: onward.id };
     return { body: { legs: [first, { tripId: onward.id, pax: 1 }] } };
   }),
 ];

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
-import { PressingCard } from './NeedCard';
+import { NeedCard } from './NeedCard';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { useJourneyOf } from './agenda';
@@ -35,9 +35,9 @@ export function JourneyNotice({ orderId }: { orderId: string }): ReactNode {
         onPress={() => router.push(journeyHref(journey.id))}
       />
     );
-  if (advice) return <PressingCard pressing={{ need: 'rearrange', journey, advice }} />;
+  if (advice) return <NeedCard urgent={{ need: 'rearrange', journey, advice }} />;
   const leg = journey.nextLeg;
-  return leg?.afterOrderId === orderId ? <PressingCard pressing={{ need: 'next_leg', journey, leg }} /> : null;
+  return leg?.afterOrderId === orderId ? <NeedCard urgent={{ need: 'next_leg', journey, leg }} /> : null;
 }
 
 /** The way from an order to its journey, where it has one. */

@@ -1,4 +1,4 @@
-import type { Pressing } from '@intercity/core/rules/journeys/urgent-needs';
+import type { UrgentNeed } from '@intercity/core/rules/journeys/urgent-needs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -13,16 +13,16 @@ import { goToCheckout, PayButton, useSentPayment, withSentPayment } from '@/feat
 import { useNow } from '@/lib/clock';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
-import { pressingContent } from './need-content';
+import { needContent } from './need-content';
 
 /** Something that needs the traveller now, with the way to deal with it. */
-export function PressingCard({ pressing, brief }: { pressing: Pressing; brief?: boolean }): ReactNode {
+export function NeedCard({ urgent, brief }: { urgent: UrgentNeed; brief?: boolean }): ReactNode {
   const sent = useSentPayment();
-  const known = pressing.need === 'pay' ? { ...pressing, order: withSentPayment(pressing.order, sent) } : pressing;
-  const { tone, icon, lead, title, detail, actions } = pressingContent(known, useNow(), useT(), useFormat());
-  const countdown = pressing.need === 'pay' && <Countdown variant="strong" tone={tone} until={pressing.until} />;
+  const known = urgent.need === 'pay' ? { ...urgent, order: withSentPayment(urgent.order, sent) } : urgent;
+  const { tone, icon, lead, title, detail, actions } = needContent(known, useNow(), useT(), useFormat());
+  const countdown = urgent.need === 'pay' && <Countdown variant="strong" tone={tone} until={urgent.until} />;
   const open = (): void =>
-    pressing.need === 'pay' ? goToCheckout(pressing.order) : actions[0] && router.push(actions[0].href);
+    urgent.need === 'pay' ? goToCheckout(urgent.order) : actions[0] && router.push(actions[0].href);
   if (brief) return <Row icon={icon} tone={tone} title={lead} subtitle={title} trailing={countdown} onPress={open} />;
   return (
     <Card style={{ backgroundColor: tones[tone].background }}>
@@ -42,7 +42,7 @@ export function PressingCard({ pressing, brief }: { pressing: Pressing; brief?: 
         </Stack>
       </Stack>
       <Inline align="stretch">
-        {pressing.need === 'pay' && <PayButton small grow order={pressing.order} />}
+        {urgent.need === 'pay' && <PayButton small grow order={urgent.order} />}
         {actions.map(({ label, href }, index) => (
           <Button
             key={label}

@@ -1,5 +1,5 @@
 import { whyUntracked } from '@intercity/core/rules/transport/tracking';
-import type { Pressing } from '@intercity/core/rules/journeys/urgent-needs';
+import type { UrgentNeed } from '@intercity/core/rules/journeys/urgent-needs';
 import { mayHaveLeft } from '@intercity/core/rules/sales/money-state';
 import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { expectedDeparture } from '@intercity/core/rules/transport/stops';
@@ -29,9 +29,9 @@ interface Content {
   actions: { label: string; href: Href }[];
 }
 
-function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Translate, format: Format): Content {
-  if (pressing.need === 'next_leg') {
-    const { leg, journey } = pressing;
+function journeyContent(urgent: Extract<UrgentNeed, { journey: unknown }>, t: Translate, format: Format): Content {
+  if (urgent.need === 'next_leg') {
+    const { leg, journey } = urgent;
     return {
       tone: 'warning',
       icon: Route,
@@ -44,8 +44,8 @@ function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Tr
       ],
     };
   }
-  if (pressing.need === 'lost_rental') {
-    const { rental, journey } = pressing;
+  if (urgent.need === 'lost_rental') {
+    const { rental, journey } = urgent;
     return {
       tone: 'danger',
       icon: TriangleAlert,
@@ -55,7 +55,7 @@ function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Tr
       actions: [{ label: t('journey.advice.open'), href: journeyHref(journey.id) }],
     };
   }
-  const { advice, journey } = pressing;
+  const { advice, journey } = urgent;
   const count = advice.effects.length;
   return {
     tone: advice.cause === 'cancelled' ? 'danger' : 'warning',
@@ -67,15 +67,15 @@ function journeyContent(pressing: Extract<Pressing, { journey: unknown }>, t: Tr
   };
 }
 
-export function pressingContent(pressing: Pressing, now: Instant, t: Translate, format: Format): Content {
-  if ('journey' in pressing) return journeyContent(pressing, t, format);
-  const title = subjectTitle(pressing.order.subject, format);
-  if (pressing.need === 'pay') {
-    const { order } = pressing;
+export function needContent(urgent: UrgentNeed, now: Instant, t: Translate, format: Format): Content {
+  if ('journey' in urgent) return journeyContent(urgent, t, format);
+  const title = subjectTitle(urgent.order.subject, format);
+  if (urgent.need === 'pay') {
+    const { order } = urgent;
     const lead = t(mayHaveLeft(order.moneyState) ? `checkout.money.${order.moneyState}` : `home.now.pay.${order.kind}`);
     return { tone: 'warning', icon: Timer, lead, title, detail: orderPeriod(order, format), actions: [] };
   }
-  const { order, need } = pressing;
+  const { order, need } = urgent;
   if (order.kind === 'rental') {
     const due = need === 'collect' ? order.startsAt : order.endsAt;
     const { name, offices } = order.vehicle.agency;

@@ -6,7 +6,7 @@ import { endTown, isBooking, journeyTotals, journeyTowns, startTown } from './jo
 import { journeyAdvice } from './journey-advice';
 import { journeyGaps, orderToComplete } from './journey-gaps';
 import { planRepair } from './repair';
-import { adviceKey, pressingNeeds } from './urgent-needs';
+import { adviceKey, urgentNeeds } from './urgent-needs';
 import { periodProblem, rentalDays } from '../rental/rental';
 import { minutesBetween, plusMinutes } from '../time';
 
@@ -219,7 +219,7 @@ it('Home shows every coach to board, order to pay and vehicle to collect, and of
           (kind === 'booking' ? 'board' : 'collect')
         );
       };
-      const needs = pressingNeeds(agendaOf(journeyOf(orders)), now, []);
+      const needs = urgentNeeds(agendaOf(journeyOf(orders)), now, []);
       expect(needs.map(({ need, order }) => [order.id, need]).sort()).toEqual(
         ahead.filter(needOf).map((order) => [order.id, needOf(order)]),
       );
@@ -236,7 +236,7 @@ it('advice stays on Home after it was read only while another order is upset', (
   fc.assert(
     fc.property(withOneTrip, ([orders, lost]) => {
       const journey = journeyOf(orders, cancelled(lost));
-      const needAfter = (read: string[]) => pressingNeeds(agendaOf(journey), BOUGHT, read)[0]?.need;
+      const needAfter = (read: string[]) => urgentNeeds(agendaOf(journey), BOUGHT, read)[0]?.need;
       expect(needAfter([])).toBe('rearrange');
       expect(needAfter(journeyAdvice(journey, BOUGHT).map(adviceKey))).toBe(
         lost === orders.at(-1) ? undefined : 'rearrange',

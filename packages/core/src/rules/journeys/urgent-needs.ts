@@ -8,7 +8,7 @@ import { MINUTES_PER_HOUR, minutesBetween, type Instant } from '../time';
 
 const VEHICLE_NOTICE_MINUTES = 6 * MINUTES_PER_HOUR;
 
-export type Pressing =
+export type UrgentNeed =
   | { need: 'pay'; order: AnyOrder; until: Instant }
   | { need: 'board' | 'track'; order: Booking }
   | { need: 'collect' | 'return'; order: Rental }
@@ -16,7 +16,7 @@ export type Pressing =
   | { need: 'lost_rental'; journey: Journey; rental: Rental }
   | { need: 'next_leg'; journey: Journey; leg: NextLeg };
 
-function needOfOrder(order: AnyOrder, now: Instant): Pressing[] {
+function needOfOrder(order: AnyOrder, now: Instant): UrgentNeed[] {
   const isWithin = (minutes: number, instant: Instant): boolean => minutesBetween(now, instant) <= minutes;
   if (order.status === 'requested') return [];
   if (order.expiresAt !== null) return [{ need: 'pay', order, until: order.expiresAt }];
@@ -35,12 +35,12 @@ export function adviceKey({ cause, booking }: Advice): string {
 }
 
 /** Advice that has been read presses only while it upsets another order and the trip's time has not passed. */
-function needsOfJourney(journey: Journey, now: Instant, readAdvice: readonly string[]): Pressing[] {
+function needsOfJourney(journey: Journey, now: Instant, readAdvice: readonly string[]): UrgentNeed[] {
   const needs = journeyAdvice(journey, now)
     .filter(
       (advice) => !readAdvice.includes(adviceKey(advice)) || (advice.effects.length > 0 && now < advice.booking.endsAt),
     )
-    .map((advice): Pressing => ({ need: 'rearrange', journey, advice }));
+    .map((advice): UrgentNeed => ({ need: 'rearrange', journey, advice }));
   for (const rental of lostRentals(journey, now))
     if (!readAdvice.includes(rental.id)) needs.push({ need: 'lost_rental', journey, rental });
   const leg = journey.nextLeg;
@@ -51,21 +51,21 @@ function needsOfJourney(journey: Journey, now: Instant, readAdvice: readonly str
 }
 
 /** When it is too late to act. Tracking only informs, and loses nothing. */
-function lostAt(pressing: Pressing): number {
-  switch (pressing.need) {
+function lostAt(urgent: UrgentNeed): number {
+  switch (urgent.need) {
     case 'pay':
-      return Date.parse(pressing.until);
+      return Date.parse(urgent.until);
     case 'board':
     case 'collect':
-      return Date.parse(expectedStart(pressing.order));
+      return Date.parse(expectedStart(urgent.order));
     case 'return':
-      return Date.parse(pressing.order.endsAt);
+      return Date.parse(urgent.order.endsAt);
     case 'rearrange':
-      return Date.parse(expectedStart(pressing.advice.booking));
+      return Date.parse(expectedStart(urgent.advice.booking));
     case 'lost_rental':
-      return Date.parse(pressing.rental.startsAt);
+      return Date.parse(urgent.rental.startsAt);
     case 'next_leg':
-      return Date.parse(pressing.leg.departAt);
+      return Date.parse(urgent.leg.departAt);
     case 'track':
       return Number.MAX_SAFE_INTEGER;
   }
@@ -75,17 +75,13 @@ function lostAt(pressing: Pressing): number {
 const GRACE_MS = 30 * 60_000;
 
 /** All that needs the traveller now, by what will be lost first. Orders that are paid together count once. */
-export function pressingNeeds(agenda: Agenda, now: Instant, readAdvice: readonly string[]): Pressing[] {
-  const rank = (pressing: Pressing): number =>
-    ['pay', 'board'].includes(pressing.need)
-      ? lostAt(pressing)
-      : Math.max(lostAt(pressing), Date.parse(now) + GRACE_MS);
+export function urgentNeeds(agenda: Agenda, now: Instant, readAdvice: readonly string[]): UrgentNeed[] {
+  const rank = (urgent: UrgentNeed): number =>
+    ['pay', 'board'].includes(urgent.need) ? lostAt(urgent) : Math.max(lostAt(urgent), Date.parse(now) + GRACE_MS);
   const needs = [
     ...agenda.upcoming.filter((order) => isUpcoming(order, now)).flatMap((order) => needOfOrder(order, now)),
     ...agenda.journeys.flatMap((journey) => needsOfJourney(journey, now, readAdvice)),
   ].sort((one, other) => rank(one) - rank(other));
-  const checkouts = needs.map((pressing) => pressing.need === 'pay' && pressing.order.checkoutId);
-  return needs.filter(
-    (pressing, index) => pressing.need !== 'pay' || checkouts.indexOf(pressing.order.checkoutId) === index,
-  );
+  const checkouts = needs.map((urgent) => urgent.need === 'pay' && urgent.order.checkoutId);
+  return needs.filter((urgent, index) => urgent.need !== 'pay' || checkouts.indexOf(urgent.order.checkoutId) === index);
 }

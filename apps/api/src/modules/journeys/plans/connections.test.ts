@@ -1,10 +1,11 @@
+import { listNotifications } from '@intercity/core/contract/identity/notifications';
 import { forgetNextLeg, getAgenda } from '@intercity/core/contract/journeys/journeys';
 import { getSeatMap } from '@intercity/core/contract/transport/bookings';
 import { holdLegs } from '@intercity/core/contract/transport/legs';
 import { cancelTrip, editTrip } from '@intercity/core/contract/transport/timetable';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { journeyTowns } from '@intercity/core/rules/journeys/journey';
-import { pressingNeeds } from '@intercity/core/rules/journeys/urgent-needs';
+import { urgentNeeds } from '@intercity/core/rules/journeys/urgent-needs';
 import { describe, expect, it } from 'vitest';
 import { buy, ids, journeyOf, offersOf, startJourneyScene } from '../../../../testing/journeys';
 import { payOrder } from '../../../../testing/purchases';
@@ -113,9 +114,12 @@ describe('a first leg bought alone', () => {
       const [tooSoon, connecting] = [await towardsNema('06:29'), await towardsNema('06:30')];
       await happen(second);
 
-      expect(pressingNeeds(await traveller.call(getAgenda), now(), [])).toMatchObject([
+      expect(urgentNeeds(await traveller.call(getAgenda), now(), [])).toMatchObject([
         { need: 'next_leg', leg: { ...leg, problem } },
       ]);
+      for (const minutes of [5, 5]) await api.advance(minutes);
+      const { items } = await traveller.call(listNotifications, { query: {} });
+      expect(items.filter(({ key }) => key === 'next_leg_upset')).toMatchObject([{ link: { id: ticket.id } }]);
       const offered = ids((await offersOf(traveller, ticket)).onward?.trips ?? []);
       expect([offered[0], offered.includes(tooSoon.id)]).toEqual([connecting.id, false]);
       await carrier.call(cancelTrip, { params: { id: connecting.id } });

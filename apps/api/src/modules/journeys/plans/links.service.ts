@@ -40,7 +40,7 @@ export async function joinJourney(tx: Tx, order: StoredOrder, link: JourneyLink)
   if (next)
     await tx.db.run(
       `INSERT INTO journey_links (order_id, journey_id, next_trip_id, next_dest, next_depart_at) VALUES ($1, $1, $2, $3, $4)
-       ON CONFLICT (order_id) DO UPDATE SET next_trip_id = $2, next_dest = $3, next_depart_at = $4`,
+       ON CONFLICT (order_id) DO UPDATE SET next_trip_id = $2, next_dest = $3, next_depart_at = $4, next_check_at = DEFAULT`,
       [order.id, next.id, next.destCity, next.departAt],
     );
 }
