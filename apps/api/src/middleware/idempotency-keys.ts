@@ -40,11 +40,12 @@ export function recordFirstResult(
   { userId, key }: OwnedKey,
   { requestHash, answerSealed, resultId, mayNameOthers }: FirstResult & { mayNameOthers: boolean },
 ): Promise<void> {
-  // Counting the lapsed row makes its deletion come first.
+  // A key that has not lapsed gets a null time, which its column refuses.
   return scope.db.write(
-    `WITH lapsed AS (DELETE FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND created_at < $8 RETURNING key)
-     INSERT INTO idempotency_keys (user_id, key, request_hash, answer_sealed, result_id, may_name_others, created_at)
-     SELECT $1, $2, $3, $4, $5, $6, $7 FROM (SELECT count(*) FROM lapsed) deleted`,
+    `INSERT INTO idempotency_keys AS k (user_id, key, request_hash, answer_sealed, result_id, may_name_others, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (user_id, key) DO UPDATE SET request_hash = $3, answer_sealed = $4, result_id = $5, may_name_others = $6,
+       created_at = CASE WHEN k.created_at < $8 THEN excluded.created_at END`,
     [userId, key, requestHash, answerSealed, resultId, mayNameOthers, scope.now(), oldestKept(scope, userId)],
   );
 }
