@@ -14,6 +14,7 @@ import { csvOf, type Cell } from './spreadsheet';
 import { STATEMENT_WORDS } from './statement-words';
 
 const MAX_ENTRIES = 500_000;
+const ENTRIES_A_SPAN = 1000;
 /** Without it Excel reads the file in the computer's own code page, and Arabic is lost. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const DETAILS = ['time', 'entry', 'source', 'starts', 'by', 'reference'] as const;
@@ -60,23 +61,25 @@ function cellsOf(line: Line, source: Source | undefined, language: Language): Ce
   ];
 }
 
-/** It is written a week at a time, so that other requests are served in between. */
+/** It is written a few days at a time, so that other requests are served in between and little is held in memory. */
 export async function writeCompanyStatement(
   scope: Scope,
   { orgId, language }: Staff,
   { lang = language, separator, ...period }: ParsedRequestOf<typeof getStatement>['query'],
 ): Promise<Buffer> {
-  const weeks = await scope.db.many<DayRange & { entries: number }>(
-    `SELECT min(day) AS "from", max(day) AS "to", count(*) AS entries
-     FROM (SELECT day FROM ${ENTRIES} LIMIT ${MAX_ENTRIES + 1}) e GROUP BY date_trunc('week', day::timestamp) ORDER BY 1`,
+  const spans = await scope.db.many<DayRange & { entries: number }>(
+    `SELECT min(day) AS "from", max(day) AS "to", sum(entries)::int AS entries FROM (
+       SELECT day, count(*) AS entries, div(sum(count(*)) OVER (ORDER BY day), ${ENTRIES_A_SPAN}) AS span
+       FROM (SELECT day FROM ${ENTRIES} LIMIT ${MAX_ENTRIES + 1}) e GROUP BY day
+     ) days GROUP BY span ORDER BY 1`,
     periodValues(orgId, period),
   );
-  if (weeks.reduce((sum, { entries }) => sum + entries, 0) > MAX_ENTRIES) throw new Refusal('statement_too_long');
+  if (spans.reduce((sum, { entries }) => sum + entries, 0) > MAX_ENTRIES) throw new Refusal('statement_too_long');
   const words = STATEMENT_WORDS[lang];
   const parts = [BYTE_ORDER_MARK, csvOf([[...DETAILS, ...AMOUNTS].map((column) => words[column])], separator)];
   let totals = AMOUNTS.map(() => '0');
-  for (const week of weeks) {
-    const lines = await scope.db.many<Line>(SELECT_LINES, periodValues(orgId, week));
+  for (const span of spans) {
+    const lines = await scope.db.many<Line>(SELECT_LINES, periodValues(orgId, span));
     const sources = await sourcesOf(scope, orgId, [...new Set(lines.flatMap(({ inventoryId }) => inventoryId ?? []))]);
     parts.push(
       csvOf(
