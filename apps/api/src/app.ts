@@ -1,6 +1,6 @@
 import type { Call } from '@intercity/core/contract/call';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
-import express, { type Express } from 'express';
+import express, { Router, type Express, type RequestHandler } from 'express';
 import type { Context } from './context';
 import { appLinks, type PhoneApp } from './middleware/app-links';
 import { allowOrigins, pageHeaders } from './middleware/browser-policy';
@@ -35,15 +35,7 @@ export function createApp(
   if (context.mode === 'production') app.use(httpsOnly);
   if (allowedOrigins.length > 0) app.use(allowOrigins(allowedOrigins));
 
-  const limits = context.rateLimits ? rateLimits(context) : undefined;
-  // `/trips/days` must be tried before `/trips/:id`.
-  const routes = context.modules
-    .flatMap((module) => module.routes)
-    .sort((first, second) => parameterCount(first.call) - parameterCount(second.call));
-  for (const route of routes) {
-    const method = route.call.method.toLowerCase() as Lowercase<Call['method']>;
-    app[method](route.call.path, ...dispatch(context, route, limits));
-  }
+  app.use(callRouter(context));
 
   // Not on the API's answers or the app's scripts, where they do nothing and a weak network pays for every byte.
   app.use(/^(?!\/app\/assets\/)/, pageHeaders);
@@ -55,6 +47,26 @@ export function createApp(
   });
   return app.use(errorEnvelope(context.log));
 }
+
+/** Express tries routes one by one, so each first segment of a path has a router of its own. */
+function callRouter(context: Context): RequestHandler {
+  const limits = context.rateLimits ? rateLimits(context) : undefined;
+  // `/trips/days` must be tried before `/trips/:id`.
+  const routes = context.modules
+    .flatMap((module) => module.routes)
+    .sort((first, second) => parameterCount(first.call) - parameterCount(second.call));
+  const routers = new Map(routes.map(({ call }) => [firstSegment(call.path), Router()]));
+  for (const route of routes) {
+    const method = route.call.method.toLowerCase() as Lowercase<Call['method']>;
+    routers.get(firstSegment(route.call.path))?.[method](route.call.path, ...dispatch(context, route, limits));
+  }
+  return (request, response, next) => {
+    const router = routers.get(firstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
+}
+
+const firstSegment = (path: string): string | undefined => path.split('/', 2)[1]?.toLowerCase();
 
 function parameterCount(call: Call): number {
   return call.path.split(':').length;
