@@ -16,7 +16,11 @@ export function csvOf(rows: Cell[][], separator: keyof typeof DIALECTS = 'comma'
     cast: {
       // Where a spreadsheet splits on the other separator, what follows one would start a cell.
       string: (text) => text.replaceAll(other, delimiter),
-      number: (number) => ({ value: String(number).replace('.', point), escape_formulas: false }),
+      number(number) {
+        const value = String(number).replace('.', point);
+        // A cell with options of its own is slow to write, and only a minus sign looks like a formula.
+        return number < 0 ? { value, escape_formulas: false } : value;
+      },
     },
   });
 }
