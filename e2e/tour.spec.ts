@@ -17,54 +17,70 @@ test('the README’s tour works from a fresh demo', async ({ demo, openSignedOut
     await button(account).click();
   };
 
-  await test.step('1. sign in', async () => {
+  const today = dayOf(await demo.now());
+  const chooseTown = async (field: string, typed: string, town = typed) => {
+    await button(new RegExp(`^${field}:`)).click();
+    await page.getByLabel(t('common.town.search')).fill(typed);
+    await page.getByRole('dialog').getByRole('button', { name: town }).first().click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  };
+  const trip = (name: string) => page.getByRole('group', { name });
+
+  await test.step('1. look around', async () => {
     await button('English').click();
-    await button('Traveller · 300 points').click();
+    await button('Look around first').click();
+    await chooseTown(t('search.form.to'), 'أطار', 'Atar');
+    await page.getByLabel(t('search.form.day')).fill(plusDays(today, 1));
+    await button('+ Add').click();
+    await page.getByLabel('Return', { exact: true }).fill(plusDays(today, 4));
+    await button(t('search.form.submit')).click();
   });
 
   await test.step('2. compare carriers', async () => {
-    await button(new RegExp(`^${t('search.form.to')}:`)).click();
-    await page.getByLabel(t('common.town.search')).fill('أطار');
-    await page.getByRole('dialog').getByRole('button', { name: 'Atar' }).first().click();
-    await page.getByLabel(t('search.form.day')).fill(plusDays(dayOf(await demo.now()), 1));
-    await button(t('search.form.submit')).click();
-    await page.getByRole('tab', { name: 'Price' }).click();
-    for (const trip of ['Dune Express 08:00', 'Alizé Voyages 15:00'])
-      await page.getByRole('group', { name: trip }).getByRole('checkbox', { name: 'Compare' }).click();
+    for (const name of ['Dune Express 08:00', 'Alizé Voyages 15:00'])
+      await trip(name).getByRole('checkbox', { name: 'Compare' }).click();
     await button(t('search.compare.open', { count: 2 })).click();
     await expect(text(t('search.compare.rows.punctuality'))).toBeVisible();
   });
 
-  await test.step('3. buy a seat', async () => {
-    await page.getByRole('group', { name: 'Dune Express 08:00' }).getByRole('button').click();
+  await test.step('3. pay once for a whole journey', async () => {
+    await trip('Dune Express 08:00').getByRole('button').click();
     await page.getByRole('checkbox', { name: 'Free' }).first().click();
-    await button('Continue').click();
-    await expect(text(/−150\sMRU/)).toBeVisible();
+    await button('Traveller · 300 points').click();
+    await button('Continue to the return').click();
+    await trip('Dune Express 15:30').getByRole('button').first().click();
+    await button(/^Continue$/).click();
+    await button('Add a vehicle in Atar').click();
+    await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).first().click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(button('Add a vehicle in Atar')).toBeHidden();
     await button(/^Pay \d/).click();
+    await expect(page.getByRole('listitem')).toHaveCount(3);
+  });
+
+  await test.step('4. change plans', async () => {
+    await page.getByRole('listitem').last().getByRole('button').click();
+    await button('Change or cancel').click();
+    await button('Change the day, time or carrier').click();
+    await trip('Zéphyr Confort 14:00').getByRole('button').first().click();
+    await button(/^Continue$/).click();
+    await button(/^Pay 2\d\d\s/).click();
     await expect(ticketQr(visit)).toBeVisible();
   });
 
-  await test.step('4. add a vehicle', async () => {
-    await button('4x4').click();
-    await button('Filters').click();
-    await page.getByRole('dialog').getByRole('checkbox', { name: 'Instant booking' }).click();
-    await button(/^Show \d+ vehicle/).click();
-    await button(/Instant booking.*MRU/)
-      .first()
-      .click();
-    await button(/^Reserve$/).click();
-    await button('Reserve and go to payment').click();
-    await button(/^Pay \d/).click();
-    await button(t('journey.named', { towns: 'Nouakchott' })).click();
-    await expect(page.getByRole('listitem')).toHaveCount(2);
-  });
-
-  await test.step('5. board the passenger', async () => {
-    const [ticket] = (await (await demo.account('46000301')).api.call(listBookings, { query: {} })).items;
+  await test.step('5. work as the carrier', async () => {
+    const { items: tickets } = await (await demo.account('46000301')).api.call(listBookings, { query: {} });
+    const ticket = tickets.at(-1);
     const { items } = await (await demo.account('20000001')).api.call(listCarrierTrips, { query: {} });
     const place = items.filter(({ destCity }) => destCity === 'atar').findIndex(({ id }) => id === ticket!.tripId);
     await switchTo('Carrier · Dune Express');
+    await button('Money').click();
+    await expect(button(t('company.money.download'))).toBeVisible();
+    await button('Back').click();
     await button('Nouakchott → Atar').nth(place).click();
+    await button(/^30\smin$/).click();
+    await button('Breakdown').click();
+    await expect(text('08:30')).toBeVisible();
     await button('Scan tickets').click();
     for (const result of ['Boarded', 'Already boarded']) {
       await page.getByRole('textbox', { name: 'Ticket code' }).fill(ticket!.code!);
