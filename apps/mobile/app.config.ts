@@ -67,7 +67,7 @@ const config: ExpoConfig = {
         motionUsagePermission: permissions.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
-        // system-alerts.ts gives the same drawable to every other notification.
+        // push-gateway.ts gives the same drawable to every other notification.
         androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],

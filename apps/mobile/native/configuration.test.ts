@@ -86,7 +86,7 @@ it('keeps what the phone stores out of cloud backups', () => {
 });
 
 it('gives Android’s notifications a white shape on nothing as their icon', async () => {
-  const [name] = captures(source('features/identity/notifications/system-alerts.ts'), /SMALL_ICON = '(\w+)'/g);
+  const [name] = captures(source('features/identity/notifications/push-gateway.ts'), /SMALL_ICON = '(\w+)'/g);
   const { data } = await sharp(join(copy, `android/app/src/main/res/drawable-xxxhdpi/${name}.png`))
     .ensureAlpha()
     .raw()

@@ -67,7 +67,8 @@ export function Lettered({
 export function MapName({ label }: { label: MapLabel & { spot: Spot } }): ReactNode {
   const { text, lettering, kind, symbol, spot } = label;
   const { icon, tone } = (kind && SYMBOLS[kind]) ?? {};
-  const box = boxAround(spot, label);
+  // A street's name stays on one line, even where it is wider than was estimated.
+  const box = boxAround(spot, lettering === 'street' ? { ...label, width: 2 * label.width } : label);
   // A name beside its symbol leans against it.
   const side = !symbol
     ? 'center'

@@ -1,6 +1,6 @@
 import type { Language } from '@intercity/core/contract/fields';
 import type { Point } from '@intercity/core/rules/geo';
-import { LANDMARKS, STREETS, type LandmarkKind } from '@intercity/core/rules/landmarks';
+import { LANDMARKS, nearestLandmark, STREETS, type LandmarkKind } from '@intercity/core/rules/landmarks';
 import { NOUAKCHOTT_DISTRICTS, TOWNS } from '@intercity/core/rules/towns';
 import { boxAround, placeLabels, spotsAlong, spotsBeside, type Box, type Label, type Spot } from './label-layout';
 import type { MapMarker } from './map-props';
@@ -106,10 +106,16 @@ export function labelsInView({ camera, size, language, markers, controls }: View
   });
 
   const districts = from(SCALE.town, NOUAKCHOTT_DISTRICTS);
-  const broad = from(SCALE.quarters, LANDMARKS);
+  // The landmark that a pin is named after comes before every other name.
+  const byPins = from(SCALE.landmarks, markers)
+    .flatMap(({ kind, point }) => (kind === 'pin' ? (nearestLandmark(point)?.landmark ?? []) : []))
+    .filter(({ kind }) => kind !== 'quarter');
+  const others = LANDMARKS.filter((landmark) => !byPins.includes(landmark));
+  const broad = from(SCALE.quarters, others);
   return placeLabels(
     [
       ...ofMarkers,
+      ...ofPlaces('landmark', byPins),
       ...ofPlaces(
         'town',
         TOWNS.filter(({ id }) => id !== 'nouakchott' || districts.length === 0),
@@ -126,7 +132,7 @@ export function labelsInView({ camera, size, language, markers, controls }: View
       ...ofStreets,
       ...ofPlaces(
         'landmark',
-        from(SCALE.landmarks, LANDMARKS).filter(({ kind }) => kind !== 'junction' && kind !== 'quarter'),
+        from(SCALE.landmarks, others).filter(({ kind }) => kind !== 'junction' && kind !== 'quarter'),
       ),
     ],
     [...controls, ...shown.map(({ box }) => box)],

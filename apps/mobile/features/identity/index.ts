@@ -2,7 +2,7 @@ export { COMPANY_SECTIONS } from './company/sections';
 export { DemoBanner } from './demo/DemoBanner';
 export { NotificationBell } from './notifications/NotificationBell';
 export { NotificationRunner } from './notifications/NotificationRunner';
-export { scheduleAlerts, showAlert } from './notifications/system-alerts';
+export { scheduleAlerts, showAlert } from './notifications/push-gateway';
 export { VisitorHeader } from './onboarding/VisitorHeader';
 export { PhotoPicker } from './photos/PhotoPicker';
 export { wasPicking } from './photos/interrupted-pick';

@@ -10,6 +10,7 @@ export const tracking: Arabic<typeof english> = {
   lastSeen: 'شوهدت آخر مرة الساعة {{time}}، {{age}}. أقرب مدينة: {{town}}.',
   eta: 'الوصول المتوقع',
   reaches: 'المرور المتوقع في {{town}}',
+  lateArrival: 'الوصول متوقع الساعة {{expected}} بدل {{published}}.',
   planned: 'الوصول المقرر',
   left: 'المسافة المتبقية',
   km: '{{km}} كم',

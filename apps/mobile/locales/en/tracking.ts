@@ -7,6 +7,7 @@ export const tracking = {
   lastSeen: 'Last seen at {{time}}, {{age}}. Nearest town: {{town}}.',
   eta: 'Estimated arrival',
   reaches: 'Expected at {{town}}',
+  lateArrival: 'Expected to arrive at {{expected}}, instead of {{published}}.',
   planned: 'Scheduled arrival',
   left: 'Road left',
   km: '{{km}} km',

@@ -10,6 +10,7 @@ export const tracking: French<typeof english> = {
   lastSeen: 'Vu pour la dernière fois à {{time}}, {{age}}. Ville la plus proche : {{town}}.',
   eta: 'Arrivée estimée',
   reaches: 'Passage estimé à {{town}}',
+  lateArrival: 'Arrivée prévue à {{expected}}, au lieu de {{published}}.',
   planned: 'Horaire annoncé',
   left: 'Route restante',
   km: '{{km}} km',

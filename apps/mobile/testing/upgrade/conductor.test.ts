@@ -4,16 +4,6 @@ import { translator } from '@/locales/translator';
 import storage from '../release-1/conductor.json';
 import { keptAnswers, upgradedPhone } from './old-phone';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-location', () => ({
-  ...jest.requireActual<object>('expo-location'),
-  requestForegroundPermissionsAsync: () => Promise.resolve({ status: 'granted', granted: true }),
-  hasServicesEnabledAsync: () => Promise.resolve(true),
-  hasStartedLocationUpdatesAsync: () => Promise.resolve(true),
-  startLocationUpdatesAsync: jest.fn(),
-  stopLocationUpdatesAsync: jest.fn(),
-}));
-
 const phone = upgradedPhone(storage);
 const t = translator('en');
 // Of its three passengers, the phone boarded 3A and 5A without a network. 3B, of 3A's party, was absent.

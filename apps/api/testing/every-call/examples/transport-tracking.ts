@@ -3,7 +3,10 @@ import { publishTrip } from '../../purchases';
 import { example, type Example } from '../example';
 
 export const TRACKING_EXAMPLES: Example[] = [
-  example(getTracking, ['traveller', 'carrier'], async (scene) => ({ params: { id: (await scene.ticket()).tripId } })),
+  example(getTracking, ['traveller', 'carrier'], async (scene) => {
+    const { id, tripId } = await scene.ticket();
+    return { params: { id: tripId }, query: { bookingId: id } };
+  }),
   example(reportPositions, ['carrier'], async (scene) => ({
     body: {
       tripId: (await publishTrip(scene.carrier, { inMinutes: 20 })).id,

@@ -1,11 +1,13 @@
 import type { ResponseOf } from '@intercity/core/contract/call';
 import { id, instant, point } from '@intercity/core/contract/fields';
+import { getManifest } from '@intercity/core/contract/transport/boarding';
 import { MAX_POSITIONS_PER_REPORT, reportPositions, type Position } from '@intercity/core/contract/transport/tracking';
 import { minutesBetween } from '@intercity/core/rules/time';
 import { POSITION_INTERVAL_SECONDS } from '@intercity/core/rules/transport/tracking';
 import * as z from 'zod';
 import { showAlert } from '@/features/identity';
 import { hasCode } from '@/lib/api/api-error';
+import { invalidate } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { currentLanguage, translator } from '@/lib/i18n/language';
@@ -76,6 +78,8 @@ type Answer = ResponseOf<typeof reportPositions>;
 async function heed({ isTracked, reason }: Answer): Promise<void> {
   const { isSharing, standing } = useDrive.getState();
   if (!isSharing) return;
+  // The screen says when sharing resumes, by the trip's new time.
+  if (reason === 'too_early' && standing !== reason) void invalidate(getManifest);
   if (reason === 'too_early' || reason === 'impossible') useDrive.setState({ standing: reason });
   else if (isTracked) useDrive.setState({ standing: 'heard' });
   else if (reason !== 'other_phone') useDrive.setState(NO_DRIVE);

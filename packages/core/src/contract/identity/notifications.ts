@@ -27,6 +27,9 @@ const notification = z.object({
 });
 export type Notification = z.output<typeof notification>;
 
+/** The phone schedules this alert itself, so its record is only listed. */
+export const REMINDER_KEY = 'departure_reminder';
+
 export const listNotifications = defineCall({
   summary: 'The caller’s notifications, newest first, and how many are unread',
   method: 'GET',

@@ -1,7 +1,6 @@
 import { plusMinutes, type Instant } from '../time';
 
 export const REMINDER_MINUTES = 120;
-export const REMINDER_KEY = 'departure_reminder';
 
 export function reminderTime(departAt: Instant): Instant {
   return plusMinutes(departAt, -REMINDER_MINUTES);

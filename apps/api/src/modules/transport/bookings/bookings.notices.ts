@@ -1,5 +1,5 @@
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
-import { REMINDER_KEY } from '@intercity/core/rules/transport/reminders';
+import { REMINDER_KEY } from '@intercity/core/contract/identity/notifications';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { isolate } from '@intercity/core/rules/text';
 import type { Instant } from '@intercity/core/rules/time';

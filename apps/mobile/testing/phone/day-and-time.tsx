@@ -1,14 +1,22 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { cloneElement, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { turnPicker } from '@/testing/pickers';
-import { DayField } from './DayField';
-import { TimeField } from './TimeField';
+import { DayField } from '@/components/DayField';
+import { TimeField } from '@/components/TimeField';
 
-/** Opens the field and moves the system's picker to a face. Answers with the face that it first showed. */
-function pick(field: ReactNode, face: Date): Date {
-  render(<SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>{field}</SafeAreaInsetsContext>);
+const wrapper = ({ children }: { children: ReactNode }) => (
+  <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>{children}</SafeAreaInsetsContext>
+);
+
+/** Opens the field, renders it again as each tick of the clock does, and turns the picker. Gives the face that it first showed. */
+function pick(field: ReactElement, face: Date): Date {
+  render(field, { wrapper });
   fireEvent.press(screen.getByRole('button'));
+  screen.rerender(cloneElement(field));
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   return turnPicker(face);
 }
 
