@@ -66,7 +66,7 @@ export function etaAtStop(trip: Trip, position: Position, stop: number): { at: I
   const { km, minutes, stops } = locateOnTrip(trip, position);
   const { afterMin = 0, km: stopKm = 0 } = stops[stop] ?? {};
   const start = trip.status === 'en_route' ? position.recordedAt : later(position.recordedAt, expectedDeparture(trip));
-  return { at: plusMinutes(start, Math.round(afterMin - minutes)), kmLeft: Math.max(0, Math.round(stopKm - km)) };
+  return { at: plusMinutes(start, afterMin - minutes), kmLeft: Math.max(0, Math.round(stopKm - km)) };
 }
 
 /** What a passenger between two stops is told. */
