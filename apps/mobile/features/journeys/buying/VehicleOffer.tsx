@@ -1,6 +1,7 @@
-import { MAX_CHECKOUT_ORDERS, type Checkout } from '@intercity/core/contract/sales/checkouts';
+import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import { stayIn, type Stay } from '@intercity/core/rules/journeys/basket';
 import { isLive } from '@intercity/core/rules/journeys/journey';
+import { MAX_CHECKOUT_ORDERS } from '@intercity/core/rules/sales/checkout';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';

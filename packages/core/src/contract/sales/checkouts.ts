@@ -1,9 +1,8 @@
 import * as z from 'zod';
+import { MAX_CHECKOUT_ORDERS } from '../../rules/sales/checkout';
 import { defineCall } from '../call';
 import { amount, byId, choiceInput, flagInput, id, idInput, instant } from '../fields';
 import { order, ORDER_KINDS } from './orders';
-
-export const MAX_CHECKOUT_ORDERS = 5;
 
 export const checkout = z.object({
   /** Any order's id also names the checkout of that order alone. */

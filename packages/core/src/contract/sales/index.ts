@@ -1,4 +1,4 @@
-export { checkout, MAX_CHECKOUT_ORDERS } from './checkouts';
+export { checkout } from './checkouts';
 export { salesErrors } from './errors';
 export { journeyLink } from './journey-link';
 export { cancellationBody, order, ORDER_KINDS, orderSubject, type Order, type PriceLine } from './orders';

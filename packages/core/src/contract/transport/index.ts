@@ -1,6 +1,5 @@
 export { booking, seatsInput, type Booking } from './bookings';
 export { transportErrors } from './errors';
-export { MAX_UNPAID_BOOKINGS } from './legs';
 export type { Party } from './party';
 export { tripOffer, tripQuery, type TripOffer } from './search';
 export { trip, type Trip } from './trips';

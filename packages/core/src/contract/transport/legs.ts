@@ -1,10 +1,9 @@
 import * as z from 'zod';
+import { MAX_UNPAID_BOOKINGS } from '../../rules/transport/seats';
 import { defineCall } from '../call';
 import { checkout } from '../sales';
 import { holdSeats, isDistinct, seatsInput } from './bookings';
 import { partyQuery } from './party';
-
-export const MAX_UNPAID_BOOKINGS = 4;
 
 const leg = holdSeats.body.extend({
   /** Left out, the best `pax` seats together. */

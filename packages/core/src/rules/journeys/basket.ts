@@ -1,6 +1,6 @@
 import type { AnyOrder, Journey } from '../../contract/journeys/journeys';
-import { MAX_CHECKOUT_ORDERS, type Order } from '../../contract/sales';
-import { isPayable, mayHaveLeft } from '../sales';
+import type { Order } from '../../contract/sales';
+import { isPayable, MAX_CHECKOUT_ORDERS, mayHaveLeft } from '../sales';
 import type { Instant } from '../time';
 import { endTown, isBooking, startTown } from './journey';
 import { stayPeriods, type VehicleGap } from './journey-gaps';

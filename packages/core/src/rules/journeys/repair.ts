@@ -1,9 +1,9 @@
 import type { AnyOrder, Journey } from '../../contract/journeys/journeys';
 import type { Repair, RepairStep } from '../../contract/journeys/offers';
-import { MAX_UNPAID_BOOKINGS, type Booking, type TripOffer } from '../../contract/transport';
+import type { Booking, TripOffer } from '../../contract/transport';
+import { changeObstacle, expectedTimes, fareCredit, MAX_UNPAID_BOOKINGS } from '../transport';
 import { excessOf, subtractAmount, sumAmounts } from '../money';
 import { minutesBetween, type Instant } from '../time';
-import { changeObstacle, expectedTimes, fareCredit } from '../transport';
 import { arrivesTooLateFor, CHANGE_MINUTES, leavesTooSoonAfter, type Timed } from './clashes';
 import { endTown, isBooking, isLive, isUpcoming, plannedStart, startTown, stepsOf } from './journey';
 import { journeyAdvice } from './journey-advice';

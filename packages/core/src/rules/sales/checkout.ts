@@ -4,6 +4,8 @@ import { sumAmounts, type Amount } from '../money';
 import { earliestDeadline } from './deadlines';
 import { jointMoneyState } from './money-state';
 
+export const MAX_CHECKOUT_ORDERS = 5;
+
 /** A checkout holds nothing of its own: all of it follows from its orders. */
 export function checkoutOf(id: string, orders: Order[]): Checkout {
   const sum = (field: 'totalMRU' | 'discountMRU' | 'dueMRU'): Amount => sumAmounts(orders.map((order) => order[field]));

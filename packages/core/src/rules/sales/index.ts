@@ -1,3 +1,4 @@
+export { MAX_CHECKOUT_ORDERS } from './checkout';
 export { isOverdue, isPayable } from './deadlines';
 export { pointsFor, pointsWorth } from './loyalty';
 export { mayHaveLeft } from './money-state';

@@ -1,6 +1,6 @@
 export { bookedParty, changeObstacle, fareCredit, isTripOver } from './changes';
 export { expectedTimes } from './offers';
 export { REMINDER_MINUTES } from './reminders';
-export { MAX_SEATS_PER_BOOKING } from './seats';
+export { MAX_SEATS_PER_BOOKING, MAX_UNPAID_BOOKINGS } from './seats';
 export { expectedDeparture } from './stops';
 export { hasRoom } from './trip-ranking';

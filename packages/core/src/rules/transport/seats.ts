@@ -8,6 +8,7 @@ export interface Layout {
 
 export const MAX_SEATS_PER_BOOKING = MAX_PARTY_SIZE;
 export const HOLD_MINUTES = 10;
+export const MAX_UNPAID_BOOKINGS = 4;
 export const COLUMN_LETTERS = 'ABCDEFGH';
 
 /** Row, then column letter. Both arguments count from zero. */

@@ -1,10 +1,10 @@
 import type { ParsedRequestOf } from '@intercity/core/contract/call';
 import type { holdSeats } from '@intercity/core/contract/transport/bookings';
-import { MAX_UNPAID_BOOKINGS } from '@intercity/core/contract/transport/legs';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { minutesBetween } from '@intercity/core/rules/time';
 import { bookedParty } from '@intercity/core/rules/transport/changes';
 import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
+import { MAX_UNPAID_BOOKINGS } from '@intercity/core/rules/transport/seats';
 import { isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
 import type { Tx } from '../../../context';
 import { found, Refusal } from '../../../refusal';
