@@ -13,7 +13,8 @@ export interface Parts {
 }
 
 const TIMEOUT_MS = 15_000;
-const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: null });
+// The API uses no cookie. Looking for one, axios would hold each request until the screen that it opens has been drawn.
+const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: null, withXSRFToken: false });
 
 export function pathOf(call: Call, { params, query }: Parts): string {
   const url = call.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params?.[name])));
