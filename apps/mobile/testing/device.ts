@@ -103,8 +103,7 @@ jest.mock('expo-location', () => {
 });
 jest.mock('expo-camera', () => {
   const react = jest.requireActual<typeof import('react')>('react');
-  const expo =
-    jest.requireActual<Record<'createPermissionHook' | 'PermissionStatus', jest.Mock<unknown>>>('expo-modules-core');
+  const expo = jest.requireActual<Record<'createPermissionHook' | 'PermissionStatus', jest.Mock<unknown>>>('expo');
   return {
     PermissionStatus: expo.PermissionStatus,
     useCameraPermissions: expo.createPermissionHook({
