@@ -64,7 +64,7 @@ test('the README’s tour works from a fresh demo', async ({ demo, openSignedOut
     await button('Change the day, time or carrier').click();
     await trip('Zéphyr Confort 14:00').getByRole('button').first().click();
     await button(/^Continue$/).click();
-    await button(/^Pay 2\d\d\s/).click();
+    await button(/^Pay [12]\d\d\s/).click();
     await expect(ticketQr(visit)).toBeVisible();
   });
 

@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Intercity',
   slug: 'intercity',
   scheme: 'intercity',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
