@@ -66,7 +66,9 @@ export default defineConfig(({ mode }) => ({
         chunkFileNames: 'assets/[hash].js',
         codeSplitting: {
           groups: [
-            { name: 'start', tags: ['$initial'], priority: 2 },
+            { name: 'start', tags: ['$initial'], priority: 3 },
+            // With all that they import, so that Home waits for one file and for nothing that only other screens share.
+            { name: 'home', test: /\/(HomeScreen|AccountWork)\.tsx$/, priority: 2 },
             // A file costs a round trip, so the small parts that many screens share travel together.
             {
               name: 'shared',
