@@ -24,7 +24,7 @@ groups:
           summary: Over 2% of requests fail. Read the log's warnings and errors.
 
       - alert: IntercitySlow
-        expr: histogram_quantile(0.95, sum by (le) (rate(intercity_request_duration_seconds_bucket{method="GET", route!="/app"}[5m]))) > 0.5
+        expr: histogram_quantile(0.95, sum by (le) (rate(intercity_request_duration_seconds_bucket{method="GET", route!~"/app|/payments/:id"}[5m]))) > 0.5
         for: 10m
         labels: { severity: warning }
         annotations:

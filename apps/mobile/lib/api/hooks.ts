@@ -15,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { Keep } from '../kept/kept-calls';
-import { FRESH_MS, KEPT, keyOf, queryClient } from './cache';
+import { cachedAnswer, FRESH_MS, KEPT, keyOf, queryClient } from './cache';
 import type { Topic } from './changes';
 import { api } from './client';
 import type { Parts } from './transport';
@@ -41,6 +41,8 @@ interface ReadOptions<C extends Call> {
 interface QueryOptions<C extends Call> extends ReadOptions<C> {
   /** Milliseconds between polls, which run only while the screen is in view. */
   poll?: number | false | ((answer: ResponseOf<C> | undefined) => number | false);
+  /** Asked in place of the request once there is an answer to show meanwhile. */
+  again?: RequestOf<C>;
 }
 
 function useReadOptions<C extends Call>({
@@ -64,12 +66,13 @@ function useReadOptions<C extends Call>({
 export function useApiQuery<C extends Call>(
   call: C,
   request: RequestOf<C>,
-  { poll, ...options }: QueryOptions<C> = {},
+  { poll, again, ...options }: QueryOptions<C> = {},
 ): Read<C> {
   return useQuery<ResponseOf<C>>({
     ...useReadOptions(options),
     queryKey: keyOf(call, request),
-    queryFn: ({ signal }) => api(call, request, { signal, conditional: true }),
+    queryFn: ({ signal }) =>
+      api(call, again && cachedAnswer(call, request) ? again : request, { signal, conditional: true }),
     refetchInterval: typeof poll === 'function' ? ({ state }) => poll(state.data) : poll,
   });
 }

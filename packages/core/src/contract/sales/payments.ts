@@ -12,6 +12,7 @@ import {
   pageOf,
   pageQuery,
   walletPhoneInput,
+  wholeNumberInput,
 } from '../fields';
 import { ORDER_KINDS, orderSubject, priceLine } from './orders';
 
@@ -141,12 +142,19 @@ export const listPayments = defineCall({
   response: pageOf(payment),
 });
 
+export const MAX_PAYMENT_WAIT_SECONDS = 8;
+
 export const getPayment = defineCall({
   summary: 'A payment, with its receipt and refunds',
   method: 'GET',
   path: '/payments/:id',
   access: 'signed_in',
   params: byId,
+  query: z.object({
+    waitSeconds: wholeNumberInput(0, MAX_PAYMENT_WAIT_SECONDS)
+      .optional()
+      .describe('While the payer has yet to confirm in their wallet, holds the answer this long for the result'),
+  }),
   response: payment,
 });
 

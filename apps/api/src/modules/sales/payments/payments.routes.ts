@@ -37,7 +37,9 @@ export const paymentsModule: Module = {
       }),
     ),
     route(listPayments, (context, { caller, query }) => paymentHistory(context, caller.id, query)),
-    route(getPayment, (context, { caller, params }) => pollPayment(context, caller.id, params.id)),
+    route(getPayment, (context, { caller, params, query }) =>
+      pollPayment(context, caller.id, params.id, query.waitSeconds),
+    ),
     route(abandonPayment, (context, { caller, params }) => abandonHostedPage(context, caller.id, params.id)),
   ],
 };

@@ -8,7 +8,7 @@ import { lockOwnCheckout, lockOwnItems } from '../checkouts/checkouts.service';
 import type { StoredOrder } from '../orders/stored-order';
 import { admitTry } from './attempt-limits.service';
 import { recordAttempt } from './attempts.service';
-import { presentPayment, readOwnPayment } from './history.service';
+import { presentPayment, readOwnPayment, type PaymentRow } from './history.service';
 import { leavePage } from './settlement.service';
 import { gatewayOf } from './stored-payment';
 import { chargePayment, checkPayment } from './wallet-answers.service';
@@ -16,6 +16,7 @@ import { chargePayment, checkPayment } from './wallet-answers.service';
 type PaymentRequest = ParsedRequestOf<typeof startPayment>['body'];
 
 const WALLET_WAIT_MS = 2000;
+const REREAD_MS = 500;
 
 /** Waits a little for a wallet, so that a quick one saves the phone a poll. A slow one goes on in the background. */
 async function waitBriefly(context: Context, work: Promise<void>): Promise<void> {
@@ -58,11 +59,30 @@ export async function pay(context: Context, caller: Caller, request: PaymentRequ
 }
 
 /** A poll makes a check that is due, so the payer never waits on the timer. */
-export async function pollPayment(context: Context, userId: string, paymentId: string): Promise<Payment> {
+async function readChecked(context: Context, userId: string, paymentId: string): Promise<PaymentRow> {
   const payment = await readOwnPayment(context, userId, paymentId);
-  if (payment.nextCheckAt === null || payment.nextCheckAt > context.now()) return presentPayment(context, payment);
+  if (payment.nextCheckAt === null || payment.nextCheckAt > context.now()) return payment;
   await waitBriefly(context, checkPayment(context, payment));
-  return presentPayment(context, await readOwnPayment(context, userId, paymentId));
+  return readOwnPayment(context, userId, paymentId);
+}
+
+const hasNothingToShow = ({ status, actionUrl, abandoned, needsReview }: PaymentRow): boolean =>
+  status === 'initiated' && !actionUrl && !abandoned && !needsReview;
+
+/** Waiting here spares a weak network a request each second. It rereads, as any process may get the wallet's answer. */
+export async function pollPayment(
+  context: Context,
+  userId: string,
+  paymentId: string,
+  waitSeconds = 0,
+): Promise<Payment> {
+  const deadline = performance.now() + waitSeconds * 1000;
+  let payment = await readChecked(context, userId, paymentId);
+  while (hasNothingToShow(payment) && performance.now() + REREAD_MS < deadline) {
+    await delay(REREAD_MS, undefined, { ref: false });
+    payment = await readChecked(context, userId, paymentId);
+  }
+  return presentPayment(context, payment);
 }
 
 /** Only a hosted page can be left: any other wallet has already been told to take the money. */
