@@ -8,6 +8,7 @@ import { goBack } from '@/lib/navigation';
 import { IsSectionStart } from './desk';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { ScrollListeners } from './in-view';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 import { colors, sizes, space } from './tokens';
@@ -15,6 +16,7 @@ import { Touchable } from './Touchable';
 
 /** A browser's keyboard scrolls only what can take the focus, and some screens hold no control. */
 const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0 } as const });
+const SCROLL_EVENT_MS = 100;
 
 interface Props {
   title?: string;
@@ -87,6 +89,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const back = !use(IsSectionStart) && wayBack;
   const [isRefreshing, setRefreshing] = useState(false);
+  const [scrollListeners] = useState(() => new Set<() => void>());
   // The tab bar already keeps clear of the home bar.
   const paddingBottom = segments.includes('(tabs)') ? 0 : insets.bottom;
 
@@ -133,9 +136,11 @@ export function Screen({
           ref={scrollRef}
           {...KEYBOARD_SCROLLING}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_EVENT_MS}
+          onScroll={() => scrollListeners.forEach((listener) => listener())}
           refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         >
-          {body}
+          <ScrollListeners value={scrollListeners}>{body}</ScrollListeners>
         </ScrollView>
       ) : (
         body

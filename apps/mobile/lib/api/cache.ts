@@ -1,5 +1,6 @@
 import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
-import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { Page } from '@intercity/core/contract/fields';
+import { focusManager, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Keep } from '../kept/kept-calls';
 import { useConnection } from '../online';
@@ -81,4 +82,17 @@ export function keepFirstPage<C extends Call>(call: C, request: RequestOf<C>, pa
   const queryKey = [...keyOf(call, request), 'pages'];
   const isOnScreen = queryClient.getQueryCache().find({ queryKey, type: 'active' });
   if (!isOnScreen) store(queryKey, { pages: [page], pageParams: [undefined] }, true);
+}
+
+/** Puts a new item at the head of a list of `useApiPages`. False if the phone has no such list. */
+export function prependItem<C extends Call>(call: C, request: RequestOf<C>, item: { id: string }): boolean {
+  const queryKey = [...keyOf(call, request), 'pages'];
+  const list = queryClient.getQueryData<InfiniteData<Page<typeof item>>>(queryKey);
+  if (!list) return false;
+  const pages = list.pages.map((page, index) => ({
+    ...page,
+    items: [...(index === 0 ? [item] : []), ...page.items.filter(({ id }) => id !== item.id)],
+  }));
+  queryClient.setQueryData(queryKey, { ...list, pages });
+  return true;
 }

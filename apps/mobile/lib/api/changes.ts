@@ -34,9 +34,13 @@ function isTouched({ queryKey, meta }: Query, { invalidates = [], changes = [] }
 
 const markedAt = new Map<Topic, Instant>();
 
-export function markStale(effects: Effects): void {
+/** `knownSince` is when the phone learnt of the change, by its own clock. Answers that came later stay fresh. */
+export function markStale(effects: Effects, knownSince = Infinity): void {
   for (const topic of effects.changes ?? []) markedAt.set(topic, lastServerTime());
-  void queryClient.invalidateQueries({ predicate: (query) => isTouched(query, effects), refetchType: 'none' });
+  void queryClient.invalidateQueries({
+    predicate: (query) => query.state.dataUpdatedAt <= knownSince && isTouched(query, effects),
+    refetchType: 'none',
+  });
 }
 
 /** Reloads what is in view, unless it got a new answer since `markStale`. The rest reloads when it is next shown. */

@@ -4,12 +4,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { useApiQuery } from '@/lib/api/hooks';
-import { useT } from '@/lib/i18n/language';
+import { useLanguage, useT } from '@/lib/i18n/language';
 import { LATEST } from './inbox-watch';
 
 export function NotificationBell(): ReactNode {
   const t = useT();
-  const unread = useApiQuery(listNotifications, LATEST, { poll: false }).data?.unreadCount ?? 0;
+  // Asked exactly as the inbox's poll asks, so that an unchanged list is not sent again.
+  const query = { ...LATEST.query, lang: useLanguage() };
+  const unread = useApiQuery(listNotifications, { query }, { poll: false }).data?.unreadCount ?? 0;
   return (
     <IconButton
       icon={Bell}

@@ -1,8 +1,9 @@
 import type { VehicleChoices as Choices } from '@intercity/core/contract/journeys/offers';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useHasBeenInView } from '@/components/in-view';
 import { Stack, Strip } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { Section } from '@/components/Section';
@@ -12,6 +13,16 @@ import { openVehicles } from '@/features/rental';
 import { useFormat } from '@/lib/format';
 import { useT } from '@/lib/i18n/language';
 import { StayLength } from './StayLength';
+
+/** These photos outweigh the whole purchase, and most who open a ticket never scroll down to them. */
+function TilePhoto({ id }: { id?: string }): ReactNode {
+  const [isWanted, watched] = useHasBeenInView();
+  return (
+    <View {...watched}>
+      <Photo id={isWanted ? id : undefined} style={styles.photo} />
+    </View>
+  );
+}
 
 /** One tile for each type of vehicle that is free on arrival. Each opens the rental search, filled in. */
 export function VehicleChoices({ choices, from }: { choices: Choices[]; from: string }): ReactNode {
@@ -31,7 +42,7 @@ export function VehicleChoices({ choices, from }: { choices: Choices[]; from: st
       <Strip>
         {types.map(({ type, count, fromDayMRU, photo }) => (
           <Card key={type} gap="none" style={styles.tile} onPress={() => open({ type })}>
-            <Photo id={photo ?? undefined} style={styles.photo} />
+            <TilePhoto id={photo ?? undefined} />
             <Stack gap="none" style={styles.caption}>
               <Text variant="strong">{t(`rental.type.${type}`)}</Text>
               <Text variant="caption" color="muted">

@@ -3,7 +3,7 @@ import { rentalDays, titleWithYear } from '@intercity/core/rules/rental/rental';
 import { router } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Inline, Stack } from '@/components/Layout';
@@ -61,11 +61,45 @@ function Dates({ vehicle, period }: Choice): ReactNode {
   );
 }
 
+function Conditions({ choice }: { choice: Choice }): ReactNode {
+  const t = useT();
+  const { vehicle, period } = choice;
+  return (
+    <>
+      <Section title={t('rental.terms.title')}>
+        <TermsCard {...choice} />
+        <DestinationField
+          city={vehicle.city}
+          value={choice.destination}
+          onChange={(destination) => router.setParams({ destination })}
+        />
+        <OutingNote {...vehicle} destination={choice.destination} days={rentalDays(period)} />
+      </Section>
+      <Dates {...choice} />
+      {vehicle.description !== '' && (
+        <Section title={t('rental.vehicle.about')}>
+          <Card>
+            <Text userText>{vehicle.description}</Text>
+          </Card>
+        </Section>
+      )}
+      <Section title={t('rental.vehicle.agency')}>
+        <AgencyCard agency={vehicle.agency} city={vehicle.city} />
+      </Section>
+      <Section title={t('rental.vehicle.reviews')}>
+        <VehicleReviews vehicleId={vehicle.id} />
+      </Section>
+    </>
+  );
+}
+
 function Details({ choice }: { choice: Choice }): ReactNode {
   const t = useT();
   const format = useFormat();
   const { vehicle, period } = choice;
   const title = format.code(titleWithYear(vehicle));
+  // What lies below the fold is drawn just after what is in view.
+  const isTopDrawn = useDeferredValue(true, false);
   return (
     <>
       <Gallery title={title} photos={vehicle.photos} />
@@ -104,29 +138,7 @@ function Details({ choice }: { choice: Choice }): ReactNode {
         </RentalPrice>
         <LongerOffers {...choice} />
       </Section>
-      <Section title={t('rental.terms.title')}>
-        <TermsCard {...choice} />
-        <DestinationField
-          city={vehicle.city}
-          value={choice.destination}
-          onChange={(destination) => router.setParams({ destination })}
-        />
-        <OutingNote {...vehicle} destination={choice.destination} days={rentalDays(period)} />
-      </Section>
-      <Dates {...choice} />
-      {vehicle.description !== '' && (
-        <Section title={t('rental.vehicle.about')}>
-          <Card>
-            <Text userText>{vehicle.description}</Text>
-          </Card>
-        </Section>
-      )}
-      <Section title={t('rental.vehicle.agency')}>
-        <AgencyCard agency={vehicle.agency} city={vehicle.city} />
-      </Section>
-      <Section title={t('rental.vehicle.reviews')}>
-        <VehicleReviews vehicleId={vehicle.id} />
-      </Section>
+      {isTopDrawn && <Conditions choice={choice} />}
     </>
   );
 }

@@ -1,15 +1,17 @@
 import type { Checkout } from '@intercity/core/contract/sales/checkouts';
+import type { Payment } from '@intercity/core/contract/sales/payments';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { QueryView, type Loadable } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SkeletonCards } from '@/components/Skeleton';
-import { announce } from '@/lib/api/changes';
+import { markStale, reloadStale } from '@/lib/api/changes';
 import { useSecondsLeft } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
 import { MoneyBanner } from '../money/MoneyNotice';
 import { forgetPayment, useSentPayment } from '../money/sent-payment';
+import { addToHistory } from '../payments/queries';
 import type { CheckoutSlots } from './checkout-slots';
 import { CheckoutEnded } from './CheckoutEnded';
 import { ConfirmChange } from './ConfirmChange';
@@ -19,14 +21,21 @@ import { PaymentWait } from './PaymentWait';
 import { useWallets } from './queries';
 
 /** The seat map and the search are left behind, so that Back from the ticket leads Home. */
-async function leave(checkout: Checkout, { keepOrder, paidHref }: CheckoutSlots): Promise<void> {
+async function leave(
+  checkout: Checkout,
+  payment: Payment | undefined,
+  { keepOrder, paidHref }: CheckoutSlots,
+): Promise<void> {
+  const knownSince = Date.now();
   // Tickets are stored before they are shown, so that a network lost now cannot take them away.
   await Promise.allSettled(checkout.orders.map(keepOrder));
   const [first] = checkout.orders;
   router.dismissTo('/traveller');
   if (first) router.push(paidHref(first, checkout));
   forgetPayment(checkout.id);
-  void announce('orders', 'payments', 'points');
+  const isHistoryKept = addToHistory(payment, checkout.orders);
+  markStale({ changes: ['orders', 'payments', 'points'] }, knownSince);
+  void reloadStale({ changes: isHistoryKept ? ['orders', 'points'] : ['orders', 'payments', 'points'] });
 }
 
 function Loading({ query, children }: { query: Loadable<unknown>; children?: ReactNode }): ReactNode {
@@ -52,7 +61,7 @@ function CheckoutStep({ checkout, followed, slots }: Props): ReactNode {
   const hasTime = useSecondsLeft(checkout.expiresAt) > 0;
   const { payment, isPaid, isUnanswered } = followed;
   const isDone = isPaid || checkout.orders.every(({ status }) => status === 'requested');
-  const moveOn = useEffectEvent(() => void leave(checkout, slots));
+  const moveOn = useEffectEvent(() => void leave(checkout, payment, slots));
   useEffect(() => {
     if (isDone && isInView) moveOn();
   }, [isDone, isInView]);

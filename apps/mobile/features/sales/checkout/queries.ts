@@ -18,6 +18,8 @@ import { sendPayment } from '../money/sent-payment';
 import { checkoutHref } from '../orders/subject';
 import { cachePayment } from '../payments/queries';
 
+const WALLETS_FRESH_MS = 5 * 60_000;
+
 function cacheCheckout(checkout: Checkout): void {
   cacheAnswer(getCheckout, { params: { id: checkout.id } }, checkout);
 }
@@ -53,7 +55,7 @@ export function goToCheckout(order: Order): void {
 }
 
 export function useWallets(): Read<typeof listWallets> {
-  return useApiQuery(listWallets, {});
+  return useApiQuery(listWallets, {}, { staleTime: WALLETS_FRESH_MS, follows: ['payments'] });
 }
 
 export function useSetPoints(): Write<typeof setCheckoutPoints> {

@@ -1,6 +1,6 @@
 import type { SuggestedRoute } from '@intercity/core/contract/transport/search';
 import History from 'lucide-react-native/icons/history';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Strip } from '@/components/Layout';
@@ -31,9 +31,11 @@ export function SuggestedRoutes(): ReactNode {
   const plan = usePlan();
   const { origin, day } = plan;
   const party = plannedParty(plan);
-  const searched = useSearchedRoutes().join(',');
+  // A search changes both as it leaves this screen, which then need not ask again until it is back in view.
+  const searched = useDeferredValue(useSearchedRoutes().join(','));
+  const from = useDeferredValue(origin ?? USUAL_ORIGIN);
   const { data, isLoading } = useSuggestedRoutes({
-    origin: origin ?? USUAL_ORIGIN,
+    origin: from,
     date: day,
     pax: party.pax,
     searched,
