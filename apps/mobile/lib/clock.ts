@@ -1,5 +1,5 @@
 import { dayOf, type Day, type Instant } from '@intercity/core/rules/time';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import * as z from 'zod';
 import { createStored } from './stored';
 
@@ -43,4 +43,15 @@ export function useToday(): Day {
 export function useSecondsLeft(until: Instant | null | undefined): number {
   const now = useNow(1000);
   return until ? Math.max(0, Math.floor((Date.parse(until) - Date.parse(now)) / 1000)) : 0;
+}
+
+function eachSecond(tick: () => void): () => void {
+  const timer = setInterval(tick, 1000);
+  return () => clearInterval(timer);
+}
+
+/** Unlike `useNow`, it draws its screen again only as the deadline passes. False when there is none. */
+export function useHasPassed(deadline: Instant | null | undefined): boolean {
+  const { offsetMs } = useClock();
+  return useSyncExternalStore(eachSecond, () => (deadline ? Date.parse(deadline) <= Date.now() + offsetMs : false));
 }

@@ -8,7 +8,7 @@ import { useJourneyLink, useSentPayment } from '@/features/sales';
 import { errorMessage } from '@/lib/api/error-message';
 import { cacheAnswer, cachedAnswer, invalidate } from '@/lib/api/cache';
 import { announce } from '@/lib/api/changes';
-import { useNow } from '@/lib/clock';
+import { useHasPassed } from '@/lib/clock';
 import { currentLanguage, translator } from '@/lib/i18n/language';
 import type { Travellers } from '../search/trip-search';
 import { legRequest, type Leg } from '../seats/leg';
@@ -70,7 +70,6 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
   const { tripId, origin, dest, pax, children, infants, replaces = null } = wish;
   const map = useSeatMap(wish);
   const sent = useSentPayment();
-  const now = useNow(1000);
   const [wanted, setWanted] = useState<string[] | null>(null);
   const [refusal, setRefusal] = useState<unknown>(null);
   const [lastHold, setLastHold] = useState<Hold | null>(null);
@@ -96,13 +95,12 @@ export function useSeatSelection(asked: SeatWish): SeatSelection {
     ),
   );
 
-  const hold = map.data?.hold && map.data.hold.expiresAt > now ? map.data.hold : null;
+  const hold = useHasPassed(map.data?.hold?.expiresAt) ? null : (map.data?.hold ?? null);
   // A hold made on an earlier visit can run out on this one too.
   if (hold && hold.bookingId !== lastHold?.bookingId) setLastHold({ ...hold, seats: heldSeats(map.data) });
   const isPaid = (code: string): boolean =>
     map.data?.seats.some((seat) => seat.code === code && seat.mine && seat.state === 'taken') ?? false;
-  const hasLapsed =
-    !wanted && !hold && Boolean(lastHold?.expiresAt && lastHold.expiresAt <= now) && !lastHold?.seats.some(isPaid);
+  const hasLapsed = useHasPassed(lastHold?.expiresAt) && !wanted && !hold && !lastHold?.seats.some(isPaid);
 
   const select = useCallback(
     (seats: string[]) => {
