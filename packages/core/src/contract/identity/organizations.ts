@@ -13,7 +13,6 @@ export const organizationBadge = z.object({
   /** The id of a public photo. */
   logo: id.nullable().default(null),
 });
-export type OrganizationBadge = z.output<typeof organizationBadge>;
 
 export const organizationRating = organizationBadge.pick({ id: true, name: true }).extend({
   /** 0 while there is no review. */
