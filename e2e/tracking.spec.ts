@@ -1,7 +1,6 @@
 import { getBooking } from '@intercity/core/contract/transport/bookings';
 import { setTripStatus } from '@intercity/core/contract/transport/timetable';
 import { townById } from '@intercity/core/rules/towns';
-import type { Page } from '@playwright/test';
 import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
 import { expect, test, type Account } from './support/fixtures';
 import { button, text } from './support/visible';

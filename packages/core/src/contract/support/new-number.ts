@@ -9,6 +9,6 @@ export const moveAccount = defineCall({
   access: ['support'],
   body: z
     .object({ phone: phoneInput, newPhone: phoneInput })
-    .refine(({ phone, newPhone }) => phone !== newPhone, { path: ['newPhone'], message: 'repeated' }),
+    .refine(({ phone, newPhone }) => phone !== newPhone, { path: ['newPhone'], error: 'repeated' }),
   response: z.object({ id, name: z.string(), phone: z.string() }),
 });

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rules/money';
 import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import { Refusal } from '../../../refusal';
 import type { OrdersToErase } from '../../module';
 import { lockAccount, notify, recordStaffAction } from '../../identity';
 import {
