@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { format, resolveConfig } from 'prettier';
 import ts from 'typescript';
-import type { Call } from '../packages/core/src/contract/call';
+import type { Call } from '../packages/core/src/contract/common/call';
 import { ERRORS } from '../packages/core/src/contract/errors';
 import { ROOT } from './toolbox.mjs';
 

@@ -1,5 +1,5 @@
 import { updateMe, verifyCode, type Tokens, type User } from '@intercity/core/contract/identity/accounts';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { advanceDemoClock, getHealth } from '@intercity/core/contract/system';
 import type { Instant } from '@intercity/core/rules/time';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';

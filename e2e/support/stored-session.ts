@@ -1,5 +1,5 @@
 import type { Tokens, User } from '@intercity/core/contract/identity/accounts';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { BrowserContextOptions } from '@playwright/test';
 
 /** What the web app has stored once a user has chosen a language and signed in. */

@@ -7,8 +7,8 @@ import { DatabaseUnavailable } from './db/sql';
 import { migrateProduction } from './production/database';
 import { addOperatorCommands } from './production/operator-commands';
 import { movePhotosToBucket } from './production/photos';
-import type { RunningServer } from './server';
-import { Unavailable } from './unavailable';
+import type { RunningServer } from './server/server';
+import { Unavailable } from './lib/unavailable';
 
 function runUntilSignalled(server: RunningServer, greeting: string): void {
   let stopping: Promise<void> | undefined;

@@ -6,9 +6,9 @@ import { differences } from '../testing/upgrade/differences';
 import { INTENDED_CHANGES } from '../testing/upgrade/intended-changes';
 import { answerOf, releaseFile, send } from '../testing/upgrade/release';
 import { openBlankPostgres, startUpgradedServer } from '../testing/upgrade/upgraded-server';
-import { transact } from './context';
+import { transact } from './kernel/context';
 import { openEmbedded } from './db/embedded';
-import { doDueWork } from './due-work';
+import { doDueWork } from './kernel/due-work';
 import { writeStatement } from './production/statement';
 
 const facts = JSON.parse(releaseFile('facts.json'));

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { errorEnvelope } from '@intercity/core/contract/errors';
 
 export interface Reply<Body> {

@@ -1,4 +1,4 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
 import { getAgenda, getJourney, type Journey } from '@intercity/core/contract/journeys/journeys';
 import { getOffers } from '@intercity/core/contract/journeys/offers';
 import type { Rental } from '@intercity/core/contract/rental/rentals';

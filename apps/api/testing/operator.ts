@@ -1,4 +1,4 @@
-import { transact } from '../src/context';
+import { transact } from '../src/kernel/context';
 import type { OperatorTx } from '../src/production/database';
 import type { TestApi } from './test-api';
 

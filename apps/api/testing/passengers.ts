@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { listNotifications } from '@intercity/core/contract/identity/notifications';
 import { getBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import type { StretchInput } from '@intercity/core/contract/transport/trips';

@@ -1,5 +1,5 @@
 import { getBooking, holdSeats, priceBooking, type Booking } from '@intercity/core/contract/transport/bookings';
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import { openCheckout, type Checkout } from '@intercity/core/contract/sales/checkouts';
 import type { Order } from '@intercity/core/contract/sales/orders';
 import { startPayment, type Payment } from '@intercity/core/contract/sales/payments';

@@ -3,7 +3,7 @@ import { listNotifications } from '@intercity/core/contract/identity/notificatio
 import { getPayment, startPayment, type Payment, type WalletId } from '@intercity/core/contract/sales/payments';
 import { afterAll, beforeEach } from 'vitest';
 import { readSettings } from '../src/config/settings';
-import type { Environment } from '../src/context';
+import type { Environment } from '../src/kernel/context';
 import { configuredWallets, walletSettings } from '../src/gateways/wallets/configured-wallets';
 import { startBankilySimulator, type BankilySimulator } from './bankily-simulator';
 import type { Client } from './client';

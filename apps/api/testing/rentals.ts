@@ -1,4 +1,4 @@
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import { acceptRental, getRental, requestRental, type Rental } from '@intercity/core/contract/rental/rentals';
 import { getHealth } from '@intercity/core/contract/system';
 import { getVehicle } from '@intercity/core/contract/rental/search';

@@ -1,4 +1,4 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import { readUser, setStaffRole } from '../src/modules/identity/accounts/users.service';
 import type { TestApi, TestUser } from './test-api';
 

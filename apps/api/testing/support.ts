@@ -3,7 +3,7 @@ import { syncScans } from '@intercity/core/contract/transport/boarding';
 import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { getHealth } from '@intercity/core/contract/system';
 import sharp from 'sharp';
-import type { Environment } from '../src/context';
+import type { Environment } from '../src/kernel/context';
 import type { WalletAnswer } from '../src/gateways/wallets/wallet-gateway';
 import type { Client } from './client';
 

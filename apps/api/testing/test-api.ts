@@ -6,16 +6,16 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { verifyCode } from '@intercity/core/contract/identity/accounts';
 import { pino } from 'pino';
 import { afterAll, inject } from 'vitest';
-import { transact, type Context, type Environment } from '../src/context';
+import { transact, type Context, type Environment } from '../src/kernel/context';
 import { openEmbedded } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
 import { DEMO_CODE, demoEnvironment } from '../src/demo/environment';
-import { doDueWork } from '../src/due-work';
+import { doDueWork } from '../src/kernel/due-work';
 import { standInWallets } from '../src/gateways/wallets/stand-in';
 import { setStaffRole } from '../src/modules/identity/accounts/users.service';
 import { recordPoints } from '../src/modules/sales/loyalty/points.service';
 import { createOrganization } from '../src/modules/identity/organizations/organizations.service';
-import { startServer, type RunningServer } from '../src/server';
+import { startServer, type RunningServer } from '../src/server/server';
 import { clientOf, type Client } from './client';
 
 /** Races prove nothing on the embedded database: guard them with `it.skipIf(!hasPostgres)`. */

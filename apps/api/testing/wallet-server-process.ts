@@ -2,15 +2,15 @@
 import { advanceDemoClock } from '@intercity/core/contract/system';
 import { pino } from 'pino';
 import { readSettings } from '../src/config/settings';
-import { transact, type Context } from '../src/context';
+import { transact, type Context } from '../src/kernel/context';
 import { openEmbedded } from '../src/db/embedded';
-import { demoAccounts, employ } from '../src/demo/accounts';
+import { demoAccounts, employ } from '../src/demo/common/accounts';
 import { demoEnvironment } from '../src/demo/environment';
-import { doDueWork } from '../src/due-work';
+import { doDueWork } from '../src/kernel/due-work';
 import { configuredWallets, walletSettings } from '../src/gateways/wallets/configured-wallets';
 import { createOrganization } from '../src/modules/identity/organizations/organizations.service';
-import { route } from '../src/modules/route';
-import { startServer } from '../src/server';
+import { route } from '../src/kernel/route';
+import { startServer } from '../src/server/server';
 
 function seedAccounts(context: Context): Promise<void> {
   return transact(context, async (tx) => {

@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { ClockPicker } from './ClockPicker';
 import type { ClockPickerProps } from './ClockPicker.types';
 

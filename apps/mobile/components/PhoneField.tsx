@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { useFormat } from '@/lib/format';
-import { hasCountryCode, HOME_CALLING_CODE } from '@/lib/phone-entry';
+import { useFormat } from '@/lib/i18n/format';
+import { hasCountryCode, HOME_CALLING_CODE } from '@/lib/forms/phone-entry';
 import type { FieldProps } from './Field';
 import { FormField, type Bound } from './FormField';
 import { Text } from './Text';

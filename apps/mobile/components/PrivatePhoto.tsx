@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { photoQuery, PhotoSize } from '@intercity/core/contract/identity/photos';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { Icon } from './Icon';
 import { Inline } from './Layout';

@@ -2,7 +2,7 @@ import { findTowns } from '@intercity/core/rules/towns';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { Empty } from './Empty';
 import { Field } from './Field';

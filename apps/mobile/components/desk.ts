@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { Href } from 'expo-router';
 import { createContext, type ComponentType } from 'react';
 import { useWindowDimensions } from 'react-native';

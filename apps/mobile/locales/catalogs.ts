@@ -1,6 +1,6 @@
 // Hermes may lack Intl.PluralRules, and i18next would then give Arabic two forms in place of six.
 import 'intl-pluralrules';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { ResourceLanguage } from 'i18next';
 import { ar } from './ar/all';
 import { en } from './en/all';

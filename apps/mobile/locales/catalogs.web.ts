@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { ResourceLanguage } from 'i18next';
 import { start as ar } from './ar/start';
 import { start as en } from './en/start';

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { internationalPhone } from '@intercity/core/rules/phone';
 import { createFormat, type CommonFormat } from '@intercity/core/words/formats';
 import { translator } from './translator';

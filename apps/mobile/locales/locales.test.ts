@@ -26,7 +26,7 @@ test.each([
   expect(faulty).toEqual([]);
 });
 
-test('case 18: the six Arabic plurals are right on an engine without Intl.PluralRules', () => {
+test('the six Arabic plurals are right on an engine without Intl.PluralRules', () => {
   Reflect.deleteProperty(Intl, 'PluralRules');
   jest.isolateModules(() => {
     const t = jest.requireActual<typeof import('./translator')>('./translator').translator('ar');
@@ -41,13 +41,13 @@ test('case 18: the six Arabic plurals are right on an engine without Intl.Plural
   });
 });
 
-test('case 17: a phone number, a seat and a time range are isolated in Arabic', () => {
+test('a phone number, a seat and a time range are isolated in Arabic', () => {
   expect(FORMATS.ar.phone('+22222000001')).toMatch(/^\u2066\+222\s22\s00\s00\s01\u2069$/);
   expect(FORMATS.ar.seats(['3A', '3B'])).toBe('\u20663A, 3B\u2069');
   expect(FORMATS.ar.timeRange('2027-03-10T07:00:00.000Z', '2027-03-10T13:30:00.000Z')).toBe('\u206607:00–13:30\u2069');
 });
 
-test('case 19: days and times are Nouakchott’s on a phone in New York', () => {
+test('days and times are Nouakchott’s on a phone in New York', () => {
   const afterMidnight = '2027-08-10T00:30:00.000Z';
   expect(new Date(afterMidnight).getDate()).toBe(9);
   expect(FORMATS.fr.dayTime(afterMidnight)).toBe('mar. 10\u00a0août, 00:30');

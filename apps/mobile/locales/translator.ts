@@ -1,8 +1,8 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { createInstance } from 'i18next';
 import { BUNDLED_CATALOGS, fetchCatalog } from './catalogs';
 import type { en } from './en/all';
-import type { KeyOf } from './types';
+import type { KeyOf } from './en/types';
 
 export { LANGUAGE_NAMES, LANGUAGES } from '@intercity/core/words/languages';
 

@@ -6,7 +6,7 @@ import { DepartureReminders, OfflineOrdersRunner } from '@/features/journeys';
 import { CarrierWork } from '@/features/transport';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
 import { useLanguage } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { saveUser } from '@/lib/session/store';
 
 /** Keeps the stored user as the server has it, and the server's idea of their language as the phone has it. */

@@ -4,7 +4,7 @@ import { onDemand } from '@/components/on-demand';
 import { useSession } from '@/lib/session/store';
 import { UserContext, useUserIfAny } from '@/lib/session/user';
 import { useAskedLink } from './asked-link';
-import { PlainStack } from './PlainStack';
+import { PlainStack } from '../components/PlainStack';
 import { ToOnboarding } from './StartScreen';
 
 const AccountWork = onDemand(async () => (await import('./AccountWork')).AccountWork);

@@ -7,7 +7,7 @@ import { Direction } from '@/components/Direction';
 import { Empty } from '@/components/Empty';
 import { Stack } from '@/components/Layout';
 import { colors, sizes, space } from '@/components/tokens';
-import { reportCrash } from '@/lib/crash-reports';
+import { reportCrash } from '@/lib/account/crash-reports';
 import { useT } from '@/lib/i18n/language';
 import { restartAtHome } from '@/lib/restart';
 

@@ -5,7 +5,7 @@ import { Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space, tones } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { askToSignIn } from '@/lib/session/sign-in-request';
 import { useSession } from '@/lib/session/store';
 

@@ -1,4 +1,4 @@
-import { validateWithoutEval } from '@intercity/core/contract/without-eval';
+import { validateWithoutEval } from '@intercity/core/contract/common/without-eval';
 import { useEffect, type ReactNode } from 'react';
 import { useDirection, useLanguage } from '@/lib/i18n/language';
 

@@ -6,7 +6,7 @@ import { Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space, tones } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 
 export function OfflineBanner(): ReactNode {
   const t = useT();

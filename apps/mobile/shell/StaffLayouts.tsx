@@ -1,4 +1,4 @@
-import type { Call, Role } from '@intercity/core/contract/call';
+import type { Call, Role } from '@intercity/core/contract/common/call';
 import { editCompany } from '@intercity/core/contract/identity/company';
 import { mayCall } from '@intercity/core/rules/identity/access';
 import { Redirect } from 'expo-router';

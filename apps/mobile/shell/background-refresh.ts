@@ -4,7 +4,7 @@ import { pushGateway } from '@/features/identity/notifications/push-gateway';
 import { scheduleReminders } from '@/features/journeys/agenda/DepartureReminders';
 import { keepAgenda, keepHistory } from '@/features/journeys/agenda/OfflineOrdersRunner';
 import { restoreSession } from '@/lib/account/lifecycle';
-import { reportCrash } from '@/lib/crash-reports';
+import { reportCrash } from '@/lib/account/crash-reports';
 import { useLanguageChoice } from '@/lib/i18n/language';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { useSession } from '@/lib/session/store';

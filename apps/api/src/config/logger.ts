@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
-import { Unavailable } from '../unavailable';
+import { Unavailable } from '../lib/unavailable';
 
 const HIDDEN = '[hidden]';
 const SECRET_FIELD = /phone|mobile|token|code$|password|secret|authorization|cookie|idnumber/i;

@@ -1,6 +1,6 @@
-import { id, instant, type Page } from '@intercity/core/contract/fields';
+import { id, instant, type Page } from '@intercity/core/contract/common/fields';
 import { z } from 'zod';
-import { invalidField } from '../refusal';
+import { invalidField } from '../lib/refusal';
 
 export interface PageRequest {
   limit: number;

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { Busy } from '../turns';
+import { Busy } from '../lib/turns';
 import { DatabaseUnavailable } from './sql';
 
 // Connection faults, a transaction left idle, refused passwords, a missing database, exhausted resources and shutdowns.

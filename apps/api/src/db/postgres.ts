@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { warnSparingly } from '../config/logger';
-import { Busy, turnsAt } from '../turns';
+import { Busy, turnsAt } from '../lib/turns';
 import { LockIsTaken, rethrow } from './postgres-errors';
 import { watchForSilence } from './silence-watch';
 import { COLUMN_PARSERS, DatabaseUnavailable, type Database, type Sql } from './sql';

@@ -1,4 +1,4 @@
-import { Unavailable } from '../unavailable';
+import { Unavailable } from '../lib/unavailable';
 
 /**
  * Rows come back with camelCase names (`fare_mru` is `fareMRU`), times as ISO strings, amounts as decimal strings and

@@ -6,7 +6,7 @@ import { itineraryProblem } from '@intercity/core/rules/transport/itinerary';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
-import { transact } from '../context';
+import { transact } from '../kernel/context';
 import { SELECT_TRIPS } from '../modules/transport/trips/trips.service';
 import { demoCarriers } from './carriers';
 

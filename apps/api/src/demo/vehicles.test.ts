@@ -3,7 +3,7 @@ import type { Vehicle } from '@intercity/core/contract/rental/vehicles';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
-import { transact } from '../context';
+import { transact } from '../kernel/context';
 import { SELECT_VEHICLES } from '../modules/rental/fleet/fleet.service';
 import { demoPhotos } from './pictures/sample-photos';
 import { demoVehicles } from './vehicles';

@@ -8,7 +8,7 @@ import { DOCS_DIR, manualBlock } from '../../testing/manual';
 import { hasPrograms } from '../../testing/programs';
 import { bookSeats, publishTrip } from '../../testing/purchases';
 import { paymentNow, payWith, startRealWalletApi } from '../../testing/real-wallets';
-import { metricsApp } from './metrics-app';
+import { metricsApp } from '../server/metrics-app';
 
 const { api } = await startRealWalletApi();
 const listener = await listenOnLoopback(metricsApp(api.context));

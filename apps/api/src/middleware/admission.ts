@@ -1,9 +1,9 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { hasLevelFor, mayCall } from '@intercity/core/rules/identity/access';
-import type { Context } from '../context';
+import type { Context } from '../kernel/context';
 import { callerOfSession, readAccessToken } from '../modules/identity';
-import { Refusal } from '../refusal';
-import type { Caller } from '../modules/route';
+import { Refusal } from '../lib/refusal';
+import type { Caller } from '../kernel/route';
 
 /** Decides who is calling, and refuses those whom the call does not admit. */
 export async function admit(

@@ -1,9 +1,9 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { startTestApi } from '../../testing/test-api';
-import { createApp } from '../app';
+import { createApp } from '../server/app';
 import { commonSettings, readSettings } from '../config/settings';
-import { listen } from '../listener';
-import { serverOptions } from '../server';
+import { listen } from '../server/listener';
+import { serverOptions } from '../server/server';
 
 const api = await startTestApi();
 const FINGERPRINT = Array(32).fill('AB').join(':');

@@ -1,13 +1,13 @@
-import { check } from '@intercity/core/contract/field-problems';
+import { check } from '@intercity/core/contract/common/field-problems';
 import express, { type RequestHandler } from 'express';
 import { z } from 'zod';
-import type { Context } from '../context';
+import type { Context } from '../kernel/context';
 import { admit } from './admission';
 import { answer } from './answer';
 import { handleOnce } from './idempotency';
 import type { RateLimits } from './rate-limits';
-import { Refusal } from '../refusal';
-import type { Route } from '../modules/route';
+import { Refusal } from '../lib/refusal';
+import type { Route } from '../kernel/route';
 import { withUpload } from './upload';
 
 const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });

@@ -3,8 +3,8 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { logFailure } from '../config/logger';
-import { Refusal } from '../refusal';
-import { Unavailable } from '../unavailable';
+import { Refusal } from '../lib/refusal';
+import { Unavailable } from '../lib/unavailable';
 import { REQUEST_ID_HEADER, routeOf } from './request-record';
 
 // Express and its body parser give a status to what they cannot read.

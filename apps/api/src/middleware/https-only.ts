@@ -1,6 +1,6 @@
 import { getHealth, getLiveness } from '@intercity/core/contract/system';
 import type { RequestHandler } from 'express';
-import { Refusal } from '../refusal';
+import { Refusal } from '../lib/refusal';
 
 // A supervisor asks the process itself, not through the proxy.
 const HEALTH_CHECKS = new Set<string>([getHealth.path, getLiveness.path]);

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../context';
-import type { Module } from '../modules/module';
-import { pruning } from '../pruning';
+import type { Scope, Tx } from '../kernel/context';
+import type { Module } from '../kernel/module';
+import { pruning } from '../kernel/pruning';
 
 /** Stands for the user of a call that takes no token. */
 export const NOBODY = '00000000-0000-0000-0000-000000000000';

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
-import type { Context } from '../context';
+import type { Context } from '../kernel/context';
 import { holdLastCommit, type HeldCommit } from '../db/held-commit';
 import { DatabaseUnavailable, type Sql } from '../db/sql';
-import type { Caller, Route } from '../modules/route';
-import { Refusal } from '../refusal';
-import { turnsAt } from '../turns';
+import type { Caller, Route } from '../kernel/route';
+import { Refusal } from '../lib/refusal';
+import { turnsAt } from '../lib/turns';
 import { findFirstResult, NOBODY, recordFirstResult, type FirstResult, type OwnedKey } from './idempotency-keys';
 
 export interface Write {

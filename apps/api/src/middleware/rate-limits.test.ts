@@ -2,8 +2,8 @@ import { getMe, signOut, updateMe } from '@intercity/core/contract/identity/acco
 import { expect, it, onTestFinished } from 'vitest';
 import { clientOf } from '../../testing/client';
 import { startTestApi } from '../../testing/test-api';
-import { createApp } from '../app';
-import { listen } from '../listener';
+import { createApp } from '../server/app';
+import { listen } from '../server/listener';
 import { RATE_LIMITS } from './rate-limits';
 
 const api = await startTestApi(() => ({ rateLimits: true }));

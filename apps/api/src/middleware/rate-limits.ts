@@ -1,5 +1,5 @@
 import { requestCode } from '@intercity/core/contract/identity/accounts';
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { Request } from 'express';
 import {
   RateLimiterMemory,
@@ -7,8 +7,8 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
-import type { Context } from '../context';
-import { Refusal } from '../refusal';
+import type { Context } from '../kernel/context';
+import { Refusal } from '../lib/refusal';
 
 /** A whole town can share one address of its mobile network, so a caller with a token is counted alone. */
 export const RATE_LIMITS = {

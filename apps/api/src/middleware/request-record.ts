@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
-import type { Context } from '../context';
+import type { Context } from '../kernel/context';
 
 export const REQUEST_ID_HEADER = 'X-Request-Id';
 // As nginx has it.

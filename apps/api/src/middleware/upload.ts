@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { invalidField, Refusal } from '../refusal';
-import { turnsAt } from '../turns';
+import { invalidField, Refusal } from '../lib/refusal';
+import { turnsAt } from '../lib/turns';
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 10_000 };

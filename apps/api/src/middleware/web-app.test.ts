@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import express from 'express';
 import { afterAll, expect, it } from 'vitest';
-import { listen } from '../listener';
+import { listen } from '../server/listener';
 import { pageHeaders } from './browser-policy';
 import { webApp } from './web-app';
 

@@ -4,7 +4,7 @@ import { rentalModules } from './rental';
 import { salesModules } from './sales';
 import { supportModules } from './support';
 import { transportModules } from './transport';
-import type { Module } from './module';
+import type { Module } from '../kernel/module';
 
 export const AREA_MODULES: readonly Module[] = [
   ...identityModules,

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { createLogger } from '../config/logger';
 import { databaseUrl, readSettings, StartupError } from '../config/settings';
-import type { Tx } from '../context';
+import type { Tx } from '../kernel/context';
 import { claimMode, migrateAs } from '../db/installation';
 import { startJobQueue } from '../db/job-queue';
 import { isMigrated } from '../db/migrate';

@@ -1,4 +1,4 @@
-import { check, type FieldProblem } from '@intercity/core/contract/field-problems';
+import { check, type FieldProblem } from '@intercity/core/contract/common/field-problems';
 import type { z } from 'zod';
 import { StartupError } from '../config/settings';
 

@@ -1,4 +1,4 @@
-import { choiceInput } from '@intercity/core/contract/fields';
+import { choiceInput } from '@intercity/core/contract/common/fields';
 import { companyDetails, officeInput } from '@intercity/core/contract/identity/company';
 import type { Office } from '@intercity/core/contract/identity/organizations';
 import { foldSpelling } from '@intercity/core/rules/text';

@@ -1,4 +1,4 @@
-import { amountInput, lineInput } from '@intercity/core/contract/fields';
+import { amountInput, lineInput } from '@intercity/core/contract/common/fields';
 import { compareAmounts, subtractAmount } from '@intercity/core/rules/money';
 import { z } from 'zod';
 import { StartupError } from '../config/settings';

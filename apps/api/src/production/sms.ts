@@ -1,4 +1,4 @@
-import { dayInput, reject, wholeNumberInput } from '@intercity/core/contract/fields';
+import { dayInput, reject, wholeNumberInput } from '@intercity/core/contract/common/fields';
 import { isCountry } from '@intercity/core/rules/phone';
 import { dayOf } from '@intercity/core/rules/time';
 import { z } from 'zod';

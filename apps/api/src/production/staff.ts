@@ -1,5 +1,5 @@
 import { nameInput } from '@intercity/core/contract/identity/accounts';
-import { phoneInput } from '@intercity/core/contract/fields';
+import { phoneInput } from '@intercity/core/contract/common/fields';
 import { levelInput } from '@intercity/core/contract/identity/staff';
 import { z } from 'zod';
 import { StartupError } from '../config/settings';

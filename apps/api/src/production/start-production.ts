@@ -11,7 +11,7 @@ import { photoFolder } from '../gateways/files/folder';
 import { kannelGateway, kannelSettings } from '../gateways/sms/kannel';
 import { configuredWallets, walletSettings } from '../gateways/wallets/configured-wallets';
 import { smsCodes } from '../modules/identity';
-import { serverOptions, startServer, type RunningServer } from '../server';
+import { serverOptions, startServer, type RunningServer } from '../server/server';
 import { requireProductionDatabase } from './database';
 
 const key = z

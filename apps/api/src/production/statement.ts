@@ -1,4 +1,4 @@
-import { dayInput } from '@intercity/core/contract/fields';
+import { dayInput } from '@intercity/core/contract/common/fields';
 import { compareAmounts, subtractAmount, sumAmounts, type Amount } from '@intercity/core/rules/money';
 import { instantAt, plusDays } from '@intercity/core/rules/time';
 import { z } from 'zod';

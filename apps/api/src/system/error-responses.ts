@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { errorEnvelope, ERRORS, type ErrorCode } from '@intercity/core/contract/errors';
 import type { ZodOpenApiResponsesObject } from 'zod-openapi';
 import handlerErrors from './call-errors.json';

@@ -1,8 +1,8 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { version } from '../../../../package.json';
-import type { Module } from '../modules/module';
+import type { Module } from '../kernel/module';
 import { errorResponsesOf } from './error-responses';
 
 type Description = { openapi: string };

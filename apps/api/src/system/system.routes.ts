@@ -1,7 +1,7 @@
 import { getHealth, getLiveness, getOpenApi, listCities } from '@intercity/core/contract/system';
 import { findTowns } from '@intercity/core/rules/towns';
-import { route } from '../modules/route';
-import type { Module } from '../modules/module';
+import { route } from '../kernel/route';
+import type { Module } from '../kernel/module';
 import { describeApi } from './openapi';
 
 export const systemModule: Module = {

@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { RawRequest } from './calls';
 import { fieldsOf, withValue, type Schema } from './fields';
 

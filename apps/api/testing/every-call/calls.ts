@@ -1,7 +1,7 @@
-import type { Call, Role } from '@intercity/core/contract/call';
+import type { Call, Role } from '@intercity/core/contract/common/call';
 import { errorEnvelope } from '@intercity/core/contract/errors';
 import * as undici from 'undici';
-import { MODULES } from '../../src/server';
+import { MODULES } from '../../src/server/server';
 import type { Example, LooseRequest } from './example';
 import type { Persona } from './scene';
 import { WRITTEN_EXAMPLES } from './examples/all';

@@ -1,4 +1,4 @@
-import type { Call, RequestOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf } from '@intercity/core/contract/common/call';
 import type { ErrorCode } from '@intercity/core/contract/errors';
 import type { Persona, Scene } from './scene';
 

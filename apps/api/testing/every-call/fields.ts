@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { z } from 'zod';
 
 export type Schema = z.core.JSONSchema.JSONSchema;

@@ -12,7 +12,7 @@ import type { Database } from '../../src/db/sql';
 import { photoFolder } from '../../src/gateways/files/folder';
 import { configuredWallets, walletSettings } from '../../src/gateways/wallets/configured-wallets';
 import { smsCodes } from '../../src/modules/identity';
-import { startServer, type RunningServer } from '../../src/server';
+import { startServer, type RunningServer } from '../../src/server/server';
 import { startBankilySimulator, type BankilySimulator } from '../bankily-simulator';
 import { startTagPaySimulator, type TagPaySimulator } from '../tagpay-simulator';
 import { RELEASE_FOLDER, restoreDump } from './release';

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { Point } from '@intercity/core/rules/geo';
 import { LANDMARKS, nearestLandmark, STREETS, type LandmarkKind } from '@intercity/core/rules/landmarks';
 import { NOUAKCHOTT_DISTRICTS, TOWNS } from '@intercity/core/rules/towns';

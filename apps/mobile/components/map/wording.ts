@@ -1,6 +1,6 @@
 import type { Point } from '@intercity/core/rules/geo';
 import { nearestLandmark } from '@intercity/core/rules/landmarks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 
 const STEP_METRES = 50;

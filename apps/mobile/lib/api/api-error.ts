@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@intercity/core/contract/errors';
-import type { FieldIssue } from '@intercity/core/contract/field-problems';
+import type { FieldIssue } from '@intercity/core/contract/common/field-problems';
 
 /** The server's codes, and `network` when no answer came. */
 export type FailureCode = ErrorCode | 'network';

@@ -1,9 +1,9 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import { focusManager, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Keep } from '../kept/kept-calls';
-import { useConnection } from '../online';
+import { useConnection } from './online';
 import { ApiError } from './api-error';
 import type { Parts } from './transport';
 

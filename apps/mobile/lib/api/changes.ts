@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Query } from '@tanstack/react-query';
 import { lastServerTime } from '../clock';

@@ -1,7 +1,7 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { updateMe } from '@intercity/core/contract/identity/accounts';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
-import { checkConnection, markOnline } from '../online';
+import { checkConnection, markOnline } from './online';
 import { refreshTokens } from './refresh';
 import { askToSignIn, isSignedIn } from '../session/sign-in-request';
 import { useSession } from '../session/store';

@@ -1,4 +1,4 @@
-import type { FieldIssue } from '@intercity/core/contract/field-problems';
+import type { FieldIssue } from '@intercity/core/contract/common/field-problems';
 import type { Translate } from '../i18n/language';
 import { ApiError } from './api-error';
 

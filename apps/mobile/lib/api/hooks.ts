@@ -1,5 +1,5 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import {
   keepPreviousData,
   noop,

@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import type { ErrorCode } from '@intercity/core/contract/errors';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';

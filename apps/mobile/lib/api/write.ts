@@ -1,4 +1,4 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { useSession } from '../session/store';
 import { uuid } from '../uuid';
 import { ApiError } from './api-error';

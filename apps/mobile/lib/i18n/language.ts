@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 import * as z from 'zod';

@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { listNotifications } from '@intercity/core/contract/identity/notifications';
 import { getAgenda, getJourney, listOrders } from '@intercity/core/contract/journeys/journeys';
 import { getRental } from '@intercity/core/contract/rental/rentals';

@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { mayCall } from '@intercity/core/rules/identity/access';
 import { useUser } from './user';
 

@@ -1,5 +1,5 @@
 import type { alerts as english } from '../en/alerts';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const alerts: Arabic<typeof english> = {
   off: 'الإشعارات متوقفة في هذا الهاتف',

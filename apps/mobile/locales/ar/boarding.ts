@@ -1,5 +1,5 @@
 import type { boarding as english } from '../en/boarding';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const boarding: Arabic<typeof english> = {
   manifest: {

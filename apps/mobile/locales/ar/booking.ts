@@ -1,5 +1,5 @@
 import type { booking as english } from '../en/booking';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const booking: Arabic<typeof english> = {
   pickSeat: 'اختر مقعدك',

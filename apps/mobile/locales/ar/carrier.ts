@@ -1,5 +1,5 @@
 import type { carrier as english } from '../en/carrier';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const carrier: Arabic<typeof english> = {
   status: {

@@ -1,5 +1,5 @@
 import type { checkout as english } from '../en/checkout';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const checkout: Arabic<typeof english> = {
   title: 'الدفع',

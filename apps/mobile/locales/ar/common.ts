@@ -1,6 +1,6 @@
 import { commonWords } from '@intercity/core/words/ar/common';
 import type { common as english } from '../en/common';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const common: Arabic<typeof english> = {
   ...commonWords,

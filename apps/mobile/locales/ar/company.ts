@@ -1,5 +1,5 @@
 import type { company as english } from '../en/company';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const company: Arabic<typeof english> = {
   levels: {

@@ -1,5 +1,5 @@
 import type { counter as english } from '../en/counter';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const counter: Arabic<typeof english> = {
   title: 'البيع في الشباك',

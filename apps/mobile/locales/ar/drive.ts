@@ -1,5 +1,5 @@
 import type { drive as english } from '../en/drive';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const drive: Arabic<typeof english> = {
   title: 'وضع القيادة',

@@ -1,5 +1,5 @@
 import type { fleet as english } from '../en/fleet';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const fleet: Arabic<typeof english> = {
   title: 'الأسطول',

@@ -1,5 +1,5 @@
 import type { home as english } from '../en/home';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const home: Arabic<typeof english> = {
   greeting: 'مرحبًا',

@@ -1,5 +1,5 @@
 import type { journey as english } from '../en/journey';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const journey: Arabic<typeof english> = {
   title: 'مسار سفرك',

@@ -1,5 +1,5 @@
 import type { map as english } from '../en/map';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const map: Arabic<typeof english> = {
   zoomIn: 'تكبير',

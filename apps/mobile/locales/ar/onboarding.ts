@@ -1,5 +1,5 @@
 import type { onboarding as english } from '../en/onboarding';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const onboarding: Arabic<typeof english> = {
   tagline: 'مقاعد وسيارات في كل موريتانيا',

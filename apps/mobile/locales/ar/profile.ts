@@ -1,5 +1,5 @@
 import type { profile as english } from '../en/profile';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const profile: Arabic<typeof english> = {
   language: 'اللغة',

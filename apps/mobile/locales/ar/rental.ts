@@ -1,5 +1,5 @@
 import type { rental as english } from '../en/rental';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const rental: Arabic<typeof english> = {
   type: { car: 'سيارة', '4x4': 'دفع رباعي', van: 'حافلة صغيرة', bus: 'حافلة' },

@@ -1,6 +1,6 @@
 import { tripWords } from '@intercity/core/words/ar/trips';
 import type { search as english } from '../en/search';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const search: Arabic<typeof english> = {
   ...tripWords,

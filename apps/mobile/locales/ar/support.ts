@@ -1,5 +1,5 @@
 import type { support as english } from '../en/support';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const support: Arabic<typeof english> = {
   hours: 'يردّ فريقنا طوال أيام الأسبوع السبعة.',

@@ -1,5 +1,5 @@
 import type { ticket as english } from '../en/ticket';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const ticket: Arabic<typeof english> = {
   title: 'تذكرتك',

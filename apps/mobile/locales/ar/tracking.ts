@@ -1,5 +1,5 @@
 import type { tracking as english } from '../en/tracking';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const tracking: Arabic<typeof english> = {
   title: 'التتبع المباشر',

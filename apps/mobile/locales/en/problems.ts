@@ -1,4 +1,4 @@
-import type { FieldProblem } from '@intercity/core/contract/field-problems';
+import type { FieldProblem } from '@intercity/core/contract/common/field-problems';
 
 export const problems: Record<FieldProblem, string> = {
   required: 'This is required.',

@@ -1,5 +1,5 @@
 import type { alerts as english } from '../en/alerts';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const alerts: French<typeof english> = {
   off: 'Les notifications sont désactivées sur ce téléphone',

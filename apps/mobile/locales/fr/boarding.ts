@@ -1,5 +1,5 @@
 import type { boarding as english } from '../en/boarding';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const boarding: French<typeof english> = {
   manifest: {

@@ -1,5 +1,5 @@
 import type { booking as english } from '../en/booking';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const booking: French<typeof english> = {
   pickSeat: 'Choisissez votre place',

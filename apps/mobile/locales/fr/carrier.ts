@@ -1,5 +1,5 @@
 import type { carrier as english } from '../en/carrier';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const carrier: French<typeof english> = {
   status: {

@@ -1,5 +1,5 @@
 import type { checkout as english } from '../en/checkout';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const checkout: French<typeof english> = {
   title: 'Paiement',

@@ -1,6 +1,6 @@
 import { commonWords } from '@intercity/core/words/fr/common';
 import type { common as english } from '../en/common';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const common: French<typeof english> = {
   ...commonWords,

@@ -1,5 +1,5 @@
 import type { company as english } from '../en/company';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const company: French<typeof english> = {
   levels: {

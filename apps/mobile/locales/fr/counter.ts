@@ -1,5 +1,5 @@
 import type { counter as english } from '../en/counter';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const counter: French<typeof english> = {
   title: 'Vente au guichet',

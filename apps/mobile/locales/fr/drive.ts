@@ -1,5 +1,5 @@
 import type { drive as english } from '../en/drive';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const drive: French<typeof english> = {
   title: 'Mode conduite',

@@ -1,5 +1,5 @@
 import type { fleet as english } from '../en/fleet';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const fleet: French<typeof english> = {
   title: 'Flotte',

@@ -1,5 +1,5 @@
 import type { home as english } from '../en/home';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const home: French<typeof english> = {
   greeting: 'Bonjour',

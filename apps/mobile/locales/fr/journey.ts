@@ -1,5 +1,5 @@
 import type { journey as english } from '../en/journey';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const journey: French<typeof english> = {
   title: 'Votre voyage',

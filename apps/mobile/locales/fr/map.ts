@@ -1,5 +1,5 @@
 import type { map as english } from '../en/map';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const map: French<typeof english> = {
   zoomIn: 'Zoomer',

@@ -1,5 +1,5 @@
 import type { onboarding as english } from '../en/onboarding';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const onboarding: French<typeof english> = {
   tagline: 'Places et véhicules, dans toute la Mauritanie',

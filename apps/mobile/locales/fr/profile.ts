@@ -1,5 +1,5 @@
 import type { profile as english } from '../en/profile';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const profile: French<typeof english> = {
   language: 'Langue',

@@ -1,5 +1,5 @@
 import type { rental as english } from '../en/rental';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const rental: French<typeof english> = {
   type: { car: 'Voiture', '4x4': '4x4', van: 'Minibus', bus: 'Bus' },

@@ -1,6 +1,6 @@
 import { tripWords } from '@intercity/core/words/fr/trips';
 import type { search as english } from '../en/search';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const search: French<typeof english> = {
   ...tripWords,

@@ -1,5 +1,5 @@
 import type { support as english } from '../en/support';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const support: French<typeof english> = {
   hours: 'Notre équipe répond sept jours sur sept.',

@@ -1,5 +1,5 @@
 import type { ticket as english } from '../en/ticket';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const ticket: French<typeof english> = {
   title: 'Votre billet',

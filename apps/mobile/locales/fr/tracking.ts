@@ -1,5 +1,5 @@
 import type { tracking as english } from '../en/tracking';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const tracking: French<typeof english> = {
   title: 'Suivi en direct',

@@ -5,7 +5,7 @@ import { IsSectionStart, ListPane, PANES, useIsDesk, type DeskSection } from '@/
 import { Empty } from '@/components/Empty';
 import { colors } from '@/components/tokens';
 import { useT } from '@/lib/i18n/language';
-import { PlainStack } from '../PlainStack';
+import { PlainStack } from '@/components/PlainStack';
 import { SideNavigation } from './SideNavigation';
 
 /** A screen that several sections open, or that none names, stays in the one that it was reached from. */

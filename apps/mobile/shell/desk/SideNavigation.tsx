@@ -10,7 +10,7 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 

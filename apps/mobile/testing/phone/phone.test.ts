@@ -4,7 +4,7 @@ import '@/index';
 import { signOut } from '@/lib/account/lifecycle';
 import { queryClient } from '@/lib/api/cache';
 import { setLanguage } from '@/lib/i18n/language';
-import { markOnline } from '@/lib/online';
+import { markOnline } from '@/lib/api/online';
 import { resetSystem } from '../system';
 import './account';
 import './alerts';

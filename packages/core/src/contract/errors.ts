@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { salesErrors } from './sales';
 import { transportErrors } from './transport';
-import { commonErrors } from './common-errors';
+import { commonErrors } from './common/errors';
 import { identityErrors } from './identity';
 import { rentalErrors } from './rental';
 import { supportErrors } from './support';

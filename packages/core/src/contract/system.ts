@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall, ROLES } from './call';
-import { done, instant, pageOf } from './fields';
+import { defineCall, ROLES } from './common/call';
+import { done, instant, pageOf } from './common/fields';
 import { staffLevel } from './identity/organizations';
 
 /** Every answer carries the server's time in this header, so that countdowns follow its clock. */

@@ -1,11 +1,11 @@
-import type { Language } from '../contract/fields';
+import type { Language } from '../contract/common/fields';
 import { addressIn, companyName, placeName, type Named, type WithOffices } from '../rules/identity';
 import { wholeOuguiya, type Amount } from '../rules/money';
 import { isolate } from '../rules/text';
 import { dayOf, daysApart, instantAt, MINUTES_PER_HOUR, timeOf, type Instant } from '../rules/time';
 import { townById } from '../rules/towns';
 import type { commonWords } from './en/common';
-import type { KeyOf } from './types';
+import type { KeyOf } from './en/types';
 
 const NBSP = '\u00a0';
 const MARKS = {

@@ -1,4 +1,4 @@
-import type { Language } from '../contract/fields';
+import type { Language } from '../contract/common/fields';
 
 export const LANGUAGES = ['ar', 'fr', 'en'] as const;
 /** Each in its own script, so that its readers find it whatever the present language. */

@@ -1,4 +1,4 @@
-import type { Language } from '../contract/fields';
+import type { Language } from '../contract/common/fields';
 import { commonWords as arCommon } from './ar/common';
 import { tripWords as arTrips } from './ar/trips';
 import { commonWords as enCommon } from './en/common';

@@ -4,7 +4,7 @@ import { FEATURES, hasFeature, type Feature } from '../rules/transport/offers';
 import type { commonWords } from './en/common';
 import type { tripWords } from './en/trips';
 import type { CommonFormat } from './formats';
-import type { KeyOf } from './types';
+import type { KeyOf } from './en/types';
 
 export const FEW_SEATS = 5;
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
-import { Unavailable } from '../../unavailable';
+import { Unavailable } from '../../lib/unavailable';
 import type { FileStore } from './file-store';
 
 const TIMEOUT_MS = 10_000;

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { FailureReason, WalletOffer } from '@intercity/core/contract/sales/payments';
 import type { Amount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';

@@ -1,6 +1,5 @@
 export { lockAccount, lockLiveAccount } from './accounts/account-lock.service';
 export { callerOfSession, endAllSessions } from './accounts/sessions.service';
-export type { SignInCodes } from './accounts/sign-in-attempts.service';
 export { smsCodes } from './accounts/sign-in-codes.service';
 export { readAccessToken } from './accounts/tokens';
 export {

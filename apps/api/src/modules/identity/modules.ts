@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { accountsModule } from './accounts/accounts.routes';
 import { photosModule } from './photos/photos.routes';
 import { notificationsModule } from './notifications/notifications.routes';

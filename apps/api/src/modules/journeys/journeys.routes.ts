@@ -7,9 +7,9 @@ import {
   separateOrder,
 } from '@intercity/core/contract/journeys/journeys';
 import { getOffers, getPartyVehicle, getRepair, listReplacements } from '@intercity/core/contract/journeys/offers';
-import { transact } from '../../context';
-import { route } from '../route';
-import type { Module } from '../module';
+import { transact } from '../../kernel/context';
+import { route } from '../../kernel/route';
+import type { Module } from '../../kernel/module';
 import { readJourney } from './plans/journeys.service';
 import { dropNextLeg, joinJourney, joinJourneys, leaveJourney } from './plans/links.service';
 import { watchNextLegs } from './plans/next-leg-watch.service';

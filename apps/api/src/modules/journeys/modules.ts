@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { journeysModule } from './journeys.routes';
 
 export const journeysModules: readonly Module[] = [journeysModule];

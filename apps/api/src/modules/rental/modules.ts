@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { agencyModule } from './agency/agency.routes';
 import { fleetModule } from './fleet/fleet.routes';
 import { handoverModule } from './handover/handover.routes';

@@ -9,7 +9,7 @@ export { presentCheckout, priceCheckout } from './checkouts/checkouts.service';
 export { holdingsOfOrder } from './ledger/ledger.service';
 export { salesModules } from './modules';
 export type { Inventory } from './orders/inventory';
-export { linkOrder, type JourneyLinker } from './orders/journey-link';
+export { linkOrder } from './orders/journey-link';
 export { dropOrder, endOrder, reopenOrder } from './orders/lifecycle.service';
 export { attendToOrders, lockInventories, lockInventory, lockOrder, lockOwnOrder } from './orders/locks.service';
 export { orderClosed } from './orders/orders.notices';

@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { paymentsModule } from './payments/payments.routes';
 import { walletPagesModule } from './wallet-pages/wallet-pages.routes';
 import { checkoutsModule } from './checkouts/checkouts.routes';

@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { deskModule } from './desk/desk.routes';
 import { threadsModule } from './threads/threads.routes';
 import { deletionModule } from './deletion/deletion.routes';

@@ -1,4 +1,4 @@
-import type { Module } from '../module';
+import type { Module } from '../../kernel/module';
 import { tripsModule } from './trips/trips.routes';
 import { tripSearchModule } from './search/trip-search.routes';
 import { sharedPagesModule } from './shared-pages/shared-pages.routes';

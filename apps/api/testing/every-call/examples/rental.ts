@@ -1,4 +1,4 @@
-import type { Call, RequestOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf } from '@intercity/core/contract/common/call';
 import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/identity/photos';
 import { rentAtCounter } from '@intercity/core/contract/rental/agency';
 import { getHandover, getHandoverPhoto, uploadHandoverPhoto } from '@intercity/core/contract/rental/handover';

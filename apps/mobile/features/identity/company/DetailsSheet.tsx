@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
 import { PhoneField } from '@/components/PhoneField';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import { useEditCompany } from './queries';
 

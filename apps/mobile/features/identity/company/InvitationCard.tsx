@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Inline, Stack } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useAcceptInvitation, useDeclineInvitation } from './queries';
 

@@ -1,4 +1,4 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import { STAFF_LEVELS } from '@intercity/core/rules/identity/access';
 import type { ReactNode } from 'react';
 import { Checkbox } from '@/components/Checkbox';

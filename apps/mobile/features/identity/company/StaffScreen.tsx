@@ -1,4 +1,4 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import type { Invitation, Member } from '@intercity/core/contract/identity/staff';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tokens';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { useInvitations, useStaff } from './queries';

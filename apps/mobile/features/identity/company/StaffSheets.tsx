@@ -1,11 +1,11 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import { inviteStaff, type Invitation, type Member } from '@intercity/core/contract/identity/staff';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PhoneField } from '@/components/PhoneField';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { LevelChoice } from './LevelChoice';
 import { useInvite, useRemoveMember, useSetLevel, useWithdrawInvitation } from './queries';

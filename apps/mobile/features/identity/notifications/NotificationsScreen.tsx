@@ -24,7 +24,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiMutation, useApiPages } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { AlertSettingsNotice } from './AlertSettingsNotice';
 import { linkHref } from './links';

@@ -12,7 +12,7 @@ import notifee, {
   type Notification as SystemNotification,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import { reportCrash } from '@/lib/crash-reports';
+import { reportCrash } from '@/lib/account/crash-reports';
 import { currentLanguage } from '@/lib/i18n/language';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { askInTurn } from '@/lib/permissions';

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Hero } from '@/components/Hero';

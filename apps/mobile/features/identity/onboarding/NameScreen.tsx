@@ -6,7 +6,7 @@ import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
 import { cacheAnswer } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import { signOut } from '@/lib/account/lifecycle';
 import { saveUser } from '@/lib/session/store';

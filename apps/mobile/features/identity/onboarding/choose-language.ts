@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { toast } from '@/components/Toast';
 import { currentLanguage, setLanguage, translator } from '@/lib/i18n/language';
 

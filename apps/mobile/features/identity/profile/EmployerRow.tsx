@@ -2,7 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Row';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { useLeaveCompany } from './queries';

@@ -2,7 +2,7 @@ import { updateMe } from '@intercity/core/contract/identity/accounts';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { useAccountUpdate } from './queries';

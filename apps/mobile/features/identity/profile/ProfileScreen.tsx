@@ -19,7 +19,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { chooseLanguage } from '../onboarding/choose-language';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { signOut } from '@/lib/account/lifecycle';
 import { useUser } from '@/lib/session/user';

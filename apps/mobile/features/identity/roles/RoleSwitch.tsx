@@ -1,4 +1,4 @@
-import type { Role } from '@intercity/core/contract/call';
+import type { Role } from '@intercity/core/contract/common/call';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Segmented } from '@/components/Segmented';

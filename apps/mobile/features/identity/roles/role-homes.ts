@@ -1,5 +1,5 @@
 import type { User } from '@intercity/core/contract/identity/accounts';
-import type { Role } from '@intercity/core/contract/call';
+import type { Role } from '@intercity/core/contract/common/call';
 
 export const AREAS = {
   traveller: '/traveller',

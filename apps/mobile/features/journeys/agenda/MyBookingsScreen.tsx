@@ -18,7 +18,7 @@ import { useAgenda } from '../plans/agenda';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { OrderGroups } from './OrderGroups';
 

@@ -1,4 +1,4 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { listOrders } from '@intercity/core/contract/journeys/journeys';
 import { getPayment, listPayments } from '@intercity/core/contract/sales/payments';
 import { useQuery } from '@tanstack/react-query';

@@ -9,7 +9,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { ORDER_ICONS, orderHref, OrderPill, sellerName, subjectTitle } from '@/features/sales';
 

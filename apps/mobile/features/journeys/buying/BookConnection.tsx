@@ -4,7 +4,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import type { Leg, TripSearch } from '@/features/transport';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useHoldLegs } from '../plans/queries';
 import { ClashWarning } from './ClashWarning';
 import { goOn } from './go-on';

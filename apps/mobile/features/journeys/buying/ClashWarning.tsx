@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import type { Travellers } from '@/features/transport';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUserIfAny } from '@/lib/session/user';
 import { useAgenda } from '../plans/agenda';

@@ -16,7 +16,7 @@ import { retakeSeats, type Travellers } from '@/features/transport';
 import { api } from '@/lib/api/client';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUserIfAny } from '@/lib/session/user';
 

@@ -10,9 +10,9 @@ import { onDemand } from '@/components/on-demand';
 import { Row } from '@/components/Row';
 import { CancelOrder, OrderHeading } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useJourneyOf } from '../plans/agenda';
 import { CANCEL_CALLS } from '../plans/cancel-calls';
 

@@ -15,7 +15,7 @@ import { Text } from '@/components/Text';
 import { gatherCheckout, showCheckout } from '@/features/sales';
 import { useApiPages } from '@/lib/api/hooks';
 import { write } from '@/lib/api/write';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { StayLength } from '../plans/StayLength';
 import { VehicleToAdd } from './VehicleToAdd';

@@ -9,7 +9,7 @@ import { Rating } from '@/components/Rating';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { SHOWN_TERMS, termWords } from '@/features/rental';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 interface Props {

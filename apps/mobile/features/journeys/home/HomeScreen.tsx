@@ -19,7 +19,7 @@ import { VehicleSearchForm } from '@/features/rental';
 import { TripSearchForm } from '@/features/transport';
 import { reloadScreen } from '@/lib/api/cache';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUserIfAny } from '@/lib/session/user';
 import { NeededNow } from './NeededNow';

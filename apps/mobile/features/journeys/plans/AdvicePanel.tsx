@@ -15,7 +15,7 @@ import { Text } from '@/components/Text';
 import { CancelOrder, subjectTitle } from '@/features/sales';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { markAdviceRead } from './read-advice';
 import { searchInPlaceOf } from './rebooking';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { onDemand } from '@/components/on-demand';
 import { Row } from '@/components/Row';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useAgenda } from './agenda';
 
 const ArrangeSheet = onDemand(async () => (await import('./ArrangeSheet')).ArrangeSheet);

@@ -6,7 +6,7 @@ import { Divider, Stack } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { OrderHeading, subjectTitle } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useJoinOrders, useSeparateOrder } from './queries';
 

@@ -15,9 +15,9 @@ import { subjectTitle } from '@/features/sales';
 import { announce } from '@/lib/api/changes';
 import { write } from '@/lib/api/write';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { CANCEL_CALLS } from './cancel-calls';
 
 interface Refund {

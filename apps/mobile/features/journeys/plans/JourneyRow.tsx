@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { journeyHref } from './hrefs';
 import { journeySummary, journeyTitle } from './wording';

@@ -17,7 +17,7 @@ import { PayOrder } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { AdvicePanel, Replacements } from './AdvicePanel';
 import { CancelTheRest } from './CancelTheRest';

@@ -2,7 +2,7 @@ import type { Rental } from '@intercity/core/contract/rental/rentals';
 import { useEffect, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { sellerName, subjectTitle } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { markAdviceRead } from './read-advice';
 

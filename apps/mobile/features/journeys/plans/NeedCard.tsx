@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { tones } from '@/components/tokens';
 import { goToCheckout, PayButton, useSentPayment, withSentPayment } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { needContent } from './need-content';
 

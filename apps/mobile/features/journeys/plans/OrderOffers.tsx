@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/Section';
 import { usePlan } from '@/features/sales';
 import { useApiQuery } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { TripChoices } from './TripChoices';
 import { VehicleChoices } from './VehicleChoices';
 

@@ -20,7 +20,7 @@ import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import type { TripSearch } from '@/features/transport';
 import { useApiQuery } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const LARGE_PARTY = 4;

@@ -16,9 +16,9 @@ import { Text } from '@/components/Text';
 import { checkoutHref, subjectTitle } from '@/features/sales';
 import { legOf, openResults } from '@/features/transport';
 import { serverNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useHoldLegs, useRepair } from './queries';
 import { searchInPlaceOf } from './rebooking';
 

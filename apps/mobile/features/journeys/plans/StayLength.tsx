@@ -2,7 +2,7 @@ import { rentalDays, type Period } from '@intercity/core/rules/rental/rental';
 import type { ReactNode } from 'react';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 interface Props<Choice> {

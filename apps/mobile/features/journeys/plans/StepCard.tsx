@@ -19,7 +19,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { orderHref, OrderPill, sellerName, subjectTitle } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { nextLegHref } from './hrefs';
 import { useForgetNextLeg } from './queries';

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, tones, type Tone } from '@/components/tokens';
 import { ORDER_ICONS } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { NextLegCard, StepCard } from './StepCard';
 

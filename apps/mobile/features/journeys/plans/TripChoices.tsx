@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { openResults, openSeats, type Flow } from '@/features/transport';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 interface Props {

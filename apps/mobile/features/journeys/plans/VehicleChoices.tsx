@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { space } from '@/components/tokens';
 import { openVehicles } from '@/features/rental';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { StayLength } from './StayLength';
 

@@ -16,7 +16,7 @@ import { journeyHref, nextLegHref } from './hrefs';
 import { adviceTitle } from './wording';
 import { orderHref, orderPeriod, subjectTitle, trackingHref } from '@/features/sales';
 import { departurePlace, sayDelay } from '@/features/transport';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 interface Content {

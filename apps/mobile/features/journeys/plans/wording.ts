@@ -4,7 +4,7 @@ import { expectedStart, journeyTowns, stepsOf } from '@intercity/core/rules/jour
 import type { Advice } from '@intercity/core/rules/journeys/journey-advice';
 import { dayOf } from '@intercity/core/rules/time';
 import { subjectTitle } from '@/features/sales';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 /** "Nouakchott ⇄ Atar" for a journey that comes back the way it went, or else each town in turn. */

@@ -16,7 +16,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { CallRow, PriceLines, StaffHistory } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { HandoverRecord } from '../handover/HandoverRecord';
 import { ExtendAction, PaidExtensions } from '../rentals/Extensions';

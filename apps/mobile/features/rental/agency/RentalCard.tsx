@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Inline, Stack } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { shortPeriod } from '../period/period';
 import { RentalState } from './RentalState';

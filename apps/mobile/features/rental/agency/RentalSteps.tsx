@@ -8,7 +8,7 @@ import { Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { CancelOrder } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { DriverSheet } from './DriverSheet';

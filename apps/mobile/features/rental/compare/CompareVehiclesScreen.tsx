@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SideBySide } from '@/components/SideBySide';
 import { Text } from '@/components/Text';
 import { radius } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { shortPeriod } from '../period/period';

@@ -6,7 +6,7 @@ import { lengthPercent } from '@intercity/core/rules/rental/price';
 import { rentalDays } from '@intercity/core/rules/rental/rental';
 import type { ComponentProps } from 'react';
 import { CellText, type SideBySideRow } from '@/components/SideBySide';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 import { kilometres, SHOWN_TERMS, termWords, type ShownTerm } from '../terms/term-words';
 import { priceOf, type Choice, type Wish } from '../vehicle/choice';

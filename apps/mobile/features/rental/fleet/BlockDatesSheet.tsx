@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { DayField } from '@/components/DayField';
 import { hasCode } from '@/lib/api/api-error';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { blockPeriod } from './block-words';
 import { useBlockDates } from './queries';

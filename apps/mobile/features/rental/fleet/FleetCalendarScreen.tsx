@@ -30,7 +30,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/components/tokens';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { blockPeriod } from './block-words';
 import { useFleetCalendar } from './queries';

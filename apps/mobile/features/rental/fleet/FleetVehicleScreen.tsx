@@ -16,7 +16,7 @@ import { Section } from '@/components/Section';
 import { radius } from '@/components/tokens';
 import { StaffHistory } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useMay } from '@/lib/session/may';
 import { unitPrice } from '../terms/term-words';

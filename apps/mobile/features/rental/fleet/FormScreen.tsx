@@ -7,7 +7,7 @@ import { FieldNote } from '@/components/FieldNote';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { QueryView, type Loadable } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import type { CheckedForm } from '@/lib/form';
+import type { CheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 
 interface Props<Values extends FieldValues> {

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { toast } from '@/components/Toast';
 import { Toggle } from '@/components/Toggle';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import { FormScreen, LoadingForm } from './FormScreen';
 import { useEditUsualTerms, useUsualTerms } from './queries';

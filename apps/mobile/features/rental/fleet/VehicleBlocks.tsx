@@ -15,7 +15,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useMay } from '@/lib/session/may';
 import { blockPeriod } from './block-words';

@@ -7,7 +7,7 @@ import { PagedList } from '@/components/PagedList';
 import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useFleet } from './queries';
 import { VehicleLine } from './VehicleLine';

@@ -19,7 +19,7 @@ import { toast } from '@/components/Toast';
 import { Toggle } from '@/components/Toggle';
 import { TownField } from '@/components/TownField';
 import { PhotoPicker } from '@/features/identity';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import type { TextKey } from '@/locales/translator';
 import { ChoiceField } from './ChoiceField';

@@ -8,7 +8,7 @@ import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { radius } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { unitPrice } from '../terms/term-words';
 

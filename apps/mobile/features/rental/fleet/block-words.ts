@@ -1,6 +1,6 @@
 import type { Period } from '@intercity/core/rules/rental/rental';
 import { plusMinutes, timeOf } from '@intercity/core/rules/time';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 /** Whole days need no times, and the last of them is included. */

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { KeyValue } from '@/components/KeyValue';
 import { Divider, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { kilometres, unitPrice } from '../terms/term-words';
 

@@ -7,7 +7,7 @@ import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { kilometres } from '../terms/term-words';
 import { eighths, Extras } from './Extras';

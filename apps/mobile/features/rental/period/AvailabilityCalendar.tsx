@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { firstUsableStart } from './period';
 

@@ -1,4 +1,4 @@
-import { instantInput } from '@intercity/core/contract/fields';
+import { instantInput } from '@intercity/core/contract/common/fields';
 import { returnOn } from '@intercity/core/rules/rental/calendar';
 import { earliestRentalStart, type Period } from '@intercity/core/rules/rental/rental';
 import {
@@ -15,7 +15,7 @@ import {
 import { create } from 'zustand';
 import { changePlan, usePlan } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 
 const USUAL_START = '09:00';
 const USUAL_SAME_DAY_END = '18:00';

@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/Toast';
 import { checkoutHref, PointsToggle, PriceLines } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { InstantFields } from '../period/PeriodFields';

@@ -9,9 +9,9 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { CancelOrder, MoneyNotice, PriceLines, ReceiptRow } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { ExtendSheet } from './ExtendSheet';
 
 export function ExtendAction({ rental }: { rental: Rental }): ReactNode {

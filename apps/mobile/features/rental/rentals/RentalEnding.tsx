@@ -2,7 +2,7 @@ import type { Rental } from '@intercity/core/contract/rental/rentals';
 import { sumAmounts } from '@intercity/core/rules/money';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 /** How a rental ended and what became of its money, in the same figures for both sides. */

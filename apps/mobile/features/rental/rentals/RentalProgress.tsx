@@ -11,7 +11,7 @@ import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius } from '@/components/tokens';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { unitPrice } from '../terms/term-words';
 import { RentalEnding } from './RentalEnding';

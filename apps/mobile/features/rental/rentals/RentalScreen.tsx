@@ -21,7 +21,7 @@ import {
   type OrderSlots,
 } from '@/features/sales';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { HandoverRecord } from '../handover/HandoverRecord';
 import { OutingNote } from '../terms/Destination';
 import { TermsCard } from '../terms/TermsCard';

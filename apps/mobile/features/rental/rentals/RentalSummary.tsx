@@ -8,7 +8,7 @@ import { Divider, Inline, Stack } from '@/components/Layout';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { radius } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { PeriodEnds } from '../period/PeriodEnds';
 

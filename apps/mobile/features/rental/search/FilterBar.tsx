@@ -14,7 +14,7 @@ import { Chip } from '@/components/Chip';
 import { Inline, Stack, Strip } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { roundTrip } from '../terms/Destination';
 import { FilterSheet } from './FilterSheet';

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { TEXT_SCALE } from '@/components/text-scale';
 import { colors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { optionLabel } from './option-label';
 import { toggleFilter, type Chosen } from './route-search';

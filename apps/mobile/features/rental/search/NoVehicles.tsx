@@ -9,7 +9,7 @@ import { Empty } from '@/components/Empty';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { space } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { kilometres } from '../terms/term-words';
 import { activeLabel } from './option-label';

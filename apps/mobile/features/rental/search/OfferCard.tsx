@@ -17,7 +17,7 @@ import { Pill } from '@/components/Pill';
 import { Rating } from '@/components/Rating';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { outingTone, outingVerdict } from '../terms/Destination';
 import { TERM_ICONS, termWords } from '../terms/term-words';

@@ -10,7 +10,7 @@ import { Inline, Stack } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { shortPeriod } from '../period/period';
 import { PeriodSheet } from '../period/PeriodSheet';

@@ -9,7 +9,7 @@ import { TownField } from '@/components/TownField';
 import { changePlan, usePlan } from '@/features/sales';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { openVehicles } from './open-vehicles';
 import { planPeriod, usePlannedPeriod } from '../period/period';
 import { PeriodFields } from '../period/PeriodFields';

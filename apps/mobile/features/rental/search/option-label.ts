@@ -1,5 +1,5 @@
 import type { FacetOption, FilterName, VehicleResults } from '@intercity/core/contract/rental/search';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 import type { TextKey } from '@/locales/translator';
 

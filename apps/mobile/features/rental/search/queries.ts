@@ -1,4 +1,4 @@
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import { searchVehicles } from '@intercity/core/contract/rental/search';
 import { prefetchPages, useApiPages, type Paged } from '@/lib/api/hooks';
 

@@ -1,4 +1,4 @@
-import { idInput } from '@intercity/core/contract/fields';
+import { idInput } from '@intercity/core/contract/common/fields';
 import {
   FILTER_NAMES,
   VEHICLE_SORTS,

@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Row';
 import type { Tone } from '@/components/tokens';
 import { TownField } from '@/components/TownField';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT, type Translate } from '@/lib/i18n/language';
 import { kilometres } from './term-words';
 

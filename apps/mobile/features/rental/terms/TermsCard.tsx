@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { SHOWN_TERMS, TERM_ICONS, termWords, unitPrice } from './term-words';
 

@@ -7,7 +7,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Mountain from 'lucide-react-native/icons/mountain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signpost from 'lucide-react-native/icons/signpost';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 /** In the order in which renters ask. A price stands under the term that it belongs to. */

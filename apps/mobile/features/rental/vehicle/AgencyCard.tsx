@@ -8,7 +8,7 @@ import { Rating } from '@/components/Rating';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { CallRow } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 export function AgencyCard({
   agency,

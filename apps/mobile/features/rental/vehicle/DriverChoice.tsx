@@ -3,7 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { Toggle } from '@/components/Toggle';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { unitPrice } from '../terms/term-words';
 

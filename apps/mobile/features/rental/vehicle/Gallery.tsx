@@ -8,7 +8,7 @@ import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 // Loaded at the first tap, with the gesture library that only it needs.

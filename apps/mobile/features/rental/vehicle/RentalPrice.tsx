@@ -9,7 +9,7 @@ import { Stack } from '@/components/Layout';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { PriceLines } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 interface Props {

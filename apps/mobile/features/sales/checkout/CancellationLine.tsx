@@ -3,7 +3,7 @@ import { freeCancellationEnds } from '@intercity/core/rules/sales/cancellation';
 import type { ReactNode } from 'react';
 import { Text } from '@/components/Text';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { subjectTitle } from '../orders/wording';
 

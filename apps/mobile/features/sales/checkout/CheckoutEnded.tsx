@@ -13,7 +13,7 @@ import { Empty } from '@/components/Empty';
 import { Screen } from '@/components/Screen';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { MoneyBanner } from '../money/MoneyNotice';
 import { HelpAction } from '../orders/HelpAction';
 import { OrderHeading } from '../orders/OrderHeading';

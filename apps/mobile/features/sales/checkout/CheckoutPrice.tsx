@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { PriceLines } from '../orders/PriceLines';

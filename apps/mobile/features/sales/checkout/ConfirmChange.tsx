@@ -4,7 +4,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { DeadlineLine } from '../orders/DeadlineLine';
 import { Basket, type BasketProps } from './Basket';
 import { CancellationLine } from './CancellationLine';

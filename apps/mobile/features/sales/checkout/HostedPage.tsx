@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { openOutside } from '@/components/open-outside';
 import { shareText } from '@/components/share';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { paymentRequest } from './payment-request';
 import { useAbandonPayment } from './queries';

@@ -1,4 +1,4 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
 import {
   PASSCODE_LENGTH,
   startPayment,
@@ -19,11 +19,11 @@ import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useDraft } from '@/lib/drafts';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useDraft } from '@/lib/forms/drafts';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useUser } from '@/lib/session/user';
 import { MoneyBanner } from '../money/MoneyNotice';
 import { DeadlineLine } from '../orders/DeadlineLine';

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { colors } from '@/components/tokens';
 import { absoluteUrl } from '@/lib/api/client';
 import { useSecondsLeft } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { OrderHeading } from '../orders/OrderHeading';
 import { HostedPage } from './HostedPage';

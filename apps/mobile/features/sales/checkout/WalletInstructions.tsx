@@ -3,7 +3,7 @@ import type { Amount } from '@intercity/core/rules/money';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const PASSCODE_STEPS = ['open', 'merchant', 'amount', 'copy'] as const;

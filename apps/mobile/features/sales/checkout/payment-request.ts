@@ -1,6 +1,6 @@
 import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import type { Payment, WalletOffer } from '@intercity/core/contract/sales/payments';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 import { orderPeriod, subjectTitle } from '../orders/wording';
 

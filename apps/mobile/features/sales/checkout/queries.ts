@@ -1,4 +1,4 @@
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import {
   confirmCheckout,
   getCheckout,

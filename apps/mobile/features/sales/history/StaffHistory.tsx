@@ -6,7 +6,7 @@ import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useMay } from '@/lib/session/may';
 import { useStaffActions } from './queries';

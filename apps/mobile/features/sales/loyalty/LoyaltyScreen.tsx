@@ -13,7 +13,7 @@ import { ORDER_ICONS } from '../orders/subject';
 import { subjectTitle } from '../orders/wording';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 

@@ -14,7 +14,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { CashByClerk, Payouts, TakingsBySource } from './Breakdowns';
 import { PeriodPicker, presetsOn } from './PeriodPicker';

@@ -9,7 +9,7 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const MOST_BARS = 31;

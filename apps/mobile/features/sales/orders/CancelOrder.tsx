@@ -1,5 +1,5 @@
-import type { Call } from '@intercity/core/contract/call';
-import type { byId } from '@intercity/core/contract/fields';
+import type { Call } from '@intercity/core/contract/common/call';
+import type { byId } from '@intercity/core/contract/common/fields';
 import type { cancellationBody, Order } from '@intercity/core/contract/sales/orders';
 import { refundAt } from '@intercity/core/rules/sales/cancellation';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { toast } from '@/components/Toast';
 import { useApiMutation } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { useMoneyState } from '../money/sent-payment';
 import { OrderHeading } from './OrderHeading';
 import { RefundTerms } from './RefundTerms';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { ORDER_ICONS } from './subject';
 import { orderPeriod, subjectDetail, subjectTitle, type OrderSummary } from './wording';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
 import { colors } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { lineLabel } from './wording';
 

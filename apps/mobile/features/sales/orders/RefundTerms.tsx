@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { KeyValue } from '@/components/KeyValue';
 import { Stack } from '@/components/Layout';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { freeUntilWords } from './wording';
 

@@ -1,4 +1,4 @@
-import { idInput } from '@intercity/core/contract/fields';
+import { idInput } from '@intercity/core/contract/common/fields';
 import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
 import { useLocalSearchParams } from 'expo-router';
 

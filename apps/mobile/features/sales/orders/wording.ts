@@ -2,7 +2,7 @@ import type { Order, OrderSubject, PriceLine } from '@intercity/core/contract/sa
 import { isWhole } from '@intercity/core/rules/money';
 import { sellerNames } from '@intercity/core/rules/sales/seller';
 import { plusMinutes, type Instant } from '@intercity/core/rules/time';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 export type OrderSummary = Pick<Order, 'subject' | 'startsAt' | 'endsAt'>;

@@ -9,7 +9,7 @@ import { Field } from '@/components/Field';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { printHtml } from '@/lib/print';
 import { useUser } from '@/lib/session/user';

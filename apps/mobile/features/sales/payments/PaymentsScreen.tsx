@@ -10,7 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { cachedAnswer, reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { ORDER_ICONS, receiptHref } from '../orders/subject';
 import { subjectTitle } from '../orders/wording';

@@ -12,7 +12,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { shareText } from '@/components/share';
 import { Text } from '@/components/Text';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT, type Translate } from '@/lib/i18n/language';
 import { MoneyBanner } from '../money/MoneyNotice';
 import { HelpAction } from '../orders/HelpAction';

@@ -2,7 +2,7 @@ import type { Payment } from '@intercity/core/contract/sales/payments';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { refundLines } from './receipt';
 

@@ -1,7 +1,7 @@
 import type { Payment, PaymentPart } from '@intercity/core/contract/sales/payments';
 import { leastAmount, subtractAmount } from '@intercity/core/rules/money';
 import { sumLines } from '@intercity/core/rules/sales/pricing';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 import { lineLabel, orderPeriod, subjectDetail, subjectTitle, type OrderSummary } from '../orders/wording';
 

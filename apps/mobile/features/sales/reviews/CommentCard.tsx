@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Inline } from '@/components/Layout';
 import { Stars } from '@/components/Rating';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 interface Comment {
   stars: number;

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Stack } from '@/components/Layout';
 import { invalidate } from '@/lib/api/cache';
 import { useApiMutation } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 

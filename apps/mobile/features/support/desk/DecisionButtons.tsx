@@ -1,4 +1,4 @@
-import type { Call, RequestOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf } from '@intercity/core/contract/common/call';
 import { transfer } from '@intercity/core/contract/sales/transfers';
 import type { confirmPayment, payOutRefund } from '@intercity/core/contract/support/desk';
 import type { ReactNode } from 'react';
@@ -7,8 +7,8 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormField } from '@/components/FormField';
 import { subjectTitle } from '@/features/sales';
 import { hasCode } from '@/lib/api/api-error';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useDecision } from './queues';
 import { SheetButton } from './SheetButton';

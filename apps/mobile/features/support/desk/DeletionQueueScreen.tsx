@@ -7,7 +7,7 @@ import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useApiPages } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { FinalButton } from './DecisionButtons';
 import { openOrderFile, QUEUE_POLL_MS } from './queues';

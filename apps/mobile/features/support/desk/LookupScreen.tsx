@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { OrderHeading, OrderStatusPill } from '@/features/sales';
 import { invalidate, keyOf } from '@/lib/api/cache';
 import { api } from '@/lib/api/client';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 
 function Results({ q }: { q: string }): ReactNode {

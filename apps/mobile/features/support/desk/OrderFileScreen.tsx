@@ -13,7 +13,7 @@ import { RentalHandover } from '@/features/rental';
 import { OrderHeading, OrderStatusPill, PriceLines } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiQuery } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import type { TextKey } from '@/locales/translator';
 import { ThreadCard } from '../threads/ThreadCard';

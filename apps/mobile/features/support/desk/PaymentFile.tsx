@@ -8,7 +8,7 @@ import { Inline } from '@/components/Layout';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { PaymentStatusPill, subjectTitle } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { FinalButton, ReferenceButton } from './DecisionButtons';
 import { Payout } from './Payout';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { KeyValue } from '@/components/KeyValue';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { FinalButton, ReferenceButton } from './DecisionButtons';

@@ -8,7 +8,7 @@ import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/Toast';
 import { useApiMutation } from '@/lib/api/hooks';
-import { useCheckedForm } from '@/lib/form';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 import { goBack } from '@/lib/navigation';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translator';

@@ -1,4 +1,4 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { listDeletionRequests } from '@intercity/core/contract/support/deletion';
 import {
   getOrderFile,

@@ -6,8 +6,8 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { KeyValue } from '@/components/KeyValue';
 import { PhoneField } from '@/components/PhoneField';
 import { Screen } from '@/components/Screen';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useMoveAccount } from './queries';
 

@@ -8,7 +8,7 @@ import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { ThreadStatusPill, threadTopic } from './ThreadCard';
 

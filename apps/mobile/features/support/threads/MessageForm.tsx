@@ -10,8 +10,8 @@ import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
 import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { PhotoPicker, wasPicking } from '@/features/identity';
-import { useDraft } from '@/lib/drafts';
-import { useCheckedForm } from '@/lib/form';
+import { useDraft } from '@/lib/forms/drafts';
+import { useCheckedForm } from '@/lib/forms/form';
 import { useT } from '@/lib/i18n/language';
 
 interface Props {

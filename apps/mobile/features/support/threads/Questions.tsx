@@ -16,7 +16,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const TOPICS = [

@@ -6,7 +6,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tokens';
 import { subjectTitle } from '@/features/sales';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT, type Translate } from '@/lib/i18n/language';
 
 const TONES: Record<ThreadStatus, Tone> = { open: 'warning', answered: 'success', closed: 'neutral' };

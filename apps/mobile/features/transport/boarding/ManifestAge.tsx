@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/Text';
 import { useAge } from '../tracking/use-age';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const STALE_MINUTES = 15;

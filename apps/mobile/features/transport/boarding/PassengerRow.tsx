@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { Inline, Stack } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { ageNotes, shownName } from '../staff/passenger-notes';
 

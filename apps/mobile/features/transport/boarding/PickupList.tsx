@@ -7,7 +7,7 @@ import { MapView } from '@/components/map/MapView';
 import { useNearestLandmark } from '@/components/map/wording';
 import { Text } from '@/components/Text';
 import { CallRow } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 
 const MAP_HEIGHT = 200;

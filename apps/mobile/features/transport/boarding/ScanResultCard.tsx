@@ -20,7 +20,7 @@ import { Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space, tones, type Tone } from '@/components/tokens';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { toggled } from '../staff/toggled';
 import type { TicketCheck } from './check-ticket';

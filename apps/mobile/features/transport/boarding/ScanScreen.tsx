@@ -9,7 +9,7 @@ import { Stack } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { radius } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 import { WithManifest } from '../staff/WithManifest';

@@ -2,7 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUser } from '@/lib/session/user';
 import { dismissRefusal, refusedSeats, useScanQueue, wasRefused, type PhoneScan } from './scan-queue';

@@ -4,7 +4,7 @@ import { isYetToBoard } from '@intercity/core/rules/transport/stops';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { recordsOn, undoBoarding } from './scan-queue';
 

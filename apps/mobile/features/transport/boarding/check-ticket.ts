@@ -2,7 +2,7 @@ import { syncScans, type Manifest } from '@intercity/core/contract/transport/boa
 import { judgeOffline, type OfflineVerdict, type Presented } from '@intercity/core/rules/transport/offline-boarding';
 import { api } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
-import { useConnection } from '@/lib/online';
+import { useConnection } from '@/lib/api/online';
 import { uuid } from '@/lib/uuid';
 import { whenRestored } from '@/lib/stored';
 import { downloadManifest } from './manifests';

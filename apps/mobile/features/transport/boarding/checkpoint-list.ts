@@ -1,5 +1,5 @@
 import type { Passenger } from '@intercity/core/contract/transport/boarding';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { countInfants, passengersAt } from '@intercity/core/rules/transport/passenger-lists';
 import { allStops } from '@intercity/core/rules/transport/stops';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Row';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { PassengersRow } from './PassengersRow';
 import { haveSamePassengers } from './same-passengers';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Stack } from '@/components/Layout';
 import { CallRow } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useUserIfAny } from '@/lib/session/user';
 

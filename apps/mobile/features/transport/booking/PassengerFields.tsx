@@ -4,8 +4,8 @@ import { Chip } from '@/components/Chip';
 import { FormField } from '@/components/FormField';
 import { Inline } from '@/components/Layout';
 import { Section } from '@/components/Section';
-import type { CheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import type { CheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 export type TypedPassenger = Pick<Booking['passengers'][number], 'seat' | 'name' | 'kind' | 'infantName'> & {

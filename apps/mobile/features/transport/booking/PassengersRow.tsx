@@ -3,7 +3,7 @@ import { bookedParty } from '@intercity/core/rules/transport/changes';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { Row } from '@/components/Row';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { usePartyName } from '../search/party-name';
 import { PassengersSheet } from './PassengersSheet';

@@ -18,11 +18,11 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DeadlineLine } from '@/features/sales';
 import { useApiMutation, useApiQuery } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { currentPosition } from '@/lib/location';
 import { goBack } from '@/lib/navigation';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { REVISED, useBooking } from './queries';
 
 const NOTE_LENGTH = 200;

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { gatherCheckout, showCheckout } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { paramsOf } from '../search/trip-search';
 import { legOf, retakeSeats, useBooking } from './queries';
 

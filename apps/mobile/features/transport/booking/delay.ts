@@ -1,6 +1,6 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { expectedDeparture } from '@intercity/core/rules/transport/stops';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 
 /** The expected and the published departure. Empty for a trip that is on time. */

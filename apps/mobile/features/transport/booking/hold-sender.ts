@@ -1,5 +1,5 @@
 import { holdSeats } from '@intercity/core/contract/transport/bookings';
-import type { RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { ApiError, hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 

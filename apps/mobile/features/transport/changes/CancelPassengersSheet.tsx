@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { toast } from '@/components/Toast';
 import { RefundTerms } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useCancelPassengers } from './queries';
 

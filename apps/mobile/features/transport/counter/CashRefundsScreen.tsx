@@ -11,7 +11,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 import { CashSheet } from './CashSheet';

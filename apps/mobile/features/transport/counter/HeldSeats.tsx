@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { Inline } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useClaiming, useClaimRelease } from './queries';
 

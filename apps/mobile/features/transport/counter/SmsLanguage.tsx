@@ -1,4 +1,4 @@
-import { language, type Language } from '@intercity/core/contract/fields';
+import { language, type Language } from '@intercity/core/contract/common/fields';
 import type { ReactNode } from 'react';
 import { Stack } from '@/components/Layout';
 import { Segmented } from '@/components/Segmented';

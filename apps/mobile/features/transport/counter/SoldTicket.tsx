@@ -13,7 +13,7 @@ import { KeyValue } from '@/components/KeyValue';
 import { Divider, Stack } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { printHtml } from '@/lib/print';
 import { shareText } from '@/components/share';

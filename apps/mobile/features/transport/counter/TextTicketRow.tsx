@@ -10,10 +10,10 @@ import { PhoneField } from '@/components/PhoneField';
 import { Row } from '@/components/Row';
 import { toast } from '@/components/Toast';
 import { write } from '@/lib/api/write';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { SmsLanguage } from './SmsLanguage';
 
 function TextTicketSheet({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactNode {

@@ -12,7 +12,7 @@ import { KeyValue } from '@/components/KeyValue';
 import { Inline } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useLanguage, useT } from '@/lib/i18n/language';
 import { printHtml } from '@/lib/print';
 import { ticketHtml } from './printed-ticket';

@@ -5,7 +5,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { hasCode } from '@/lib/api/api-error';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { toggled } from '../staff/toggled';
 import { CashSheet } from './CashSheet';

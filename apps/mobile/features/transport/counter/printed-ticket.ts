@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { CounterSale } from '@intercity/core/contract/transport/counter';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { cashBackFor } from '@intercity/core/rules/transport/counter';

@@ -1,5 +1,5 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
-import { id, instant, point } from '@intercity/core/contract/fields';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
+import { id, instant, point } from '@intercity/core/contract/common/fields';
 import { getManifest } from '@intercity/core/contract/transport/boarding';
 import { MAX_POSITIONS_PER_REPORT, reportPositions, type Position } from '@intercity/core/contract/transport/tracking';
 import { minutesBetween } from '@intercity/core/rules/time';

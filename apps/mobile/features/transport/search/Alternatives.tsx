@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { ConnectionCard } from './ConnectionCard';
 import { useDayName } from './day-name';

@@ -8,7 +8,7 @@ import { Inline, Stack } from '@/components/Layout';
 import { Stars } from '@/components/Rating';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 function Share({ label, percent, count }: { label: string; percent: number | null; count: number }): ReactNode {

@@ -16,7 +16,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { CallRow, CommentCard } from '@/features/sales';
 import { reloadScreen } from '@/lib/api/cache';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { RatingBreakdown, RecordFigures } from './CarrierFigures';
 import { useDayName } from './day-name';

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/Icon';
 import { Divider, Inline, Stack } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { Fare } from './Fare';
 import { VEHICLE_GLYPHS } from './glyphs';

@@ -12,9 +12,9 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { fareFigure } from './Fare';
 import { useDayFares } from './queries';
 

@@ -2,7 +2,7 @@ import { compareAmounts, subtractAmount, wholeOuguiya, type Amount } from '@inte
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 /** A price without its currency. Against a credit it is the difference, with its sign. */

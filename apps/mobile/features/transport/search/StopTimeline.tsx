@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 /** Each stop with its expected time and its place. The first one after midnight names its day. */
 export function StopTimeline({ trip }: { trip: Trip }): ReactNode {

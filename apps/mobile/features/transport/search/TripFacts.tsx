@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { FEATURE_GLYPHS, VEHICLE_GLYPHS } from './glyphs';
 

@@ -27,7 +27,7 @@ import type { Glyph } from '@/components/Icon';
 import { Inline } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { FEATURE_GLYPHS, VEHICLE_GLYPHS } from './glyphs';
 

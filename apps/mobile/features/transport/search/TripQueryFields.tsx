@@ -15,7 +15,7 @@ import { TownField } from '@/components/TownField';
 import type { Plan } from '@/features/sales';
 import { useToday } from '@/lib/clock';
 import { useT } from '@/lib/i18n/language';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { NearestTownRow } from './NearestTownRow';
 import { PartyFields } from './PartyFields';
 import { rememberRoute } from './searched-routes';

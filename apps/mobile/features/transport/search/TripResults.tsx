@@ -15,7 +15,7 @@ import { Screen } from '@/components/Screen';
 import { space } from '@/components/tokens';
 import { reloadScreen } from '@/lib/api/cache';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { Alternatives, type ConnectionSlot } from './Alternatives';
 import { DayStrip } from './DayStrip';

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { CellText, type SideBySideRow } from '@/components/SideBySide';
 import { space } from '@/components/tokens';
 import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { differenceKey, fareFigure } from './Fare';
 import { usePartyName } from './party-name';

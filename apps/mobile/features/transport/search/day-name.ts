@@ -1,6 +1,6 @@
 import { plusDays, type Day } from '@intercity/core/rules/time';
 import { useToday } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 /** "Today", "Tomorrow" or "Wed 10 Mar". */

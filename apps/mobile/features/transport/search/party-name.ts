@@ -1,6 +1,6 @@
 import type { Party } from '@intercity/core/contract/transport/party';
 import { headcountOf } from '@intercity/core/rules/transport/party';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 /** "3 passengers", or "2 adults, 1 child" when not all are adults. */

@@ -9,7 +9,7 @@ import {
   type TripOffer,
   type TripQuery,
 } from '@intercity/core/contract/transport/search';
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import { getTrip, type StretchInput } from '@intercity/core/contract/transport/trips';
 import { prefetch, useApiPages, useApiQuery, type Paged, type Read } from '@/lib/api/hooks';
 import { legRequest } from '../seats/leg';

@@ -3,7 +3,7 @@ import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { shareText } from '@/components/share';
 import { API_URL } from '@/lib/api/address';
-import { FORMATS } from '@/lib/format';
+import { FORMATS } from '@/lib/i18n/format';
 import { currentLanguage } from '@/lib/i18n/language';
 
 /** Sends a day's trips, or one of them, as a line of text and a link that opens with no app and no account. */

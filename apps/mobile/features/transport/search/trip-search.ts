@@ -1,4 +1,4 @@
-import { amount, dayInput } from '@intercity/core/contract/fields';
+import { amount, dayInput } from '@intercity/core/contract/common/fields';
 import { partyQuery, type Party } from '@intercity/core/contract/transport/party';
 import type { TripQuery } from '@intercity/core/contract/transport/search';
 import { stretchInput } from '@intercity/core/contract/transport/trips';

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useOnline } from '@/lib/online';
+import { useOnline } from '@/lib/api/online';
 import { downloadManifests } from '../boarding/manifests';
 import { preloadQrDecoder } from '../boarding/qr-decoder';
 import { sendScans } from '../boarding/scan-queue';

@@ -7,7 +7,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { Stack } from '@/components/Layout';
 import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 
 interface Props {
   label: string;

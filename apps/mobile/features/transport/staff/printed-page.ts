@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { escapeHtml } from '@intercity/core/rules/html';
 
 export interface Table {

@@ -11,7 +11,7 @@ import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/components/tokens';
 import { OrderPill } from '@/features/sales';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const QR_SIZE = 208;

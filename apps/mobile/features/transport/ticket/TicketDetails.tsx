@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { CallRow, ReceiptRow } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { PassengersRow } from '../booking/PassengersRow';
 import { TextTicketRow } from '../counter/TextTicketRow';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { orderHref } from '@/features/sales';
-import { useFormat, type Format } from '@/lib/format';
+import { useFormat, type Format } from '@/lib/i18n/format';
 import { useT, type Translate } from '@/lib/i18n/language';
 
 function moneyOf(booking: Booking, t: Translate, format: Format): string | undefined {

@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { shareText } from '@/components/share';
 import { CancelOrder, HelpAction, MoneyNotice, PayOrder, ReviewAction, type OrderSlots } from '@/features/sales';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { DelayNotice } from '../booking/DelayNotice';
 import { useTicket } from '../booking/queries';

@@ -1,7 +1,7 @@
 import type { Booking } from '@intercity/core/contract/transport/bookings';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { orderPeriod, subjectTitle } from '@/features/sales';
-import type { Format } from '@/lib/format';
+import type { Format } from '@/lib/i18n/format';
 import type { Translate } from '@/lib/i18n/language';
 import { sayDelay } from '../booking/delay';
 

@@ -3,7 +3,7 @@ import type { Trip } from '@intercity/core/contract/transport/trips';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { KeyValue } from '@/components/KeyValue';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 import { useCarrierTrip, useTripWrite } from './queries';

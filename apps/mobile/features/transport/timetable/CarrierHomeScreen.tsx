@@ -22,7 +22,7 @@ import { useDayName } from '../search/day-name';
 import { StaffHeader } from '@/features/identity';
 import { reloadScreen } from '@/lib/api/cache';
 import { useApiPages } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useMay } from '@/lib/session/may';
 import { useUser } from '@/lib/session/user';

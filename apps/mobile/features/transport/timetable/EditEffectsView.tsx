@@ -6,7 +6,7 @@ import { KeyValue } from '@/components/KeyValue';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 

@@ -2,7 +2,7 @@ import type { Trip, TripFields } from '@intercity/core/contract/transport/trips'
 import type { ReactNode } from 'react';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { hasCode } from '@/lib/api/api-error';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 import { describeFields } from './field-names';

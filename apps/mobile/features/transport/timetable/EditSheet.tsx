@@ -6,7 +6,7 @@ import { KeyValue } from '@/components/KeyValue';
 import { Divider } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { EditEffectsView } from './EditEffectsView';
 import { EditRefusal } from './EditRefusal';

@@ -2,7 +2,7 @@ import type { CarrierTrip } from '@intercity/core/contract/transport/timetable';
 import type { ReactNode } from 'react';
 import { Checkbox } from '@/components/Checkbox';
 import { Stack } from '@/components/Layout';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 interface Props {

@@ -9,7 +9,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Stack } from '@/components/Layout';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { tripLine } from '../staff/trip-line';
 import { useTripWrite } from './queries';

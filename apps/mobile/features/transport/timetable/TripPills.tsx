@@ -2,7 +2,7 @@ import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { ReactNode } from 'react';
 import { Pill } from '@/components/Pill';
 import type { Tone } from '@/components/tokens';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 const TONES: Record<Trip['status'], Tone> = {

@@ -1,4 +1,4 @@
-import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { Call, RequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import {
   getCarrierTrip,
   listCarrierTrips,

@@ -21,7 +21,7 @@ import { Text } from '@/components/Text';
 import { CallRow } from '@/features/sales';
 import { useApiQuery } from '@/lib/api/hooks';
 import { useNow } from '@/lib/clock';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { DelayNotice } from '../booking/DelayNotice';
 import { useAge } from './use-age';

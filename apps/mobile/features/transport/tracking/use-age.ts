@@ -1,5 +1,5 @@
 import { minutesBetween, type Instant } from '@intercity/core/rules/time';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 
 /** Says "just now" or "5 min ago". */

@@ -1,4 +1,4 @@
-import type { commonErrors } from '@intercity/core/contract/common-errors';
+import type { commonErrors } from '@intercity/core/contract/common/errors';
 
 export const commonErrorTexts: Record<keyof typeof commonErrors | 'network', string> = {
   network: 'No answer from the server. Check your connection and try again.',

@@ -1,4 +1,4 @@
-import type { commonErrors } from '@intercity/core/contract/common-errors';
+import type { commonErrors } from '@intercity/core/contract/common/errors';
 
 export const commonErrorTexts: Record<keyof typeof commonErrors | 'network', string> = {
   network: 'Le serveur ne répond pas. Vérifiez votre connexion et réessayez.',

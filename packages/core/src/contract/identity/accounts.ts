@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineCall, ROLES } from '../call';
+import { defineCall, ROLES } from '../common/call';
 import {
   digitsInput,
   done,
@@ -10,7 +10,7 @@ import {
   lineInput,
   optionalLineInput,
   phoneInput,
-} from '../fields';
+} from '../common/fields';
 import { organizationBadge, staffLevel } from './organizations';
 
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { readOfficePhone } from '../../rules/phone';
-import { defineCall } from '../call';
-import { idInput, lineInput, optionalLineInput, reject, townInput } from '../fields';
+import { defineCall } from '../common/call';
+import { idInput, lineInput, optionalLineInput, reject, townInput } from '../common/fields';
 import { COMPANY_STAFF, organization } from './organizations';
 import { storedPhoto } from './photos';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { id, idInput, instant, languageInput, lineInput, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { id, idInput, instant, languageInput, lineInput, pageOf, pageQuery } from '../common/fields';
 
 const NOTIFICATION_KINDS = ['trip', 'promo', 'rental', 'support'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

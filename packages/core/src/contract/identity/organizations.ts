@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { STAFF_LEVELS } from '../../rules/identity/access';
-import { id } from '../fields';
+import { id } from '../common/fields';
 
 export const COMPANY_STAFF = ['carrier_staff', 'agency_staff'] as const;
 export const staffLevel = z.enum(STAFF_LEVELS);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { byId, choiceInput, id } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, choiceInput, id } from '../common/fields';
 
 /** `small` is for lists, and always under 25 KB. */
 export const PHOTO_SIZES = ['large', 'small'] as const;

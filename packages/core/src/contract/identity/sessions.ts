@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { byId, done, id, instant, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, done, id, instant, pageOf, pageQuery } from '../common/fields';
 
 const session = z.object({
   id,

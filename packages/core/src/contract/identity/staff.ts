@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { STAFF_LEVELS } from '../../rules/identity/access';
-import { defineCall } from '../call';
-import { byId, choiceInput, done, id, instant, pageOf, pageQuery, phoneInput } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, choiceInput, done, id, instant, pageOf, pageQuery, phoneInput } from '../common/fields';
 import { user } from './accounts';
 import { COMPANY_STAFF, staffLevel } from './organizations';
 

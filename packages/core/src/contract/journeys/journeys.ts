@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { booking, trip } from '../transport';
-import { defineCall } from '../call';
-import { byId, choiceInput, id, idInput, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, choiceInput, id, idInput, pageOf, pageQuery } from '../common/fields';
 import { ORDER_KINDS } from '../sales';
 import { rental } from '../rental';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../../rules/transport';
-import { defineCall } from '../call';
-import { amount, byId, dayInput, id, instant, townInput, wholeNumberInput } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, dayInput, id, instant, townInput, wholeNumberInput } from '../common/fields';
 import { tripOffer, tripQuery } from '../transport';
 import { VEHICLE_TYPES } from '../rental';
 

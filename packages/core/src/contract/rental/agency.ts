@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { instantInput, lineInput, phoneInput } from '../fields';
+import { defineCall } from '../common/call';
+import { instantInput, lineInput, phoneInput } from '../common/fields';
 import { rental, requestRental } from './rentals';
 
 export const getAgencyDay = defineCall({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { amount, byId, id, idInput, instant, paragraphInput, wholeNumberInput } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, id, idInput, instant, paragraphInput, wholeNumberInput } from '../common/fields';
 import { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from '../identity';
 
 export const MAX_HANDOVER_PHOTOS = 8;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -17,7 +17,7 @@ import {
   paragraphInput,
   phoneInput,
   townInput,
-} from '../fields';
+} from '../common/fields';
 import { cancellationBody, journeyLink, order } from '../sales';
 import { handover, readingFields } from './handover';
 import { fleetVehicle } from './vehicles';

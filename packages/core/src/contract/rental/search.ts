@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { readMake, readModel, type VehicleName } from '../../rules/vehicle-names';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -17,7 +17,7 @@ import {
   pageQuery,
   townInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { organizationBadge } from '../identity';
 import { FUEL_POLICIES, INSURANCES } from './terms';
 import { FUELS, TRANSMISSIONS, vehicle, VEHICLE_TYPES } from './vehicles';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { amount, amountInput, choiceInput, flagInput, wholeNumberInput } from '../fields';
+import { amount, amountInput, choiceInput, flagInput, wholeNumberInput } from '../common/fields';
 
 /** Bring it back as it was, bring it back full, or the agency pays for the fuel. */
 export const FUEL_POLICIES = ['same_level', 'full_to_full', 'included'] as const;

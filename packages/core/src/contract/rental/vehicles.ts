@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { foldSpelling, latinDigits } from '../../rules/text';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -20,7 +20,7 @@ import {
   paragraphInput,
   townInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { organization } from '../identity';
 import { termChanges, terms } from './terms';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_CHECKOUT_ORDERS } from '../../rules/sales/checkout';
-import { defineCall } from '../call';
-import { amount, byId, choiceInput, flagInput, id, idInput, instant } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, choiceInput, flagInput, id, idInput, instant } from '../common/fields';
 import { order, ORDER_KINDS } from './orders';
 
 export const checkout = z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { amount, byId, instant, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, instant, pageOf, pageQuery } from '../common/fields';
 import { COMPANY_STAFF } from '../identity';
 
 const staffAction = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idInput, townInput } from '../fields';
+import { idInput, townInput } from '../common/fields';
 
 /** A link never stands in the way of a purchase: one that does not fit, such as another traveller's, is left out. */
 export const journeyLink = z.object({

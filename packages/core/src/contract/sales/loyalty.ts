@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { id, instant, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { id, instant, pageOf, pageQuery } from '../common/fields';
 import { orderSubject } from './orders';
 
 const loyaltyEntry = z.object({

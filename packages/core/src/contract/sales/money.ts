@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { amount, choiceInput, dayInput, id, instant, languageInput, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, choiceInput, dayInput, id, instant, languageInput, pageOf, pageQuery } from '../common/fields';
 import { COMPANY_STAFF } from '../identity';
 
 /** Days in Nouakchott, both included. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { amount, amountInput, byId, id, instant } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, amountInput, byId, id, instant } from '../common/fields';
 
 // What bookings and rentals have in common: a price, a deadline, payments and refunds.
 

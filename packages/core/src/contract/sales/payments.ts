@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -13,7 +13,7 @@ import {
   pageQuery,
   walletPhoneInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { ORDER_KINDS, orderSubject, priceLine } from './orders';
 
 export const WALLET_IDS = ['bankily', 'masrvi', 'sedad', 'click'] as const;

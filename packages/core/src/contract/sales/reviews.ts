@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { id, idInput, instant, pageOf, paragraphInput, wholeNumberInput } from '../fields';
+import { defineCall } from '../common/call';
+import { id, idInput, instant, pageOf, paragraphInput, wholeNumberInput } from '../common/fields';
 
 export const MAX_REVIEW_LENGTH = 500;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { amount, id, instant } from '../fields';
+import { amount, id, instant } from '../common/fields';
 import { orderSubject } from './orders';
 
 /** The details of `reference_used`, when it is a refund that has the reference. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { byId, done, id, instant, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, done, id, instant, pageOf, pageQuery } from '../common/fields';
 import { customer } from './threads';
 
 /** An account has one request at most, which shares its id. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { compact } from '../../rules/text';
-import { defineCall } from '../call';
-import { amount, amountInput, byId, done, id, idInput, instant, lineInput, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, amountInput, byId, done, id, idInput, instant, lineInput, pageOf, pageQuery } from '../common/fields';
 import { order, payment, refund } from '../sales';
 import { booking, seatsInput } from '../transport';
 import { customer, threadSummary } from './threads';

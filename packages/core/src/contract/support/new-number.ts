@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { id, phoneInput } from '../fields';
+import { defineCall } from '../common/call';
+import { id, phoneInput } from '../common/fields';
 
 export const moveAccount = defineCall({
   summary: 'Move an account to its owner’s new number, and sign all its phones out',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   byId,
   choiceInput,
@@ -10,7 +10,7 @@ import {
   pageQuery,
   paragraphInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { orderSubject } from '../sales';
 import { PHOTO_MEDIA_TYPE, photoQuery, storedPhoto } from '../identity';
 

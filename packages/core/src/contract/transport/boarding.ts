@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../../rules/transport/seats';
-import { defineCall } from '../call';
-import { amount, byId, id, idInput, instant, instantInput, lineInput, point } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, id, idInput, instant, instantInput, lineInput, point } from '../common/fields';
 import { booking } from './bookings';
 import { seatCodeInput, trip } from './trips';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../../rules/transport/seats';
 import { compact } from '../../rules/text';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   byId,
@@ -14,7 +14,7 @@ import {
   pageOf,
   pageQuery,
   point,
-} from '../fields';
+} from '../common/fields';
 import { cancellationBody, journeyLink, order } from '../sales';
 import { layout, seatCodeInput, stretchInput, trip } from './trips';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { amount, byId, commaListInput, id, idInput, instant, pageOf, pageQuery } from '../fields';
+import { defineCall } from '../common/call';
+import { amount, byId, commaListInput, id, idInput, instant, pageOf, pageQuery } from '../common/fields';
 import { organization } from '../identity';
 import { stretchInput } from './trips';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../../rules/transport/seats';
-import { defineCall } from '../call';
-import { byId } from '../fields';
+import { defineCall } from '../common/call';
+import { byId } from '../common/fields';
 import { booking, isDistinct } from './bookings';
 import { seatCodeInput } from './trips';
 

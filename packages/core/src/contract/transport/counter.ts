@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { isMauritanian } from '../../rules/phone';
 import { booking, passengersInput, seatsInput } from './bookings';
 import { seatCodeInput, stretchInput } from './trips';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -15,7 +15,7 @@ import {
   pageOf,
   pageQuery,
   phoneInput,
-} from '../fields';
+} from '../common/fields';
 import { cancellationBody } from '../sales';
 
 const FOR_CLERKS = { access: ['carrier_staff'], level: 'clerk' } as const;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_UNPAID_BOOKINGS } from '../../rules/transport/seats';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import { checkout } from '../sales';
 import { holdSeats, isDistinct, seatsInput } from './bookings';
 import { partyQuery } from './party';

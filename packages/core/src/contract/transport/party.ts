@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_SEATS_PER_BOOKING } from '../../rules/transport/seats';
-import { wholeNumberInput } from '../fields';
+import { wholeNumberInput } from '../common/fields';
 
 /** Who travels. */
 export const partyQuery = z.object({

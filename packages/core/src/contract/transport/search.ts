@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import { trackRecord } from './carriers';
-import { amount, choiceInput, commaListInput, dayInput, idInput, pageOf, townInput } from '../fields';
+import { amount, choiceInput, commaListInput, dayInput, idInput, pageOf, townInput } from '../common/fields';
 import { organizationBadge, organizationRating } from '../identity';
 import { partyQuery } from './party';
 import { stretchInput, trip } from './trips';

@@ -1,4 +1,4 @@
-import type { Language } from '../fields';
+import type { Language } from '../common/fields';
 
 export interface SharedRoute {
   origin: string;

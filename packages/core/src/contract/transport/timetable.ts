@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_DELAY_MINUTES, TRIP_STEPS } from '../../rules/transport/timetable';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   byId,
@@ -14,7 +14,7 @@ import {
   pageQuery,
   townInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { seatCodeInput, stretchInput, trip, tripFields } from './trips';
 
 const listedTrip = trip

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineCall } from '../call';
-import { byId, idInput, instant, instantInput, point } from '../fields';
+import { defineCall } from '../common/call';
+import { byId, idInput, instant, instantInput, point } from '../common/fields';
 import { trip } from './trips';
 
 const position = point.extend({ speedKmh: z.number(), recordedAt: instant });

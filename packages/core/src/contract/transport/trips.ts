@@ -3,7 +3,7 @@ import { COLUMN_LETTERS, seatCodes, seatPosition } from '../../rules/transport/s
 import { itineraryProblem } from '../../rules/transport/itinerary';
 import { MAX_STOPS } from '../../rules/transport/stops';
 import { compact } from '../../rules/text';
-import { defineCall } from '../call';
+import { defineCall } from '../common/call';
 import {
   amount,
   amountInput,
@@ -15,7 +15,7 @@ import {
   point,
   townInput,
   wholeNumberInput,
-} from '../fields';
+} from '../common/fields';
 import { organization } from '../identity';
 
 export const TRIP_STATUSES = ['scheduled', 'boarding', 'en_route', 'arrived', 'cancelled'] as const;

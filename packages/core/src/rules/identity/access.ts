@@ -1,4 +1,4 @@
-import type { Call, Role, StaffLevel } from '../../contract/call';
+import type { Call, Role, StaffLevel } from '../../contract/common/call';
 
 /** Each may do all that those before it may. */
 export const STAFF_LEVELS = ['driver', 'clerk', 'manager'] as const satisfies StaffLevel[];

@@ -1,4 +1,4 @@
-import type { Language } from '../../contract/fields';
+import type { Language } from '../../contract/common/fields';
 import type { Office } from '../../contract/identity/organizations';
 
 /** Stored facts from before Arabic names have none. */

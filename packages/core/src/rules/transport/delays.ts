@@ -1,4 +1,4 @@
-import type { Language } from '../../contract/fields';
+import type { Language } from '../../contract/common/fields';
 
 /** A departure that is moved or delayed by more than this can be cancelled free. */
 export const TOLERATED_MINUTES = 60;

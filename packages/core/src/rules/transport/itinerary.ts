@@ -1,4 +1,4 @@
-import type { FieldIssue } from '../../contract/field-problems';
+import type { FieldIssue } from '../../contract/common/field-problems';
 import type { TripFields } from '../../contract/transport/trips';
 import { compareAmounts } from '../money';
 import { allStretches, fareBetween, findStretch } from './stops';

@@ -1,5 +1,5 @@
 import type { commonWords as english } from '../en/common';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const commonWords: Arabic<typeof english> = {
   appName: 'إنترسيتي',

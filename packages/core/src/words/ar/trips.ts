@@ -1,5 +1,5 @@
 import type { tripWords as english } from '../en/trips';
-import type { Arabic } from '../types';
+import type { Arabic } from '../en/types';
 
 export const tripWords: Arabic<typeof english> = {
   fromFare: 'من {{fare}}',

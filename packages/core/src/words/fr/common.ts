@@ -1,5 +1,5 @@
 import type { commonWords as english } from '../en/common';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const commonWords: French<typeof english> = {
   appName: 'Intercity',

@@ -1,5 +1,5 @@
 import type { tripWords as english } from '../en/trips';
-import type { French } from '../types';
+import type { French } from '../en/types';
 
 export const tripWords: French<typeof english> = {
   fromFare: 'dès {{fare}}',

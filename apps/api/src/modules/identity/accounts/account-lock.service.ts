@@ -1,5 +1,5 @@
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 
 /** Takes a user's lock, and says whether the account still exists. Erasure takes it too, so nothing is written behind it. */
 export async function lockAccount({ db }: Tx, userId: string): Promise<boolean> {

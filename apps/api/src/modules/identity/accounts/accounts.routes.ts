@@ -8,9 +8,9 @@ import {
 } from '@intercity/core/contract/identity/accounts';
 import { listSessions, revokeSession } from '@intercity/core/contract/identity/sessions';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
-import { pruning } from '../../../pruning';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { pruning } from '../../../kernel/pruning';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import {
   closeSession,
   endOwnSession,

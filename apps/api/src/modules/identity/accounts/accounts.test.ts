@@ -15,7 +15,7 @@ async function codeSentTo(phone) {
   return real.sentSms.findLast(({ to }) => to === `+222${phone}`)!.text.match(/\d{6}/)![0];
 }
 
-it('case 16: Arabic digits sign in to the same account, which starts with 0 points', async () => {
+it('Arabic digits sign in to the same account, which starts with 0 points', async () => {
   const { user } = (await verify(demo, '٢٢٠٠٠٠٠١', '١٢٣٤٥٦')).body;
   expect(user).toMatchObject({ phone: '+22222000001', loyaltyPoints: 0, roles: ['traveller'] });
   expect((await verify(demo, '00222 22 00 00 01', '123 456')).body.user.id).toBe(user.id);
@@ -76,7 +76,7 @@ describe('a real code', () => {
 });
 
 describe('a session', () => {
-  it('case 20: survives a refresh whose answer was lost, until the new token is used', async () => {
+  it('survives a refresh whose answer was lost, until the new token is used', async () => {
     const first = (await verify(demo, '38000001', '123456')).body;
     await refresh(first.refreshToken);
     const second = (await refresh(first.refreshToken)).body;

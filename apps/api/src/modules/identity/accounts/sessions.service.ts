@@ -1,10 +1,10 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { SessionEndReason, Tokens } from '@intercity/core/contract/identity/accounts';
 import type { Session } from '@intercity/core/contract/identity/sessions';
-import type { Context, Scope } from '../../../context';
+import type { Context, Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found, Refusal } from '../../../refusal';
-import type { SignedIn } from '../../route';
+import { found, Refusal } from '../../../lib/refusal';
+import type { SignedIn } from '../../../kernel/route';
 import { issueTokens, oldestLiveRefresh, readRefreshToken, type SessionClaims } from './tokens';
 
 const CLAIMS = 'id AS session_id, user_id, generation';

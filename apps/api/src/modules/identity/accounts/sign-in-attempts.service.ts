@@ -1,7 +1,7 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import { transact, type Context, type Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 
 const MAX_FAILURES = 5;
 const LOCK_MINUTES = 15;
@@ -54,4 +54,10 @@ export async function redeemSignInCode(context: Context, phone: string, code: st
   // Thrown after the commit, or the failure would be rolled back.
   if (failures > 0)
     throw new Refusal('wrong_code', { attemptsLeft: MAX_FAILURES - failures, lockMinutes: LOCK_MINUTES });
+}
+
+declare module '../../../kernel/context' {
+  interface Environment {
+    signInCodes: SignInCodes;
+  }
 }

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@intercity/core/contract/identity/accounts';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import { transact, type Context } from '../../../context';
-import { Refusal } from '../../../refusal';
+import { transact, type Context } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { sendWithinBudget } from '../sms/sending.service';
 import { lockAttempts, retryAt, type SignInCodes } from './sign-in-attempts.service';
 

@@ -1,7 +1,7 @@
 import type { updateMe, User } from '@intercity/core/contract/identity/accounts';
-import type { ParsedRequestOf, Role, StaffLevel } from '@intercity/core/contract/call';
-import type { Language } from '@intercity/core/contract/fields';
-import type { Scope, Tx } from '../../../context';
+import type { ParsedRequestOf, Role, StaffLevel } from '@intercity/core/contract/common/call';
+import type { Language } from '@intercity/core/contract/common/fields';
+import type { Scope, Tx } from '../../../kernel/context';
 import { organizationBadgeJson } from '../organizations/organization-sql';
 
 type Store = Pick<Scope, 'db' | 'now'>;

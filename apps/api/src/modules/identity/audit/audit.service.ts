@@ -1,4 +1,4 @@
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 
 /** Records a staff action; an operator's command has no actor. The log is never erased, so keep personal data out of `details`. */
 export async function recordStaffAction(

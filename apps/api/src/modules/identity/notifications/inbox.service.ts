@@ -1,8 +1,8 @@
-import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import type { listNotifications, Notification } from '@intercity/core/contract/identity/notifications';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime } from '../../../db/paging';
-import type { Caller } from '../../route';
+import type { Caller } from '../../../kernel/route';
 import { wordNotification } from './notify.service';
 
 type StoredNotification = Omit<Notification, 'title' | 'body' | 'sentAt'> & { facts: unknown; createdAt: string };

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { NotificationKind } from '@intercity/core/contract/identity/notifications';
 
 export interface NoticeText {
@@ -13,4 +13,10 @@ export interface Notice<Facts> {
   /** For news that must also reach a closed app. */
   bySms?: true;
   text: Record<Language, (facts: Facts) => NoticeText>;
+}
+
+declare module '../../../kernel/module' {
+  interface Module {
+    notices?: readonly Notice<never>[];
+  }
 }

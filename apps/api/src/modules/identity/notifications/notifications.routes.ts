@@ -4,10 +4,10 @@ import {
   sendPromotion,
 } from '@intercity/core/contract/identity/notifications';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
-import { transact } from '../../../context';
-import { pruning } from '../../../pruning';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { pruning } from '../../../kernel/pruning';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { eraseNotifications, markRead, readInbox } from './inbox.service';
 import { promotion } from './notifications.notices';
 import { sendNotificationSms, SMS_JOB } from './notify.service';

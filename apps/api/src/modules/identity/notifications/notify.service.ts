@@ -1,6 +1,6 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { NotificationLink } from '@intercity/core/contract/identity/notifications';
-import type { Context, Scope, Tx } from '../../../context';
+import type { Context, Scope, Tx } from '../../../kernel/context';
 import { sendNews } from '../sms/sending.service';
 import type { Notice, NoticeText } from './notice';
 import { asSms } from './wording';

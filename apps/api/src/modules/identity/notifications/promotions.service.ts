@@ -1,6 +1,6 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
 import type { PromotionTexts, sendPromotion } from '@intercity/core/contract/identity/notifications';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { recordStaffAction } from '../audit/audit.service';
 import { promotion } from './notifications.notices';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { Amount } from '@intercity/core/rules/money';
 import { timeOf, type Instant } from '@intercity/core/rules/time';
 import type { NoticeText } from './notice';

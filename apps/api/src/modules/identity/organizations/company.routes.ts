@@ -1,7 +1,7 @@
 import { editCompany, getCompany, uploadLogo } from '@intercity/core/contract/identity/company';
-import { transact } from '../../../context';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { storePhoto } from '../photos/photos.service';
 import { changeCompany, readCompany } from './company.service';
 

@@ -1,9 +1,9 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { editCompany } from '@intercity/core/contract/identity/company';
 import type { Office, Organization } from '@intercity/core/contract/identity/organizations';
-import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Scope, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../audit/audit.service';
 import { assertOwnPhotos } from '../photos/photos.service';
 import { organizationJson } from './organization-sql';

@@ -1,9 +1,9 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import type { Organization } from '@intercity/core/contract/identity/organizations';
 import { levelsFrom } from '@intercity/core/rules/identity/access';
 import { foldSpelling } from '@intercity/core/rules/text';
-import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 
 type Store = Pick<Scope, 'db'>;
 

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { Mutex } from 'async-mutex';
 import type { Metadata } from 'sharp';
-import { Refusal } from '../../../refusal';
-import { Unavailable } from '../../../unavailable';
+import { Refusal } from '../../../lib/refusal';
+import { Unavailable } from '../../../lib/unavailable';
 
 // Pictures are decoded in a process of their own, which has no secret, and gives all its memory back when it ends.
 

@@ -1,5 +1,5 @@
 import { LARGE_PHOTO_EDGE, type PhotoSize } from '@intercity/core/contract/identity/photos';
-import { Refusal } from '../../../refusal';
+import { Refusal } from '../../../lib/refusal';
 import { readHeader, toWebp, type PictureHeader } from './encoder';
 
 const MAX_PIXELS = 64_000_000;

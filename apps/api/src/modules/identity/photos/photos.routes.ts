@@ -1,6 +1,6 @@
 import { getVehiclePhoto, uploadVehiclePhoto } from '@intercity/core/contract/identity/photos';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { eraseUserPhotos, readPublicPhoto, removeUnusedPhotos, storePhoto } from './photos.service';
 
 export const photosModule: Module = {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { PHOTO_SIZES, type PhotoSize } from '@intercity/core/contract/identity/photos';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import type { Context, Scope, Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Context, Scope, Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { encodeUpload } from './encoding';
 
 // A photo stays for as long as a record holds it: a migration names each such column with `CALL keep_photos_of`.

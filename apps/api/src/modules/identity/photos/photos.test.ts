@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { startTestApi } from '../../../../testing/test-api';
 import { publishVehicle, USUAL_VEHICLE } from '../../../../testing/vehicles';
-import { transact } from '../../../context';
+import { transact } from '../../../kernel/context';
 import { eraseUserPhotos, storePhoto } from './photos.service';
 
 const api = await startTestApi();

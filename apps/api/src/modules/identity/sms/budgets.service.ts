@@ -1,5 +1,5 @@
 import { dayOf, type Day } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 
 const HOME = 'MR';
 /** All foreign countries together, so that a flood cannot spend each one's budget in turn. */

@@ -1,5 +1,5 @@
 import { countryOf } from '@intercity/core/rules/phone';
-import { transact, type Context } from '../../../context';
+import { transact, type Context } from '../../../kernel/context';
 import type { SmsOptions } from '../../../gateways/sms/sms-gateway';
 import { countSms, takeFromBudget, tallyFor } from './budgets.service';
 

@@ -1,11 +1,11 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
-import type { Language, Page } from '@intercity/core/contract/fields';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
+import type { Language, Page } from '@intercity/core/contract/common/fields';
 import { INVITATION_DAYS, type Invitation } from '@intercity/core/contract/identity/staff';
 import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
-import type { Context, Scope, Tx } from '../../../context';
+import type { Context, Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import { found, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { lockLiveAccount } from '../accounts/account-lock.service';
 import { setStaffRole } from '../accounts/users.service';
 import { recordStaffAction } from '../audit/audit.service';

@@ -1,10 +1,10 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Member } from '@intercity/core/contract/identity/staff';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import { found, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { setStaffRole } from '../accounts/users.service';
 import { recordStaffAction } from '../audit/audit.service';
 import { lockOrganization } from '../organizations/organizations.service';

@@ -1,4 +1,4 @@
-import type { StaffLevel } from '@intercity/core/contract/call';
+import type { StaffLevel } from '@intercity/core/contract/common/call';
 import { companyName } from '@intercity/core/rules/identity/company-names';
 import type { Notice } from '../notifications/notice';
 

@@ -10,10 +10,10 @@ import {
   setStaffLevel,
   withdrawInvitation,
 } from '@intercity/core/contract/identity/staff';
-import { transact, type Context } from '../../../context';
-import { pruning } from '../../../pruning';
-import type { Module } from '../../module';
-import { route, type Caller } from '../../route';
+import { transact, type Context } from '../../../kernel/context';
+import { pruning } from '../../../kernel/pruning';
+import type { Module } from '../../../kernel/module';
+import { route, type Caller } from '../../../kernel/route';
 import { readUser } from '../accounts/users.service';
 import {
   answerInvitation,

@@ -1,10 +1,10 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Agenda, AnyOrder, Journey, ListedOrder, listOrders } from '@intercity/core/contract/journeys/journeys';
 import { hasSeveralSteps, isUpcoming } from '@intercity/core/rules/journeys/journey';
 import { journeyAdvice } from '@intercity/core/rules/journeys/journey-advice';
 import { MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime } from '../../../db/paging';
 import { isShownTo } from '../../transport';
 import { JOURNEY_ID, LINKED_ORDERS, readJourneys, readOrders } from '../plans/journeys.service';

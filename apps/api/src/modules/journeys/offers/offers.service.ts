@@ -1,4 +1,4 @@
-import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import type { getOffers, getPartyVehicle, VehicleChoices } from '@intercity/core/contract/journeys/offers';
 import {
   journeyGaps,
@@ -13,7 +13,7 @@ import { rentalDays, vehicleTitle } from '@intercity/core/rules/rental/rental';
 import { roadBetween } from '@intercity/core/rules/roads';
 import { dayOf, daysApart, instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
 import { firstTravelDay } from '@intercity/core/rules/travel-day';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { freeOffers } from '../../rental';
 import { readJourney } from '../plans/journeys.service';
 import { tripsAfter, tripsThere } from './trip-choices.service';

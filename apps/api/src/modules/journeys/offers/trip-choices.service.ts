@@ -9,8 +9,8 @@ import { dayOf, MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } fro
 import { bookedParty } from '@intercity/core/rules/transport/changes';
 import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
-import type { Scope } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { findTripsBetween } from '../../transport';
 import { readJourney } from '../plans/journeys.service';
 

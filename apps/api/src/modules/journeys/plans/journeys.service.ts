@@ -1,6 +1,6 @@
 import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journeys';
-import type { Scope } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { isShownTo, presentBookings, SELECT_BOOKINGS, type StoredBooking } from '../../transport';
 import { presentRentals, SELECT_RENTALS, type StoredRental } from '../../rental';
 import { readNextLeg, type Onward } from './next-leg.service';

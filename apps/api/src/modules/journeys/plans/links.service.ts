@@ -2,8 +2,8 @@ import type { AnyOrder, Journey } from '@intercity/core/contract/journeys/journe
 import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { findStretch, tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { found } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { lockInventories, type StoredOrder } from '../../sales';
 import { isShownTo, readTrips } from '../../transport';
 import { JOURNEY_ID, LINKED_ORDERS, readJourney } from './journeys.service';

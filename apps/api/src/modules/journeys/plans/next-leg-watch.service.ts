@@ -1,5 +1,5 @@
 import { plusMinutes } from '@intercity/core/rules/time';
-import type { Context, Tx } from '../../../context';
+import type { Context, Tx } from '../../../kernel/context';
 import { notify } from '../../identity';
 import { attendToOrders, lockOrder } from '../../sales';
 import { readJourney } from './journeys.service';

@@ -15,7 +15,7 @@ import type { Instant } from '@intercity/core/rules/time';
 import { suggestedSeats } from '@intercity/core/rules/transport/best-seats';
 import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { findStretch, isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { readSeatMap, readTrip } from '../../transport';
 
 /** The second leg that was chosen with an order. */

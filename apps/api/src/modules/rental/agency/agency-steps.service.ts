@@ -1,8 +1,8 @@
 import type { Rental } from '@intercity/core/contract/rental/rentals';
 import { stepObstacle, type AgencyStep } from '@intercity/core/rules/rental/steps';
-import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { cancelOrder, endOrder } from '../../sales';
 import { isVehicleOverdue } from '../fleet/blocks.service';

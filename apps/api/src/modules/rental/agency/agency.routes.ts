@@ -8,9 +8,9 @@ import {
   recordCashBack,
   type Rental,
 } from '@intercity/core/contract/rental/rentals';
-import { transact, type Context } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact, type Context } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { accept, cashBack, decline, noShow, takeStep, type Clerk, type Step } from './agency-steps.service';
 import { nameDriver } from './drivers.service';
 import { agencyInbox } from './inbox.service';

@@ -1,8 +1,8 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { assignDriver, Rental } from '@intercity/core/contract/rental/rentals';
 import { isOpen } from '@intercity/core/rules/rental/steps';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { recordStaffAction } from '../../identity';
 import { readRental } from '../rentals/rental-views.service';
 import { tellRenter } from '../rentals/tell.service';

@@ -1,7 +1,7 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { listAgencyRentals, Rental, RentalStatus } from '@intercity/core/contract/rental/rentals';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime } from '../../../db/paging';
 import { presentRentals } from '../rentals/rental-views.service';
 import { SELECT_RENTALS, type StoredRental } from '../rentals/stored-rental';

@@ -1,8 +1,8 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
 import type { getAgencyDay } from '@intercity/core/contract/rental/agency';
 import { isOut, isReturnOverdue } from '@intercity/core/rules/rental/steps';
 import { dayOf, instantAt, plusDays } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { presentRentals } from '../rentals/rental-views.service';
 import { SELECT_RENTALS, type StoredRental } from '../rentals/stored-rental';
 

@@ -1,10 +1,10 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { rentAtCounter } from '@intercity/core/contract/rental/agency';
 import type { Rental } from '@intercity/core/contract/rental/rentals';
 import { lengthProblem } from '@intercity/core/rules/rental/rental';
-import type { Tx } from '../../../context';
-import { invalidField, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { invalidField, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { payInCash } from '../../sales';
 import { lockOwnVehicle } from '../fleet/fleet.service';

@@ -1,8 +1,8 @@
 import type { VehicleBlock } from '@intercity/core/contract/rental/vehicles';
 import { overdueUntil, type Period } from '@intercity/core/rules/rental/rental';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 
 export const BLOCK_COLUMNS = `id, vehicle_id, starts_at AS start, ends_at AS "end", order_id AS rental_id,
   CASE WHEN order_id IS NULL THEN 'maintenance' ELSE 'reservation' END AS reason`;

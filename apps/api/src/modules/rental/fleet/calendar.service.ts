@@ -1,8 +1,8 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { CalendarVehicle, getFleetCalendar } from '@intercity/core/contract/rental/vehicles';
 import { instantAt, plusDays } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { blocksOf } from './blocks.service';
 import { fleetOf } from './fleet.service';
 

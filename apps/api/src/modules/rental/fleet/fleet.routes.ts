@@ -9,9 +9,9 @@ import {
   listFleet,
   unblockVehicle,
 } from '@intercity/core/contract/rental/vehicles';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { blocksOf } from './blocks.service';
 import { fleetCalendar } from './calendar.service';
 import { addVehicle, changeVehicle, fleetOf, readOwnVehicle } from './fleet.service';

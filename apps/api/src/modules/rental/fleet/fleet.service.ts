@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import {
   vehicleFields,
   type FleetVehicle,
@@ -8,11 +8,11 @@ import {
 } from '@intercity/core/contract/rental/vehicles';
 import { withTermChanges } from '@intercity/core/rules/rental/terms';
 import { readMake, readModel } from '@intercity/core/rules/vehicle-names';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { insertRows, updateRow } from '../../../db/rows';
-import { found, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import { found, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { assertOwnPhotos, isSelling, organizationJson, recordStaffAction } from '../../identity';
 import { lockInventory } from '../../sales';
 import { blocksOf } from './blocks.service';

@@ -1,9 +1,9 @@
 import type { VehicleBlock } from '@intercity/core/contract/rental/vehicles';
 import { fitBetween } from '@intercity/core/rules/rental/calendar';
 import { overlaps, type Period } from '@intercity/core/rules/rental/rental';
-import type { Tx } from '../../../context';
-import { found, invalidField, Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { found, invalidField, Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { BLOCK_COLUMNS, takeBlock } from './blocks.service';
 import { lockOwnVehicle } from './fleet.service';

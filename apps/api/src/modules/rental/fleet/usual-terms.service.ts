@@ -1,9 +1,9 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { Terms } from '@intercity/core/contract/rental/terms';
 import type { editUsualTerms } from '@intercity/core/contract/rental/vehicles';
 import { followUsualTerms, withTermChanges } from '@intercity/core/rules/rental/terms';
-import type { Scope, Tx } from '../../../context';
-import type { Staff } from '../../route';
+import type { Scope, Tx } from '../../../kernel/context';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 
 export async function usualTermsOf({ db }: Scope, agencyId: string): Promise<{ terms: Terms }> {

@@ -5,10 +5,10 @@ import {
   type Handover,
 } from '@intercity/core/contract/rental/handover';
 import { pickUpRental, returnRental, undoPickUp } from '@intercity/core/contract/rental/rentals';
-import { transact, type Scope } from '../../../context';
-import { found } from '../../../refusal';
-import { route, type Caller } from '../../route';
-import type { Module } from '../../module';
+import { transact, type Scope } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
+import { route, type Caller } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { readPhoto, storePhoto } from '../../identity';
 import { takeStep } from '../agency/agency-steps.service';
 import { handoverOf } from '../rentals/rental-views.service';

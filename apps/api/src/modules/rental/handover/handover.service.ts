@@ -2,8 +2,8 @@ import type { Reading, ReadingFields } from '@intercity/core/contract/rental/han
 import { extrasAtReturn, extrasTotal } from '@intercity/core/rules/rental/extras';
 import { isOut } from '@intercity/core/rules/rental/steps';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Tx } from '../../../context';
-import { found, invalidField, Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found, invalidField, Refusal } from '../../../lib/refusal';
 import { assertOwnPhotos, makePhotosPrivate } from '../../identity';
 import { advanceOrder, endOrder, lockInventory } from '../../sales';
 import type { Step } from '../agency/agency-steps.service';

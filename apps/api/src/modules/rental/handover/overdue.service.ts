@@ -1,4 +1,4 @@
-import type { Context, Tx } from '../../../context';
+import type { Context, Tx } from '../../../kernel/context';
 import { attendToOrders } from '../../sales';
 import { isOverdueAt } from '../fleet/blocks.service';
 import { lockRental } from '../rentals/stored-rental';

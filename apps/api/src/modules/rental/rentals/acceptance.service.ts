@@ -1,6 +1,6 @@
 import { compareAmounts } from '@intercity/core/rules/money';
 import { rentalDeadline } from '@intercity/core/rules/rental/rental';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { assertSelling } from '../../identity';
 import { advanceOrder, confirmWithoutPayment, type StoredOrder } from '../../sales';
 import { copyDeadlineToBlock } from './date-inventory.service';

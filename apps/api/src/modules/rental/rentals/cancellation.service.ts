@@ -1,8 +1,8 @@
 import type { Amount } from '@intercity/core/rules/money';
 import { stepObstacle } from '@intercity/core/rules/rental/steps';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { Caller } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { assertRefundAsShown, cancelOrder, cancelOwnOrder, lockOrder, markRefundPaid } from '../../sales';
 import { readRental } from './rental-views.service';

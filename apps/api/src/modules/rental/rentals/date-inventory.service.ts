@@ -1,8 +1,8 @@
 import type { Source } from '@intercity/core/contract/sales/money';
 import { overdueUntil } from '@intercity/core/rules/rental/rental';
 import { isExtendable, isOpen, isOut } from '@intercity/core/rules/rental/steps';
-import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { rescheduleOrder, type Inventory, type StoredOrder } from '../../sales';
 import { isVehicleOverdue, tryBlock } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';

@@ -1,5 +1,5 @@
-import type { Tx } from '../../../context';
-import type { OrdersToErase } from '../../module';
+import type { Tx } from '../../../kernel/context';
+import type { OrdersToErase } from '../../../kernel/module';
 
 const BLANK = `'{"photos": [], "note": ""}'`;
 

@@ -1,11 +1,11 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { extendRental } from '@intercity/core/contract/rental/rentals';
 import { extensionCharges } from '@intercity/core/rules/rental/price';
 import { rentalDeadline } from '@intercity/core/rules/rental/rental';
 import { isExtendable, newEndProblem } from '@intercity/core/rules/rental/steps';
-import type { Tx } from '../../../context';
-import { found, invalidField, Refusal } from '../../../refusal';
-import type { Caller } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { found, invalidField, Refusal } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import {
   createOrder,

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import { companyName } from '@intercity/core/rules/identity/company-names';
 import type { Amount } from '@intercity/core/rules/money';

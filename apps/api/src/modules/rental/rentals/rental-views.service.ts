@@ -1,4 +1,4 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Handover } from '@intercity/core/contract/rental/handover';
 import type { Extension, Rental, RentalEnding } from '@intercity/core/contract/rental/rentals';
 import { sumAmounts, type Amount } from '@intercity/core/rules/money';
@@ -6,10 +6,10 @@ import { extrasTotal } from '@intercity/core/rules/rental/extras';
 import { rentalDays } from '@intercity/core/rules/rental/rental';
 import { freeCancellationEnds } from '@intercity/core/rules/sales/cancellation';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
-import type { Caller } from '../../route';
+import { found } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { cancelsFree, moneyKept, presentOrder, worthOf, type StoredOrder } from '../../sales';
 import { extensionsOf, SELECT_RENTALS, type StoredRental } from './stored-rental';
 

@@ -5,9 +5,9 @@ import {
   listRentals,
   requestRental,
 } from '@intercity/core/contract/rental/rentals';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { toAgency } from './agency.notices';
 import { cancelAsRenterOrAgency } from './cancellation.service';
 import { dateInventory } from './date-inventory.service';

@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import { vehicleAsRented, type Rental, type requestRental } from '@intercity/core/contract/rental/rentals';
 import { compareAmounts, type Amount } from '@intercity/core/rules/money';
 import { isAcceptedAtOnce } from '@intercity/core/rules/rental/destination';
@@ -13,9 +13,9 @@ import {
 } from '@intercity/core/rules/rental/rental';
 import { sellerOf } from '@intercity/core/rules/sales/seller';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { Caller } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { lockLiveAccount } from '../../identity';
 import {
   createOrder,

@@ -1,6 +1,6 @@
 import type { Rental, RentedVehicle } from '@intercity/core/contract/rental/rentals';
-import type { Scope, Tx } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { organizationJson } from '../../identity';
 import { lockOrder, type StoredOrder } from '../../sales';
 

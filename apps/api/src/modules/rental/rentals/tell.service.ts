@@ -1,6 +1,6 @@
 import type { RentalEnding } from '@intercity/core/contract/rental/rentals';
 import type { Amount } from '@intercity/core/rules/money';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { notify, staffIdsOf } from '../../identity';
 import type { StoredOrder } from '../../sales';
 import { toAgency } from './agency.notices';

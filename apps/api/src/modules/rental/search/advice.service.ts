@@ -1,7 +1,7 @@
 import type { Relaxation, VehicleFilters, VehicleResults } from '@intercity/core/contract/rental/search';
 import { periodProblem, shiftPeriod } from '@intercity/core/rules/rental/rental';
 import { roadBetween } from '@intercity/core/rules/roads';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { IS_ON_OFFER } from '../fleet/fleet.service';
 import { readAvailability, readFreeTimes, type Availability, type Place } from './availability.service';
 import { sievesOf, sift, type Sieves } from './filters';

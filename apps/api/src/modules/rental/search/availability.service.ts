@@ -1,6 +1,6 @@
 import { overdueUntil, rentalDays, type Period } from '@intercity/core/rules/rental/rental';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { isOverdueAt } from '../fleet/blocks.service';
 import { catalogueAt, type Catalogue } from './catalogue.service';
 import { addTo, difference, emptySubset, subsetWhere, type Subset } from './subset';

@@ -1,6 +1,6 @@
 import type { VehicleOffer } from '@intercity/core/contract/rental/search';
 import { ratesOf, type Rates } from '@intercity/core/rules/rental/price';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { organizationBadgeJson } from '../../identity';
 import { IS_ON_OFFER } from '../fleet/fleet.service';
 import { subsetWhere, type Subset } from './subset';

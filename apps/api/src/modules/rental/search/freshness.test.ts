@@ -13,7 +13,7 @@ const period = await periodIn(agency);
 
 // With modules of its own, it shares only the database and the clock with the first, as another process would.
 vi.resetModules();
-const { startServer } = await import('../../../server');
+const { startServer } = await import('../../../server/server');
 const { DatabaseUnavailable } = await import('../../../db/sql');
 const other = await startServer(
   { ...api.context, db: { ...api.context.db, close: () => Promise.resolve() } },

@@ -1,4 +1,4 @@
-import { id, type Page } from '@intercity/core/contract/fields';
+import { id, type Page } from '@intercity/core/contract/common/fields';
 import type { VehicleOffer, VehicleSort } from '@intercity/core/contract/rental/search';
 import { byText } from '@intercity/core/rules/ranking';
 import { rentalTotal } from '@intercity/core/rules/rental/price';

@@ -1,6 +1,6 @@
 import { getVehicle, listVehicleReviews, searchVehicles } from '@intercity/core/contract/rental/search';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { readVehicle } from '../fleet/fleet.service';
 import { commentsOn } from '../../sales';
 import { findVehicles, vehicleDetail } from './search.service';

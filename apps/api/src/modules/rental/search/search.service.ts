@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type {
   searchVehicles,
   VehicleDetail,
@@ -6,8 +6,8 @@ import type {
   VehicleResults,
 } from '@intercity/core/contract/rental/search';
 import { periodProblem } from '@intercity/core/rules/rental/rental';
-import type { Scope } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { areSelling } from '../../identity';
 import { blocksOf } from '../fleet/blocks.service';
 import { readVehicle } from '../fleet/fleet.service';

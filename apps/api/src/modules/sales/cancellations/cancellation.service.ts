@@ -1,7 +1,7 @@
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import { compareAmounts, excessOf, sumAmounts, type Amount } from '@intercity/core/rules/money';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { endOrder } from '../orders/lifecycle.service';
 import { updateOrder } from '../orders/order-updates.service';
 import { CANCELLATION_REASONS, cancellationTerms, worthOf, type StoredOrder, type Worth } from '../orders/stored-order';

@@ -1,7 +1,7 @@
 import { getCheckout, openCheckout, setCheckoutPoints } from '@intercity/core/contract/sales/checkouts';
-import { transact } from '../../../context';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { gatherCheckout, lockOwnCheckout, presentCheckout, priceCheckout, readOwnCheckout } from './checkouts.service';
 
 export const checkoutsModule: Module = {

@@ -1,6 +1,6 @@
 import { listStaffActions } from '@intercity/core/contract/sales/history';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { staffActionsOn } from './history.service';
 
 export const historyModule: Module = {

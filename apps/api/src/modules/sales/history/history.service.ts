@@ -1,9 +1,9 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { StaffAction } from '@intercity/core/contract/sales/history';
 import { z } from 'zod';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { staffName } from '../../identity';
 import { sourcesOf } from '../money/money.service';
 

@@ -1,5 +1,5 @@
 import { subtractAmount, type Amount } from '@intercity/core/rules/money';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 
 /** The migration that makes the ledger says what each one holds. */
 export type LedgerAccount =

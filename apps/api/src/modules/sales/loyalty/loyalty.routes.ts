@@ -1,6 +1,6 @@
 import { listLoyalty } from '@intercity/core/contract/sales/loyalty';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { pointsBalance, pointsHistory } from './points.service';
 
 export const loyaltyModule: Module = {

@@ -1,8 +1,8 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { LoyaltyEntry } from '@intercity/core/contract/sales/loyalty';
 import { subtractAmount, type Amount } from '@intercity/core/rules/money';
 import { pointsEarned } from '@intercity/core/rules/sales/loyalty';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 
 export async function pointsBalance({ db, now }: Scope, userId: string): Promise<number> {

@@ -1,6 +1,6 @@
 import { getMoney, getStatement, listTakings } from '@intercity/core/contract/sales/money';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { readMoney, takingsBySource } from './money.service';
 import { writeCompanyStatement } from './statement.service';
 

@@ -1,13 +1,13 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
-import { amount, id as anyId } from '@intercity/core/contract/fields';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
+import { amount, id as anyId } from '@intercity/core/contract/common/fields';
 import type { DayRange, listTakings, Money, Source, Takings } from '@intercity/core/contract/sales/money';
 import { sumAmounts, type Amount } from '@intercity/core/rules/money';
 import { netTakings } from '@intercity/core/rules/sales/takings';
 import type { Day } from '@intercity/core/rules/time';
 import { z } from 'zod';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageFrom, readCursor, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { staffName } from '../../identity';
 import { ENTRIES, periodValues, sumsOf, TAKINGS } from './entries-sql';
 import { balanceOf } from './payouts.service';

@@ -1,5 +1,5 @@
 import type { Amount } from '@intercity/core/rules/money';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { recordMovements } from '../ledger/ledger.service';
 import { sumsOf } from './entries-sql';
 

@@ -1,13 +1,13 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { Language } from '@intercity/core/contract/fields';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { DayRange, getStatement, Source } from '@intercity/core/contract/sales/money';
 import { sumAmounts, type Amount } from '@intercity/core/rules/money';
 import { dayOf, timeOf, type Instant } from '@intercity/core/rules/time';
 import { townById } from '@intercity/core/rules/towns';
-import type { Scope } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { staffName } from '../../identity';
-import type { Staff } from '../../route';
+import type { Staff } from '../../../kernel/route';
 import { ENTRIES, periodValues, sumsOf, TAKINGS } from './entries-sql';
 import { sourcesOf } from './money.service';
 import { csvOf, type Cell } from './spreadsheet';

@@ -1,7 +1,7 @@
 import type { SeatsOfDay, Source } from '@intercity/core/contract/sales/money';
 import type { OrderKind } from '@intercity/core/contract/sales/orders';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import type { StoredOrder } from './stored-order';
 
 /** What one kind of order does with what it sells: seats or dates. Each write is made under the inventory's lock. */
@@ -24,4 +24,16 @@ export function inventoryOf({ inventories }: Scope, { kind }: StoredOrder): Inve
   const inventory = inventories[kind];
   if (!inventory) throw new Error(`No module sells a ${kind}`);
   return inventory;
+}
+
+declare module '../../../kernel/module' {
+  interface Module {
+    inventory?: Inventory;
+  }
+}
+
+declare module '../../../kernel/context' {
+  interface Context {
+    inventories: Partial<Record<OrderKind, Inventory>>;
+  }
 }

@@ -1,5 +1,5 @@
 import type { JourneyLink } from '@intercity/core/contract/sales/journey-link';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import type { StoredOrder } from './stored-order';
 
 /** Journeys lie above the areas that make orders, so their module supplies this. */
@@ -9,3 +9,9 @@ export type JourneyLinker = (tx: Tx, order: StoredOrder, link: JourneyLink) => P
 export const linkOrder: JourneyLinker = async (tx, order, link) => {
   for (const { joinJourney } of tx.modules) await joinJourney?.(tx, order, link);
 };
+
+declare module '../../../kernel/module' {
+  interface Module {
+    joinJourney?: JourneyLinker;
+  }
+}

@@ -2,7 +2,7 @@ import type { OrderStatus } from '@intercity/core/contract/sales/orders';
 import { isOverdue } from '@intercity/core/rules/sales/deadlines';
 import { chargesOf, priceOrder } from '@intercity/core/rules/sales/pricing';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { inventoryOf } from './inventory';
 import { updateOrder } from './order-updates.service';
 import { assertNoPaymentUnderWay, reviseOrder } from './orders.service';

@@ -1,7 +1,7 @@
 import { isOverdue } from '@intercity/core/rules/sales/deadlines';
-import { transact, type Context, type Tx } from '../../../context';
-import { found } from '../../../refusal';
-import { Unavailable } from '../../../unavailable';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
+import { Unavailable } from '../../../lib/unavailable';
 import { endOrder } from './lifecycle.service';
 import { isOwnedBy } from './orders.service';
 import { statusPastDeadline, type StoredOrder } from './stored-order';

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { percentOf, subtractAmount, sumAmounts, type Amount } from '@intercity/core/rules/money';
 import { pointsWorth } from '@intercity/core/rules/sales/loyalty';
 import { chargesOf, priceOrder } from '@intercity/core/rules/sales/pricing';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { updateRow } from '../../../db/rows';
 import { recordMovements, type Movement } from '../ledger/ledger.service';
 import { earnOnMoneyKept, recordPoints } from '../loyalty/points.service';

@@ -1,7 +1,7 @@
 import { getOrder, setOrderPoints } from '@intercity/core/contract/sales/orders';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { endOverdueOrders, lockOwnOrder } from './locks.service';
 import { orderClosed } from './orders.notices';
 import { reviseOrder } from './orders.service';

@@ -4,9 +4,9 @@ import type { OrderSubject, PriceLine } from '@intercity/core/contract/sales/ord
 import type { Amount } from '@intercity/core/rules/money';
 import { chargesOf, discountedPrice, priceOrder } from '@intercity/core/rules/sales/pricing';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { assertSelling } from '../../identity';
-import { found, Refusal } from '../../../refusal';
+import { found, Refusal } from '../../../lib/refusal';
 import { pointsBalance, recordPoints } from '../loyalty/points.service';
 import { updateOrder } from './order-updates.service';
 import { cancelsFree, worthOf, type StoredOrder } from './stored-order';

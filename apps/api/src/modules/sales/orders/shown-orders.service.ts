@@ -1,6 +1,6 @@
 import type { Order } from '@intercity/core/contract/sales/orders';
-import type { Scope } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { inventoryOf } from './inventory';
 import { isOwnedBy, readOrder } from './orders.service';
 import { presentOrder } from './stored-order';

@@ -1,8 +1,8 @@
 import type { OrderKind, PriceLine } from '@intercity/core/contract/sales/orders';
 import { isOverdue } from '@intercity/core/rules/sales/deadlines';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import type { StoredOrder } from './stored-order';
 
 /**

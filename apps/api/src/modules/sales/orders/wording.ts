@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import { townById } from '@intercity/core/rules/towns';
 

@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { walletPhoneOf, type StoredPayment } from './stored-payment';
 
 // A passcode has only four digits and the wallet may be anyone's, so tries that do not succeed are few.

@@ -2,8 +2,8 @@ import { compareAmounts, sumAmounts, type Amount } from '@intercity/core/rules/m
 import { earliestDeadline } from '@intercity/core/rules/sales/deadlines';
 import { PAYMENT_MINUTES } from '@intercity/core/rules/sales/money-state';
 import { plusMinutes } from '@intercity/core/rules/time';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { assertPayable, storeCheckout } from '../checkouts/checkouts.service';
 import { updateOrder } from '../orders/order-updates.service';
 import { assertNoPaymentUnderWay } from '../orders/orders.service';

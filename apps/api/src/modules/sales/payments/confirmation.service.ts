@@ -1,6 +1,6 @@
 import { excessOf } from '@intercity/core/rules/money';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { assertPayable, storeCheckout } from '../checkouts/checkouts.service';
 import { holdingsOfOrder, recordMovements, type Movement } from '../ledger/ledger.service';
 import { inventoryOf } from '../orders/inventory';

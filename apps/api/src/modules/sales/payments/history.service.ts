@@ -1,12 +1,12 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { listWallets, Payment, WalletId } from '@intercity/core/contract/sales/payments';
 import { sumAmounts, type Amount } from '@intercity/core/rules/money';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
-import type { OrdersToErase } from '../../module';
+import { found } from '../../../lib/refusal';
+import type { OrdersToErase } from '../../../kernel/module';
 import { attemptOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 
 export interface PaymentRow extends StoredPayment {

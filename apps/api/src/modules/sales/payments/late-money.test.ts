@@ -58,7 +58,7 @@ it('late money for a trip that was delayed meanwhile gives a ticket with the del
   });
 });
 
-it('case 2: money that comes after another bought the seat is refunded once, with a message', async () => {
+it('money that comes after another bought the seat is refunded once, with a message', async () => {
   const { trip, traveller, answer } = await unansweredPayment({ afterMinutes: 9.8 });
   await api.advance(0.7);
   const other = await api.traveller();
@@ -75,7 +75,7 @@ it('case 2: money that comes after another bought the seat is refunded once, wit
   expect((await traveller.call(getMe)).loyaltyPoints).toBe(0);
 });
 
-it('case 3: money that comes late for a seat that is still free gets the ticket, and spends its points', async () => {
+it('money that comes late for a seat that is still free gets the ticket, and spends its points', async () => {
   const { trip, traveller, answer } = await unansweredPayment({ afterMinutes: 9.8, points: 300 });
   await api.advance(0.7);
   expect(await busySeats(traveller, trip.id)).toEqual({});
@@ -84,7 +84,7 @@ it('case 3: money that comes late for a seat that is still free gets the ticket,
   expect((await traveller.call(getMe)).loyaltyPoints).toBe(3);
 });
 
-it('case 4: across a restart, a silent wallet frees the seats at minute 11 and is still checked', async () => {
+it('across a restart, a silent wallet frees the seats at minute 11 and is still checked', async () => {
   const { trip, traveller, payment, answer } = await unansweredPayment();
   await api.advance(5);
   await api.restart();
@@ -94,14 +94,14 @@ it('case 4: across a restart, a silent wallet frees the seats at minute 11 and i
   expect((await answer()).status).toBe('succeeded');
 });
 
-it('case 7: a success that the server never heard is found after a restart, with no manual step', async () => {
+it('a success that the server never heard is found after a restart, with no manual step', async () => {
   const { traveller, answer } = await unansweredPayment();
   await api.restart();
   expect((await answer(0.1)).booking.status).toBe('confirmed');
   expect(await noticesOf(traveller)).toEqual(['booking_confirmed']);
 });
 
-it('case 5: four payments at once, two with one key, make one request, one debit and one row', async () => {
+it('four payments at once, two with one key, make one request, one debit and one row', async () => {
   const traveller = await api.traveller();
   const booking = await bookSeats(traveller, (await publishTrip(carrier)).id, ['3A']);
   const [requests, debits] = [bankily.paymentRequests.length, bankily.debits.length];

@@ -6,11 +6,11 @@ import {
   startPayment,
 } from '@intercity/core/contract/sales/payments';
 import { confirmCheckout } from '@intercity/core/contract/sales/checkouts';
-import { transact } from '../../../context';
+import { transact } from '../../../kernel/context';
 import { lockOwnCheckout, presentCheckout } from '../checkouts/checkouts.service';
 import { confirmWithoutPayment } from './confirmation.service';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { eraseWalletNumbers, lastWalletUsed, paymentHistory, presentPayment, readOwnPayment } from './history.service';
 import { refundOwed, refundPaid } from './payments.notices';
 import { abandonHostedPage, pay, pollPayment } from './payments.service';

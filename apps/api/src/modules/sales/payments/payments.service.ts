@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { Payment, startPayment } from '@intercity/core/contract/sales/payments';
-import { transact, type Context, type Tx } from '../../../context';
-import { invalidField, Refusal } from '../../../refusal';
-import type { Caller } from '../../route';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import { invalidField, Refusal } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { lockOwnCheckout, lockOwnItems } from '../checkouts/checkouts.service';
 import type { StoredOrder } from '../orders/stored-order';
 import { admitTry } from './attempt-limits.service';

@@ -1,8 +1,8 @@
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { RefundReason } from '@intercity/core/contract/sales/payments';
 import { compareAmounts, leastAmount, subtractAmount, sumAmounts, type Amount } from '@intercity/core/rules/money';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { lockAccount, notify } from '../../identity';
 import { holdingsOfOrder, holdingsOfPayment, recordMovements, type Holding } from '../ledger/ledger.service';
 import { lockOrders } from '../orders/locks.service';

@@ -1,8 +1,8 @@
 import type { FailureReason, RefundReason } from '@intercity/core/contract/sales/payments';
 import { moneyStateOf } from '@intercity/core/rules/sales/money-state';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { areSelling, lockAccount } from '../../identity';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { recordMovements, type Holding, type Movement } from '../ledger/ledger.service';
 import { pointsBalance } from '../loyalty/points.service';
 import { changesStand } from '../checkouts/checkouts.service';

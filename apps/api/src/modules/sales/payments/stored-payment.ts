@@ -1,7 +1,7 @@
 import type { Payment, PaymentPart } from '@intercity/core/contract/sales/payments';
 import type { Attempt } from '@intercity/core/rules/sales/money-state';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import type { WalletGateway } from '../../../gateways/wallets/wallet-gateway';
 import type { LedgerAccount } from '../ledger/ledger.service';
 import { lockOrders } from '../orders/locks.service';

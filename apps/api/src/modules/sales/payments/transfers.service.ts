@@ -1,6 +1,6 @@
 import type { Transfer } from '@intercity/core/contract/sales/transfers';
 import type { Amount } from '@intercity/core/rules/money';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { recordMovements } from '../ledger/ledger.service';
 
 /** The refund that a wallet's transfer was recorded for, whatever the case of its reference. */

@@ -1,13 +1,13 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { MINUTES_PER_DAY, minutesBetween, plusMinutes, type Instant } from '@intercity/core/rules/time';
-import { transact, type Context } from '../../../context';
+import { transact, type Context } from '../../../kernel/context';
 import {
   NothingWasCharged,
   type Charge,
   type WalletAnswer,
   type WalletGateway,
 } from '../../../gateways/wallets/wallet-gateway';
-import type { DueWork } from '../../module';
+import type { DueWork } from '../../../kernel/module';
 import { leavePage, settleAsFailed, settleAsPaid } from './settlement.service';
 import { gatewayOf, walletPhoneOf, type StoredPayment } from './stored-payment';
 

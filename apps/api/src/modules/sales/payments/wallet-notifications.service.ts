@@ -1,6 +1,6 @@
-import { transact, type Context, type Tx } from '../../../context';
+import { transact, type Context, type Tx } from '../../../kernel/context';
 import type { WalletNotification } from '../../../gateways/wallets/wallet-gateway';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { reviewAttempts, settleAsFailed, settleAsPaid } from './settlement.service';
 import { findPayment, lockOrdersOf, type StoredPayment } from './stored-payment';
 

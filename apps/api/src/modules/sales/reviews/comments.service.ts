@@ -1,6 +1,6 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { OwnReview } from '@intercity/core/contract/sales/reviews';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 
 type Comment = Pick<OwnReview, 'id' | 'stars' | 'text' | 'createdAt'>;

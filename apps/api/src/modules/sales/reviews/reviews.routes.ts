@@ -1,7 +1,7 @@
 import { createReview, listOwnReviews } from '@intercity/core/contract/sales/reviews';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { anonymiseReviews, reviewsBy, writeReview } from './reviews.service';
 
 export const reviewsModule: Module = {

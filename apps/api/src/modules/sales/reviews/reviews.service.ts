@@ -1,8 +1,8 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { createReview, OwnReview } from '@intercity/core/contract/sales/reviews';
 import { isReviewable } from '@intercity/core/rules/sales/reviews';
-import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { lockLiveAccount } from '../../identity';
 import { lockOwnOrder } from '../orders/locks.service';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { WalletId } from '@intercity/core/contract/sales/payments';
 
 const WALLET_NAMES: Record<WalletId, string> = { bankily: 'Bankily', masrvi: 'Masrvi', sedad: 'Sedad', click: 'Click' };

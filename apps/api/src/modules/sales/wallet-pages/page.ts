@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { Response } from 'express';
 import type { LaunchForm } from '../../../gateways/wallets/wallet-gateway';
 

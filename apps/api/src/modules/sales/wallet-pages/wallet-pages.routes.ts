@@ -1,7 +1,7 @@
-import { language } from '@intercity/core/contract/fields';
+import { language } from '@intercity/core/contract/common/fields';
 import { Router } from 'express';
-import { found } from '../../../refusal';
-import type { Module } from '../../module';
+import { found } from '../../../lib/refusal';
+import type { Module } from '../../../kernel/module';
 import { sendPage } from './page';
 import { PAGE_TEXTS } from './page-texts';
 import { hearWallet, launchPage } from './wallet-pages.service';

@@ -1,7 +1,7 @@
-import { idInput, type Language } from '@intercity/core/contract/fields';
+import { idInput, type Language } from '@intercity/core/contract/common/fields';
 import type { WalletId } from '@intercity/core/contract/sales/payments';
-import type { Context } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Context } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { sayAmount } from '../../identity';
 import { gatewayOf, type StoredPayment } from '../payments/stored-payment';
 import { chargeOf } from '../payments/wallet-answers.service';

@@ -4,9 +4,9 @@ import {
   requestDeletion,
   withdrawDeletion,
 } from '@intercity/core/contract/support/deletion';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { eraseDueAccounts, eraseSettledAccount, finishErasures } from './erasure.service';
 import { dropDeletionRequest, queuedDeletions, recordDeletionRequest } from './requests.service';
 

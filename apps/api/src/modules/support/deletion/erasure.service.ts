@@ -1,7 +1,7 @@
 import { DELETION_MINUTES, deletionDueAt } from '@intercity/core/rules/support/deletion';
 import { plusMinutes, type Instant } from '@intercity/core/rules/time';
-import { transact, type Context, type Scope, type Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import { transact, type Context, type Scope, type Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { lockAccount, recordStaffAction } from '../../identity';
 import { cancellationTerms, cancelOrder, lockOrder, type StoredOrder } from '../../sales';
 import { AWAITS_DELETION, isUnsettled, ordersOf, unsettledOrderIds } from './requests.service';

@@ -1,9 +1,9 @@
 import type { DeletionRequest, QueuedDeletion } from '@intercity/core/contract/support/deletion';
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Customer } from '@intercity/core/contract/support/threads';
 import { deletionDueAt } from '@intercity/core/rules/support/deletion';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
 import { forgetDeletionRequest, lockLiveAccount, noteDeletionRequest } from '../../identity';
 import { paymentsFor } from '../../sales';

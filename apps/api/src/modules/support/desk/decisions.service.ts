@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { compareAmounts, subtractAmount, type Amount } from '@intercity/core/rules/money';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { OrdersToErase } from '../../module';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { OrdersToErase } from '../../../kernel/module';
 import { lockAccount, notify, recordStaffAction } from '../../identity';
 import {
   cancelOrder,

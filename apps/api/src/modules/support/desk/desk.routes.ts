@@ -13,9 +13,9 @@ import {
   releaseRefund,
   type OrderFile,
 } from '@intercity/core/contract/support/desk';
-import { transact, type Context, type Tx } from '../../../context';
-import type { Module } from '../../module';
-import { route, type Caller } from '../../route';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route, type Caller } from '../../../kernel/route';
 import { closeByAgent, confirmByAgent, eraseClosures, refundByAgent, rejectByAgent } from './decisions.service';
 import { passengersClosed, paymentRejected } from './desk.notices';
 import { findOrders, readOrderFile, viewOrderFile } from './order-files.service';

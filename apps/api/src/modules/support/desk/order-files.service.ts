@@ -1,13 +1,13 @@
-import { idInput, type Page } from '@intercity/core/contract/fields';
+import { idInput, type Page } from '@intercity/core/contract/common/fields';
 import type { OrderStatus } from '@intercity/core/contract/sales/orders';
 import type { FoundOrder, OrderFile } from '@intercity/core/contract/support/desk';
 import { readPhone } from '@intercity/core/rules/phone';
 import { compact } from '@intercity/core/rules/text';
 import { readTicketCode } from '@intercity/core/rules/transport/ticket-code';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
-import type { Caller } from '../../route';
+import { found } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { holdingsOfOrder, paymentsOfOrder, presentOrder, type StoredOrder } from '../../sales';
 import { partyOf, readBooking } from '../../transport';

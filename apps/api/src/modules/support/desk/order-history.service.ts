@@ -1,7 +1,7 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { OrderEvent } from '@intercity/core/contract/support/desk';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { wordNotification } from '../../identity';
 import type { StoredOrder } from '../../sales';
 

@@ -1,5 +1,5 @@
-import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { readUser } from '../../identity';
 import { findPayment, lockOrdersWithMoneyOf, paymentsOfOrder, type StoredOrder, type StoredPayment } from '../../sales';
 import { ordersOf } from '../deletion/requests.service';

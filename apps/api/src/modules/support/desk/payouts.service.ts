@@ -1,6 +1,6 @@
 import type { RefundClaim } from '@intercity/core/contract/support/desk';
-import type { Scope, Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { recordStaffAction, staffName } from '../../identity';
 import { findTransfer, lockReference, markRefundPaid, recordRepeatedTransfer } from '../../sales';
 import { lockPayment } from './own-money.service';

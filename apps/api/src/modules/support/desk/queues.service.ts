@@ -1,10 +1,10 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Payment } from '@intercity/core/contract/sales/payments';
 import type { getQueueCounts, OwedRefund } from '@intercity/core/contract/support/desk';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { AWAITS_DELETION } from '../deletion/requests.service';
 import { presentPayment, SELECT_PAYMENTS, type PaymentRow } from '../../sales';
 import { claimsOn } from './payouts.service';

@@ -1,7 +1,7 @@
 import { moveAccount } from '@intercity/core/contract/support/new-number';
-import { transact } from '../../../context';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { accountMoved, moveToNumber } from './new-number.service';
 
 export const newNumberModule: Module = {

@@ -1,7 +1,7 @@
-import type { ResponseOf, Role } from '@intercity/core/contract/call';
+import type { ResponseOf, Role } from '@intercity/core/contract/common/call';
 import type { moveAccount } from '@intercity/core/contract/support/new-number';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { changePhone, endAllSessions, lockAccount, notify, recordStaffAction, type Notice } from '../../identity';
 import { moveCounterSales } from '../../transport';
 import { eraseSettledAccount } from '../deletion/erasure.service';

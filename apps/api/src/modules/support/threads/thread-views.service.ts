@@ -1,10 +1,10 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { PhotoSize } from '@intercity/core/contract/identity/photos';
 import type { Message, Thread, ThreadStatus, ThreadSummary } from '@intercity/core/contract/support/threads';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
-import type { Caller } from '../../route';
+import { found } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { readPhoto } from '../../identity';
 
 export const PREVIEW_LENGTH = 140;

@@ -10,9 +10,9 @@ import {
   openThread,
   writeToSupport,
 } from '@intercity/core/contract/support/threads';
-import { transact, type Context } from '../../../context';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact, type Context } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { queuedThreads, readThread, readThreadPhoto, threadsOf } from './thread-views.service';
 import { supportReplied, threadClosed } from './threads.notices';
 import { endThread, eraseThreads, followUp, reply, startThread, storeThreadPhoto } from './threads.service';

@@ -1,8 +1,8 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { openThread, ThreadStatus } from '@intercity/core/contract/support/threads';
 import { tidyLine } from '@intercity/core/rules/text';
-import { transact, type Context, type Tx } from '../../../context';
-import { found, invalidField, Refusal } from '../../../refusal';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import { found, invalidField, Refusal } from '../../../lib/refusal';
 import {
   assertOwnPhotos,
   eraseUserPhotos,

@@ -1,6 +1,6 @@
 import { getManifest, syncScans } from '@intercity/core/contract/transport/boarding';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { readManifest } from './manifest.service';
 import { recordScans } from './scans.service';
 

@@ -3,7 +3,7 @@ import { cancelBooking, getBooking, priceBooking, type Booking } from '@intercit
 import { moveSeats } from '@intercity/core/contract/transport/changes';
 import { payCashRefund, sellAtCounter, voidCounterSale } from '@intercity/core/contract/transport/counter';
 import { cancelTrip, editTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
-import type { RequestOf } from '@intercity/core/contract/call';
+import type { RequestOf } from '@intercity/core/contract/common/call';
 import { judgeOffline } from '@intercity/core/rules/transport/offline-boarding';
 import { groupTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { dayOf, instantAt, MINUTES_PER_DAY, plusDays, plusMinutes } from '@intercity/core/rules/time';

@@ -4,7 +4,7 @@ import { nearest } from '@intercity/core/rules/geo';
 import { boardingOf, type DoorRecord } from '@intercity/core/rules/transport/scans';
 import { compareSeats } from '@intercity/core/rules/transport/seats';
 import { NOUAKCHOTT_DISTRICTS } from '@intercity/core/rules/towns';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import type { StoredBooking } from '../bookings/stored-booking';
 import { partyOf, seatsOf, TICKETS_JSON } from '../bookings/tickets.service';
 import { presentPassenger } from '../bookings/passengers.service';

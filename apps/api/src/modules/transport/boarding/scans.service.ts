@@ -12,9 +12,9 @@ import {
 import { isYetToBoard } from '@intercity/core/rules/transport/stops';
 import { readTicketCode } from '@intercity/core/rules/transport/ticket-code';
 import { readTicketToken, type Seated } from '@intercity/core/rules/transport/ticket-token';
-import { transact, type Context, type Tx } from '../../../context';
+import { transact, type Context, type Tx } from '../../../kernel/context';
 import { insertRows } from '../../../db/rows';
-import type { Staff } from '../../route';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { advanceOrder, lockInventory } from '../../sales';
 import { legOf, SELECT_BOOKINGS, type StoredBooking } from '../bookings/stored-booking';

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { Booking, PassengerInput, priceBooking } from '@intercity/core/contract/transport/bookings';
 import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
 import { expectedDeparture } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { lockLiveAccount } from '../../identity';
 import { assertNoPaymentUnderWay, assertUnpaid, linkOrder, lockOwnOrder } from '../../sales';
 import { presentBooking } from './booking-views.service';

@@ -1,10 +1,10 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { Booking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { presentOrder } from '../../sales';
 import { readTrip, readTrips } from '../trips/trips.service';
 import { presentPassenger } from './passengers.service';

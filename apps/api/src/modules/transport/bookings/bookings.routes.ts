@@ -8,9 +8,9 @@ import {
   priceBooking,
 } from '@intercity/core/contract/transport/bookings';
 import { holdLegs } from '@intercity/core/contract/transport/legs';
-import { route } from '../../route';
-import type { Module } from '../../module';
-import { transact } from '../../../context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
+import { transact } from '../../../kernel/context';
 import { listOwnBookings, readOwnBooking } from './booking-views.service';
 import { bookingConfirmed, departureReminder } from './bookings.notices';
 import { detailBooking, renamePassengers } from './booking-details.service';

@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { holdSeats } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { minutesBetween } from '@intercity/core/rules/time';
@@ -6,8 +6,8 @@ import { bookedParty } from '@intercity/core/rules/transport/changes';
 import { pickupProblem } from '@intercity/core/rules/transport/home-pickup';
 import { MAX_UNPAID_BOOKINGS } from '@intercity/core/rules/transport/seats';
 import { isOnSale, tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import {
   dropOrder,
   isOwnedBy,

@@ -1,9 +1,9 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { Checkout } from '@intercity/core/contract/sales/checkouts';
 import type { holdLegs } from '@intercity/core/contract/transport/legs';
 import { suggestedSeats } from '@intercity/core/rules/transport/best-seats';
-import type { Tx } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { readUser } from '../../identity';
 import { presentCheckout, priceCheckout } from '../../sales';
 import { lockForHolds, setHeldSeats } from './holds.service';

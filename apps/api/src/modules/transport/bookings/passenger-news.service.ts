@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
-import type { Context, Tx } from '../../../context';
+import type { Context, Tx } from '../../../kernel/context';
 import { insertRows } from '../../../db/rows';
-import { pruning } from '../../../pruning';
+import { pruning } from '../../../kernel/pruning';
 import { asSms, notify, sendNews, wordNotification, type Notice } from '../../identity';
 import type { StoredOrder } from '../../sales';
 import type { TripNews } from './trip-news.notices';

@@ -1,6 +1,6 @@
 import type { BookedPassenger, PassengerInput } from '@intercity/core/contract/transport/bookings';
 import { foldSpelling } from '@intercity/core/rules/text';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { assertAmong, seatsOf, withParty, type Ticket } from './tickets.service';
 
 type Companion = Pick<BookedPassenger, 'name' | 'idNumber'>;

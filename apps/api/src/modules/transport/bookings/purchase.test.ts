@@ -47,7 +47,7 @@ it('a paid booking has a genuine ticket and a line in the payment history', asyn
   expect((await traveller.call(listBookings, { query: {} })).items).toEqual([ticket]);
 });
 
-it.skipIf(!hasPostgres)('case 1: of 50 travellers who ask for 3A at once, one gets it and 49 get 409', async () => {
+it.skipIf(!hasPostgres)('of 50 travellers who ask for 3A at once, one gets it and 49 get 409', async () => {
   const trip = await publishTrip(carrier);
   const travellers = await Promise.all(Array.from({ length: 50 }, () => api.traveller()));
   const replies = await Promise.all(
@@ -69,7 +69,7 @@ it('an overdue hold frees its seat and its points even while the timer is stoppe
   expect((await buyTicket(await api.traveller(), trip.id, ['3A'])).status).toBe('confirmed');
 });
 
-it('case 8: cancelling 48 h ahead gives back the 350 MRU and the 300 points', async () => {
+it('cancelling 48 h ahead gives back the 350 MRU and the 300 points', async () => {
   const [trip, traveller] = [await publishTrip(carrier, { inMinutes: 48 * 60 }), await api.traveller(300)];
   const ticket = await buyTicket(traveller, trip.id, ['3A']);
   expect(ticket).toMatchObject({ totalMRU: '350', discountMRU: '150', cancellation: { refundMRU: '350' } });

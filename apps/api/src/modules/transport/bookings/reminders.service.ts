@@ -1,7 +1,7 @@
 import { REMINDER_MINUTES, reminderTime } from '@intercity/core/rules/transport/reminders';
 import { expectedDeparture, isYetToBoard } from '@intercity/core/rules/transport/stops';
 import { plusMinutes } from '@intercity/core/rules/time';
-import type { Context, Tx } from '../../../context';
+import type { Context, Tx } from '../../../kernel/context';
 import { attendToOrders, lockOrder } from '../../sales';
 import { notify } from '../../identity';
 import { departureReminder } from './bookings.notices';

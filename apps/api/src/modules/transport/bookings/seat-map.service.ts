@@ -1,8 +1,8 @@
 import type { SeatMap } from '@intercity/core/contract/transport/bookings';
 import type { StretchInput, Trip } from '@intercity/core/contract/transport/trips';
 import { seatCodes } from '@intercity/core/rules/transport/seats';
-import type { Scope } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { askedStretch } from '../trips/trips.service';
 import { seatUses } from './tickets.service';
 

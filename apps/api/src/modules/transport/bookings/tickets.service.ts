@@ -2,8 +2,8 @@ import type { PassengerKind } from '@intercity/core/contract/transport/bookings'
 import { spreadAmount, type Amount } from '@intercity/core/rules/money';
 import { compareSeats, seatCodes, type Layout } from '@intercity/core/rules/transport/seats';
 import type { Stretch } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import type { StoredOrder } from '../../sales';
 
 /** A row of `tickets`, without what it repeats of its order. */

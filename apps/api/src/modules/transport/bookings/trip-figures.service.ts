@@ -1,6 +1,6 @@
 import type { SeatsOfDay, Source } from '@intercity/core/contract/sales/money';
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 
 export function describeTrips({ db }: Scope, carrierId: string, ids: string[]): Promise<Source[]> {
   return db.many(

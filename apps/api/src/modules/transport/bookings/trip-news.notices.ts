@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { OrderSubject } from '@intercity/core/contract/sales/orders';
 import type { Stop } from '@intercity/core/contract/transport/trips';
 import { isolate } from '@intercity/core/rules/text';

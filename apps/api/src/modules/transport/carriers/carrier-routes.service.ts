@@ -1,6 +1,6 @@
 import type { CarrierPage } from '@intercity/core/contract/transport/carriers';
 import type { StretchInput } from '@intercity/core/contract/transport/trips';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { isSelling } from '../../identity';
 
 type Route = CarrierPage['routes'][number];

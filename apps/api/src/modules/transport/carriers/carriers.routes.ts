@@ -1,6 +1,6 @@
 import { getCarrier, listCarrierReviews, listTrackRecords } from '@intercity/core/contract/transport/carriers';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { readCarrierPage, readCarrierReviews } from './carriers.service';
 import { readTrackRecords } from './track-record.service';
 

@@ -1,10 +1,10 @@
-import type { ResponseOf } from '@intercity/core/contract/call';
+import type { ResponseOf } from '@intercity/core/contract/common/call';
 import type { CarrierPage, listCarrierReviews } from '@intercity/core/contract/transport/carriers';
 import type { Organization } from '@intercity/core/contract/identity/organizations';
 import type { StretchInput } from '@intercity/core/contract/transport/trips';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import type { PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { organizationJson } from '../../identity';
 import { commentsOn } from '../../sales';
 import { readRoutes } from './carrier-routes.service';

@@ -5,7 +5,7 @@ import { dayOf, MINUTES_PER_DAY, plusDays } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
 import { publishTrip } from '../../../../testing/purchases';
 import { startTestApi } from '../../../../testing/test-api';
-import { transact } from '../../../context';
+import { transact } from '../../../kernel/context';
 import { demoCarriers } from '../../../demo/carriers';
 
 const api = await startTestApi();

@@ -6,7 +6,7 @@ import {
   trackRecordOf,
   type TripTally,
 } from '@intercity/core/rules/transport/track-record';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 
 type OfCarrier<Figures> = Figures & { carrierId: string };
 

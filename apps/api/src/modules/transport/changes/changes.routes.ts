@@ -1,8 +1,8 @@
 import { cancelBooking } from '@intercity/core/contract/transport/bookings';
 import { confirmChange, moveSeats } from '@intercity/core/contract/transport/changes';
-import { transact } from '../../../context';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact } from '../../../kernel/context';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { confirmWithoutPayment, lockOwnOrder } from '../../sales';
 import { readOwnBooking } from '../bookings/booking-views.service';
 import { cancelOwnPassengers, moveOwnPassengers } from './changes.service';

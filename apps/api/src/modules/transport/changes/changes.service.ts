@@ -2,8 +2,8 @@ import type { SeatMove } from '@intercity/core/contract/transport/changes';
 import type { Amount } from '@intercity/core/rules/money';
 import { paidFor } from '@intercity/core/rules/transport/fares';
 import { isYetToBoard } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import {
   assertRefundAsShown,
   cancellationTerms,

@@ -1,4 +1,4 @@
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 
 /** A counter sale belongs to a number, so it must be told when its buyer takes another. */
 export async function moveCounterSales({ db }: Tx, from: string, to: string): Promise<void> {

@@ -1,11 +1,11 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { CashRefund, CashToGive, CounterSale, voidCounterSale } from '@intercity/core/contract/transport/counter';
 import type { Amount } from '@intercity/core/rules/money';
 import { refundsDue, sumOfRefunds } from '@intercity/core/rules/transport/counter';
 import { isClosed } from '@intercity/core/rules/transport/timetable';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { assertRefundAsShown, lockOrder, markRefundPaid } from '../../sales';
 import { legOf, withBookingAndTrip } from '../bookings/stored-booking';

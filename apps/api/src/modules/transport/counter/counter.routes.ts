@@ -11,10 +11,10 @@ import {
   voidCounterSale,
 } from '@intercity/core/contract/transport/counter';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
-import { transact } from '../../../context';
-import { pruning } from '../../../pruning';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import { transact } from '../../../kernel/context';
+import { pruning } from '../../../kernel/pruning';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { recordCashRefund, voidSale } from './cash-refunds.service';
 import { claimForCounter, claimsOn, releaseClaim } from './claims.service';
 import { eraseCounterBuyer, eraseCounterPassengers, sellForCash } from './counter.service';

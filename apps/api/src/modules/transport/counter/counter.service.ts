@@ -1,13 +1,13 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { CounterSale, sellAtCounter } from '@intercity/core/contract/transport/counter';
 import { HOLD_MINUTES } from '@intercity/core/rules/transport/seats';
 import { plusMinutes } from '@intercity/core/rules/time';
 import { isYetToBoard, tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
+import type { Tx } from '../../../kernel/context';
 import { insertRows } from '../../../db/rows';
-import { Refusal } from '../../../refusal';
-import type { OrdersToErase } from '../../module';
-import type { Staff } from '../../route';
+import { Refusal } from '../../../lib/refusal';
+import type { OrdersToErase } from '../../../kernel/module';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { openBooking } from '../bookings/bookings.service';
 import { erasePassengersOf, withPassengers } from '../bookings/passengers.service';

@@ -19,7 +19,7 @@ import { expect, it } from 'vitest';
 import { bookSeats, payOrder, publishTrip, WITH_STOPS } from '../../../../testing/purchases';
 import { hire } from '../../../../testing/staff';
 import { startTestApi } from '../../../../testing/test-api';
-import { transact } from '../../../context';
+import { transact } from '../../../kernel/context';
 import { eraseCounterBuyer, eraseCounterPassengers } from './counter.service';
 
 const api = await startTestApi();

@@ -3,7 +3,7 @@ import { cancelTrip } from '@intercity/core/contract/transport/timetable';
 import { expect, it } from 'vitest';
 import { publishTrip } from '../../../../testing/purchases';
 import { hasPostgres, startTestApi } from '../../../../testing/test-api';
-import { transact } from '../../../context';
+import { transact } from '../../../kernel/context';
 import { listOwnBookings } from '../bookings/booking-views.service';
 import { cashRefundsDue, salesOn } from './sale-views.service';
 

@@ -1,8 +1,8 @@
-import type { Page } from '@intercity/core/contract/fields';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { CashRefund, CounterSale } from '@intercity/core/contract/transport/counter';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { pageByTime, type PageRequest } from '../../../db/paging';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { presentPassenger } from '../bookings/passengers.service';
 import { partyOf, seatsOf, TICKETS_JSON, type Ticket } from '../bookings/tickets.service';
 import { readOwnTrip } from '../trips/own-trips.service';

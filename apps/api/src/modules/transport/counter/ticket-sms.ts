@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { companyName, placeName } from '@intercity/core/rules/identity/company-names';
 import { townById } from '@intercity/core/rules/towns';

@@ -3,7 +3,7 @@ import { bestConnections, changeTowns } from '@intercity/core/rules/transport/co
 import { dayOf, instantAt, MINUTES_PER_DAY, plusDays, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { expectedTimes } from '@intercity/core/rules/transport/offers';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import {
   leavesBetween,
   LEG_COLUMNS,

@@ -1,6 +1,6 @@
 import { STRIP_DAYS, type DayFare, type TripQuery } from '@intercity/core/contract/transport/search';
 import { instantAt, minutesBetween, plusDays, type Day } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { leavesBetween, nowAndCaller, ON_SALE, SEATS_LEFT } from './stretch-sql';
 
 const NEAREST_DAYS = 3;

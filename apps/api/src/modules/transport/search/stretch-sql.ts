@@ -6,7 +6,7 @@ import { MAX_DELAY_MINUTES } from '@intercity/core/rules/transport/timetable';
 import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { partyTotal } from '@intercity/core/rules/transport/offers';
 import { LRUCache } from 'lru-cache';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { isSelling, organizationRatingJson } from '../../identity';
 import { seatUses } from '../bookings/tickets.service';
 

@@ -1,7 +1,7 @@
-import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import { MOST_RECENT_ROUTES, type SuggestedRoute, type suggestRoutes } from '@intercity/core/contract/transport/search';
 import { instantAt, MINUTES_PER_DAY, plusMinutes } from '@intercity/core/rules/time';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { bookable, lowestFare } from './day-fares.service';
 import { nowAndCaller, ON_SALE } from './stretch-sql';
 

@@ -5,8 +5,8 @@ import {
   searchTrips,
   suggestRoutes,
 } from '@intercity/core/contract/transport/search';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { findConnections } from './connections.service';
 import { findNearestDays, findWeekOfFares } from './day-fares.service';
 import { findSuggestedRoutes } from './suggestions.service';

@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type {
   ComparedTrip,
   compareTrips,
@@ -8,7 +8,7 @@ import type {
 } from '@intercity/core/contract/transport/search';
 import { instantAt, plusDays, type Instant } from '@intercity/core/rules/time';
 import { sortTrips } from '@intercity/core/rules/transport/trip-ranking';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { readTrackRecord } from '../carriers/track-record.service';
 import { leavesBetween, LEG_COLUMNS, nowAndCaller, selectOffers, toOffers, type OfferRow } from './stretch-sql';
 

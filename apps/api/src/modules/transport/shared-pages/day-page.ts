@@ -1,4 +1,4 @@
-import type { Language } from '@intercity/core/contract/fields';
+import type { Language } from '@intercity/core/contract/common/fields';
 import type { TripOffer } from '@intercity/core/contract/transport/search';
 import { sharedPagePath, type SharedPageOptions } from '@intercity/core/contract/transport/shared-pages';
 import { wholeOuguiya } from '@intercity/core/rules/money';

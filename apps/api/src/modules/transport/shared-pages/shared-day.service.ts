@@ -3,7 +3,7 @@ import type { SharedRoute } from '@intercity/core/contract/transport/shared-page
 import { dayOf, plusDays, type Day } from '@intercity/core/rules/time';
 import { TOWNS } from '@intercity/core/rules/towns';
 import { hasRoom } from '@intercity/core/rules/transport/trip-ranking';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { findNearestDays, findWeekOfFares } from '../search/day-fares.service';
 import { ON_SALE } from '../search/stretch-sql';
 import { findTrips } from '../search/trip-search.service';

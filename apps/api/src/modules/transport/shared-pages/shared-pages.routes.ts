@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
-import { dayInput, idInput, languageInput, townInput, wholeNumberInput } from '@intercity/core/contract/fields';
+import { dayInput, idInput, languageInput, townInput, wholeNumberInput } from '@intercity/core/contract/common/fields';
 import { wordingIn } from '@intercity/core/words/page-wording';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
-import type { Module } from '../../module';
+import type { Module } from '../../../kernel/module';
 import { dayPage } from './day-page';
 import { unknownLinkPage } from './frame';
 import { listRoutesOnSale, readSharedDay } from './shared-day.service';

@@ -1,13 +1,13 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { delayTrip } from '@intercity/core/contract/transport/timetable';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { expectedArrival, expectedDeparture, isYetToBoard } from '@intercity/core/rules/transport/stops';
 import { isClosed } from '@intercity/core/rules/transport/timetable';
-import type { Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { recordStaffAction } from '../../identity';
-import type { Staff } from '../../route';
+import type { Staff } from '../../../kernel/route';
 import { cancellationTerms } from '../../sales';
 import { newsOf, tellBuyer } from '../bookings/passenger-news.service';
 import { legOf, type StoredBooking } from '../bookings/stored-booking';

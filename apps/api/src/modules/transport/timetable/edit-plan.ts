@@ -6,7 +6,7 @@ import { pickupTime } from '@intercity/core/rules/transport/home-pickup';
 import { itineraryProblem } from '@intercity/core/rules/transport/itinerary';
 import { findStretch, tripBetween } from '@intercity/core/rules/transport/stops';
 import { isYetToLeave } from '@intercity/core/rules/transport/timetable';
-import { invalidField, Refusal } from '../../../refusal';
+import { invalidField, Refusal } from '../../../lib/refusal';
 import { legOf, stretchOf, type StoredBooking } from '../bookings/stored-booking';
 import { partyOf, type Ticket } from '../bookings/tickets.service';
 import type { TicketNews } from '../bookings/trip-news.notices';

@@ -1,8 +1,8 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { updateRow } from '../../../db/rows';
-import { found } from '../../../refusal';
+import { found } from '../../../lib/refusal';
 import { rescheduleOrder } from '../../sales';
 import { SELECT_BOOKINGS, stretchOf, type StoredBooking } from '../bookings/stored-booking';
 import { partyOf, storeTickets } from '../bookings/tickets.service';

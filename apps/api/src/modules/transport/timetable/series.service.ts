@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { CarrierTrip, repeatTrip } from '@intercity/core/contract/transport/timetable';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { dayOf, type Day } from '@intercity/core/rules/time';
@@ -8,10 +8,10 @@ import {
   MAX_SERIES_TRIPS,
   repeatedDepartures,
 } from '@intercity/core/rules/transport/timetable';
-import type { Scope, Tx } from '../../../context';
-import { invalidField, Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { invalidField, Refusal } from '../../../lib/refusal';
 import { recordStaffAction } from '../../identity';
-import type { Staff } from '../../route';
+import type { Staff } from '../../../kernel/route';
 import { lockOwnTrip, lockTrips, readOwnTrip } from '../trips/own-trips.service';
 import { insertTrips } from '../trips/trip-writes.service';
 import { readTrips } from '../trips/trips.service';

@@ -9,9 +9,9 @@ import {
   setTripStatus,
 } from '@intercity/core/contract/transport/timetable';
 import { createTrip } from '@intercity/core/contract/transport/trips';
-import { transact, type Context, type Tx } from '../../../context';
-import { route, type Staff } from '../../route';
-import type { Module } from '../../module';
+import { transact, type Context, type Tx } from '../../../kernel/context';
+import { route, type Staff } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { COUNTER_SMS_JOB, pruneCounterNews, sendCounterSms } from '../bookings/passenger-news.service';
 import { seatsWithdrawn, ticketChanged, tripCancelled, tripDelayed, tripMoved } from '../bookings/trip-news.notices';
 import { readTrip } from '../trips/trips.service';

@@ -1,12 +1,12 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
-import type { Page } from '@intercity/core/contract/fields';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
+import type { Page } from '@intercity/core/contract/common/fields';
 import type { ListedTrip, listCarrierTrips } from '@intercity/core/contract/transport/timetable';
 import type { Trip, TripFields } from '@intercity/core/contract/transport/trips';
 import { instantAt, plusDays } from '@intercity/core/rules/time';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { pageByTime } from '../../../db/paging';
-import { found, invalidField } from '../../../refusal';
-import type { Staff } from '../../route';
+import { found, invalidField } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { insertTrips } from '../trips/trip-writes.service';
 import { readTrip } from '../trips/trips.service';

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { EditEffects, editTrip, TripEdit } from '@intercity/core/contract/transport/timetable';
 import type { Trip, TripFields } from '@intercity/core/contract/transport/trips';
 import { compareSeats, seatCodes } from '@intercity/core/rules/transport/seats';
-import type { Scope, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
 import { recordStaffAction } from '../../identity';
-import type { Staff } from '../../route';
+import type { Staff } from '../../../kernel/route';
 import { cancelOrder } from '../../sales';
 import { undoBoarding } from '../boarding/scans.service';
 import { newsOf, tellBuyer } from '../bookings/passenger-news.service';

@@ -1,11 +1,11 @@
-import type { ParsedRequestOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf } from '@intercity/core/contract/common/call';
 import type { cancelTrip, setTripStatus } from '@intercity/core/contract/transport/timetable';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { plusMinutes } from '@intercity/core/rules/time';
 import { FORGOTTEN_AFTER_MINUTES, TRIP_STEPS } from '@intercity/core/rules/transport/timetable';
-import type { Context, Tx } from '../../../context';
-import { Refusal } from '../../../refusal';
-import type { Staff } from '../../route';
+import type { Context, Tx } from '../../../kernel/context';
+import { Refusal } from '../../../lib/refusal';
+import type { Staff } from '../../../kernel/route';
 import { recordStaffAction } from '../../identity';
 import { cancelOrder } from '../../sales';
 import { newsOf, tellBuyer } from '../bookings/passenger-news.service';

@@ -1,11 +1,11 @@
-import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/call';
+import type { ParsedRequestOf, ResponseOf } from '@intercity/core/contract/common/call';
 import type { Position, reportPositions } from '@intercity/core/contract/transport/tracking';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { MAX_DELAY_MINUTES } from '@intercity/core/rules/transport/timetable';
 import { etaAtStop, locateOnTrip, positionState, whyUntracked } from '@intercity/core/rules/transport/tracking';
 import { followTrail, sortOutPositions, type Trail } from '@intercity/core/rules/transport/trail';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { recordProgress } from '../trips/departures.service';
 import { lockOwnTrip } from '../trips/own-trips.service';
 import { updateTrip } from '../trips/trip-writes.service';

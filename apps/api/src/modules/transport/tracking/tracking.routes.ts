@@ -1,7 +1,7 @@
 import { getTracking, reportPositions } from '@intercity/core/contract/transport/tracking';
-import { transact } from '../../../context';
-import { route } from '../../route';
-import type { Module } from '../../module';
+import { transact } from '../../../kernel/context';
+import { route } from '../../../kernel/route';
+import type { Module } from '../../../kernel/module';
 import { recordPositions } from './positions.service';
 import { readTracking } from './tracking.service';
 

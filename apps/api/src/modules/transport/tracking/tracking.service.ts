@@ -3,10 +3,10 @@ import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Instant } from '@intercity/core/rules/time';
 import { findStretch, tripBetween, type Stretch } from '@intercity/core/rules/transport/stops';
 import { describeTracking } from '@intercity/core/rules/transport/tracking';
-import type { Scope } from '../../../context';
+import type { Scope } from '../../../kernel/context';
 import { isShownTo } from '../bookings/booking-views.service';
-import { found } from '../../../refusal';
-import type { Caller } from '../../route';
+import { found } from '../../../lib/refusal';
+import type { Caller } from '../../../kernel/route';
 import { readTrip } from '../trips/trips.service';
 import { DUE_AT } from './positions.service';
 

@@ -1,8 +1,8 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import { minutesBetween } from '@intercity/core/rules/time';
 import { allStops, findStretch, isYetToBoard, tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Tx } from '../../../context';
-import { found } from '../../../refusal';
+import type { Tx } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { endOrder, liveOrdersOn, rescheduleOrder } from '../../sales';
 import { cancellableAfterLeaving } from './order-times';
 import { updateTrip } from './trip-writes.service';

@@ -1,6 +1,6 @@
 import type { Trip } from '@intercity/core/contract/transport/trips';
-import type { Scope, Tx } from '../../../context';
-import { found } from '../../../refusal';
+import type { Scope, Tx } from '../../../kernel/context';
+import { found } from '../../../lib/refusal';
 import { lockInventories } from '../../sales';
 import { readTrip } from './trips.service';
 

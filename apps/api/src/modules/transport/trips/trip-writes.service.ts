@@ -6,7 +6,7 @@ import { roadBetween } from '@intercity/core/rules/roads';
 import { dayOf, MINUTES_PER_DAY, plusMinutes, type Instant } from '@intercity/core/rules/time';
 import { seatCodes } from '@intercity/core/rules/transport/seats';
 import { allStretches, fareBetween, salesCloseAt, stopsPassedSince } from '@intercity/core/rules/transport/stops';
-import type { Scope, Tx } from '../../../context';
+import type { Scope, Tx } from '../../../kernel/context';
 import { insertRows, updateRow } from '../../../db/rows';
 
 type SharedFields = Omit<TripFields, 'departAt'>;

@@ -1,7 +1,7 @@
 import { getTrip } from '@intercity/core/contract/transport/trips';
 import { tripBetween } from '@intercity/core/rules/transport/stops';
-import type { Module } from '../../module';
-import { route } from '../../route';
+import type { Module } from '../../../kernel/module';
+import { route } from '../../../kernel/route';
 import { askedStretch, readTrip } from './trips.service';
 
 export const tripsModule: Module = {

@@ -1,7 +1,7 @@
 import type { StretchInput, Trip } from '@intercity/core/contract/transport/trips';
 import { findStretch, type Stretch } from '@intercity/core/rules/transport/stops';
-import type { Scope } from '../../../context';
-import { found, Refusal } from '../../../refusal';
+import type { Scope } from '../../../kernel/context';
+import { found, Refusal } from '../../../lib/refusal';
 import { organizationJson } from '../../identity';
 
 /** SQL for the contract's `trip`; add a WHERE on `t`. */

@@ -10,8 +10,8 @@ import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useCheckedForm } from '@/lib/form';
-import { useFormat } from '@/lib/format';
+import { useCheckedForm } from '@/lib/forms/form';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { useBinding } from './use-binding';
 

@@ -12,7 +12,7 @@ import { FieldNote } from '@/components/FieldNote';
 import { IconButton } from '@/components/IconButton';
 import { Inline, Stack } from '@/components/Layout';
 import { Section } from '@/components/Section';
-import { useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/i18n/format';
 import { useT } from '@/lib/i18n/language';
 import { PairFares } from './PairFares';
 import { listedStops, withStop } from './stop-drafts';

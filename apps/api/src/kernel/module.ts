@@ -1,8 +1,6 @@
 import type { Router } from 'express';
-import type { Context, Tx } from '../context';
+import type { Context, Tx } from './context';
 import type { Route } from './route';
-import type { Notice } from './identity';
-import type { Inventory, JourneyLinker } from './sales';
 
 export type DueWork = (context: Context) => Promise<void>;
 
@@ -12,14 +10,11 @@ export interface OrdersToErase {
   openIds: string[];
 }
 
-/** All that one part of the product adds to the server. */
+/** All that one part of the product adds to the server. An area that needs more of others declares its own fields. */
 export interface Module {
   routes: readonly Route[];
   /** HTTP that is not part of the JSON contract, such as a wallet's pages. */
   pages?: (context: Context) => Router;
-  inventory?: Inventory;
-  joinJourney?: JourneyLinker;
-  notices?: readonly Notice<never>[];
   /** Each is called every few seconds, so it must cost one indexed query when nothing is due. */
   dueWork?: readonly DueWork[] | ((context: Context) => DueWork[]);
   jobs?: Record<string, (context: Context, recordId: string) => Promise<void>>;

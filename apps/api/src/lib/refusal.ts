@@ -1,5 +1,5 @@
 import { ERRORS, type ErrorCode } from '@intercity/core/contract/errors';
-import type { FieldProblem } from '@intercity/core/contract/field-problems';
+import type { FieldProblem } from '@intercity/core/contract/common/field-problems';
 
 /** A request that the server declines, with a stable code. Throwing one inside a transaction rolls it back. */
 export class Refusal extends Error {

@@ -1,8 +1,8 @@
 import { getHealth } from '@intercity/core/contract/system';
 import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
-import { hasCode } from './api/api-error';
-import { send } from './api/transport';
+import { hasCode } from './api-error';
+import { send } from './transport';
 
 const PROBE_MS = 5000;
 export const useConnection = create(() => ({ isOnline: true }));

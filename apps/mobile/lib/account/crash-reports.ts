@@ -1,6 +1,6 @@
 import Bugsnag from '@bugsnag/expo';
 import Constants from 'expo-constants';
-import { useSession } from './session/store';
+import { useSession } from '../session/store';
 
 /** Phone numbers, passcodes and references come in any spacing and script, so every word with a digit goes. */
 function withoutNumbers(text: string): string {

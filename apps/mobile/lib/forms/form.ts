@@ -1,4 +1,4 @@
-import { check, type FieldIssue } from '@intercity/core/contract/field-problems';
+import { check, type FieldIssue } from '@intercity/core/contract/common/field-problems';
 import { useState } from 'react';
 import {
   get,
@@ -9,9 +9,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiError, type FailureCode } from './api/api-error';
-import { errorMessage, issueMessage } from './api/error-message';
-import { useT } from './i18n/language';
+import { ApiError, type FailureCode } from '../api/api-error';
+import { errorMessage, issueMessage } from '../api/error-message';
+import { useT } from '../i18n/language';
 
 interface Options<Schema extends z.ZodType, Values extends FieldValues> {
   /** Usually a call's `body`, so that the form and the server refuse the same things. */

@@ -1,5 +1,5 @@
 import type { Context } from './context';
-import type { DueWork } from './modules/module';
+import type { DueWork } from './module';
 
 const TIMER_MS = 2000;
 

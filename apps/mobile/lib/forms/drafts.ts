@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createStored } from './stored';
+import { createStored } from '../stored';
 
 const useDrafts = createStored('drafts', z.object({ texts: z.record(z.string(), z.string().optional()) }), {
   texts: {},

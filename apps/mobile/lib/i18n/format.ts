@@ -1,5 +1,5 @@
 import { FORMATS, type Format } from '@/locales/formats';
-import { useLanguage } from './i18n/language';
+import { useLanguage } from './language';
 
 export { FORMATS, type Format };
 

@@ -1,6 +1,6 @@
-import type { Call, ParsedRequestOf, ResponseOf, Role, StaffLevel } from '@intercity/core/contract/call';
-import type { Language } from '@intercity/core/contract/fields';
-import type { Context } from '../context';
+import type { Call, ParsedRequestOf, ResponseOf, Role, StaffLevel } from '@intercity/core/contract/common/call';
+import type { Language } from '@intercity/core/contract/common/fields';
+import type { Context } from './context';
 
 export interface Caller {
   id: string;

@@ -1,19 +1,19 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { z } from 'zod';
 import { createApp, type TrustedSources } from './app';
-import { logFailure } from './config/logger';
-import type { commonSettings } from './config/settings';
-import type { Context, Environment } from './context';
-import { startJobQueue } from './db/job-queue';
-import { startDueWorkTimer } from './due-work';
+import { logFailure } from '../config/logger';
+import type { commonSettings } from '../config/settings';
+import type { Context, Environment } from '../kernel/context';
+import { startJobQueue } from '../db/job-queue';
+import { startDueWorkTimer } from '../kernel/due-work';
 import { listen } from './listener';
-import { countedSms, countedWallet } from './metrics/counted-gateways';
-import { createMetrics } from './metrics/metrics';
-import { metricsApp } from './metrics/metrics-app';
-import { idempotencyModule } from './middleware/idempotency-keys';
-import type { Module } from './modules/module';
-import { AREA_MODULES } from './modules/all';
-import { systemModule } from './system/system.routes';
+import { countedSms, countedWallet } from '../metrics/counted-gateways';
+import { createMetrics } from '../metrics/metrics';
+import { metricsApp } from './metrics-app';
+import { idempotencyModule } from '../middleware/idempotency-keys';
+import type { Module } from '../kernel/module';
+import { AREA_MODULES } from '../modules/all';
+import { systemModule } from '../system/system.routes';
 
 // A wallet call that is cut short is safe: its payment was recorded first, and the next process checks it.
 const STOP_MS = 25_000;

@@ -1,8 +1,8 @@
 import { minutesBetween } from '@intercity/core/rules/time';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge } from 'prom-client';
-import type { Context } from '../context';
-import { Unavailable } from '../unavailable';
+import type { Context } from '../kernel/context';
+import { Unavailable } from '../lib/unavailable';
 import { readBacklogs } from './backlogs';
 
 /** Serves `/metrics` for Prometheus, on a port of its own. It answers while the database is down, and says so. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { asTyped } from '../../testing/typing';
-import { internationalPhone, localPhone } from '../rules/phone';
-import { foldSpelling } from '../rules/text';
+import { asTyped } from '../../../testing/typing';
+import { internationalPhone, localPhone } from '../../rules/phone';
+import { foldSpelling } from '../../rules/text';
 import { check } from './field-problems';
 import {
   amountInput,

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
-import { colors } from '@/components/tokens';
+import { colors } from './tokens';
 
 /** Each screen draws its own back link and title. */
 export function PlainStack({ screenLayout }: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactNode {

@@ -3,9 +3,9 @@ import { listCashRefunds, sellAtCounter } from '@intercity/core/contract/transpo
 import { cancelTrip } from '@intercity/core/contract/transport/timetable';
 import { MINUTES_PER_DAY } from '@intercity/core/rules/time';
 import { expect, it } from 'vitest';
-import { buyTicket, publishTrip } from '../testing/purchases';
-import { bookingNow, noticesOf } from '../testing/real-wallets';
-import { startTestApi } from '../testing/test-api';
+import { buyTicket, publishTrip } from '../../testing/purchases';
+import { bookingNow, noticesOf } from '../../testing/real-wallets';
+import { startTestApi } from '../../testing/test-api';
 import { transact } from './context';
 
 const api = await startTestApi();

@@ -3,7 +3,7 @@ import type { User } from '@intercity/core/contract/identity/accounts';
 import { waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { reportCrash, startCrashReports } from './crash-reports';
-import { useSession } from './session/store';
+import { useSession } from '../session/store';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '1.0.0', extra: {} } } }));
 jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem: () => undefined }));

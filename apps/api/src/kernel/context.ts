@@ -1,17 +1,14 @@
-import type { OrderKind } from '@intercity/core/contract/sales/orders';
 import type { Instant } from '@intercity/core/rules/time';
 import type { Logger } from 'pino';
-import type { Keys } from './config/keys';
-import type { Mode } from './db/installation';
-import type { JobQueue } from './db/job-queue';
-import type { Database, Sql } from './db/sql';
-import type { FileStore } from './gateways/files/file-store';
-import type { SmsGateway } from './gateways/sms/sms-gateway';
-import type { WalletGateway } from './gateways/wallets/wallet-gateway';
-import type { Metrics } from './metrics/metrics';
-import type { SignInCodes } from './modules/identity';
-import type { Module } from './modules/module';
-import type { Inventory } from './modules/sales';
+import type { Keys } from '../config/keys';
+import type { Mode } from '../db/installation';
+import type { JobQueue } from '../db/job-queue';
+import type { Database, Sql } from '../db/sql';
+import type { FileStore } from '../gateways/files/file-store';
+import type { SmsGateway } from '../gateways/sms/sms-gateway';
+import type { WalletGateway } from '../gateways/wallets/wallet-gateway';
+import type { Metrics } from '../metrics/metrics';
+import type { Module } from './module';
 
 /** What differs between the demo, production and tests. */
 export interface Environment {
@@ -22,7 +19,6 @@ export interface Environment {
   keys: Keys;
   wallets: readonly WalletGateway[];
   sms: SmsGateway;
-  signInCodes: SignInCodes;
   photoFiles: FileStore;
   rateLimits: boolean;
   log: Logger;
@@ -30,7 +26,6 @@ export interface Environment {
 
 export interface Context extends Environment {
   modules: readonly Module[];
-  inventories: Partial<Record<OrderKind, Inventory>>;
   jobs: JobQueue;
   metrics: Metrics;
   /** Aborted once the server is told to stop: long due work then begins nothing new. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express, Request, Response } from 'express';
-import { StartupError } from './config/settings';
+import { StartupError } from '../config/settings';
 
 // Longer than a proxy keeps its idle connections, or it would reuse one as it closes.
 const KEEP_ALIVE_MS = 125_000;

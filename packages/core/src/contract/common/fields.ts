@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import * as z from 'zod';
-import { readNumber } from '../rules/numbers';
-import { isMauritanian, readPhone } from '../rules/phone';
-import { compact, tidyLine } from '../rules/text';
-import { readTown } from '../rules/towns';
+import { readNumber } from '../../rules/numbers';
+import { isMauritanian, readPhone } from '../../rules/phone';
+import { compact, tidyLine } from '../../rules/text';
+import { readTown } from '../../rules/towns';
 import type { FieldProblem } from './field-problems';
 
 // Schemas named `…Input` read what people type. The others describe what the server sends.

@@ -1,5 +1,5 @@
 import type { Instant } from '@intercity/core/rules/time';
-import type { Scope } from '../context';
+import type { Scope } from '../kernel/context';
 
 export interface Backlog {
   kind: string;

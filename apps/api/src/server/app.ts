@@ -1,16 +1,16 @@
-import type { Call } from '@intercity/core/contract/call';
+import type { Call } from '@intercity/core/contract/common/call';
 import { SERVER_TIME_HEADER } from '@intercity/core/contract/system';
 import express, { Router, type Express, type RequestHandler } from 'express';
-import type { Context } from './context';
-import { appLinks, type PhoneApp } from './middleware/app-links';
-import { allowOrigins, pageHeaders } from './middleware/browser-policy';
-import { dispatch } from './middleware/dispatch';
-import { errorEnvelope } from './middleware/error-envelope';
-import { httpsOnly } from './middleware/https-only';
-import { rateLimits } from './middleware/rate-limits';
-import { recordRequests } from './middleware/request-record';
-import { Refusal } from './refusal';
-import { webApp } from './middleware/web-app';
+import type { Context } from '../kernel/context';
+import { appLinks, type PhoneApp } from '../middleware/app-links';
+import { allowOrigins, pageHeaders } from '../middleware/browser-policy';
+import { dispatch } from '../middleware/dispatch';
+import { errorEnvelope } from '../middleware/error-envelope';
+import { httpsOnly } from '../middleware/https-only';
+import { rateLimits } from '../middleware/rate-limits';
+import { recordRequests } from '../middleware/request-record';
+import { Refusal } from '../lib/refusal';
+import { webApp } from '../middleware/web-app';
 
 export interface TrustedSources {
   /** The proxies whose X-Forwarded headers are believed. */

@@ -1,0 +1,1 @@
+export type { Arabic, French, KeyOf } from '@intercity/core/words/en/types';

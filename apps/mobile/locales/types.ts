@@ -1,1 +1,0 @@
-export type { Arabic, French, KeyOf } from '@intercity/core/words/types';
