@@ -7,5 +7,5 @@ export async function tableDigests(db: Sql): Promise<Record<string, unknown>> {
     .map(({ tablename }) => String(tablename))
     .map((table) => `(SELECT sum(hashtextextended(t::text, 0))::text FROM "${table}" t) AS "${table}"`);
   const { rows } = await db.raw(`SELECT ${digests.join(', ')}, (SELECT count(*)::text FROM pgboss.job) AS jobs`);
-  return rows[0]!;
+  return { ...rows[0] };
 }

@@ -26,3 +26,5 @@ async function perform({ picture, into }) {
 }
 
 process.on('message', async (job) => process.send(await perform(job).catch(() => null)));
+// The server has gone, so a photo under way has no one to go to.
+process.on('disconnect', () => process.exit());
