@@ -103,7 +103,7 @@ test('the README’s tour works from a fresh demo', async ({ demo, openSignedOut
   await test.step('7. accept a rental', async () => {
     await switchTo('Agency · Dunes Location');
     await expect(page).toHaveURL(/\/agency$/);
-    await button('Answer within').first().click();
+    await button('Requested').first().click();
     await button('Accept').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
     await expect(text(t('ticket.status.pending_payment'))).toBeVisible();
