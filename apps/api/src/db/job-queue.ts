@@ -49,7 +49,11 @@ export async function startJobQueue(database: Database, log: Logger): Promise<Jo
       await boss.send(name, { recordId }, { ...RETRIES, db: { executeSql: db.raw } });
     },
     async work(name, handler) {
-      await boss.createQueue(name);
+      // Two processes that make a queue at once would deadlock on pg-boss's tables.
+      await database.session(async (db) => {
+        await db.raw('SELECT pg_advisory_lock(4, 0)');
+        await boss.createQueue(name).finally(() => db.raw('SELECT pg_advisory_unlock(4, 0)'));
+      });
       workers.push(keepWorking(name, handler));
     },
     async stop() {
