@@ -1,32 +1,18 @@
 import { getManifest } from '@intercity/core/contract/transport/boarding';
-import { getBooking, priceBooking } from '@intercity/core/contract/transport/bookings';
+import { priceBooking } from '@intercity/core/contract/transport/bookings';
 import { sellAtCounter } from '@intercity/core/contract/transport/counter';
 import { usualZone } from '@intercity/core/rules/transport/pickup-zone';
 import { dayOf, plusMinutes } from '@intercity/core/rules/time';
 import type { Page } from '@playwright/test';
-import { bookSeats, buyTicket, payOrder, publishTrip, WITH_STOPS } from '../apps/api/testing/purchases';
-import { continueToCheckout, payButton, payForTicket, seat, ticketQr } from './support/buying';
+import { bookSeats, payOrder, publishTrip, WITH_STOPS } from '../apps/api/testing/purchases';
+import { continueToCheckout, paidTicket, payButton, payForTicket, seat, ticketQr } from './support/buying';
 import { showToCamera } from './support/fake-camera';
-import { expect, test, type Account } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { button, text } from './support/visible';
 
 const STAFF = '20000001';
 /** Warnings may follow it. */
 const result = (page: Page) => page.getByRole('alert').first();
-
-/** Skips the seconds that the demo's wallet takes. */
-async function paidTicket(
-  demo: { advance: (minutes: number) => Promise<void> },
-  { api }: Account,
-  tripId: string,
-  seats: string[],
-) {
-  const { id } = await buyTicket(api, tripId, seats);
-  await demo.advance(0.2);
-  const read = () => api.call(getBooking, { params: { id } });
-  await expect.poll(async () => (await read()).status).toBe('confirmed');
-  return read();
-}
 
 test('acceptance 6: a ticket’s QR, seen by the camera, boards once and then reads "already boarded"', async ({
   demo,

@@ -1,25 +1,11 @@
-import { getBooking } from '@intercity/core/contract/transport/bookings';
 import { setTripStatus } from '@intercity/core/contract/transport/timetable';
 import { townById } from '@intercity/core/rules/towns';
-import { buyTicket, publishTrip } from '../apps/api/testing/purchases';
-import { expect, test, type Account } from './support/fixtures';
+import { publishTrip } from '../apps/api/testing/purchases';
+import { paidTicket } from './support/buying';
+import { expect, test } from './support/fixtures';
 import { button, text } from './support/visible';
 
 const STAFF = '20000001';
-
-/** Skips the seconds that the demo's wallet takes. */
-async function paidTicket(
-  demo: { advance: (minutes: number) => Promise<void> },
-  { api }: Account,
-  tripId: string,
-  seats: string[],
-) {
-  const { id } = await buyTicket(api, tripId, seats);
-  await demo.advance(0.2);
-  const read = () => api.call(getBooking, { params: { id } });
-  await expect.poll(async () => (await read()).status).toBe('confirmed');
-  return read();
-}
 
 test('acceptance 11: the driver’s position shows live, "delayed" 3 minutes after it stops, and then without a map', async ({
   demo,

@@ -1,3 +1,4 @@
+import { getBooking, type Booking } from '@intercity/core/contract/transport/bookings';
 import type { Trip } from '@intercity/core/contract/transport/trips';
 import type { Locator } from '@playwright/test';
 import { buyTicket, publishTrip } from '../../apps/api/testing/purchases';
@@ -67,4 +68,13 @@ export function countInputs({ page }: Visit): Promise<void> {
     Object.assign(window, { inputs });
     for (const type of ['pointerdown', 'keydown']) document.addEventListener(type, () => inputs.push(type), true);
   });
+}
+
+/** Skips the seconds that the demo's wallet takes. */
+export async function paidTicket(demo: Demo, { api }: Account, tripId: string, seats: string[]): Promise<Booking> {
+  const { id } = await buyTicket(api, tripId, seats);
+  await demo.advance(0.2);
+  const read = () => api.call(getBooking, { params: { id } });
+  await expect.poll(async () => (await read()).status).toBe('confirmed');
+  return read();
 }
